@@ -1,0 +1,3 @@
+import type { RefusalMessages } from '../refusals/refusalParams';
+
+export const ACCOUNT_REFUSALS = {} satisfies RefusalMessages;

@@ -1,0 +1,3 @@
+import type { RefusalMessages } from '../refusals/refusalParams';
+
+export const FREE_AGENCY_REFUSALS = {} satisfies RefusalMessages;

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const contentStatusSchema = z.enum(['visible', 'hidden']);

@@ -1,0 +1,3 @@
+import type { RefusalMessages } from '../refusals/refusalParams';
+
+export const OPENING_REFUSALS = {} satisfies RefusalMessages;

@@ -1,0 +1,69 @@
+import { MINUTES_PER_DAY } from '../time/durations';
+import { WEEKDAYS, type Weekday } from '../time/localDate';
+import { formatClockTime, WEEKDAY_LABELS } from '../time/timeFormat';
+import type { ZonedTime } from '../time/zonedTime';
+import type { OpenInterval, WeeklyHours } from './hours';
+
+export interface OpenStatus {
+  isOpen: boolean;
+  /** Text that follows "Open" or "Closed", such as "until 10:00 PM". Empty if it never opens. */
+  detail: string;
+}
+
+/** Yesterday, today and the next seven days. */
+const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7];
+
+function shiftWeekday(weekday: Weekday, dayOffset: number): Weekday {
+  return WEEKDAYS.at((WEEKDAYS.indexOf(weekday) + dayOffset) % WEEKDAYS.length) ?? weekday;
+}
+
+export function isRinkOpen(hours: WeeklyHours, { weekday, minuteOfDay }: ZonedTime): boolean {
+  const isInTodayInterval = hours[weekday].some(
+    ({ openMinute, closeMinute }) => openMinute <= minuteOfDay && minuteOfDay < closeMinute,
+  );
+  if (isInTodayInterval) return true;
+  return hours[shiftWeekday(weekday, -1)].some(
+    ({ closeMinute }) => minuteOfDay + MINUTES_PER_DAY < closeMinute,
+  );
+}
+
+/** Returns the intervals around `today` in minutes after its midnight, sorted and merged. */
+function listMergedIntervals(hours: WeeklyHours, today: Weekday): OpenInterval[] {
+  const intervals = DAY_OFFSETS.flatMap((dayOffset) =>
+    hours[shiftWeekday(today, dayOffset)].map(({ openMinute, closeMinute }) => ({
+      openMinute: openMinute + dayOffset * MINUTES_PER_DAY,
+      closeMinute: closeMinute + dayOffset * MINUTES_PER_DAY,
+    })),
+  ).sort((first, second) => first.openMinute - second.openMinute);
+
+  const mergedIntervals: OpenInterval[] = [];
+  for (const interval of intervals) {
+    const previous = mergedIntervals.at(-1);
+    if (previous && interval.openMinute <= previous.closeMinute) {
+      previous.closeMinute = Math.max(previous.closeMinute, interval.closeMinute);
+    } else {
+      mergedIntervals.push(interval);
+    }
+  }
+  return mergedIntervals;
+}
+
+export function getOpenStatus(hours: WeeklyHours, rinkTime: ZonedTime): OpenStatus {
+  const { weekday, minuteOfDay } = rinkTime;
+  const interval = listMergedIntervals(hours, weekday).find(
+    ({ closeMinute }) => closeMinute > minuteOfDay,
+  );
+  if (!interval) return { isOpen: false, detail: '' };
+
+  if (interval.openMinute > minuteOfDay) {
+    const dayOffset = Math.floor(interval.openMinute / MINUTES_PER_DAY);
+    const dayLabel = WEEKDAY_LABELS[shiftWeekday(weekday, dayOffset)].short;
+    const openingTime = formatClockTime(interval.openMinute);
+    const detail = dayOffset === 0 ? `until ${openingTime}` : `until ${dayLabel} ${openingTime}`;
+    return { isOpen: false, detail };
+  }
+  if (interval.closeMinute - minuteOfDay >= MINUTES_PER_DAY) {
+    return { isOpen: true, detail: '24 hours' };
+  }
+  return { isOpen: true, detail: `until ${formatClockTime(interval.closeMinute)}` };
+}

@@ -1,0 +1,3 @@
+import type { RefusalMessages } from '../refusals/refusalParams';
+
+export const SCHEDULE_REFUSALS = {} satisfies RefusalMessages;

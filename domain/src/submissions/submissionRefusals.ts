@@ -1,0 +1,3 @@
+import type { RefusalMessages } from '../refusals/refusalParams';
+
+export const SUBMISSION_REFUSALS = {} satisfies RefusalMessages;
