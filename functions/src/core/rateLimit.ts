@@ -1,0 +1,61 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import type { RefusalCode } from '@fresh-sheet/domain/refusals/refusal';
+import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
+import type { Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { readDocument } from './documents';
+import { RefusalError } from './refusalError';
+import type { ServerContext } from './serverContext';
+
+/** At most `maxCount` uses by one subject in any period of `windowMs`. */
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowMs: number;
+  /** Defaults to 'rate_limited'. */
+  errorCode?: RefusalCode;
+}
+
+const usageSchema = z.object({ useTimes: z.array(z.number()) });
+
+/**
+ * Throws a refusal when `subject` (a uid or a keyed hash) has reached `limit`. Otherwise returns
+ * the function that records this use; call it after the transaction's last read.
+ */
+export async function checkRateLimit(
+  { db, clock }: ServerContext,
+  transaction: Transaction,
+  limit: RateLimit,
+  subject: string,
+): Promise<() => void> {
+  const reference = db.collection(COLLECTIONS.rateLimits).doc(`${limit.name}_${subject}`);
+  const usage = await readDocument(reference, usageSchema, transaction);
+  const now = clock.now();
+  const useTimes = (usage?.useTimes ?? []).filter((useTime) => useTime > now - limit.windowMs);
+
+  if (useTimes.length >= limit.maxCount) {
+    const retryAfterMs = Math.min(...useTimes) + limit.windowMs - now;
+    throw new RefusalError(
+      limit.errorCode ?? 'rate_limited',
+      `rate limit "${limit.name}" allows ${limit.maxCount} uses in ${limit.windowMs} ms`,
+      { retryAfterSeconds: Math.ceil(retryAfterMs / SECOND_MS) },
+    );
+  }
+
+  const deleteAt = new Date(now + limit.windowMs);
+  return () => {
+    transaction.set(reference, { subject, useTimes: [...useTimes, now], deleteAt });
+  };
+}
+
+/** Checks `limit` and records one use by `subject`, in a transaction of its own. */
+export async function consumeRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await context.db.runTransaction(async (transaction) => {
+    const recordUse = await checkRateLimit(context, transaction, limit, subject);
+    recordUse();
+  });
+}

@@ -1,0 +1,6 @@
+import type { FunctionGroup } from '../core/functionGroup';
+import type { ServerContext } from '../core/serverContext';
+
+export function createScheduleFunctions(_context: ServerContext): FunctionGroup {
+  return {};
+}
