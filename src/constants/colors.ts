@@ -1,0 +1,101 @@
+import type { ConditionLevel } from '@fresh-sheet/domain/reports/condition';
+import type { SessionType } from '@fresh-sheet/domain/schedules/sessionType';
+
+export type ColorScheme = 'light' | 'dark';
+
+const DARK_COLORS = {
+  background: '#0B1117',
+  card: '#151D26',
+  control: '#1F2A36',
+  divider: '#2A3745',
+  foreground: '#F3F8FB',
+  foregroundMuted: '#9DB0C0',
+  accent: '#5FE3FF',
+  onAccent: '#06202A',
+  link: '#5FE3FF',
+  positive: '#35D07F',
+  danger: '#FF8A80',
+  dangerBackground: '#3D1B1A',
+  noticeBackground: '#3A2F10',
+  /** A control that floats over the map. */
+  floating: '#1F2A36',
+  chartBar: '#2F7F96',
+  switchTrackOn: '#1596B8',
+  switchTrackOff: '#3B4A5A',
+  switchThumb: '#FFFFFF',
+  star: '#FFB020',
+  heart: '#FF6B5E',
+};
+
+export type ThemeColors = typeof DARK_COLORS;
+export type ColorToken = keyof ThemeColors;
+
+const LIGHT_COLORS: ThemeColors = {
+  ...DARK_COLORS,
+  background: '#FFFFFF',
+  card: '#F1F5F8',
+  control: '#E5ECF1',
+  divider: '#D8E1E8',
+  foreground: '#0E1A24',
+  foregroundMuted: '#526575',
+  link: '#00698A',
+  positive: '#0B7A43',
+  danger: '#A3231A',
+  dangerBackground: '#FFE1DE',
+  noticeBackground: '#FFF4D6',
+  floating: '#FFFFFF',
+  chartBar: '#7AD0E8',
+  switchTrackOn: '#00698A',
+  switchTrackOff: '#B7C3CD',
+  star: '#E89B00',
+  heart: '#F0483A',
+};
+
+export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {
+  light: LIGHT_COLORS,
+  dark: DARK_COLORS,
+};
+
+/** Colors that lie over photos and art, so they are the same in both themes. */
+export const OVERLAY_COLORS = {
+  backdrop: '#000000',
+  control: '#0B1117B8',
+  foreground: '#FFFFFF',
+};
+
+export const FLOATING_SHADOW = '0 1px 4px #00000038';
+
+/** The gradient of a highlighted card, from its top left to its bottom right. */
+export const HIGHLIGHT_GRADIENT = ['#17466B', '#0E2438'] as const;
+
+export const CONDITION_COLORS: Record<ConditionLevel | 'none', string> = {
+  good: '#35D07F',
+  fair: '#FFC23D',
+  poor: '#FF6B5E',
+  none: '#8494A3',
+};
+
+export const SESSION_TYPE_COLORS: Record<SessionType, string> = {
+  drop_in_hockey: '#6EA8FF',
+  stick_and_puck: '#B99AFF',
+  open_skate: '#3FD6C5',
+  league: '#FF9D5C',
+  lessons: '#FF8FC7',
+  other: '#8494A3',
+};
+
+/** Each of these carries `onAccent` text at a contrast above 4.5:1. */
+export const AVATAR_COLORS = ['#B99AFF', '#6EA8FF', '#3FD6C5', '#FF9D5C', '#FF8FC7', '#FFC23D'];
+
+export const RINK_ART_COLORS = {
+  indoor: { top: '#17466B', bottom: '#0C2135', surface: '#EAF7FE' },
+  outdoor: { top: '#1F6B66', bottom: '#0F3436', surface: '#E3FBFA' },
+  roller: { top: '#4B3A94', bottom: '#251C52', surface: '#93B4FF' },
+};
+
+export const RINK_MARKING_COLORS = {
+  boards: '#FFFFFF2E',
+  red: '#E5484D',
+  blue: '#2F7BE0',
+  crease: '#9FD4F5',
+};
