@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, RADII, SPACING } from '@/constants/spacing';
+import { useTheme } from '@/lib/providers/ThemeProvider';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { LinkButton } from './LinkButton';
+import type { LabelledAction } from './labelledAction';
+import { RinkArt } from './RinkArt';
+
+const ART_DIAMETER = 100;
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  /** Shown in place of the rink art. */
+  icon?: IconName;
+  action?: LabelledAction;
+  secondaryAction?: LabelledAction;
+}
+
+export function EmptyState({
+  title,
+  message,
+  icon,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.art, { backgroundColor: colors.card }]}>
+        {icon ? (
+          <Icon name={icon} size="xxl" color="link" />
+        ) : (
+          <RinkArt tint="indoor" crop="thumbnail" />
+        )}
+      </View>
+      <AppText role="heading" variant="heading" align="center">
+        {title}
+      </AppText>
+      <AppText color="foregroundMuted" align="center">
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && <LinkButton {...secondaryAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.xxl,
+  },
+  art: {
+    width: ART_DIAMETER,
+    height: ART_DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.sm,
+    borderRadius: RADII.round,
+    overflow: 'hidden',
+  },
+  action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xxl },
+});

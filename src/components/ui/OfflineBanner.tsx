@@ -1,0 +1,54 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { RADII, SPACING } from '@/constants/spacing';
+import { useIsOffline } from '@/hooks/core/useIsOffline';
+import { useNow } from '@/hooks/core/useNow';
+import { useTheme } from '@/lib/providers/ThemeProvider';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface OfflineBannerProps {
+  /** What the screen shows, as in "Showing rinks saved at 4:10 PM". */
+  subject: string;
+  query: { error: unknown; dataUpdatedAt: number };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Labels cached data while it cannot be refreshed. Otherwise it renders nothing. */
+export function OfflineBanner({ subject, query, style }: OfflineBannerProps): ReactElement | null {
+  const { colors } = useTheme();
+  const now = useNow();
+  const { error, dataUpdatedAt } = query;
+  const isOffline = useIsOffline(error);
+
+  if (!dataUpdatedAt || !(isOffline || error)) return null;
+
+  const pattern = isSameDay(dataUpdatedAt, now) ? "'at' h:mm a" : "'on' MMM d";
+  return (
+    <View
+      accessible
+      role="status"
+      style={[styles.banner, { backgroundColor: colors.noticeBackground }, style]}
+    >
+      <Icon name="cloud-offline-outline" size="sm" />
+      <AppText variant="secondaryStrong">{isOffline ? 'Offline' : 'Not updated'}</AppText>
+      <AppText variant="secondary" style={styles.message}>
+        Showing {subject} saved {format(dataUpdatedAt, pattern)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm + SPACING.xxs,
+    borderRadius: RADII.control,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/spacing';
+import { AppText } from './AppText';
+import { LinkButton } from './LinkButton';
+import type { LabelledAction } from './labelledAction';
+
+interface SectionProps extends PropsWithChildren {
+  title: string;
+  action?: LabelledAction;
+}
+
+/** An upper-case label, an optional link at its right, and the content below. */
+export function Section({ title, action, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="label" color="foregroundMuted" style={styles.title}>
+          {title}
+        </AppText>
+        {action && <LinkButton {...action} style={styles.action} />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+  // Keeps the link's full touch target without making the header taller.
+  action: { marginVertical: -SPACING.md - SPACING.xxs },
+});

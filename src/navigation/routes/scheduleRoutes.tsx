@@ -1,0 +1,16 @@
+import { APP_PATHS } from '@fresh-sheet/domain/links/appPaths';
+import type { PathConfigMap } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { RootStack } from '@/navigation/rootStack';
+
+export type ScheduleRouteParams = {
+  Schedule: { rinkId: string };
+};
+
+export const SCHEDULE_ROUTE_PATHS: PathConfigMap<ScheduleRouteParams> = {
+  Schedule: APP_PATHS.schedule,
+};
+
+export function renderScheduleRoutes(): ReactElement {
+  return <RootStack.Group>{null}</RootStack.Group>;
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { TabScreen } from '@/components/ui/TabScreen';
+
+export function FreeAgencyScreen(): ReactElement {
+  return <TabScreen title="Free Agency" />;
+}
