@@ -1,7 +1,28 @@
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 
-/** Place names, surnames and hockey terms that contain a listed word. */
-const ALLOWED_TERMS = ['dickinson', 'dickson', 'dickens', 'scunthorpe'];
+/** Place names, people's names and French words that contain a listed word. */
+const ALLOWED_TERMS = [
+  'analise',
+  'annalise',
+  'assez',
+  'assomption',
+  'assonet',
+  'cumming',
+  'dickens',
+  'dickey',
+  'dickinson',
+  'dickson',
+  'dyker',
+  'en retard',
+  'fagan',
+  'fukuda',
+  'neddick',
+  'penistone',
+  'riddick',
+  'scunthorpe',
+  'semenov',
+  'toppenish',
+];
 
 let matcher: RegExpMatcher | undefined;
 
@@ -17,5 +38,8 @@ function createMatcher(): RegExpMatcher {
 export function hasAbusiveWords(text: string): boolean {
   // Compiled on first use to keep it off the app's start-up path.
   matcher ??= createMatcher();
-  return matcher.hasMatch(text);
+  // The library reads digits as look-alike letters, which would reject a number such as 455.
+  return matcher
+    .getAllMatches(text)
+    .some(({ startIndex, endIndex }) => /\p{L}/u.test(text.slice(startIndex, endIndex + 1)));
 }

@@ -13,7 +13,7 @@ export interface ZonedTime {
 
 export const timeZoneSchema = z
   .string()
-  .regex(/^[A-Z][\w/+-]{1,63}$/, { error: 'Choose a time zone.', abort: true })
+  .regex(/^(UTC|[A-Za-z]+\/[\w/+-]{1,50})$/, { error: 'Choose a time zone.', abort: true })
   .refine((timeZone) => moment.tz.zone(timeZone) !== null, 'Choose a time zone.');
 
 function getZoneRules(timeZone: string): moment.MomentZone {
