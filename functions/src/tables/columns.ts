@@ -1,0 +1,62 @@
+import { foldText } from '@fresh-sheet/domain/text/foldText';
+
+interface Column {
+  /** Accepted headers, best first. Case, accents, spaces and punctuation are ignored. */
+  aliases: readonly string[];
+  isRequired?: boolean;
+}
+
+export type Columns<Field extends string> = Record<Field, Column>;
+
+/** The trimmed text of each field. A blank cell or a missing column is absent. */
+export type Cells<Field extends string> = Partial<Record<Field, string>>;
+
+export type ColumnIndexes<Field extends string> = Map<Field, number>;
+
+function normalizeHeader(header: string): string {
+  return foldText(header).replaceAll(' ', '');
+}
+
+function listFields<Field extends string>(columns: Columns<Field>): Field[] {
+  return Object.keys(columns) as Field[];
+}
+
+/** Returns the index in `headers` of each field that has a column. */
+export function matchColumns<Field extends string>(
+  headers: string[],
+  columns: Columns<Field>,
+): ColumnIndexes<Field> {
+  const normalizedHeaders = headers.map(normalizeHeader);
+  const columnIndexes: ColumnIndexes<Field> = new Map();
+  for (const field of listFields(columns)) {
+    const columnIndex = columns[field].aliases
+      .map((alias) => normalizedHeaders.indexOf(normalizeHeader(alias)))
+      .find((index) => index >= 0);
+    if (columnIndex !== undefined) columnIndexes.set(field, columnIndex);
+  }
+  return columnIndexes;
+}
+
+/** Returns a message that lists the accepted names of each missing required column, or null. */
+export function describeMissingColumns<Field extends string>(
+  columnIndexes: ColumnIndexes<Field>,
+  columns: Columns<Field>,
+): string | null {
+  const messages = listFields(columns)
+    .filter((field) => columns[field].isRequired && !columnIndexes.has(field))
+    .map((field) => columns[field].aliases)
+    .map((aliases) => `No "${aliases[0]}" column found. Accepted names: ${aliases.join(', ')}.`);
+  return messages.length > 0 ? messages.join(' ') : null;
+}
+
+export function pickCells<Field extends string>(
+  values: string[],
+  columnIndexes: ColumnIndexes<Field>,
+): Cells<Field> {
+  const cells: Cells<Field> = {};
+  for (const [field, columnIndex] of columnIndexes) {
+    const text = values[columnIndex]?.replace(/\s+/g, ' ').trim().normalize('NFC');
+    if (text) cells[field] = text;
+  }
+  return cells;
+}

@@ -1,0 +1,24 @@
+import Papa from 'papaparse';
+import { InputFileError } from './inputFileError';
+
+export const CSV_DELIMITERS = [',', ';', '\t', '|'];
+
+function parseCsv(text: string, delimiter: string, rowLimit = 0): Papa.ParseResult<string[]> {
+  // Papa Parse accepts one line ending per file, and an edited file can mix them.
+  const lines = text.replace(/\r\n?/g, '\n');
+  return Papa.parse<string[]>(lines, { delimiter, newline: '\n', preview: rowLimit });
+}
+
+/** Returns the first `rowCount` rows. It ignores quoting errors, as `delimiter` may be wrong. */
+export function previewCsvGrid(text: string, delimiter: string, rowCount: number): string[][] {
+  return parseCsv(text, delimiter, rowCount).data;
+}
+
+/** Returns every row, blank ones included, so that an index maps to a spreadsheet row number. */
+export function readCsvGrid(text: string, delimiter: string): string[][] {
+  const { data: grid, errors } = parseCsv(text, delimiter);
+  const [quoteError] = errors;
+  if (!quoteError) return grid;
+  const rowNumber = (quoteError.row ?? 0) + 1;
+  throw new InputFileError(`Row ${rowNumber} has a misplaced or unclosed quotation mark.`);
+}
