@@ -1,0 +1,56 @@
+import type { Favorite } from '@fresh-sheet/domain/favorites/favorite';
+import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useStore } from 'jotai';
+import { useToast } from '@/hooks/core/useToast';
+import { createFavoritesSource } from '@/lib/api/favorites';
+import { useServices } from '@/lib/providers/ServicesProvider';
+import { isConnectedAtom } from '@/lib/stores/device';
+
+const OFFLINE_MESSAGE = "You're offline, so your favorites weren't changed.";
+const FAILURE_MESSAGE = "We couldn't update your favorites. Try again.";
+
+/** Commits `change` to `storedFavorite` and resolves to the result. Null means no favorite. */
+type FavoriteWriter<Change> = (
+  storedFavorite: Favorite | null,
+  change: Change,
+) => Promise<Favorite | null>;
+
+/**
+ * Returns a mutation of the favorite for `rinkId`. The cache changes only after the commit, so a
+ * caller that shows `variables` while the mutation is pending rolls back when it fails.
+ */
+export function useFavoriteMutation<Change extends { userId: string }>(
+  rinkId: string,
+  writeFavorite: FavoriteWriter<Change>,
+): UseMutationResult<void, Error, Change> {
+  const { firebase } = useServices();
+  const queryClient = useQueryClient();
+  const store = useStore();
+  const { showToast } = useToast();
+
+  async function commitChange(change: Change): Promise<void> {
+    if (!store.get(isConnectedAtom)) throw new Error('the device has no network connection');
+
+    const source = createFavoritesSource(firebase, change.userId);
+    // Nothing is cached yet when the change resumes after sign-in.
+    const favorites =
+      queryClient.getQueryData<Favorite[]>(source.queryKey) ?? (await source.fetch());
+    const storedFavorite = favorites.find((favorite) => favorite.rinkId === rinkId) ?? null;
+    const savedFavorite = await writeFavorite(storedFavorite, change);
+
+    queryClient.setQueryData<Favorite[]>(source.queryKey, (cachedFavorites = favorites) =>
+      cachedFavorites
+        .filter((favorite) => favorite.rinkId !== rinkId)
+        .concat(savedFavorite ?? [])
+        .sort((first, second) => second.createdAt - first.createdAt),
+    );
+  }
+
+  return useMutation({
+    // Mutations that share a scope run in order, so the last of several quick taps wins.
+    scope: { id: `favorite:${rinkId}` },
+    mutationFn: commitChange,
+    onError: () =>
+      showToast(store.get(isConnectedAtom) ? FAILURE_MESSAGE : OFFLINE_MESSAGE, 'error'),
+  });
+}
