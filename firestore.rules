@@ -204,6 +204,10 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.userId) || isModerator();
     }
 
+    match /rinkRequests/{rinkId} {
+      allow read: if isOwner(resource.data.userId) || isModerator();
+    }
+
     match /managers/{rinkId} {
       allow read: if isOwner(resource.data.userId) || isModerator();
     }

@@ -19,6 +19,7 @@ const ALLOWED_TERMS = [
   'neddick',
   'penistone',
   'riddick',
+  'same-sex',
   'scunthorpe',
   'semenov',
   'toppenish',

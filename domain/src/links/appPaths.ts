@@ -12,6 +12,8 @@ export const APP_PATHS = {
   opening: 'openings/:openingId',
   conversation: 'notes/:userId',
   invitation: 'invite/:referralCode',
+  myFavorites: 'my/favorites',
+  myRinkRequests: 'my/rinks',
   myListing: 'my/listing',
 } as const;
 
