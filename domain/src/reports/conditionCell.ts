@@ -9,7 +9,7 @@ const CONDITION_CELL_PRECISION = 3;
 /** `conditionCells/{geohash}`: the latest condition of each rink in the cell, keyed by rink id. */
 export const conditionCellSchema = z.object({
   id: z.string(),
-  conditions: z.record(documentIdSchema, conditionSchema),
+  conditions: z.record(documentIdSchema, conditionSchema).default({}),
 });
 export type ConditionCell = z.infer<typeof conditionCellSchema>;
 

@@ -5,7 +5,8 @@ import { epochMsSchema } from '../fields/timestamps';
 import { contentStatusSchema } from '../moderation/contentStatus';
 import { localDateSchema } from '../time/localDate';
 
-export const starsSchema = z.literal([1, 2, 3, 4, 5], 'Choose one to five stars.');
+export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
+export const starsSchema = z.literal(STAR_VALUES, 'Choose one to five stars.');
 export type Stars = z.infer<typeof starsSchema>;
 
 /** `reviews/{submissionId}`. The id holds no uid, so anonymizing a review leaves none behind. */
@@ -23,6 +24,7 @@ export const reviewSchema = z.object({
   isByManager: z.boolean(),
   status: contentStatusSchema,
   createdAt: epochMsSchema,
+  /** When the author last changed it. A reply or a moderator's action leaves it as it is. */
   updatedAt: epochMsSchema,
 });
 export type Review = z.infer<typeof reviewSchema>;
