@@ -1,0 +1,13 @@
+import path from 'node:path';
+import type { StackAddress } from './stackAddress';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** Holds a stack's generated configuration, functions bundle, logs and exported data. */
+export function getStackDirectory({ portOffset }: StackAddress): string {
+  return path.join(ROOT_DIRECTORY, '.dev-data', `stack-${portOffset}`);
+}
+
+export function getPackageBinaryPath(name: string): string {
+  return path.join(ROOT_DIRECTORY, 'node_modules', '.bin', name);
+}

@@ -1,0 +1,80 @@
+import { spawn } from 'node:child_process';
+import { createWriteStream } from 'node:fs';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
+import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
+
+const STOP_TIMEOUT_MS = 60 * SECOND_MS;
+
+interface ServerProcessOptions {
+  command: string;
+  args: string[];
+  workingDirectory: string;
+  logDirectory: string;
+  environment?: Record<string, string>;
+  /** Matches the output line that the server prints once it accepts requests. */
+  readyPattern: RegExp;
+  onOutputLine?: (line: string) => void;
+}
+
+export interface ServerProcess {
+  /** Rejects if the process exits before it is ready. */
+  ready: Promise<void>;
+  /** Resolves, with a description for the developer, when the process has exited. */
+  exited: Promise<string>;
+  stop(): Promise<void>;
+}
+
+function killProcessGroup(pid: number | undefined): void {
+  try {
+    if (pid !== undefined) process.kill(-pid, 'SIGKILL');
+  } catch {
+    // The group has no process left.
+  }
+}
+
+/**
+ * Starts a server in its own process group. Ctrl-C then reaches only this process, which stops
+ * each server once: the Firebase CLI abandons its data export on a second signal.
+ */
+export function startServerProcess(options: ServerProcessOptions): ServerProcess {
+  const name = path.basename(options.command);
+  const logPath = path.join(options.logDirectory, `${name}.log`);
+  const logFile = createWriteStream(logPath);
+  const child = spawn(options.command, options.args, {
+    cwd: options.workingDirectory,
+    env: { ...process.env, ...options.environment },
+    stdio: ['ignore', 'pipe', 'pipe'],
+    detached: true,
+  });
+
+  const exited = new Promise<string>((resolve) => {
+    child.once('error', (error) => resolve(`${name} did not start: ${error.message}`));
+    child.once('exit', (code, signal) => {
+      killProcessGroup(child.pid);
+      resolve(`${name} exited with status ${code ?? signal}. See ${logPath}.`);
+    });
+  });
+
+  const ready = new Promise<void>((resolve, reject) => {
+    for (const input of [child.stdout, child.stderr]) {
+      createInterface({ input }).on('line', (styledLine) => {
+        const line = stripVTControlCharacters(styledLine);
+        logFile.write(`${line}\n`);
+        options.onOutputLine?.(line);
+        if (options.readyPattern.test(line)) resolve();
+      });
+    }
+    exited.then((description) => reject(new Error(description)));
+  });
+
+  async function stop(): Promise<void> {
+    const timeout = setTimeout(() => killProcessGroup(child.pid), STOP_TIMEOUT_MS);
+    if (!child.killed) child.kill('SIGINT');
+    await exited;
+    clearTimeout(timeout);
+  }
+
+  return { ready, exited, stop };
+}

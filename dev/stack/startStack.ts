@@ -1,0 +1,107 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { getPackageBinaryPath, getStackDirectory } from './directories';
+import { buildEmulatorConfig } from './emulatorConfig';
+import { buildFunctionsBundle } from './functionsEmulator';
+import { assertPortsFree, assertPrerequisitesInstalled } from './prerequisites';
+import { type ServerProcess, startServerProcess } from './serverProcess';
+import { LOOPBACK_HOST, PROJECT_ID, type StackAddress } from './stackAddress';
+
+const JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
+
+interface StackOptions {
+  /** Data is imported from this directory at start and exported to it on `stop`. */
+  dataDirectory?: string;
+  /** Aborting it stops the stack, also while it starts. */
+  signal?: AbortSignal;
+  onEmulatorOutputLine?: (line: string) => void;
+}
+
+export type Stack = Omit<ServerProcess, 'ready'>;
+
+/** The Firebase CLI finds its hub through a file in TMPDIR, so each stack needs its own. */
+function getTemporaryDirectory({ portOffset }: StackAddress): string {
+  return path.join(tmpdir(), `fresh-sheet-${portOffset}`);
+}
+
+function startEmulators(address: StackAddress, options: StackOptions): ServerProcess {
+  const { dataDirectory } = options;
+  return startServerProcess({
+    command: 'firebase',
+    args: [
+      'emulators:start',
+      '--only=auth,firestore,functions',
+      `--project=${PROJECT_ID}`,
+      // All functions then share one process and run in sequence, instead of 150 MB each.
+      `--inspect-functions=${address.ports.inspector}`,
+      ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
+    ],
+    workingDirectory: getStackDirectory(address),
+    logDirectory: getStackDirectory(address),
+    environment: {
+      STACK_HOST: address.host,
+      STACK_PORT_OFFSET: String(address.portOffset),
+      TMPDIR: getTemporaryDirectory(address),
+      JAVA_TOOL_OPTIONS: JAVA_OPTIONS,
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // These three stop the CLI's requests to the metadata server and the npm registry.
+      METADATA_SERVER_DETECTION: 'none',
+      NO_UPDATE_NOTIFIER: '1',
+      npm_config_offline: 'true',
+    },
+    readyPattern: /All emulators ready/,
+    onOutputLine: options.onEmulatorOutputLine,
+  });
+}
+
+function startMailInbox(address: StackAddress): ServerProcess {
+  const { smtp, mailInbox } = address.ports;
+  return startServerProcess({
+    command: getPackageBinaryPath('maildev'),
+    args: [
+      `--ip=${LOOPBACK_HOST}`,
+      `--smtp=${smtp}`,
+      `--web-ip=${LOOPBACK_HOST}`,
+      `--web=${mailInbox}`,
+    ],
+    workingDirectory: getStackDirectory(address),
+    logDirectory: getStackDirectory(address),
+    readyPattern: new RegExp(`:${mailInbox}`),
+  });
+}
+
+/** Starts the Auth, Firestore and Functions emulators and the mail inbox at `address`. */
+export async function startStack(
+  address: StackAddress,
+  options: StackOptions = {},
+): Promise<Stack> {
+  assertPrerequisitesInstalled();
+  await assertPortsFree(address.ports);
+  await buildFunctionsBundle(address);
+  await mkdir(getTemporaryDirectory(address), { recursive: true });
+  await writeFile(
+    path.join(getStackDirectory(address), 'firebase.json'),
+    JSON.stringify(buildEmulatorConfig(address), null, 2),
+  );
+
+  options.signal?.throwIfAborted();
+  const servers = [startEmulators(address, options), startMailInbox(address)];
+  async function stop(): Promise<void> {
+    await Promise.all(servers.map((server) => server.stop()));
+  }
+  options.signal?.addEventListener('abort', stop);
+
+  try {
+    await Promise.all(servers.map((server) => server.ready));
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { exited: Promise.race(servers.map((server) => server.exited)), stop };
+}
+
+export async function isStackRunning({ ports }: StackAddress): Promise<boolean> {
+  const response = await fetch(`http://${LOOPBACK_HOST}:${ports.hub}/emulators`).catch(() => null);
+  return response?.ok ?? false;
+}
