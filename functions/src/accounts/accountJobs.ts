@@ -1,3 +1,10 @@
 import type { ScheduledJob } from '../core/scheduledJob';
+import { finishInterruptedDeletions } from './accountDeletion';
 
-export const ACCOUNT_JOBS: ScheduledJob[] = [];
+export const ACCOUNT_JOBS: ScheduledJob[] = [
+  {
+    name: 'finishInterruptedDeletions',
+    schedule: 'every 60 minutes',
+    run: finishInterruptedDeletions,
+  },
+];

@@ -1,0 +1,103 @@
+import type { signUpContract } from '@fresh-sheet/domain/accounts/accountContracts';
+import type { User } from '@fresh-sheet/domain/accounts/user';
+import type { CallableRequest, CallableResponse } from '@fresh-sheet/domain/callableContract';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import type { Referral } from '@fresh-sheet/domain/rewards/referral';
+import type { PublicCaller } from '../core/callables';
+import { RefusalError } from '../core/refusalError';
+import type { ServerContext } from '../core/serverContext';
+import { createUnusedReferralCode, requireReferrer } from '../rewards/referralCodes';
+import { getEmailHistoryReference, readEmailHistory } from './emailHistory';
+import { findUidByEmail, findUserByEmail } from './findAccount';
+import { verifySignUpTicket } from './signUpTicket';
+
+type SignUpRequest = CallableRequest<typeof signUpContract>;
+
+function buildNewUser(
+  fields: Pick<User, 'id' | 'displayName' | 'referralCode' | 'referredBy'>,
+  now: number,
+): User {
+  return {
+    ...fields,
+    authSubject: fields.id,
+    homeTown: null,
+    homeLat: null,
+    homeLng: null,
+    disabledNotificationKinds: [],
+    points: 0,
+    reportCount: 0,
+    reviewCount: 0,
+    rewardedReferralCount: 0,
+    status: 'active',
+    termsAcceptedAt: now,
+    createdAt: now,
+  };
+}
+
+function buildPendingReferral(referrerId: string, referee: User): Referral {
+  return {
+    id: referee.id,
+    referrerId,
+    refereeId: referee.id,
+    refereeName: referee.displayName,
+    status: 'pending',
+    createdAt: referee.createdAt,
+  };
+}
+
+/** Refuses an address or a referral that is not eligible. Returns the referrer's uid, if any. */
+async function checkEligibility(
+  context: ServerContext,
+  { signUpTicket: { email }, referralCode }: SignUpRequest,
+): Promise<string | null> {
+  const { hasSignedUp, isSuspended } = await readEmailHistory(context, email);
+  if (isSuspended) throw new RefusalError('account_suspended', 'email had a suspended account');
+  if (!referralCode) return null;
+
+  const referrer = await requireReferrer(context, referralCode, email);
+  if (hasSignedUp) throw new RefusalError('referral_not_new', 'email has had an account before');
+  return referrer.id;
+}
+
+async function createAccount(context: ServerContext, request: SignUpRequest): Promise<string> {
+  const { auth, clock, db } = context;
+  const {
+    displayName,
+    signUpTicket: { email },
+  } = request;
+
+  // Checked first, so that a refused sign-up leaves no address in Auth.
+  const referredBy = await checkEligibility(context, request);
+  const existingUid = await findUidByEmail(auth, email);
+  const id = existingUid ?? (await auth.createUser({ email, emailVerified: true })).uid;
+
+  await db.runTransaction(async (transaction) => {
+    const referralCode = await createUnusedReferralCode(db, transaction);
+    const user = buildNewUser({ id, displayName, referralCode, referredBy }, clock.now());
+
+    transaction.create(db.collection(COLLECTIONS.users).doc(id), user);
+    transaction.set(
+      getEmailHistoryReference(context, email),
+      { hasSignedUp: true },
+      { merge: true },
+    );
+    if (referredBy) {
+      const referral = buildPendingReferral(referredBy, user);
+      transaction.create(db.collection(COLLECTIONS.referrals).doc(referral.id), referral);
+    }
+  });
+  return id;
+}
+
+/** A repeat after a lost reply changes nothing and signs in to the account that it created. */
+export async function signUp(
+  context: ServerContext,
+  _caller: PublicCaller,
+  request: SignUpRequest,
+): Promise<CallableResponse<typeof signUpContract>> {
+  verifySignUpTicket(context, request.signUpTicket);
+
+  const existingUser = await findUserByEmail(context, request.signUpTicket.email);
+  const uid = existingUser?.id ?? (await createAccount(context, request));
+  return { customToken: await context.auth.createCustomToken(uid) };
+}
