@@ -1,0 +1,50 @@
+import { type App, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { type DocumentData, type Firestore, getFirestore } from 'firebase-admin/firestore';
+import { createUniqueId } from './builders';
+import { EMULATOR_HOST, TEST_PORTS, TEST_PROJECT_ID } from './emulatorAddresses';
+import { recordIsolatedProjectId } from './isolatedProjectLog';
+
+process.env.FIRESTORE_EMULATOR_HOST = `${EMULATOR_HOST}:${TEST_PORTS.firestore}`;
+process.env.FIREBASE_AUTH_EMULATOR_HOST = `${EMULATOR_HOST}:${TEST_PORTS.auth}`;
+// With this and `serviceAccountId`, Google's auth library skips the cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+function createAdminApp(projectId: string): App {
+  return initializeApp({ projectId, serviceAccountId: 'test@example.com' }, createUniqueId('app'));
+}
+
+/** Bypasses the rules. Its writes fire the emulated triggers. */
+export const db = createAdminClient(TEST_PROJECT_ID);
+export const auth = getAuth(createAdminApp(TEST_PROJECT_ID));
+
+export function createAdminClient(projectId: string): Firestore {
+  return getFirestore(createAdminApp(projectId));
+}
+
+/** Returns the id of an empty project, in which no trigger fires. */
+export function createIsolatedProjectId(): string {
+  const projectId = createUniqueId('demo');
+  recordIsolatedProjectId(projectId);
+  return projectId;
+}
+
+export function createIsolatedDb(): Firestore {
+  return createAdminClient(createIsolatedProjectId());
+}
+
+export async function readData(
+  collectionId: string,
+  id: string,
+): Promise<DocumentData | undefined> {
+  const snapshot = await db.collection(collectionId).doc(id).get();
+  return snapshot.data();
+}
+
+export async function writeData(
+  collectionId: string,
+  id: string,
+  data: DocumentData,
+): Promise<void> {
+  await db.collection(collectionId).doc(id).set(data);
+}

@@ -1,0 +1,18 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+/** Covers a chain of triggers that each start a new emulator process on a busy machine. */
+export const WAIT_TIMEOUT_MS = 30_000;
+const POLL_INTERVAL_MS = 100;
+
+/** Calls `assertion` until it stops throwing and returns its value. Rethrows at the timeout. */
+export async function waitUntil<Value>(assertion: () => Value | Promise<Value>): Promise<Value> {
+  const deadline = Date.now() + WAIT_TIMEOUT_MS;
+  while (true) {
+    try {
+      return await assertion();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await sleep(POLL_INTERVAL_MS);
+    }
+  }
+}
