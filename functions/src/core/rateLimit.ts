@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { RefusalCode } from '@fresh-sheet/domain/refusals/refusal';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { readDocument } from './documents';
 import { RefusalError } from './refusalError';
@@ -18,6 +18,10 @@ export interface RateLimit {
 
 const usageSchema = z.object({ useTimes: z.array(z.number()) });
 
+function getUsageReference(db: Firestore, limit: RateLimit, subject: string): DocumentReference {
+  return db.collection(COLLECTIONS.rateLimits).doc(`${limit.name}_${subject}`);
+}
+
 /**
  * Throws a refusal when `subject` (a uid or a keyed hash) has reached `limit`. Otherwise returns
  * the function that records this use; call it after the transaction's last read.
@@ -28,7 +32,7 @@ export async function checkRateLimit(
   limit: RateLimit,
   subject: string,
 ): Promise<() => void> {
-  const reference = db.collection(COLLECTIONS.rateLimits).doc(`${limit.name}_${subject}`);
+  const reference = getUsageReference(db, limit, subject);
   const usage = await readDocument(reference, usageSchema, transaction);
   const now = clock.now();
   const useTimes = (usage?.useTimes ?? []).filter((useTime) => useTime > now - limit.windowMs);
@@ -57,5 +61,18 @@ export async function consumeRateLimit(
   await context.db.runTransaction(async (transaction) => {
     const recordUse = await checkRateLimit(context, transaction, limit, subject);
     recordUse();
+  });
+}
+
+/** Removes the latest use by `subject`, after the work that it was recorded for has failed. */
+export async function refundRateLimit(
+  { db }: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const reference = getUsageReference(db, limit, subject);
+  await db.runTransaction(async (transaction) => {
+    const usage = await readDocument(reference, usageSchema, transaction);
+    if (usage) transaction.update(reference, { useTimes: usage.useTimes.slice(0, -1) });
   });
 }
