@@ -1,0 +1,48 @@
+import { addLocalDays } from '../time/localDate';
+import { getZonedTime } from '../time/zonedTime';
+import type { Occurrence } from './expandSessions';
+import type { Session } from './session';
+import { listUpcomingOccurrences } from './upcomingOccurrences';
+
+const CHECKED_DAY_COUNT = 366;
+
+function isSameSheet(first: Session, second: Session): boolean {
+  return first.sheetName?.toLowerCase() === second.sheetName?.toLowerCase();
+}
+
+function isOverlapping(first: Occurrence, second: Occurrence): boolean {
+  return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
+}
+
+/**
+ * Returns, for each of `sessions` that shares a sheet and a time with `candidate` during the
+ * next year, the first such occurrence. Sessions that name no sheet share one.
+ */
+export function findOverlaps(
+  candidate: Session,
+  sessions: readonly Session[],
+  timeZone: string,
+  now: number,
+): Occurrence[] {
+  const today = getZonedTime(now, timeZone).date;
+  const lastDate = candidate.repeatWeekly ? addLocalDays(today, CHECKED_DAY_COUNT) : candidate.date;
+  // The candidate's last occurrence can run past midnight.
+  const toDate = addLocalDays(lastDate, 1);
+
+  function listActiveOccurrences(session: Session): Occurrence[] {
+    return listUpcomingOccurrences([session], timeZone, now, toDate).filter(
+      (occurrence) => !occurrence.isCancelled,
+    );
+  }
+
+  const candidateOccurrences = listActiveOccurrences(candidate);
+  return sessions
+    .filter((session) => session.id !== candidate.id && isSameSheet(session, candidate))
+    .flatMap(
+      (session) =>
+        listActiveOccurrences(session).find((occurrence) =>
+          candidateOccurrences.some((other) => isOverlapping(occurrence, other)),
+        ) ?? [],
+    )
+    .sort((first, second) => first.startsAt - second.startsAt);
+}
