@@ -6,7 +6,7 @@ import { epochMsSchema } from '../fields/timestamps';
 import { optionalReferralCodeSchema } from '../rewards/referral';
 import { MINUTE_MS } from '../time/durations';
 import { emailCodeSchema, SEND_CODE_TIMEOUT_MS } from './emailCode';
-import { DISPLAY_NAME_MAX_LENGTH } from './user';
+import { DISPLAY_NAME_MAX_LENGTH, userSchema } from './user';
 
 /** Control characters, line separators and the marks that reverse the direction of text. */
 const UNPRINTABLE_PATTERN = /[\p{Cc}\u2028-\u202E\u2066-\u2069]/u;
@@ -31,6 +31,12 @@ export const signUpFormSchema = z.object({
   referralCode: optionalReferralCodeSchema.nullish(),
   hasAcceptedTerms: z.boolean().refine(Boolean, 'Agree to the terms to create your account.'),
 });
+
+export const profileFormSchema = z.object({
+  displayName: displayNameSchema,
+  home: userSchema.pick({ homeTown: true, homeLat: true, homeLng: true }),
+});
+export type ProfileFields = z.infer<typeof profileFormSchema>;
 
 const deletionOptionsSchema = z.object({
   /** True deletes the user's reports, reviews and photos. False anonymizes them. */

@@ -10,6 +10,7 @@ interface Badge {
   name: string;
   /** How to earn it, in the user's words. */
   rule: string;
+  congratulation: string;
   countField: keyof RewardCounts;
   requiredCount: number;
 }
@@ -18,24 +19,28 @@ export const BADGES: Record<BadgeCode, Badge> = {
   first_report: {
     name: 'First Report',
     rule: 'File your first ice report.',
+    congratulation: 'Your first report is in. Someone will skate on better ice because of it.',
     countField: 'reportCount',
     requiredCount: 1,
   },
   ice_scout: {
     name: 'Ice Scout',
     rule: 'File 10 ice reports.',
+    congratulation: 'Ten reports filed. Skaters near you know what to expect before they lace up.',
     countField: 'reportCount',
     requiredCount: 10,
   },
   reviewer: {
     name: 'Reviewer',
     rule: 'Review 5 rinks.',
+    congratulation: 'Five rinks reviewed. Newcomers will know where to go.',
     countField: 'reviewCount',
     requiredCount: 5,
   },
   recruiter: {
     name: 'Recruiter',
     rule: 'Invite 3 friends who each post a report or review.',
+    congratulation: 'Three friends joined and pitched in. That is a hat trick.',
     countField: 'rewardedReferralCount',
     requiredCount: 3,
   },

@@ -27,15 +27,15 @@ export function listBadgeProgress(
   });
 }
 
-/** Returns the oldest badge earned after `lastCelebratedAt` and within the last week. */
+/** Returns the newest badge earned after `lastCelebratedAt` and within the last week. */
 export function findBadgeToCelebrate(
   earnedBadges: UserBadge[],
   lastCelebratedAt: number,
   now: number,
 ): UserBadge | null {
   const cutoff = Math.max(lastCelebratedAt, now - CELEBRATION_MAX_AGE_MS);
-  const [oldestBadge] = earnedBadges
+  const [newestBadge] = earnedBadges
     .filter(({ earnedAt }) => earnedAt > cutoff)
-    .sort((first, second) => first.earnedAt - second.earnedAt);
-  return oldestBadge ?? null;
+    .sort((first, second) => second.earnedAt - first.earnedAt);
+  return newestBadge ?? null;
 }

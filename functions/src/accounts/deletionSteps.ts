@@ -3,6 +3,9 @@ import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { deleteDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 import { deleteRewardData } from '../rewards/deleteRewardData';
+import { deleteRinkData } from '../rinks/deleteRinkData';
+import { deleteScheduleData } from '../schedules/deleteScheduleData';
+import { deleteSubmissionData } from '../submissions/deleteSubmissionData';
 
 /** Removes one area's data about `uid`. It must be safe to run again after an interruption. */
 type DeletionStep = (
@@ -11,9 +14,25 @@ type DeletionStep = (
   options: DeletionOptions,
 ) => Promise<void>;
 
+async function deleteRoleData({ db }: ServerContext, uid: string): Promise<void> {
+  const managerRoles = await db.collection(COLLECTIONS.managers).where('userId', '==', uid).get();
+  for (const { id: rinkId, ref: managerReference } of managerRoles.docs) {
+    const rinkReference = db.collection(COLLECTIONS.rinks).doc(rinkId);
+    await db.batch().delete(managerReference).update(rinkReference, { hasManager: false }).commit();
+  }
+  await db.collection(COLLECTIONS.moderators).doc(uid).delete();
+}
+
 function deleteRateLimitData({ db }: ServerContext, uid: string): Promise<void> {
   return deleteDocuments(db.collection(COLLECTIONS.rateLimits).where('subject', '==', uid));
 }
 
 /** Run in order. Every area that stores a uid, a name or an address has a step here. */
-export const DELETION_STEPS: DeletionStep[] = [deleteRewardData, deleteRateLimitData];
+export const DELETION_STEPS: DeletionStep[] = [
+  deleteSubmissionData,
+  deleteRinkData,
+  deleteScheduleData,
+  deleteRewardData,
+  deleteRoleData,
+  deleteRateLimitData,
+];

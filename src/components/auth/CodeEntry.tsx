@@ -14,7 +14,7 @@ import { useTheme } from '@/lib/providers/ThemeProvider';
 import { CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
 
-interface CodeEntryProps {
+export interface CodeEntryProps {
   /** Called at the sixth digit. Its rejection is shown below the field. */
   onVerify: (code: string) => Promise<unknown>;
   onResend: () => Promise<unknown>;

@@ -14,15 +14,18 @@ export function subscribeToUid(
   return onAuthStateChanged(firebase.auth, (user) => onChange(user?.uid ?? null));
 }
 
-/** Resolves to the uid that `customToken` signs in. */
 export async function signInWithToken(
   firebase: FirebaseClient,
   customToken: string,
-): Promise<string> {
-  const { user } = await signInWithCustomToken(firebase.auth, customToken);
-  return user.uid;
+): Promise<void> {
+  await signInWithCustomToken(firebase.auth, customToken);
 }
 
 export function signOutUser(firebase: FirebaseClient): Promise<void> {
   return signOut(firebase.auth);
+}
+
+/** Only Auth holds the address. It is null for a guest and while a sign-in is being restored. */
+export function getSignedInEmail(firebase: FirebaseClient): string | null {
+  return firebase.auth.currentUser?.email ?? null;
 }

@@ -15,5 +15,8 @@ export interface GatedAction {
   run(uid: string): void;
 }
 
-/** The action to resume when the open sign-in flow succeeds. */
+/** Hands an action to the sign-in flow, which takes it on opening and runs it on success. */
 export const pendingActionAtom = atom<GatedAction | null>(null);
+
+/** The referral code of the last invitation that a guest opened, kept until they sign in. */
+export const invitationCodeAtom = createStoredAtom('invitationCode', z.string().nullable(), null);

@@ -1,6 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ActiveUserBoundary } from '@/components/profile/ActiveUserBoundary';
+import { ProfileCard } from '@/components/profile/ProfileCard';
+import { ProfileMenu } from '@/components/profile/ProfileMenu';
+import { BadgesSection } from '@/components/rewards/BadgesSection';
+import { ReferralCard } from '@/components/rewards/ReferralCard';
+import { IconButton } from '@/components/ui/IconButton';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 
 export function ProfileScreen(): ReactElement {
-  return <TabScreen title="Profile" />;
+  const { navigate } = useNavigation();
+  const userQuery = useCurrentUser();
+
+  return (
+    <TabScreen
+      title="Profile"
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          variant="filled"
+          onPress={() => navigate('Settings')}
+        />
+      }
+    >
+      <ActiveUserBoundary>
+        {(user) => (
+          <ScrollScreen onRefresh={userQuery.refetch}>
+            <OfflineBanner subject="your profile" query={userQuery} />
+            <ProfileCard user={user} />
+            <BadgesSection counts={user} />
+            <ReferralCard referralCode={user.referralCode} />
+            <ProfileMenu user={user} />
+          </ScrollScreen>
+        )}
+      </ActiveUserBoundary>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,56 @@
+import { BADGES, type UserBadge } from '@fresh-sheet/domain/rewards/badge';
+import { findBadgeToCelebrate } from '@fresh-sheet/domain/rewards/badgeProgress';
+import { useAtom } from 'jotai';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { SPACING } from '@/constants/spacing';
+import { useNow } from '@/hooks/core/useNow';
+import { useBadges } from '@/hooks/rewards/useBadges';
+import { playSuccessHaptic } from '@/lib/device/haptics';
+import { lastCelebratedAtAtom } from '@/lib/stores/rewards';
+import { BadgeBurst } from './BadgeBurst';
+
+/** Opens a sheet over any screen, once for each badge that the signed-in user earns. */
+export function BadgeCelebration(): ReactElement | null {
+  const { data: earnedBadges = [] } = useBadges();
+  const now = useNow();
+  const [lastCelebratedAt, setLastCelebratedAt] = useAtom(lastCelebratedAtAtom);
+  // Outlives `isOpen`, so that the sheet keeps its content while it slides away.
+  const [shownBadge, setShownBadge] = useState<UserBadge | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const nextBadge = findBadgeToCelebrate(earnedBadges, lastCelebratedAt, now);
+
+  useEffect(() => {
+    if (!nextBadge) return;
+    setShownBadge(nextBadge);
+    setIsOpen(true);
+    setLastCelebratedAt(nextBadge.earnedAt);
+    playSuccessHaptic();
+    AccessibilityInfo.announceForAccessibility(`Badge earned: ${BADGES[nextBadge.code].name}`);
+  }, [nextBadge, setLastCelebratedAt]);
+
+  if (!shownBadge) return null;
+
+  const { name, congratulation } = BADGES[shownBadge.code];
+  return (
+    <Sheet title="Badge earned" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <View style={styles.content}>
+        <BadgeBurst code={shownBadge.code} />
+        <AppText variant="title" align="center">
+          {name}
+        </AppText>
+        <AppText color="foregroundMuted" align="center">
+          {congratulation}
+        </AppText>
+      </View>
+      <Button label="Keep skating" onPress={() => setIsOpen(false)} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
+});

@@ -1,0 +1,34 @@
+import { formatTownName } from '@fresh-sheet/domain/geo/town';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+
+/** Renders nothing unless the account is active. */
+export function AccountSection(): ReactElement | null {
+  const { navigate } = useNavigation();
+  const { data: user } = useCurrentUser();
+
+  if (user?.status !== 'active') return null;
+
+  return (
+    <Section title="Account">
+      <RowGroup>
+        <ListRow
+          icon="person-outline"
+          label="Name"
+          value={user.displayName}
+          onPress={() => navigate('EditProfile')}
+        />
+        <ListRow
+          icon="home-outline"
+          label="Home town"
+          value={user.homeTown ? formatTownName(user.homeTown) : 'Not set'}
+          onPress={() => navigate('EditProfile')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
