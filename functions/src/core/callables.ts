@@ -38,7 +38,7 @@ function parseRequest<Schema extends z.ZodType>(schema: Schema, data: unknown): 
 }
 
 /** Google's front end appends the peer's address; earlier entries come from the client. */
-function getIpAddress(request: Request): string {
+export function getIpAddress(request: Request): string {
   const forwardedAddress = request.get('x-forwarded-for')?.split(',').at(-1)?.trim();
   return forwardedAddress ?? request.ip ?? 'unknown';
 }
