@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addLocalDays, type LocalDate, listLocalDates, localDateSchema } from '../time/localDate';
 import { getZonedTime } from '../time/zonedTime';
+import { RATINGS, type Rating } from './report';
 
 export const HISTORY_DAY_COUNT = 7;
 
@@ -29,4 +30,9 @@ export function getRatingHistory(
     const storedRating = storedRatings.find((dailyRating) => dailyRating.date === date);
     return storedRating ?? { date, reportCount: 0, averageRating: null };
   });
+}
+
+/** Returns the rating nearest to the day's mean, or null for a day without reports. */
+export function getRoundedRating({ averageRating }: DailyRating): Rating | null {
+  return RATINGS.find((rating) => rating === Math.round(averageRating ?? 0)) ?? null;
 }

@@ -4,6 +4,7 @@ import { documentIdSchema } from '../fields/documentId';
 import { epochMsSchema } from '../fields/timestamps';
 import { contentStatusSchema } from '../moderation/contentStatus';
 import { photoUrlSchema } from '../photos/photoUrl';
+import type { Surface } from '../rinks/rink';
 
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 export const ratingSchema = z.literal(RATINGS, 'Choose a rating.');
@@ -38,3 +39,9 @@ export const reportSchema = z.object({
   createdAt: epochMsSchema,
 });
 export type Report = z.infer<typeof reportSchema>;
+
+/** The sub-statuses that the form offers. Only ice can be slushy or soft. */
+export const SUB_STATUSES_BY_SURFACE: Record<Surface, SubStatus[]> = {
+  ice: subStatusSchema.options,
+  roller: subStatusSchema.exclude(['slushy', 'soft']).options,
+};

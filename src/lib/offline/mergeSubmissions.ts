@@ -20,6 +20,11 @@ type SharedFields = Pick<
   'id' | 'rinkId' | 'rinkName' | 'userId' | 'authorName' | 'status' | 'createdAt'
 >;
 
+/** Returns true when the server has not accepted the item as it is shown. */
+export function isUnposted({ submission }: ListedReport | ListedReview): boolean {
+  return submission !== undefined && submission.status !== 'sent';
+}
+
 function isRecentlySent({ status, statusChangedAt }: QueuedSubmission, now: number): boolean {
   return status === 'sent' && now - statusChangedAt < LISTENER_MAX_LAG_MS;
 }

@@ -1,16 +1,38 @@
 import { APP_PATHS } from '@fresh-sheet/domain/links/appPaths';
+import type { ReviewFormValues } from '@fresh-sheet/domain/reviews/reviewContracts';
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RootStack } from '@/navigation/rootStack';
+import { FORM_SCREEN_OPTIONS } from '@/navigation/screenOptions';
+import { MyReviewsScreen } from '@/screens/reviews/MyReviewsScreen';
+import { ReviewFormScreen } from '@/screens/reviews/ReviewFormScreen';
+import { ReviewsScreen } from '@/screens/reviews/ReviewsScreen';
 
 export type ReviewRouteParams = {
   Reviews: { rinkId: string };
-  ReviewForm: { rinkId: string };
+  ReviewForm: { rinkId: string; initialValues?: ReviewFormValues };
   MyReviews: undefined;
 };
 
-export const REVIEW_ROUTE_PATHS: PathConfigMap<ReviewRouteParams> = { Reviews: APP_PATHS.reviews };
+export const REVIEW_ROUTE_PATHS: PathConfigMap<ReviewRouteParams> = {
+  Reviews: APP_PATHS.reviews,
+  MyReviews: 'my/reviews',
+};
 
 export function renderReviewRoutes(): ReactElement {
-  return <RootStack.Group>{null}</RootStack.Group>;
+  return (
+    <RootStack.Group>
+      <RootStack.Screen name="Reviews" component={ReviewsScreen} options={{ title: 'Reviews' }} />
+      <RootStack.Screen
+        name="ReviewForm"
+        component={ReviewFormScreen}
+        options={{ ...FORM_SCREEN_OPTIONS, title: 'Write a review' }}
+      />
+      <RootStack.Screen
+        name="MyReviews"
+        component={MyReviewsScreen}
+        options={{ title: 'My reviews' }}
+      />
+    </RootStack.Group>
+  );
 }

@@ -1,0 +1,64 @@
+import { getRatingHistory } from '@fresh-sheet/domain/reports/dailyRatings';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { SURFACE_NOUNS } from '@fresh-sheet/domain/rinks/rinkLabels';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { UnloadedCard } from '@/components/submissions/UnloadedCard';
+import { Banner } from '@/components/ui/Banner';
+import { Section } from '@/components/ui/Section';
+import { useNow } from '@/hooks/core/useNow';
+import { useListedReports } from '@/hooks/reports/useListedReports';
+import { useOpenReportForm } from '@/hooks/reports/useOpenReportForm';
+import { useRinkSummary } from '@/hooks/summaries/useRinkSummary';
+import { LatestReportCard } from './LatestReportCard';
+
+const SECTION_TITLES = { ice: 'Ice right now', roller: 'Surface right now' };
+
+interface IceNowSectionProps {
+  rink: Pick<Rink, 'id' | 'name' | 'surface' | 'timeZone'>;
+}
+
+/** The latest report on Rink detail. */
+export function IceNowSection({ rink }: IceNowSectionProps): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const openReportForm = useOpenReportForm(rink);
+  const summaryQuery = useRinkSummary(rink.id);
+  const { latestReport, dailyRatings = [] } = summaryQuery.data ?? {};
+  const storedReports = useMemo(() => (latestReport ? [latestReport] : []), [latestReport]);
+  const [report] = useListedReports(storedReports, rink.id);
+  const title = SECTION_TITLES[rink.surface];
+
+  function openReports(): void {
+    navigation.navigate('Reports', { rinkId: rink.id });
+  }
+
+  if (report) {
+    const today = getRatingHistory(dailyRatings, now, rink.timeZone).at(-1);
+    return (
+      <Section title={title} action={{ label: 'All reports', onPress: openReports }}>
+        <LatestReportCard
+          report={report}
+          todayReportCount={today?.reportCount ?? 0}
+          onPress={openReports}
+        />
+      </Section>
+    );
+  }
+
+  return (
+    <Section title={title}>
+      {summaryQuery.data === undefined ? (
+        <UnloadedCard subject="reports" query={summaryQuery} />
+      ) : (
+        <Banner
+          variant="neutral"
+          icon="megaphone-outline"
+          title="No reports yet"
+          message={`Here now? Tell other skaters how the ${SURFACE_NOUNS[rink.surface]} is.`}
+          action={{ label: 'File the first report', onPress: openReportForm }}
+        />
+      )}
+    </Section>
+  );
+}

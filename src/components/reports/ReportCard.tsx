@@ -1,0 +1,59 @@
+import { getAuthorLabel } from '@fresh-sheet/domain/accounts/author';
+import { getConditionLabel, getReportCondition } from '@fresh-sheet/domain/reports/condition';
+import type { ReactElement } from 'react';
+import { ContributionHeader } from '@/components/submissions/ContributionHeader';
+import { ContributionNotice } from '@/components/submissions/ContributionNotice';
+import { RinkLink } from '@/components/submissions/RinkLink';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ConditionMarker } from '@/components/ui/ConditionMarker';
+import { useReportMenuActions } from '@/hooks/reports/useReportMenuActions';
+import { useIsOwnContent } from '@/hooks/submissions/useIsOwnContent';
+import type { ListedReport } from '@/lib/offline/mergeSubmissions';
+import { QueuedReportPhoto, ReportPhoto } from './ReportPhoto';
+import { ReportTags } from './ReportTags';
+
+interface ReportCardProps {
+  report: ListedReport;
+  hasRinkLink?: boolean;
+}
+
+export function ReportCard({ report, hasRinkLink = false }: ReportCardProps): ReactElement {
+  const isOwnReport = useIsOwnContent(report);
+  const menuActions = useReportMenuActions(report);
+  const { rinkId, rinkName, note, photoUrl, submission } = report;
+  const condition = getReportCondition(report);
+  const conditionLabel = getConditionLabel(condition);
+
+  return (
+    // A recycled list cell must not keep the previous report's menu or photo viewer open.
+    <Card key={report.id}>
+      {hasRinkLink && <RinkLink rinkId={rinkId} rinkName={rinkName} />}
+      <ContributionHeader
+        leading={<ConditionMarker condition={condition} size="medium" />}
+        postedAt={report.observedAt}
+        submission={submission}
+        menuTitle={isOwnReport ? 'Your report' : `Report by ${getAuthorLabel(report)}`}
+        menuActions={menuActions}
+      >
+        <AppText
+          role="heading"
+          aria-label={`${conditionLabel}, ${report.rating} of 5`}
+          variant="rowTitle"
+        >
+          {conditionLabel}
+        </AppText>
+        <AppText variant="secondary" color="foregroundMuted" numberOfLines={1}>
+          {isOwnReport ? 'You' : getAuthorLabel(report)}
+        </AppText>
+      </ContributionHeader>
+      <ReportTags report={report} />
+      {note ? <AppText>{note}</AppText> : null}
+      {photoUrl && (
+        <ReportPhoto photoUrl={photoUrl} rinkName={rinkName} menuActions={menuActions} />
+      )}
+      {submission?.hasPhoto && <QueuedReportPhoto submission={submission} />}
+      <ContributionNotice contribution={report} />
+    </Card>
+  );
+}

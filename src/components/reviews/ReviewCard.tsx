@@ -1,0 +1,70 @@
+import { getAuthorLabel } from '@fresh-sheet/domain/accounts/author';
+import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
+import { formatLocalDate } from '@fresh-sheet/domain/time/timeFormat';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ContributionHeader } from '@/components/submissions/ContributionHeader';
+import { ContributionNotice } from '@/components/submissions/ContributionNotice';
+import { RinkLink } from '@/components/submissions/RinkLink';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { useReviewMenuActions } from '@/hooks/reviews/useReviewMenuActions';
+import { useIsOwnContent } from '@/hooks/submissions/useIsOwnContent';
+import type { ListedReview } from '@/lib/offline/mergeSubmissions';
+import { ManagerReply } from './ManagerReply';
+import { StarRow } from './StarRow';
+
+function formatReviewDetails(review: ListedReview): string {
+  return joinDetails(
+    review.visitedOn && `Visited ${formatLocalDate(review.visitedOn, 'MMM d, yyyy')}`,
+    review.updatedAt > review.createdAt && 'Edited',
+    review.isByManager && 'Not counted: the author now manages this rink',
+  );
+}
+
+interface ReviewCardProps extends PropsWithChildren {
+  review: ListedReview;
+  hasRinkLink?: boolean;
+}
+
+/** A review with its manager's reply. `children` go at the foot of the card. */
+export function ReviewCard({
+  review,
+  hasRinkLink = false,
+  children,
+}: ReviewCardProps): ReactElement {
+  const isOwnReview = useIsOwnContent(review);
+  const menuActions = useReviewMenuActions(review);
+  const authorLabel = getAuthorLabel(review);
+  const details = formatReviewDetails(review);
+
+  return (
+    // A recycled list cell must not keep the previous review's menu open.
+    <Card key={review.id}>
+      {hasRinkLink && <RinkLink rinkId={review.rinkId} rinkName={review.rinkName} />}
+      <ContributionHeader
+        leading={<Avatar name={authorLabel} size="small" />}
+        postedAt={review.createdAt}
+        submission={review.submission}
+        menuTitle={isOwnReview ? 'Your review' : `Review by ${authorLabel}`}
+        menuActions={menuActions}
+      >
+        <AppText role="heading" variant="rowTitle" numberOfLines={1}>
+          {isOwnReview ? 'You' : authorLabel}
+        </AppText>
+        <StarRow rating={review.stars} />
+      </ContributionHeader>
+      <AppText selectable={isOwnReview}>{review.body}</AppText>
+      {details ? (
+        <AppText variant="secondary" color="foregroundMuted">
+          {details}
+        </AppText>
+      ) : null}
+      <ContributionNotice contribution={review} />
+      {review.managerReply ? (
+        <ManagerReply text={review.managerReply} replyAt={review.replyAt} />
+      ) : null}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReviewFormValues } from '@fresh-sheet/domain/reviews/reviewContracts';
+import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { DateField } from '@/components/ui/DateField';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { useNow } from '@/hooks/core/useNow';
+
+interface VisitDateFieldProps {
+  control: Control<ReviewFormValues>;
+  timeZone: string;
+}
+
+export function VisitDateField({ control, timeZone }: VisitDateFieldProps): ReactElement {
+  const { field } = useController({ control, name: 'visitedOn' });
+  const today = getZonedTime(useNow(), timeZone).date;
+
+  return (
+    <View>
+      <DateField
+        label="Visit date (optional)"
+        value={field.value ?? null}
+        maxDate={today}
+        onChange={field.onChange}
+      />
+      <LinkButton
+        label={field.value ? 'Remove date' : 'I went today'}
+        onPress={() => field.onChange(field.value ? null : today)}
+        style={styles.shortcut}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: { alignSelf: 'flex-start' },
+});

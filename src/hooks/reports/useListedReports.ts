@@ -1,0 +1,22 @@
+import type { Report } from '@fresh-sheet/domain/reports/report';
+import { useMemo } from 'react';
+import { useNow } from '@/hooks/core/useNow';
+import { useQueuedSubmissions } from '@/hooks/submissions/useQueuedSubmissions';
+import { type ListedReport, mergeQueuedReports } from '@/lib/offline/mergeSubmissions';
+
+/**
+ * Returns what this user sees of `storedReports`, with their queued reports for `rinkId` (or for
+ * every rink) added. Every report on screen passes through here.
+ */
+export function useListedReports(
+  storedReports: Report[] | undefined,
+  rinkId?: string,
+): ListedReport[] {
+  const now = useNow();
+  const submissions = useQueuedSubmissions(rinkId);
+
+  return useMemo(
+    () => mergeQueuedReports(storedReports ?? [], submissions, now),
+    [storedReports, submissions, now],
+  );
+}

@@ -1,0 +1,22 @@
+import type { Review } from '@fresh-sheet/domain/reviews/review';
+import { useMemo } from 'react';
+import { useNow } from '@/hooks/core/useNow';
+import { useQueuedSubmissions } from '@/hooks/submissions/useQueuedSubmissions';
+import { type ListedReview, mergeQueuedReviews } from '@/lib/offline/mergeSubmissions';
+
+/**
+ * Returns what this user sees of `storedReviews`, with their queued reviews for `rinkId` (or for
+ * every rink) added. Every review on screen passes through here.
+ */
+export function useListedReviews(
+  storedReviews: Review[] | undefined,
+  rinkId?: string,
+): ListedReview[] {
+  const now = useNow();
+  const submissions = useQueuedSubmissions(rinkId);
+
+  return useMemo(
+    () => mergeQueuedReviews(storedReviews ?? [], submissions, now),
+    [storedReviews, submissions, now],
+  );
+}

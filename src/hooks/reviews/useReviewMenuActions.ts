@@ -1,0 +1,31 @@
+import { deleteReviewContract } from '@fresh-sheet/domain/reviews/reviewContracts';
+import { useNavigation } from '@react-navigation/native';
+import type { MenuAction } from '@/components/ui/MenuButton';
+import { useCallable } from '@/hooks/core/useCallable';
+import { useIsOwnContent } from '@/hooks/submissions/useIsOwnContent';
+import { useRemovalActions } from '@/hooks/submissions/useRemovalActions';
+import { useSubmissionQueue } from '@/hooks/submissions/useSubmissionQueue';
+import { isUnposted, type ListedReview } from '@/lib/offline/mergeSubmissions';
+
+/** Returns the actions in the menu of a review, which also covers its manager's reply. */
+export function useReviewMenuActions(review: ListedReview): MenuAction[] {
+  const { rinkId, stars, body, visitedOn } = review;
+  const navigation = useNavigation();
+  const isOwnReview = useIsOwnContent(review);
+  const { discard } = useSubmissionQueue();
+  const deletion = useCallable(deleteReviewContract);
+  const { deleteAction, discardAction } = useRemovalActions('review', {
+    deleteFromServer: () => deletion.mutateAsync({ rinkId }),
+    discardFromQueue: () => discard((item) => item.kind === 'review' && item.rinkId === rinkId),
+  });
+
+  if (!isOwnReview) return [];
+
+  const editAction: MenuAction = {
+    label: 'Edit review',
+    icon: 'create-outline',
+    onPress: () =>
+      navigation.navigate('ReviewForm', { rinkId, initialValues: { stars, body, visitedOn } }),
+  };
+  return [editAction, isUnposted(review) ? discardAction : deleteAction];
+}
