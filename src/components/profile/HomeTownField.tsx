@@ -1,0 +1,42 @@
+import type { ProfileFields } from '@fresh-sheet/domain/accounts/accountContracts';
+import { formatTownName, type Town } from '@fresh-sheet/domain/geo/town';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { TownPickerModal } from '@/components/search/TownPickerModal';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { SelectField } from '@/components/ui/SelectField';
+
+const NO_HOME = { homeTown: null, homeLat: null, homeLng: null };
+
+interface HomeTownFieldProps {
+  value: ProfileFields['home'];
+  onChange: (home: ProfileFields['home']) => void;
+}
+
+export function HomeTownField({ value: { homeTown }, onChange }: HomeTownFieldProps): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectTown({ city, region, lat, lng }: Town): void {
+    onChange({ homeTown: { city, region }, homeLat: lat, homeLng: lng });
+  }
+
+  return (
+    <View>
+      <SelectField
+        label="Home town"
+        hint="We show rinks and games near it when your location is off."
+        icon="home-outline"
+        placeholder="Choose a town"
+        valueText={homeTown && formatTownName(homeTown)}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {homeTown && <LinkButton label="Remove home town" onPress={() => onChange(NO_HOME)} />}
+      <TownPickerModal
+        title="Home town"
+        isOpen={isPickerOpen}
+        onSelect={selectTown}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </View>
+  );
+}
