@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { epochMsSchema } from '../fields/timestamps';
+
+/** Raise it when `shardPayload.ts` changes other than by appending a column or an amenity. */
+export const DIRECTORY_FORMAT_VERSION = 1;
+
+export const DIRECTORY_MANIFEST_ID = 'manifest';
+
+/** `directoryShards/manifest`: one read tells a phone which shards have changed. */
+export const directoryManifestSchema = z.object({
+  id: z.literal(DIRECTORY_MANIFEST_ID),
+  /** The `hash` of every current shard, keyed by shard id. */
+  shardHashes: z.record(z.string(), z.string()),
+  updatedAt: epochMsSchema,
+});
+export type DirectoryManifest = z.infer<typeof directoryManifestSchema>;
+
+/** `directoryShards/{id}`. */
+export const directoryShardSchema = z.object({
+  id: z.string(),
+  formatVersion: z.literal(DIRECTORY_FORMAT_VERSION),
+  /** A digest of `payload`. */
+  hash: z.string(),
+  /** The output of `encodeShardPayload`. */
+  payload: z.string(),
+});
+export type DirectoryShard = z.infer<typeof directoryShardSchema>;

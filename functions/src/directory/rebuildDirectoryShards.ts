@@ -1,0 +1,48 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import {
+  buildDirectoryRink,
+  type DirectoryRink,
+} from '@fresh-sheet/domain/directory/directoryRink';
+import { getAverageRating, starCountsSchema } from '@fresh-sheet/domain/reviews/starCounts';
+import type { Firestore } from 'firebase-admin/firestore';
+import { buildShards } from './buildShards';
+import { parseActiveRink } from './parseActiveRink';
+import { replaceShards } from './replaceShards';
+
+interface RebuildResult {
+  rinkCount: number;
+  shardCount: number;
+  writtenShardCount: number;
+}
+
+async function readAverageRatings(db: Firestore): Promise<Map<string, number | null>> {
+  const summaries = await db.collection(COLLECTIONS.rinkSummaries).select('starCounts').get();
+  return new Map(
+    summaries.docs.map((summary) => {
+      const starCounts = starCountsSchema.safeParse(summary.get('starCounts')).data;
+      return [summary.id, starCounts ? getAverageRating(starCounts) : null];
+    }),
+  );
+}
+
+async function readDirectoryRinks(db: Firestore): Promise<DirectoryRink[]> {
+  const [rinks, averageRatings] = await Promise.all([
+    db.collection(COLLECTIONS.rinks).where('status', '==', 'active').get(),
+    readAverageRatings(db),
+  ]);
+  return rinks.docs
+    .flatMap((snapshot) => parseActiveRink(snapshot) ?? [])
+    .map((rink) => buildDirectoryRink(rink, averageRatings.get(rink.id) ?? null));
+}
+
+/** Derives every shard from the rinks and their summaries. Unchanged shards are not written. */
+export async function rebuildDirectoryShards(db: Firestore, now: number): Promise<RebuildResult> {
+  let totals = { rinkCount: 0, shardCount: 0 };
+  const writtenShardCount = await replaceShards(db, now, async (shardIds) => {
+    const rinks = await readDirectoryRinks(db);
+    const newShards = buildShards(rinks);
+    totals = { rinkCount: rinks.length, shardCount: newShards.length };
+    return { oldShardIds: shardIds, newShards };
+  });
+  return { ...totals, writtenShardCount };
+}

@@ -1,0 +1,50 @@
+import { isDeepStrictEqual } from 'node:util';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { buildDirectoryRink } from '@fresh-sheet/domain/directory/directoryRink';
+import { directoryShardSchema } from '@fresh-sheet/domain/directory/directoryShard';
+import { decodeShardPayload } from '@fresh-sheet/domain/directory/shardPayload';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { buildShards, getShardPath, ROOT_SHARD_ID } from './buildShards';
+import { isBulkWrite } from './bulkWrite';
+import { parseActiveRink } from './parseActiveRink';
+import { replaceShards, type ShardReplacement } from './replaceShards';
+
+/** Returns true when a write to a rink changed its directory row. It reads no document. */
+export function isDirectoryChange(before: DocumentSnapshot, after: DocumentSnapshot): boolean {
+  if (isBulkWrite(before.data(), after.data())) return false;
+  const [rowBefore, rowAfter] = [before, after]
+    .map(parseActiveRink)
+    .map((rink) => rink && buildDirectoryRink(rink, null));
+  return !isDeepStrictEqual(rowBefore, rowAfter);
+}
+
+async function planRinkUpdate(
+  db: Firestore,
+  rinkId: string,
+  shardIds: string[],
+): Promise<ShardReplacement> {
+  const shardId = shardIds.find((id) => getShardPath(rinkId).startsWith(id)) ?? ROOT_SHARD_ID;
+  const [shardSnapshot, rinkSnapshot] = await Promise.all([
+    db.collection(COLLECTIONS.directoryShards).doc(shardId).get(),
+    db.collection(COLLECTIONS.rinks).doc(rinkId).get(),
+  ]);
+  const shard = directoryShardSchema.safeParse(shardSnapshot.data()).data;
+  // Overwriting an unreadable shard would drop its other rinks. The next rebuild replaces it.
+  if (shardSnapshot.exists && !shard) return { oldShardIds: [], newShards: [] };
+
+  const listedRinks = shard ? decodeShardPayload(shard.payload) : [];
+  const averageRating = listedRinks.find(({ id }) => id === rinkId)?.averageRating ?? null;
+  const updatedRinks = listedRinks.filter(({ id }) => id !== rinkId);
+  const rink = parseActiveRink(rinkSnapshot);
+  if (rink) updatedRinks.push(buildDirectoryRink(rink, averageRating));
+  return { oldShardIds: [shardId], newShards: buildShards(updatedRinks, shardId) };
+}
+
+/** Brings the one shard that holds `rinkId` up to date with the rink's current state. */
+export async function syncDirectoryRink(db: Firestore, rinkId: string, now: number): Promise<void> {
+  const writtenShardCount = await replaceShards(db, now, (shardIds) =>
+    planRinkUpdate(db, rinkId, shardIds),
+  );
+  // If the rink changed back before that commit, its other trigger saw nothing to write.
+  if (writtenShardCount > 0) await syncDirectoryRink(db, rinkId, now);
+}
