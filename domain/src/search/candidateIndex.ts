@@ -1,0 +1,91 @@
+import { getCanonicalWord } from './searchWords';
+import { buildVocabulary, findMatchingWords, type Vocabulary } from './vocabulary';
+
+const MATCH_SCORES = { wholeName: 4, partialName: 3, wholeLocation: 2, partialLocation: 1 };
+
+/** A shorter query word is more likely the start of a word than a whole one. */
+const MIN_WHOLE_WORD_LENGTH = 3;
+
+export interface IndexedWords {
+  nameWords: string[];
+  locationWords: string[];
+}
+
+/** For each field, the indexes of the entries that have one word in that field. */
+type Postings = Record<keyof IndexedWords, number[]>;
+
+/** An inverted index from words to the entries that contain them. */
+export interface CandidateIndex {
+  entryCount: number;
+  postingsByWord: Map<string, Postings>;
+  vocabulary: Vocabulary;
+}
+
+interface ScoredPostings {
+  entryIndexes: number[];
+  score: number;
+}
+
+export function buildCandidateIndex(entries: IndexedWords[]): CandidateIndex {
+  const postingsByWord = new Map<string, Postings>();
+
+  function addPosting(word: string, field: keyof IndexedWords, entryIndex: number): void {
+    let postings = postingsByWord.get(word);
+    if (!postings) {
+      postings = { nameWords: [], locationWords: [] };
+      postingsByWord.set(word, postings);
+    }
+    postings[field].push(entryIndex);
+
+    const canonicalWord = getCanonicalWord(word);
+    if (canonicalWord !== word) addPosting(canonicalWord, field, entryIndex);
+  }
+
+  entries.forEach(({ nameWords, locationWords }, entryIndex) => {
+    for (const word of nameWords) addPosting(word, 'nameWords', entryIndex);
+    for (const word of locationWords) addPosting(word, 'locationWords', entryIndex);
+  });
+  const vocabulary = buildVocabulary([...postingsByWord.keys()]);
+  return { entryCount: entries.length, postingsByWord, vocabulary };
+}
+
+/** Returns the entries that match `queryWord`, highest score first. */
+function listScoredPostings(index: CandidateIndex, queryWord: string): ScoredPostings[] {
+  const partialWords = findMatchingWords(index.vocabulary, queryWord);
+  const wholeWords = queryWord.length < MIN_WHOLE_WORD_LENGTH ? [] : [getCanonicalWord(queryWord)];
+
+  function scoreWords(words: string[], field: keyof IndexedWords, score: number): ScoredPostings[] {
+    return words.map((word) => ({
+      entryIndexes: index.postingsByWord.get(word)?.[field] ?? [],
+      score,
+    }));
+  }
+
+  return [
+    ...scoreWords(wholeWords, 'nameWords', MATCH_SCORES.wholeName),
+    ...scoreWords(partialWords, 'nameWords', MATCH_SCORES.partialName),
+    ...scoreWords(wholeWords, 'locationWords', MATCH_SCORES.wholeLocation),
+    ...scoreWords(partialWords, 'locationWords', MATCH_SCORES.partialLocation),
+  ];
+}
+
+/** Adds each entry's best score in `matches` to its previous score, and zeroes all other entries. */
+function intersectScores(previousScores: Uint16Array, matches: ScoredPostings[]): Uint16Array {
+  const scores = new Uint16Array(previousScores.length);
+  for (const { entryIndexes, score } of matches) {
+    for (const entryIndex of entryIndexes) {
+      const previousScore = previousScores[entryIndex];
+      if (previousScore && !scores[entryIndex]) scores[entryIndex] = previousScore + score;
+    }
+  }
+  return scores;
+}
+
+/** Returns a score for each entry: higher is better, and 0 unless it matches every query word. */
+export function scoreEntries(index: CandidateIndex, queryWords: string[]): Uint16Array {
+  let scores: Uint16Array = new Uint16Array(index.entryCount).fill(1);
+  for (const queryWord of queryWords) {
+    scores = intersectScores(scores, listScoredPostings(index, queryWord));
+  }
+  return scores;
+}

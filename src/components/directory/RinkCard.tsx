@@ -1,0 +1,98 @@
+import type { DirectoryRink } from '@fresh-sheet/domain/directory/directoryRink';
+import type { Condition } from '@fresh-sheet/domain/reports/condition';
+import { ACCESS_LABELS, formatRinkType } from '@fresh-sheet/domain/rinks/rinkLabels';
+import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SPACING } from '@/constants/spacing';
+import { useTheme } from '@/lib/providers/ThemeProvider';
+import { ConditionLine, HoursLine, TownLine } from './RinkCardLines';
+import { RinkThumbnail } from './RinkThumbnail';
+
+const THUMBNAIL_SIZES = { regular: 84, compact: 60 };
+/** Below this window width, divided by the font scale, the text needs the thumbnail's room. */
+const REGULAR_MIN_WIDTH = 360;
+
+interface RinkCardProps {
+  rink: DirectoryRink;
+  /** Null when the rink has no report. Undefined when that is not known: the town shows instead. */
+  condition?: Condition | null;
+  distanceText?: string | null;
+  onPress: (rinkId: string) => void;
+  /** A control at the card's right edge, such as the favorite button. */
+  accessory?: ReactNode;
+}
+
+export const RinkCard = memo(function RinkCard({
+  rink,
+  condition,
+  distanceText,
+  onPress,
+  accessory,
+}: RinkCardProps): ReactElement {
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < REGULAR_MIN_WIDTH;
+  const isConditionKnown = condition !== undefined;
+  const details = joinDetails(
+    formatRinkType(rink),
+    rink.access === 'private' && ACCESS_LABELS.private,
+    distanceText ?? (isConditionKnown && rink.city),
+  );
+  const ratingText = rink.averageRating?.toFixed(1);
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.card }]}>
+      <Touchable onPress={() => onPress(rink.id)} style={styles.content}>
+        <RinkThumbnail
+          rink={rink}
+          photoUrl={rink.photoUrl}
+          size={THUMBNAIL_SIZES[isCompact ? 'compact' : 'regular']}
+        />
+        <View style={styles.lines}>
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {rink.name}
+          </AppText>
+          <View style={styles.details}>
+            <AppText variant="secondary" color="foregroundMuted">
+              {details}
+            </AppText>
+            {ratingText ? (
+              <View style={styles.rating}>
+                <Icon name="star" size="xs" color="star" />
+                <AppText
+                  variant="secondary"
+                  color="foregroundMuted"
+                  aria-label={`${ratingText} stars`}
+                >
+                  {ratingText}
+                </AppText>
+              </View>
+            ) : null}
+          </View>
+          {isConditionKnown ? <ConditionLine condition={condition} /> : <TownLine rink={rink} />}
+          <HoursLine rink={rink} />
+        </View>
+      </Touchable>
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.card },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  lines: { flex: 1, gap: SPACING.xxs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  rating: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+  accessory: { marginLeft: -SPACING.md, paddingRight: SPACING.xs },
+});

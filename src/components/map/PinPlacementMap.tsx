@@ -1,0 +1,96 @@
+import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
+import { getDistanceKm } from '@fresh-sheet/domain/geo/distance';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ICON_SIZES, SPACING } from '@/constants/spacing';
+import { useRequestPosition } from '@/hooks/location/useRequestPosition';
+import { useUserLocation } from '@/hooks/location/useUserLocation';
+import { CONTINENT_CAMERA, ZOOM_LEVELS } from '@/lib/map/camera';
+import { useServices } from '@/lib/providers/ServicesProvider';
+import { useTheme } from '@/lib/providers/ThemeProvider';
+import type { MapViewHandle, MapViewport } from '@/lib/services/mapView';
+
+/** A map reports a center that is off by rounding even when nobody moved it. */
+const MIN_MOVE_KM = 0.001;
+
+interface PinPlacementMapProps {
+  /** Null opens on the continent. */
+  initialCenter: Coordinates | null;
+  initialZoom?: number;
+  /** Called each time the map comes to rest at a new center. */
+  onChange: (center: Coordinates) => void;
+}
+
+/** A map that the user moves under a fixed pin. It fills its parent. */
+export function PinPlacementMap({
+  initialCenter,
+  initialZoom = ZOOM_LEVELS.street,
+  onChange,
+}: PinPlacementMapProps): ReactElement {
+  const { MapView } = useServices();
+  const { colors, colorScheme } = useTheme();
+  const { position } = useUserLocation();
+  const requestPosition = useRequestPosition();
+  const camera = initialCenter ? { center: initialCenter, zoom: initialZoom } : CONTINENT_CAMERA;
+  const mapRef = useRef<MapViewHandle>(null);
+  const lastCenter = useRef(camera.center);
+
+  function handleViewportChange({ center }: MapViewport): void {
+    if (getDistanceKm(center, lastCenter.current) < MIN_MOVE_KM) return;
+    lastCenter.current = center;
+    onChange(center);
+  }
+
+  async function moveToUser(): Promise<void> {
+    const center = await requestPosition();
+    if (center) mapRef.current?.moveCamera({ center, zoom: ZOOM_LEVELS.street }, 0);
+  }
+
+  if (!MapView) {
+    return (
+      <View style={[styles.notice, { backgroundColor: colors.card }]}>
+        <Icon name="map-outline" size="xl" color="foregroundMuted" />
+        <AppText color="foregroundMuted">The map isn't available.</AppText>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.frame}>
+      <MapView
+        ref={mapRef}
+        colorScheme={colorScheme}
+        initialCamera={camera}
+        userPosition={position}
+        onViewportChange={handleViewportChange}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.pin]}>
+        <Icon name="location" size="xxl" color="link" />
+      </View>
+      <IconButton
+        icon="navigate"
+        label="Move the pin to my location"
+        variant="floating"
+        color="link"
+        onPress={moveToUser}
+        style={styles.locateButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  notice: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  // The padding puts the tip of the pin, not its middle, on the center of the map.
+  pin: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: ICON_SIZES.xxl,
+    pointerEvents: 'none',
+  },
+  locateButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
+});
