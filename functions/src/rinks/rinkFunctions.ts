@@ -1,6 +1,13 @@
+import { addRinkContract, geocodeAddressContract } from '@fresh-sheet/domain/rinks/rinkContracts';
+import { createUserCallable } from '../core/callables';
 import type { FunctionGroup } from '../core/functionGroup';
 import type { ServerContext } from '../core/serverContext';
+import { geocodeAddress } from '../geocoding/geocodeAddress';
+import { addRink } from './addRink';
 
-export function createRinkFunctions(_context: ServerContext): FunctionGroup {
-  return {};
+export function createRinkFunctions(context: ServerContext): FunctionGroup {
+  return {
+    addRink: createUserCallable(context, addRinkContract, addRink),
+    geocodeAddress: createUserCallable(context, geocodeAddressContract, geocodeAddress),
+  };
 }

@@ -1,0 +1,77 @@
+import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
+import { DAY_MS, SECOND_MS } from '@fresh-sheet/domain/time/durations';
+import { geocodeAddress } from '@fresh-sheet/functions/geocoding/geocodeAddress';
+import { createIsolatedDb } from '../support/adminClient';
+import { buildUser } from '../support/builders';
+import { createTestContext, type TestServerContext } from '../support/serverContext';
+
+const DULUTH = { lat: 46.78, lng: -92.1 };
+
+const geocode = jest.fn<Promise<Coordinates | null>, [string]>();
+let context: TestServerContext;
+
+function lookUpAddress(address: string, user = buildUser()): Promise<Coordinates> {
+  return geocodeAddress(context, user, { address, town: 'Duluth, MN' });
+}
+
+beforeEach(() => {
+  geocode.mockReset().mockResolvedValue(DULUTH);
+  context = createTestContext({ db: createIsolatedDb(), geocoder: { geocode } });
+});
+
+describe('geocodeAddress', () => {
+  it('answers a repeated address from the cache, whatever its case and spacing', async () => {
+    await lookUpAddress('12 Lake Ave');
+
+    await expect(lookUpAddress('12  LAKE ave')).resolves.toEqual(DULUTH);
+    expect(geocode.mock.calls).toEqual([['12 Lake Ave, Duluth, MN']]);
+  });
+
+  it('asks the geocoder again after 30 days', async () => {
+    await lookUpAddress('12 Lake Ave');
+    context.clock.advance(30 * DAY_MS);
+
+    await lookUpAddress('12 Lake Ave');
+
+    expect(geocode).toHaveBeenCalledTimes(2);
+  });
+
+  it('refuses an address with no match', async () => {
+    geocode.mockResolvedValue(null);
+
+    await expect(lookUpAddress('1 Nowhere Rd')).rejects.toMatchObject({
+      details: { errorCode: 'address_not_found' },
+    });
+  });
+
+  it('refuses on a geocoder failure without caching it', async () => {
+    geocode.mockRejectedValueOnce(new Error('geocoder responded with HTTP status 503'));
+
+    await expect(lookUpAddress('12 Lake Ave')).rejects.toMatchObject({
+      details: { errorCode: 'geocoder_unavailable' },
+    });
+    context.clock.advance(SECOND_MS);
+    await expect(lookUpAddress('12 Lake Ave')).resolves.toEqual(DULUTH);
+  });
+
+  it('sends at most one request a second over all users', async () => {
+    await lookUpAddress('12 Lake Ave');
+
+    await expect(lookUpAddress('14 Lake Ave')).rejects.toMatchObject({
+      details: { errorCode: 'geocoder_unavailable' },
+    });
+    expect(geocode).toHaveBeenCalledTimes(1);
+  });
+
+  it("refuses a user's 21st uncached address in an hour", async () => {
+    const user = buildUser();
+    for (let streetNumber = 1; streetNumber <= 20; streetNumber++) {
+      await lookUpAddress(`${streetNumber} Lake Ave`, user);
+      context.clock.advance(SECOND_MS);
+    }
+
+    await expect(lookUpAddress('21 Lake Ave', user)).rejects.toMatchObject({
+      details: { errorCode: 'rate_limited' },
+    });
+  });
+});
