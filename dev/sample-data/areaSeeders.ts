@@ -1,7 +1,16 @@
 import type { ServerContext } from '@fresh-sheet/functions/core/serverContext';
 import type { Sample } from './sample';
+import { seedClaims } from './seedClaims';
+import { seedFavorites } from './seedFavorites';
+import { seedMetrics } from './seedMetrics';
+import { seedRinkRequests } from './seedRinkRequests';
 
 type AreaSeeder = (context: ServerContext, sample: Sample, now: number) => Promise<void>;
 
 /** Run in this order at every start. Each overwrites only its own documents, under stable ids. */
-export const AREA_SEEDERS: AreaSeeder[] = [];
+export const AREA_SEEDERS: AreaSeeder[] = [
+  seedFavorites,
+  seedClaims,
+  seedRinkRequests,
+  seedMetrics,
+];

@@ -1,4 +1,4 @@
-import type { Favorite } from '@fresh-sheet/domain/favorites/favorite';
+import { type Favorite, MAX_FAVORITE_COUNT } from '@fresh-sheet/domain/favorites/favorite';
 import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useStore } from 'jotai';
 import { useToast } from '@/hooks/core/useToast';
@@ -6,8 +6,15 @@ import { createFavoritesSource } from '@/lib/api/favorites';
 import { useServices } from '@/lib/providers/ServicesProvider';
 import { isConnectedAtom } from '@/lib/stores/device';
 
-const OFFLINE_MESSAGE = "You're offline, so your favorites weren't changed.";
-const FAILURE_MESSAGE = "We couldn't update your favorites. Try again.";
+class FavoriteLimitError extends Error {}
+
+function getFailureMessage(error: Error, isConnected: boolean): string {
+  if (error instanceof FavoriteLimitError) {
+    return `You can keep up to ${MAX_FAVORITE_COUNT} favorites. Remove one first.`;
+  }
+  if (!isConnected) return "You're offline, so your favorites weren't changed.";
+  return "We couldn't update your favorites. Try again.";
+}
 
 /** Commits `change` to `storedFavorite` and resolves to the result. Null means no favorite. */
 type FavoriteWriter<Change> = (
@@ -36,6 +43,9 @@ export function useFavoriteMutation<Change extends { userId: string }>(
     const favorites =
       queryClient.getQueryData<Favorite[]>(source.queryKey) ?? (await source.fetch());
     const storedFavorite = favorites.find((favorite) => favorite.rinkId === rinkId) ?? null;
+    if (!storedFavorite && favorites.length >= MAX_FAVORITE_COUNT) {
+      throw new FavoriteLimitError(`userId "${change.userId}" has ${favorites.length} favorites`);
+    }
     const savedFavorite = await writeFavorite(storedFavorite, change);
 
     queryClient.setQueryData<Favorite[]>(source.queryKey, (cachedFavorites = favorites) =>
@@ -50,7 +60,6 @@ export function useFavoriteMutation<Change extends { userId: string }>(
     // Mutations that share a scope run in order, so the last of several quick taps wins.
     scope: { id: `favorite:${rinkId}` },
     mutationFn: commitChange,
-    onError: () =>
-      showToast(store.get(isConnectedAtom) ? FAILURE_MESSAGE : OFFLINE_MESSAGE, 'error'),
+    onError: (error) => showToast(getFailureMessage(error, store.get(isConnectedAtom)), 'error'),
   });
 }

@@ -7,21 +7,17 @@ import {
 } from '@fresh-sheet/domain/favorites/favorite';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import {
-  collection,
   type DocumentReference,
   doc,
-  limit,
-  orderBy,
-  query,
   runTransaction,
   serverTimestamp,
   type Transaction,
-  where,
 } from 'firebase/firestore';
 import { buildPrivateKey } from '@/lib/offline/queryKeys';
 import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
 import type { FirebaseClient } from './firebaseClient';
 import { createListSource, type LiveSource } from './liveSource';
+import { buildOwnerQuery } from './ownerQuery';
 
 const WRITE_TIMEOUT_MS = 8 * SECOND_MS;
 
@@ -29,13 +25,11 @@ export function createFavoritesSource(
   firebase: FirebaseClient,
   uid: string,
 ): LiveSource<Favorite[]> {
-  const favoritesQuery = query(
-    collection(firebase.firestore, COLLECTIONS.favorites),
-    where('userId', '==', uid),
-    orderBy('createdAt', 'desc'),
-    limit(MAX_FAVORITE_COUNT),
+  return createListSource(
+    buildPrivateKey(uid, 'favorites'),
+    buildOwnerQuery(firebase, COLLECTIONS.favorites, uid, MAX_FAVORITE_COUNT),
+    favoriteSchema,
   );
-  return createListSource(buildPrivateKey(uid, 'favorites'), favoritesQuery, favoriteSchema);
 }
 
 /**

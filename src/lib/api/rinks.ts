@@ -1,14 +1,30 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { type Rink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
+import { type RinkRequest, rinkRequestSchema } from '@fresh-sheet/domain/rinks/rinkRequest';
 import { doc } from 'firebase/firestore';
-import { buildPublicKey } from '@/lib/offline/queryKeys';
+import { buildPrivateKey, buildPublicKey } from '@/lib/offline/queryKeys';
 import type { FirebaseClient } from './firebaseClient';
-import { createDocumentSource, type LiveSource } from './liveSource';
+import { createDocumentSource, createListSource, type LiveSource } from './liveSource';
+import { buildOwnerQuery } from './ownerQuery';
+
+const MAX_RINK_REQUEST_COUNT = 100;
 
 export function createRinkSource(
   firebase: FirebaseClient,
   rinkId: string,
 ): LiveSource<Rink | null> {
-  const reference = doc(firebase.firestore, COLLECTIONS.rinks, rinkId);
+  // A deep link can put a slash in `rinkId`, on which `doc` throws. Valid ids need no encoding.
+  const reference = doc(firebase.firestore, COLLECTIONS.rinks, encodeURIComponent(rinkId));
   return createDocumentSource(buildPublicKey('rink', rinkId), reference, rinkSchema);
+}
+
+export function createRinkRequestsSource(
+  firebase: FirebaseClient,
+  uid: string,
+): LiveSource<RinkRequest[]> {
+  return createListSource(
+    buildPrivateKey(uid, 'rinkRequests'),
+    buildOwnerQuery(firebase, COLLECTIONS.rinkRequests, uid, MAX_RINK_REQUEST_COUNT),
+    rinkRequestSchema,
+  );
 }

@@ -1,0 +1,86 @@
+import {
+  type ClaimForm,
+  claimFormSchema,
+  ROLE_STATEMENT_MAX_LENGTH,
+} from '@fresh-sheet/domain/claims/claimContracts';
+import { getErrorMessage } from '@fresh-sheet/domain/refusals/refusal';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { getWebsiteHost } from '@fresh-sheet/domain/rinks/website';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StepHeader } from '@/components/auth/StepHeader';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { useClaimMutations } from '@/hooks/claims/useClaimMutations';
+import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
+
+const EMPTY_FORM: ClaimForm = { roleStatement: '', businessEmail: '' };
+
+interface ClaimFormStepProps {
+  rink: Pick<Rink, 'id'> & Partial<Pick<Rink, 'hasManager' | 'website'>>;
+  initialValues?: ClaimForm;
+  onCodeSent: () => void;
+}
+
+export function ClaimFormStep({
+  rink,
+  initialValues: { roleStatement, businessEmail } = EMPTY_FORM,
+  onCodeSent,
+}: ClaimFormStepProps): ReactElement {
+  const { start } = useClaimMutations();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(claimFormSchema),
+    defaultValues: { roleStatement, businessEmail },
+  });
+  useDiscardGuard(formState.isDirty);
+  const sendCode = handleSubmit((values) =>
+    start.mutate({ ...values, rinkId: rink.id }, { onSuccess: onCodeSent }),
+  );
+  const domainName = rink.website ? getWebsiteHost(rink.website) : "the rink's own domain";
+
+  return (
+    <FormScreen
+      footer={
+        <ActionBar errorMessage={start.error && getErrorMessage(start.error)}>
+          <Button label="Send code" isLoading={start.isPending} onPress={sendCode} />
+        </ActionBar>
+      }
+    >
+      <StepHeader icon="shield-checkmark-outline" title="Do you run this rink?">
+        Keep its details and schedule current, answer reviews and see how many skaters look it up.
+        It's free.
+      </StepHeader>
+      {rink.hasManager && (
+        <Banner
+          icon="people-outline"
+          title="This rink already has a manager"
+          message="If a moderator approves your claim, it moves from them to you."
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="roleStatement"
+        label="Your role"
+        placeholder="I'm the facility manager and I look after ice bookings."
+        multiline
+        characterLimit={ROLE_STATEMENT_MAX_LENGTH}
+      />
+      <FormTextField
+        control={control}
+        name="businessEmail"
+        label="Business e-mail"
+        hint={`An address at ${domainName} is easiest to approve. Only moderators see it.`}
+        keyboardType="email-address"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={sendCode}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Amenity, Rink } from '@fresh-sheet/domain/rinks/rink';
+import { AMENITY_LABELS } from '@fresh-sheet/domain/rinks/rinkLabels';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Section } from '@/components/ui/Section';
+import { SPACING } from '@/constants/spacing';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+
+const AMENITY_ICONS: Record<Amenity, IconName> = {
+  lights: 'bulb-outline',
+  boards: 'tablet-landscape-outline',
+  nets: 'grid-outline',
+  skate_rental: 'pricetag-outline',
+  sharpening: 'construct-outline',
+  locker_rooms: 'shirt-outline',
+  pro_shop: 'storefront-outline',
+  parking: 'car-outline',
+  food: 'cafe-outline',
+  wheelchair_access: 'accessibility-outline',
+};
+
+/** An empty list means unknown rather than none, so the section is then left out. */
+export function AmenitiesSection({ amenities }: Pick<Rink, 'amenities'>): ReactElement | null {
+  const { fontScale } = useWindowDimensions();
+  const columnWidth = fontScale > COMPACT_MAX_FONT_SCALE ? '100%' : '50%';
+
+  if (amenities.length === 0) return null;
+
+  return (
+    <Section title="Amenities">
+      <Card style={styles.grid}>
+        {amenities.map((amenity) => (
+          <View key={amenity} style={[styles.amenity, { width: columnWidth }]}>
+            <Icon name={AMENITY_ICONS[amenity]} color="link" />
+            <AppText variant="control" style={styles.label}>
+              {AMENITY_LABELS[amenity]}
+            </AppText>
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, rowGap: SPACING.lg },
+  amenity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
+});

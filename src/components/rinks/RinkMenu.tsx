@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FavoriteOptionsRow } from '@/components/favorites/FavoriteOptionsRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
+import { useFavorite } from '@/hooks/favorites/useFavorite';
+import type { RinkDetail } from '@/hooks/rinks/useRinkDetail';
+
+/** The less frequent actions on a rink, at the foot of its screen. */
+export function RinkMenu({ rink }: { rink: RinkDetail }): ReactElement {
+  const navigation = useNavigation();
+  const requireSignIn = useRequireSignIn();
+  const favorite = useFavorite(rink.id);
+
+  function openClaim(): void {
+    requireSignIn({
+      description: `start your claim on ${rink.name}`,
+      run: () => navigation.navigate('Claim', { rinkId: rink.id }),
+    });
+  }
+
+  return (
+    <Section title="More">
+      <RowGroup>
+        {favorite && <FavoriteOptionsRow favorite={favorite} rinkName={rink.name} />}
+        <ListRow
+          icon="shield-checkmark-outline"
+          label="Claim this rink"
+          description={
+            rink.hasManager
+              ? 'Taken over here? Ask to manage it.'
+              : 'Work here? Manage its hours, photos and schedule for free.'
+          }
+          onPress={openClaim}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
