@@ -1,3 +1,5 @@
+import { foldText } from '../text/foldText';
+
 const CANONICAL_WORDS = new Map([
   ['st', 'saint'],
   ['ste', 'sainte'],
@@ -10,14 +12,8 @@ const CANONICAL_WORDS = new Map([
 
 /** Splits `text` into lower-case words without accents or punctuation. */
 export function splitWords(text: string): string[] {
-  const plainText = text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]|['‘’`]/g, '')
-    // Ligatures have no decomposed form.
-    .replaceAll('œ', 'oe')
-    .replaceAll('æ', 'ae');
-  return plainText.match(/[a-z0-9]+/g) ?? [];
+  const foldedText = foldText(text);
+  return foldedText === '' ? [] : foldedText.split(' ');
 }
 
 /** Returns one spelling for a word that has several: "saint" for "st", "center" for "centre". */

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { FLOATING_SHADOW } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { ConditionLine, HoursLine, TownLine } from './RinkCardLines';
@@ -24,6 +25,8 @@ interface RinkCardProps {
   onPress: (rinkId: string) => void;
   /** A control at the card's right edge, such as the favorite button. */
   accessory?: ReactNode;
+  /** For a card over the map, which keeps its name to one line. */
+  isFloating?: boolean;
 }
 
 export const RinkCard = memo(function RinkCard({
@@ -32,6 +35,7 @@ export const RinkCard = memo(function RinkCard({
   distanceText,
   onPress,
   accessory,
+  isFloating = false,
 }: RinkCardProps): ReactElement {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
@@ -45,7 +49,13 @@ export const RinkCard = memo(function RinkCard({
   const ratingText = rink.averageRating?.toFixed(1);
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.card }]}>
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: isFloating ? colors.floating : colors.card },
+        isFloating && styles.floating,
+      ]}
+    >
       <Touchable onPress={() => onPress(rink.id)} style={styles.content}>
         <RinkThumbnail
           rink={rink}
@@ -53,7 +63,7 @@ export const RinkCard = memo(function RinkCard({
           size={THUMBNAIL_SIZES[isCompact ? 'compact' : 'regular']}
         />
         <View style={styles.lines}>
-          <AppText variant="rowTitle" numberOfLines={2}>
+          <AppText variant="rowTitle" numberOfLines={isFloating ? 1 : 3}>
             {rink.name}
           </AppText>
           <View style={styles.details}>
@@ -84,6 +94,7 @@ export const RinkCard = memo(function RinkCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.card },
+  floating: { flexGrow: 1, boxShadow: FLOATING_SHADOW },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,4 @@
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
-import { getDistanceKm } from '@fresh-sheet/domain/geo/distance';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -8,13 +7,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ICON_SIZES, SPACING } from '@/constants/spacing';
 import { useRequestPosition } from '@/hooks/location/useRequestPosition';
 import { useUserLocation } from '@/hooks/location/useUserLocation';
-import { CONTINENT_CAMERA, ZOOM_LEVELS } from '@/lib/map/camera';
+import { CONTINENT_CAMERA, hasCameraMoved, ZOOM_LEVELS } from '@/lib/map/camera';
 import { useServices } from '@/lib/providers/ServicesProvider';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import type { MapViewHandle, MapViewport } from '@/lib/services/mapView';
-
-/** A map reports a center that is off by rounding even when nobody moved it. */
-const MIN_MOVE_KM = 0.001;
 
 interface PinPlacementMapProps {
   /** Null opens on the continent. */
@@ -36,12 +32,12 @@ export function PinPlacementMap({
   const requestPosition = useRequestPosition();
   const camera = initialCenter ? { center: initialCenter, zoom: initialZoom } : CONTINENT_CAMERA;
   const mapRef = useRef<MapViewHandle>(null);
-  const lastCenter = useRef(camera.center);
+  const lastCamera = useRef(camera);
 
-  function handleViewportChange({ center }: MapViewport): void {
-    if (getDistanceKm(center, lastCenter.current) < MIN_MOVE_KM) return;
-    lastCenter.current = center;
-    onChange(center);
+  function handleViewportChange(viewport: MapViewport): void {
+    if (!hasCameraMoved(lastCamera.current, viewport)) return;
+    lastCamera.current = viewport;
+    onChange(viewport.center);
   }
 
   async function moveToUser(): Promise<void> {

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DirectoryFallback } from '@/components/directory/DirectoryFallback';
 import { AppText } from '@/components/ui/AppText';
+import type { LabelledAction } from '@/components/ui/labelledAction';
 import { Section } from '@/components/ui/Section';
 import { GUTTER, SPACING } from '@/constants/spacing';
 
@@ -29,17 +30,18 @@ export function SearchResultList({ isReady, children }: SearchResultListProps): 
 
 interface SearchResultSectionProps {
   title: string;
+  action?: LabelledAction;
   children: ReactElement[];
 }
 
 /** Renders nothing when it has no rows. */
 export function SearchResultSection({
-  title,
   children,
+  ...sectionProps
 }: SearchResultSectionProps): ReactElement | null {
   if (children.length === 0) return null;
   return (
-    <Section title={title}>
+    <Section {...sectionProps}>
       <View style={styles.rows}>{children}</View>
     </Section>
   );

@@ -17,27 +17,31 @@ export type MapCamera = z.infer<typeof mapCameraSchema>;
 
 export const CONTINENT_CAMERA: MapCamera = { center: { lat: 46, lng: -93 }, zoom: 1.8 };
 
-/** The distance from the center of a phone's map to its side at zoom 0, at latitude 45. */
-const VIEW_RADIUS_KM_AT_ZOOM_0 = 10_000;
+/** From the center of a phone's map to its side, less a margin for pins. */
+const VIEW_RADIUS_PIXELS = 160;
+/** At latitude 45. */
+const KM_PER_PIXEL_AT_ZOOM_0 = 55;
+const VIEW_RADIUS_KM_AT_ZOOM_0 = VIEW_RADIUS_PIXELS * KM_PER_PIXEL_AT_ZOOM_0;
 
 /** Returns the approximate distance from the center of the map to its nearest edge. */
 export function getViewRadiusKm(zoom: number): number {
   return VIEW_RADIUS_KM_AT_ZOOM_0 / 2 ** zoom;
 }
 
-/** Returns the closest zoom, up to `maxZoom`, at which a map on `center` shows all `points`. */
-export function getFittingZoom(
-  center: Coordinates,
-  points: Coordinates[],
-  maxZoom: number,
-): number {
-  const radiusKm = Math.max(0, ...points.map((point) => getDistanceKm(center, point)));
-  return Math.min(maxZoom, Math.log2(VIEW_RADIUS_KM_AT_ZOOM_0 / radiusKm));
+export function getCityCamera({ lat, lng }: Coordinates): MapCamera {
+  return { center: { lat, lng }, zoom: ZOOM_LEVELS.city };
 }
 
 /** Returns a camera that shows all `points`, which must not be empty. */
 export function getFittingCamera(points: Coordinates[]): MapCamera {
   const { south, north, west, east } = getBounds(points);
   const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  return { center, zoom: getFittingZoom(center, points, ZOOM_LEVELS.neighborhood) };
+  const radiusKm = Math.max(...points.map((point) => getDistanceKm(center, point)));
+  const fittingZoom = Math.log2(VIEW_RADIUS_KM_AT_ZOOM_0 / radiusKm);
+  return { center, zoom: Math.min(fittingZoom, ZOOM_LEVELS.neighborhood) };
+}
+
+/** Ignores about one pixel, since a map reports a center that is off by rounding. */
+export function hasCameraMoved(start: MapCamera, end: MapCamera): boolean {
+  return getDistanceKm(start.center, end.center) > getViewRadiusKm(end.zoom) / VIEW_RADIUS_PIXELS;
 }

@@ -1,0 +1,39 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { createFirebaseClient } from '@/lib/api/firebaseClient';
+import { photoPicker } from '@/lib/device/photoPicker';
+import { systemClock } from '@/lib/device/systemClock';
+import type { AppServices } from '@/lib/services/appServices';
+import { MapLibreMapView } from '../map/MapLibreMapView';
+import { connectToEmulators } from '../stack/connectToEmulators';
+import { FIREBASE_OPTIONS } from '../stack/stackAddress';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { filePicker, fileStore } from './fileStandIns';
+import { networkMonitor } from './networkSimulation';
+import { createPushGateway, locationService } from './permissionStandIns';
+import { stackAddress } from './previewSettings';
+import { dialogs } from './SystemDialog';
+import { calendarService, linkService, sharingService } from './systemAppStandIns';
+
+const firebase = createFirebaseClient(FIREBASE_OPTIONS, browserLocalPersistence);
+connectToEmulators(firebase, stackAddress);
+
+export const browserServices = {
+  firebase,
+  functionsBaseUrl: stackAddress.functionsBaseUrl,
+  MapView: MapLibreMapView,
+  DateTimePicker: BrowserDateTimePicker,
+  calendar: calendarService,
+  clock: systemClock,
+  dialogs,
+  filePicker,
+  fileStore,
+  links: linkService,
+  location: locationService,
+  network: networkMonitor,
+  photoPicker,
+  push: createPushGateway(),
+  sharing: sharingService,
+  setNativeTheme(theme): void {
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
+} satisfies AppServices;

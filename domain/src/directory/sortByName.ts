@@ -1,0 +1,9 @@
+import { foldText } from '../text/foldText';
+
+/** Sorts A to Z, ignoring case and accents. `Intl.Collator` calls native code for every pair. */
+export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
+  return items
+    .map((item) => ({ item, key: foldText(item.name) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
+}

@@ -1,0 +1,74 @@
+import type { DirectoryTown } from '@fresh-sheet/domain/directory/directoryTowns';
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { GUTTER, SPACING } from '@/constants/spacing';
+import { useBackButton } from '@/hooks/core/useBackButton';
+import { useIsScreenVisible } from '@/hooks/core/useIsScreenVisible';
+import { getFittingCamera, type MapCamera } from '@/lib/map/camera';
+import { MapSearchResults } from './MapSearchResults';
+
+interface MapSearchProps {
+  isActive: boolean;
+  isFloating: boolean;
+  onActiveChange: (isActive: boolean) => void;
+  onCameraChange: (camera: MapCamera) => void;
+}
+
+/** The search bar and, while active, its results. It owns the text, so typing renders only it. */
+export function MapSearch({
+  isActive,
+  isFloating,
+  onActiveChange,
+  onCameraChange,
+}: MapSearchProps): ReactElement {
+  const isScreenVisible = useIsScreenVisible();
+  const [text, setText] = useState('');
+  const deferredText = useDeferredValue(text.trim());
+
+  const closeSearch = useCallback(() => {
+    Keyboard.dismiss();
+    setText('');
+    onActiveChange(false);
+  }, [onActiveChange]);
+
+  const showTown = useCallback(
+    (town: DirectoryTown) => {
+      closeSearch();
+      onCameraChange(getFittingCamera(town.rinks));
+    },
+    [closeSearch, onCameraChange],
+  );
+
+  useBackButton(isActive && isScreenVisible, closeSearch);
+
+  return (
+    <>
+      <View style={styles.bar}>
+        <View style={styles.field}>
+          <SearchField
+            label="Search rinks or cities"
+            value={text}
+            isFloating={isFloating}
+            onChangeText={setText}
+            onFocus={() => onActiveChange(true)}
+          />
+        </View>
+        {isActive && <LinkButton label="Cancel" onPress={closeSearch} />}
+      </View>
+      {isActive && <MapSearchResults text={deferredText} onTownSelect={showTown} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.sm,
+  },
+  field: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import { SURFACE_NOUNS } from '@fresh-sheet/domain/rinks/rinkLabels';
+import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
+import { type ComponentType, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUserLocation } from '@/hooks/location/useUserLocation';
+import { type BestIce, useBestIce } from '@/hooks/map/useBestIce';
+import { useClusterPress } from '@/hooks/map/useClusterPress';
+import type { MapCameraState } from '@/hooks/map/useMapCamera';
+import { useMapNotice } from '@/hooks/map/useMapNotice';
+import type { MapRinks } from '@/hooks/map/useMapRinks';
+import { useOpenRink } from '@/hooks/map/useOpenRink';
+import { usePins } from '@/hooks/map/usePins';
+import { useTheme } from '@/lib/providers/ThemeProvider';
+import type { MapViewProps } from '@/lib/services/mapView';
+import { BestIceCarousel } from './BestIceCarousel';
+import { ClusterSheet } from './ClusterSheet';
+import { MapControls } from './MapControls';
+import { MapNoticeCard } from './MapNoticeCard';
+
+interface RinkMapProps {
+  MapView: ComponentType<MapViewProps>;
+  mapCamera: MapCameraState;
+  mapRinks: MapRinks;
+  /** True under the list or the search. The map stays mounted, since each load is billed. */
+  isCovered: boolean;
+  onShowList: () => void;
+}
+
+function formatBestIceTitle({ items, activeIndex }: BestIce): string | null {
+  const activeRink = items[activeIndex]?.rink;
+  if (!activeRink) return null;
+  return joinDetails(
+    `Best ${SURFACE_NOUNS[activeRink.surface]} nearby`,
+    items.length > 1 && `${activeIndex + 1}\u00a0of\u00a0${items.length}`,
+  );
+}
+
+export function RinkMap({
+  MapView,
+  mapCamera,
+  mapRinks,
+  isCovered,
+  onShowList,
+}: RinkMapProps): ReactElement {
+  const { colorScheme } = useTheme();
+  const { position } = useUserLocation();
+  const bestIce = useBestIce(mapRinks, mapCamera.bounds);
+  const { pins, highlightedPin } = usePins(mapRinks, bestIce.items[bestIce.activeIndex]?.rink);
+  const notice = useMapNotice(mapRinks, mapCamera);
+  const { handleClusterPress, sheetProps } = useClusterPress(mapCamera);
+  const openRink = useOpenRink();
+  const [isMapAvailable, setIsMapAvailable] = useState(true);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View aria-hidden={isCovered} style={[StyleSheet.absoluteFill, styles.frame]}>
+      <MapView
+        ref={mapCamera.mapRef}
+        colorScheme={colorScheme}
+        initialCamera={mapCamera.camera}
+        pins={pins}
+        highlightedPin={highlightedPin}
+        userPosition={position}
+        bottomInset={footerHeight}
+        onViewportChange={mapCamera.handleViewportChange}
+        onPinPress={openRink}
+        onClusterPress={handleClusterPress}
+        onAvailabilityChange={setIsMapAvailable}
+      />
+      <View
+        style={styles.footer}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        <MapControls
+          title={formatBestIceTitle(bestIce)}
+          onShowList={onShowList}
+          onCameraChange={mapCamera.moveCamera}
+        />
+        {bestIce.items.length > 0 && <BestIceCarousel key={bestIce.itemsKey} {...bestIce} />}
+        {isMapAvailable ? (
+          notice && <MapNoticeCard {...notice} />
+        ) : (
+          <MapNoticeCard
+            title="The map didn't load"
+            message="The list and search still work."
+            action={{ label: 'Show list', onPress: onShowList }}
+          />
+        )}
+      </View>
+      <ClusterSheet conditions={mapRinks.conditions} {...sheetProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'flex-end' },
+  footer: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,108 @@
+import { Camera, type CameraStop, type MapState, MapView } from '@rnmapbox/maps';
+import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorScheme } from '@/constants/colors';
+import { GUTTER, SPACING } from '@/constants/spacing';
+import { type MapCamera, ZOOM_LEVELS } from '@/lib/map/camera';
+import { buildPointFeature, buildPosition, parsePosition } from '@/lib/map/geoJson';
+import { MAP_LAYERS } from '@/lib/map/layers';
+import type { MapViewProps, MapViewport } from '@/lib/services/mapView';
+import { PinSource, PointSource } from './MapboxSources';
+
+const STYLE_URLS: Record<ColorScheme, string> = {
+  light: 'mapbox://styles/mapbox/light-v11',
+  dark: 'mapbox://styles/mapbox/dark-v11',
+};
+const LOGO_WIDTH = 90;
+
+function buildCameraStop({ center, zoom }: MapCamera): CameraStop {
+  return { centerCoordinate: buildPosition(center), zoomLevel: zoom };
+}
+
+function parseViewport({ properties: { center, zoom, bounds } }: MapState): MapViewport {
+  const { lat: south, lng: west } = parsePosition(bounds.sw);
+  const { lat: north, lng: east } = parsePosition(bounds.ne);
+  return { center: parsePosition(center), zoom, bounds: { south, north, west, east } };
+}
+
+export function MapboxView({
+  ref,
+  colorScheme,
+  initialCamera,
+  pins,
+  highlightedPin,
+  userPosition,
+  bottomInset = 0,
+  onViewportChange,
+  onPinPress,
+  onClusterPress,
+  onAvailabilityChange,
+}: MapViewProps): ReactElement {
+  const cameraRef = useRef<Camera>(null);
+  const isStyleLoaded = useRef(false);
+  const [defaultStop] = useState(() => buildCameraStop(initialCamera));
+  const layers = MAP_LAYERS[colorScheme];
+  const ornamentBottom = bottomInset + SPACING.sm;
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: (camera, durationMs) =>
+      cameraRef.current?.setCamera({
+        ...buildCameraStop(camera),
+        animationMode: durationMs > 0 ? 'flyTo' : 'none',
+        animationDuration: durationMs,
+      }),
+  }));
+
+  function handleStyleLoad(): void {
+    isStyleLoaded.current = true;
+    onAvailabilityChange?.(true);
+  }
+
+  function handleLoadingError(): void {
+    // The event also fires for single tiles, on a map that is otherwise usable.
+    if (!isStyleLoaded.current) onAvailabilityChange?.(false);
+  }
+
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      styleURL={STYLE_URLS[colorScheme]}
+      projection="mercator"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      requestDisallowInterceptTouchEvent
+      logoPosition={{ left: GUTTER, bottom: ornamentBottom }}
+      attributionPosition={{ left: GUTTER + LOGO_WIDTH, bottom: ornamentBottom }}
+      onMapIdle={(state) => onViewportChange(parseViewport(state))}
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onMapLoadingError={handleLoadingError}
+    >
+      <Camera
+        ref={cameraRef}
+        defaultSettings={defaultStop}
+        minZoomLevel={ZOOM_LEVELS.min}
+        maxZoomLevel={ZOOM_LEVELS.max}
+      />
+      <PointSource
+        id="userPosition"
+        feature={userPosition && buildPointFeature(userPosition, {})}
+        layers={layers.userPosition}
+      />
+      {pins && (
+        <PinSource
+          pins={pins}
+          layers={layers.pins}
+          onPinPress={onPinPress}
+          onClusterPress={onClusterPress}
+        />
+      )}
+      <PointSource
+        id="highlightedPin"
+        feature={highlightedPin}
+        layers={layers.highlightedPin}
+        onPress={() => highlightedPin && onPinPress?.(highlightedPin.properties.rinkId)}
+      />
+    </MapView>
+  );
+}
