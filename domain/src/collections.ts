@@ -27,6 +27,7 @@ export const COLLECTIONS = {
   referrals: 'referrals',
   reports: 'reports',
   reviews: 'reviews',
+  rinkImports: 'rinkImports',
   rinkRequests: 'rinkRequests',
   rinks: 'rinks',
   rinkSummaries: 'rinkSummaries',
