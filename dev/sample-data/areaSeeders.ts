@@ -3,12 +3,16 @@ import type { Sample } from './sample';
 import { seedClaims } from './seedClaims';
 import { seedFavorites } from './seedFavorites';
 import { seedMetrics } from './seedMetrics';
+import { seedReports } from './seedReports';
+import { seedReviews } from './seedReviews';
 import { seedRinkRequests } from './seedRinkRequests';
 
 type AreaSeeder = (context: ServerContext, sample: Sample, now: number) => Promise<void>;
 
 /** Run in this order at every start. Each overwrites only its own documents, under stable ids. */
 export const AREA_SEEDERS: AreaSeeder[] = [
+  seedReports,
+  seedReviews,
   seedFavorites,
   seedClaims,
   seedRinkRequests,

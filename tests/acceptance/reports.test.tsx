@@ -1,0 +1,195 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
+import { getConditionCellId } from '@fresh-sheet/domain/reports/conditionCell';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
+import { screen, waitFor } from '@testing-library/react-native';
+import { db, readData, writeData } from '../support/adminClient';
+import { buildReport } from '../support/builders';
+import { fillField, getHeaderTitle, pressButton, pressByRole } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { TEST_JPEG_BASE64 } from '../support/testFiles';
+import { createTestRink } from '../support/testRinks';
+import { createTestUser } from '../support/testUsers';
+
+const POSTED_MESSAGE = 'Your report for Cedar Park Rink is posted.';
+
+async function openReports(rinkOverrides: Partial<Rink> = {}) {
+  const [rink, user] = await Promise.all([createTestRink(rinkOverrides), createTestUser()]);
+  const path = buildAppPath('reports', rink.id);
+  const app = await renderApp({ user, path });
+  await screen.findByText('No reports yet');
+  return { app, rink, path };
+}
+
+async function startReport() {
+  await pressButton('File report');
+  await pressByRole('radio', '2, Poor');
+}
+
+async function fileReport() {
+  await startReport();
+  await pressButton(/^Send report/);
+}
+
+async function readReports(rink: Rink) {
+  const snapshot = await db.collection(COLLECTIONS.reports).where('rinkId', '==', rink.id).get();
+  return snapshot.docs.map((document) => document.data());
+}
+
+it('check 4: a new report tops the list, colors the pin and earns First Report', async () => {
+  const { rink } = await openReports();
+  const olderReport = buildReport({
+    rinkId: rink.id,
+    rating: 5,
+    observedAt: Date.now() - 90 * MINUTE_MS,
+  });
+  await writeData(COLLECTIONS.reports, olderReport.id, olderReport);
+  await screen.findByText('1 h ago');
+
+  await startReport();
+  await pressByRole('checkbox', 'Slushy');
+  await pressButton(/^Send report/);
+
+  expect(await screen.findByText('just now')).toBeOnTheScreen();
+  expect(screen.getByText('Slushy')).toBeOnTheScreen();
+  expect(screen.getAllByRole('heading', { name: /of 5$/ })[0]).toHaveTextContent('Poor');
+  expect(await screen.findByText('First Report')).toBeOnTheScreen();
+  await waitFor(async () => {
+    const cell = await readData(COLLECTIONS.conditionCells, getConditionCellId(rink));
+    expect(cell?.conditions[rink.id].rating).toBe(2);
+  });
+});
+
+it('check 5: a second report after 10 minutes is refused with a wait message', async () => {
+  const { app, rink } = await openReports();
+  await fileReport();
+  await screen.findByText(POSTED_MESSAGE);
+  await app.advanceClock(10 * MINUTE_MS);
+
+  await fileReport();
+
+  expect(await screen.findByRole('alert', { name: /Try again in 20 min/ })).toBeOnTheScreen();
+  expect(await readReports(rink)).toHaveLength(1);
+});
+
+it("explains the server's refusal when the phone does not know of the earlier report", async () => {
+  const { app, path } = await openReports();
+  await fileReport();
+  await screen.findByText(POSTED_MESSAGE);
+  await app.restart({ path });
+
+  await fileReport();
+
+  await waitFor(() =>
+    expect(app.services.dialogs.showAlert).toHaveBeenCalledWith(
+      "Your report for Cedar Park Rink wasn't posted",
+      'You can file one report per rink every 30 minutes. Try again in 30 min.',
+    ),
+  );
+  expect(screen.queryByText('Pending')).not.toBeOnTheScreen();
+});
+
+it('check 7: an offline report is pending, survives a restart and then appears once', async () => {
+  const { app, rink, path } = await openReports();
+  await app.setNetwork('offline');
+  await startReport();
+  await pressButton('Take photo');
+  await screen.findByLabelText('Your photo');
+  await pressButton(/^Send report/);
+  await screen.findByText('Pending');
+
+  await app.restart({ path });
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  await app.setNetwork('online');
+
+  expect(await screen.findByRole('button', { name: 'View photo' })).toBeOnTheScreen();
+  expect(screen.getAllByRole('heading', { name: 'Poor, 2 of 5' })).toHaveLength(1);
+  expect(await readReports(rink)).toHaveLength(1);
+});
+
+it('takes three taps from Rink detail and shows as pending on a dead connection', async () => {
+  const [rink, user] = await Promise.all([createTestRink(), createTestUser()]);
+  const app = await renderApp({ user, path: buildAppPath('rink', rink.id) });
+  await screen.findByText('No reports yet');
+  await app.setNetwork('dead');
+
+  await pressButton('File report');
+  await pressByRole('radio', '4, Good');
+  await pressButton(/^Send report/);
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});
+
+it('stores one report when the first reply is lost', async () => {
+  const { app, rink } = await openReports();
+  await startReport();
+  app.dropNextReply();
+
+  await pressButton(/^Send report/);
+
+  await screen.findByText(POSTED_MESSAGE);
+  expect(app.calledFunctionNames.filter((name) => name === 'submitReport')).toHaveLength(2);
+  expect(await readReports(rink)).toHaveLength(1);
+});
+
+it('counts 280 emoji as 280 characters in the form and on the server', async () => {
+  const { rink } = await openReports();
+  await startReport();
+
+  await fillField('Note (optional)', '🏒'.repeat(280));
+  expect(screen.getByText('280 / 280')).toBeOnTheScreen();
+  await pressButton(/^Send report/);
+
+  await screen.findByText(POSTED_MESSAGE);
+  expect(await readReports(rink)).toMatchObject([{ note: '🏒'.repeat(280) }]);
+});
+
+it('keeps the form open when the report cannot be stored', async () => {
+  const { app } = await openReports();
+  jest.spyOn(app.services.fileStore, 'writeBase64').mockRejectedValue(new Error('disk full'));
+  await startReport();
+  await pressButton('Choose photo');
+  await screen.findByLabelText('Your photo');
+
+  await pressButton(/^Send report/);
+
+  expect(await screen.findByRole('alert', { name: /Free up some space/ })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '2, Poor' })).toBeChecked();
+});
+
+it('restores the form and its photo when the app is destroyed behind the camera', async () => {
+  const { app } = await openReports();
+  const { pickPhoto, recoverPendingPhoto } = app.services.photoPicker;
+  pickPhoto.mockReturnValue(new Promise(() => {}));
+  recoverPendingPhoto.mockResolvedValue({ status: 'picked', jpegBase64: TEST_JPEG_BASE64 });
+  await startReport();
+  await pressButton('Take photo');
+
+  await app.restart();
+
+  expect(await screen.findByLabelText('Your photo')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '2, Poor' })).toBeChecked();
+});
+
+it('lets the author delete a report from My reports', async () => {
+  const { app, rink } = await openReports();
+  await fileReport();
+  await screen.findByText(POSTED_MESSAGE);
+  await app.openLink('my/reports');
+
+  await pressButton('More options: Your report');
+  await pressButton('Delete report');
+
+  expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
+  expect(await readReports(rink)).toEqual([]);
+});
+
+it('says "surface" at a roller rink', async () => {
+  await openReports({ surface: 'roller' });
+  expect(getHeaderTitle()).toBe('Surface reports');
+
+  await pressButton('File report');
+
+  expect(await screen.findByRole('heading', { name: "How's the surface?" })).toBeOnTheScreen();
+});

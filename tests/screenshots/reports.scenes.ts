@@ -1,0 +1,90 @@
+import { drawRinkPhoto } from '../../dev/sample-data/photos/drawRinkPhoto';
+import { SAMPLE_RINK_IDS } from '../../dev/sample-data/sample';
+import { test } from './sceneTest';
+
+const OUTDOOR_REPORTS_PATH = `rinks/${SAMPLE_RINK_IDS.outdoor}/reports`;
+
+test('report list', async ({ app, page, capture }) => {
+  await app.open(OUTDOOR_REPORTS_PATH);
+  await page.getByText('Last 7 days').waitFor();
+  await capture('content');
+
+  await page.getByRole('button', { name: 'View photo' }).click();
+  await capture('photo viewer');
+  await page.getByRole('button', { name: 'Close photo' }).click();
+
+  await app.openLink(`rinks/${SAMPLE_RINK_IDS.managed}/reports`);
+  await page.getByText('Official').waitFor();
+  await capture('official');
+
+  await app.openLink(`rinks/${SAMPLE_RINK_IDS.sparse}/reports`);
+  await page.getByText('No reports yet').waitFor();
+  await capture('empty');
+
+  await app.setNetwork('dead');
+  await app.openLink(`rinks/${SAMPLE_RINK_IDS.roller}/reports`);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('error');
+});
+
+test('report form', async ({ app, page, capture }) => {
+  const sendButton = page.getByRole('button', { name: 'Send report' });
+  await app.open(OUTDOOR_REPORTS_PATH, { login: 'goalie' });
+  await page.getByText('Last 7 days').waitFor();
+  await page.getByRole('button', { name: 'File report' }).click();
+  await sendButton.click();
+  await capture('invalid');
+
+  await page.getByRole('radio', { name: '2, Poor' }).click();
+  await page.getByRole('checkbox', { name: 'Slushy' }).click();
+  await page.getByRole('checkbox', { name: 'Puddles' }).click();
+  await page
+    .getByLabel('Note (optional)')
+    .fill('Water along the south boards. The far end is still skateable.');
+  await capture('filled');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose photo' }).click();
+  const buffer = await drawRinkPhoto('outdoor', 3);
+  await (await fileChooser).setFiles({ name: 'rink.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByRole('button', { name: 'Remove photo' }).scrollIntoViewIfNeeded();
+  await capture('photo');
+
+  await app.setNetwork('offline');
+  await sendButton.click();
+  await page.getByText('Pending').waitFor();
+  await capture('pending');
+
+  await page.getByRole('button', { name: 'File report' }).click();
+  await page.getByText('You just reported here').waitFor();
+  await capture('cooldown');
+});
+
+test('latest report', async ({ app, page, capture }) => {
+  await app.open(`rinks/${SAMPLE_RINK_IDS.managed}`);
+  await page.getByText('Official').waitFor();
+  await capture('official');
+
+  await app.openLink(`rinks/${SAMPLE_RINK_IDS.unclaimed}`);
+  await page.getByText('over a day old').waitFor();
+  await capture('stale');
+
+  await app.openLink(`rinks/${SAMPLE_RINK_IDS.sparse}`);
+  await page.getByText('No reports yet').waitFor();
+  await capture('empty');
+});
+
+test('my reports', async ({ app, page, capture }) => {
+  await app.open('my/reports', { login: 'skater' });
+  await page.getByRole('button', { name: 'View photo' }).waitFor();
+  await capture('content');
+
+  await page.getByRole('button', { name: 'More options' }).first().click();
+  await capture('menu');
+});
+
+test('my reports of a new user', async ({ app, page, capture }) => {
+  await app.open('my/reports', { login: 'moderator' });
+  await page.getByText('No reports yet').waitFor();
+  await capture('empty');
+});
