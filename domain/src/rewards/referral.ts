@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { User } from '../accounts/user';
 import { documentIdSchema } from '../fields/documentId';
 import { epochMsSchema } from '../fields/timestamps';
 
@@ -26,3 +27,14 @@ export const referralSchema = z.object({
   createdAt: epochMsSchema,
 });
 export type Referral = z.infer<typeof referralSchema>;
+
+export function buildPendingReferral(referrerId: string, referee: User): Referral {
+  return {
+    id: referee.id,
+    referrerId,
+    refereeId: referee.id,
+    refereeName: referee.displayName,
+    status: 'pending',
+    createdAt: referee.createdAt,
+  };
+}

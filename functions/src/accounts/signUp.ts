@@ -2,7 +2,7 @@ import type { signUpContract } from '@fresh-sheet/domain/accounts/accountContrac
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { CallableRequest, CallableResponse } from '@fresh-sheet/domain/callableContract';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import type { Referral } from '@fresh-sheet/domain/rewards/referral';
+import { buildPendingReferral } from '@fresh-sheet/domain/rewards/referral';
 import type { PublicCaller } from '../core/callables';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
@@ -31,17 +31,6 @@ function buildNewUser(
     status: 'active',
     termsAcceptedAt: now,
     createdAt: now,
-  };
-}
-
-function buildPendingReferral(referrerId: string, referee: User): Referral {
-  return {
-    id: referee.id,
-    referrerId,
-    refereeId: referee.id,
-    refereeName: referee.displayName,
-    status: 'pending',
-    createdAt: referee.createdAt,
   };
 }
 

@@ -1,0 +1,236 @@
+import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
+import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
+import { screen, waitFor } from '@testing-library/react-native';
+import { readData, writeData } from '../support/adminClient';
+import { buildReview } from '../support/builders';
+import { createUniqueEmail, createWrongCode } from '../support/emailCodes';
+import { waitForMail } from '../support/inbox';
+import { fillField, pressButton, pressByRole } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { createTestRink } from '../support/testRinks';
+import { createTestUser, deleteTestUser } from '../support/testUsers';
+
+/** Submits the e-mail step and returns the code that arrives. */
+async function requestCode(email: string, typedEmail = email) {
+  await fillField('E-mail', typedEmail);
+  await pressButton('Send code');
+  await screen.findByRole('heading', { name: 'Check your e-mail' });
+  return extractEmailCode((await waitForMail(email)).subject);
+}
+
+async function openSignIn() {
+  const app = await renderApp({ path: 'profile' });
+  await pressButton('Sign in');
+  return app;
+}
+
+describe('sign-in', () => {
+  it('signs in whatever the letter case of the address, and survives a restart', async () => {
+    const { email } = await createTestUser({ displayName: 'Robin Park' });
+    const app = await openSignIn();
+    await fillField('6-digit code', await requestCode(email, ` ${email.toUpperCase()} `));
+    await screen.findByText('Robin Park');
+
+    await app.restart({ path: 'profile' });
+
+    expect(await screen.findByText('Robin Park')).toBeOnTheScreen();
+  });
+
+  it('says how many tries are left after a wrong code', async () => {
+    await openSignIn();
+
+    await fillField('6-digit code', createWrongCode(await requestCode(createUniqueEmail())));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      "That code isn't right. You have 4 tries left.",
+    );
+  });
+
+  it('offers Retry when the server is unreachable', async () => {
+    const { email } = await createTestUser({ displayName: 'Robin Park' });
+    const app = await openSignIn();
+    const code = await requestCode(email);
+    await app.setNetwork('dead');
+    await fillField('6-digit code', code);
+    await screen.findByText(/We couldn't reach Fresh Sheet/);
+
+    await app.setNetwork('online');
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Robin Park')).toBeOnTheScreen();
+  });
+
+  it('sends a new code after the countdown', async () => {
+    const app = await openSignIn();
+    await requestCode(createUniqueEmail());
+
+    await app.advanceClock(30 * SECOND_MS);
+    await pressButton('Send a new code');
+
+    expect(await screen.findByText('New code sent')).toBeOnTheScreen();
+  });
+
+  it('drops the gated action when the flow is abandoned', async () => {
+    const rink = await createTestRink();
+    const app = await renderApp({ path: buildAppPath('rink', rink.id) });
+    await pressButton(/favorites/);
+    await screen.findByText(/to your favorites/);
+    await pressButton('Back');
+
+    await app.openLink('profile');
+    await pressButton('Sign in');
+
+    expect(await screen.findByText(/^There's no password/)).toBeOnTheScreen();
+  });
+});
+
+describe('referrals', () => {
+  it('check 10: a review by a referred user gives the referrer 20 points', async () => {
+    const referrer = await createTestUser({ points: 5 });
+    const rink = await createTestRink();
+    const app = await renderApp({ path: buildAppPath('invitation', referrer.referralCode) });
+    await fillField('6-digit code', await requestCode(createUniqueEmail()));
+    await fillField('Name', 'Robin Park');
+    await pressByRole('checkbox', /I agree/);
+    await pressButton('Create account');
+    await screen.findByLabelText('Profile');
+
+    await app.openLink(buildAppPath('reviews', rink.id));
+    await pressButton(/Write a review/);
+    await pressByRole('radio', '5 stars');
+    await fillField('Your review', 'Fast ice all winter.');
+    await pressButton(/Post review/);
+
+    await waitFor(async () => {
+      expect(await readData(COLLECTIONS.users, referrer.id)).toMatchObject({ points: 25 });
+    });
+    const refereeId = app.firebase.auth.currentUser?.uid ?? '';
+    expect(await readData(COLLECTIONS.referrals, refereeId)).toMatchObject({ status: 'rewarded' });
+  });
+
+  it('tells a signed-in user who opens an invitation that they are a member', async () => {
+    const user = await createTestUser();
+    const app = await renderApp({ user, path: 'profile' });
+    await screen.findByText(user.displayName);
+
+    await app.restart({ path: buildAppPath('invitation', 'K7M4QX') });
+
+    expect(
+      await screen.findByRole('heading', { name: "You're already a member" }),
+    ).toBeOnTheScreen();
+  });
+
+  it('shares the code and its link as text', async () => {
+    const user = await createTestUser({ referralCode: 'K7M4QX' });
+    const app = await renderApp({ user, path: 'profile' });
+
+    await pressButton('Share your referral code');
+    await pressButton('Share link');
+
+    expect(app.services.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/my code K7M4QX: http.*\/web\/invite\/K7M4QX$/),
+    );
+  });
+});
+
+describe('profile', () => {
+  it('shows progress toward a badge', async () => {
+    await renderApp({ user: await createTestUser({ reviewCount: 2 }), path: 'profile' });
+
+    expect(await screen.findByRole('button', { name: 'Reviewer badge, 2 of 5' })).toBeOnTheScreen();
+  });
+
+  it('celebrates a new badge once', async () => {
+    const user = await createTestUser();
+    const badge = {
+      id: `${user.id}_recruiter`,
+      userId: user.id,
+      code: 'recruiter',
+      earnedAt: Date.now(),
+    };
+    await writeData(COLLECTIONS.badges, badge.id, badge);
+    const app = await renderApp({ user, path: 'profile' });
+    await screen.findByRole('heading', { name: 'Badge earned' });
+
+    await app.restart({ path: 'profile' });
+
+    await screen.findByRole('button', { name: 'Recruiter badge, Earned' });
+    expect(screen.queryByRole('heading', { name: 'Badge earned' })).toBeNull();
+  });
+
+  it('saves a new name', async () => {
+    await renderApp({ user: await createTestUser(), path: 'profile' });
+
+    await pressButton(/edit profile/);
+    await fillField('Name', 'Robin Park');
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('button', { name: 'Robin Park, edit profile' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('removes the home town', async () => {
+    const homeTown = { city: 'Duluth', region: 'MN' };
+    const user = await createTestUser({ homeTown, homeLat: 46.8, homeLng: -92.1 });
+    await renderApp({ user, path: 'profile' });
+
+    await pressButton(/edit profile/);
+    await pressButton('Remove home town');
+    await pressButton('Save');
+
+    await screen.findByText('Profile saved');
+    expect(await readData(COLLECTIONS.users, user.id)).toMatchObject({
+      homeTown: null,
+      homeLat: null,
+    });
+  });
+
+  it('tells a suspended user so', async () => {
+    await renderApp({ user: await createTestUser({ status: 'suspended' }), path: 'profile' });
+
+    expect(
+      await screen.findByRole('heading', { name: 'Your account is suspended' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('ending a session', () => {
+  it('shows the guest invitation after sign-out', async () => {
+    await renderApp({ user: await createTestUser(), path: 'profile' });
+
+    await pressButton('Settings');
+    await pressButton(/Sign out/);
+
+    expect(await screen.findByRole('heading', { name: 'Get more ice time' })).toBeOnTheScreen();
+  });
+
+  it('signs out when the account is deleted elsewhere', async () => {
+    const user = await createTestUser();
+    const app = await renderApp({ user, path: 'profile' });
+    await screen.findByText(user.displayName);
+
+    await deleteTestUser(user);
+
+    await screen.findByText('Your account has been deleted');
+    expect(app.firebase.auth.currentUser).toBeNull();
+  });
+
+  it('check 12: deleting an account signs out and shows its reviews as "Former member"', async () => {
+    const user = await createTestUser();
+    const rink = await createTestRink();
+    const review = buildReview({ rinkId: rink.id, userId: user.id, authorName: user.displayName });
+    await writeData(COLLECTIONS.reviews, review.id, review);
+    const app = await renderApp({ user, path: 'profile' });
+
+    await pressButton('Settings');
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    await app.openLink(buildAppPath('reviews', rink.id));
+    expect(await screen.findByText(/Former member/)).toBeOnTheScreen();
+  });
+});

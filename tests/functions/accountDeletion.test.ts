@@ -1,0 +1,149 @@
+import { randomUUID } from 'node:crypto';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { getFavoriteId } from '@fresh-sheet/domain/favorites/favorite';
+import {
+  deleteAccount,
+  finishInterruptedDeletions,
+} from '@fresh-sheet/functions/accounts/accountDeletion';
+import { findUidByEmail } from '@fresh-sheet/functions/accounts/findAccount';
+import { signUp } from '@fresh-sheet/functions/accounts/signUp';
+import { createSignUpTicket } from '@fresh-sheet/functions/accounts/signUpTicket';
+import { requireActiveUser } from '@fresh-sheet/functions/core/authorization';
+import { submitReport } from '@fresh-sheet/functions/reports/submitReport';
+import { submitReview } from '@fresh-sheet/functions/reviews/submitReview';
+import { createIsolatedDb } from '../support/adminClient';
+import { buildRink } from '../support/builders';
+import { createUniqueEmail } from '../support/emailCodes';
+import { createTestContext, type TestServerContext } from '../support/serverContext';
+import type { TestUser } from '../support/testUsers';
+
+const GUEST = { uid: null, ipAddress: '192.0.2.8' };
+const RINK_ID = 'rink-1';
+
+let context: TestServerContext;
+let user: TestUser;
+
+async function signUpUser(displayName: string, referralCode?: string): Promise<TestUser> {
+  const email = createUniqueEmail();
+  const signUpTicket = createSignUpTicket(context, email);
+  await signUp(context, GUEST, { signUpTicket, displayName, referralCode, hasAcceptedTerms: true });
+  const { uid } = await context.auth.getUserByEmail(email);
+  return { ...(await requireActiveUser(context.db, uid)), email };
+}
+
+function writeDocument(collectionId: string, id: string, data: object) {
+  return context.db.collection(collectionId).doc(id).set(data);
+}
+
+/** Gives `user` data in every area that account deletion must clear. */
+async function createUserData() {
+  const userId = user.id;
+  const now = context.clock.now();
+  const ownership = { userId, rinkId: RINK_ID, createdAt: now };
+  const submission = { expectedUid: userId, rinkId: RINK_ID, filedAt: now, sentAt: now };
+
+  await writeDocument(
+    COLLECTIONS.rinks,
+    RINK_ID,
+    buildRink({ id: RINK_ID, createdBy: userId, hasManager: true }),
+  );
+  await submitReport(context, user, {
+    ...submission,
+    submissionId: randomUUID(),
+    rating: 4,
+    subStatus: [],
+  });
+  await submitReview(context, user, {
+    ...submission,
+    submissionId: randomUUID(),
+    stars: 5,
+    body: 'Fast ice all winter.',
+  });
+  await signUpUser('Referee', user.referralCode);
+  await writeDocument(COLLECTIONS.favorites, getFavoriteId(userId, RINK_ID), ownership);
+  await writeDocument(COLLECTIONS.managers, RINK_ID, ownership);
+  await writeDocument(COLLECTIONS.moderators, userId, { userId, createdAt: now });
+}
+
+function deleteOwnAccount(shouldDeleteContributions = false) {
+  return deleteAccount(context, { ...GUEST, uid: user.id }, { shouldDeleteContributions });
+}
+
+async function readCollection(collectionId: string) {
+  const { docs } = await context.db.collection(collectionId).get();
+  return docs.map((document) => ({ path: document.ref.path, ...document.data() }));
+}
+
+async function findDocumentsContaining(texts: string[]) {
+  const collections = await context.db.listCollections();
+  const documents = await Promise.all(collections.map(({ id }) => readCollection(id)));
+  return documents
+    .flat()
+    .filter((document) => texts.some((text) => JSON.stringify(document).includes(text)));
+}
+
+beforeEach(async () => {
+  context = createTestContext({ db: createIsolatedDb() });
+  const referrer = await signUpUser('Referrer');
+  user = await signUpUser('Robin Park', referrer.referralCode);
+  await createUserData();
+});
+
+describe('deleteAccount', () => {
+  it('leaves neither the uid, the name nor the address in any collection', async () => {
+    await deleteOwnAccount();
+
+    expect(await findDocumentsContaining([user.id, user.displayName, user.email])).toEqual([]);
+  });
+
+  it('deletes the Auth user', async () => {
+    await deleteOwnAccount();
+
+    expect(await findUidByEmail(context.auth, user.email)).toBeNull();
+  });
+
+  it('keeps reviews by default, without their author', async () => {
+    await deleteOwnAccount();
+
+    expect(await readCollection(COLLECTIONS.reviews)).toMatchObject([
+      { body: 'Fast ice all winter.', authorName: null },
+    ]);
+  });
+
+  it("marks a manager's rink as unclaimed", async () => {
+    await deleteOwnAccount();
+
+    expect(await readCollection(COLLECTIONS.rinks)).toMatchObject([{ hasManager: false }]);
+  });
+
+  it('succeeds when it is repeated after a lost reply', async () => {
+    await deleteOwnAccount();
+
+    await expect(deleteOwnAccount()).resolves.toBeNull();
+  });
+
+  it('refuses a guest', async () => {
+    const deletion = deleteAccount(context, GUEST, { shouldDeleteContributions: false });
+
+    await expect(deletion).rejects.toMatchObject({ details: { errorCode: 'sign_in_required' } });
+  });
+});
+
+describe('finishInterruptedDeletions', () => {
+  it('completes a deletion with the option that the user chose', async () => {
+    jest.spyOn(context.db, 'batch').mockImplementationOnce(() => {
+      throw new Error('connection reset');
+    });
+    await expect(deleteOwnAccount(true)).rejects.toThrow('connection reset');
+
+    await finishInterruptedDeletions(context);
+
+    expect(await findDocumentsContaining([user.id, 'Fast ice all winter.'])).toEqual([]);
+  });
+
+  it('leaves active accounts alone', async () => {
+    await finishInterruptedDeletions(context);
+
+    expect(await readCollection(COLLECTIONS.users)).toHaveLength(3);
+  });
+});

@@ -1,0 +1,166 @@
+import type { SignUpTicket } from '@fresh-sheet/domain/accounts/accountContracts';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
+import { deleteAccountByUid } from '@fresh-sheet/functions/accounts/accountDeletion';
+import { findUidByEmail, findUserByEmail } from '@fresh-sheet/functions/accounts/findAccount';
+import { requestSignInCode, verifySignInCode } from '@fresh-sheet/functions/accounts/signIn';
+import { signUp } from '@fresh-sheet/functions/accounts/signUp';
+import { createSignUpTicket } from '@fresh-sheet/functions/accounts/signUpTicket';
+import { updateDisplayName } from '@fresh-sheet/functions/accounts/updateDisplayName';
+import { readData, writeData } from '../support/adminClient';
+import { buildReport, buildReview } from '../support/builders';
+import { createUniqueEmail, getLastSentCode } from '../support/emailCodes';
+import { createTestContext, type TestServerContext } from '../support/serverContext';
+import { createTestUser } from '../support/testUsers';
+
+const GUEST = { uid: null, ipAddress: '192.0.2.7' };
+const DELETION_OPTIONS = { shouldDeleteContributions: false };
+
+let context: TestServerContext;
+let email: string;
+
+async function confirmEmail(address: string) {
+  await requestSignInCode(context, GUEST, { email: address });
+  return verifySignInCode(context, GUEST, { email: address, code: getLastSentCode(context) });
+}
+
+/** Signs up as `email`, and returns the new uid. */
+async function signUpUser(overrides: { referralCode?: string; signUpTicket?: SignUpTicket } = {}) {
+  const signUpTicket = createSignUpTicket(context, email);
+  await signUp(context, GUEST, {
+    displayName: 'Robin Park',
+    hasAcceptedTerms: true,
+    signUpTicket,
+    ...overrides,
+  });
+  return (await context.auth.getUserByEmail(email)).uid;
+}
+
+beforeEach(() => {
+  context = createTestContext();
+  email = createUniqueEmail();
+});
+
+describe('verifySignInCode', () => {
+  it('returns a token for an existing account', async () => {
+    await createTestUser({ email });
+
+    expect(await confirmEmail(email)).toEqual({
+      status: 'signed_in',
+      customToken: expect.any(String),
+    });
+  });
+
+  it('returns a sign-up ticket and no token for a new address', async () => {
+    expect(await confirmEmail(email)).toEqual({
+      status: 'sign_up_required',
+      signUpTicket: expect.objectContaining({ email }),
+    });
+  });
+
+  it('finishes an interrupted deletion and treats the address as new', async () => {
+    const user = await createTestUser({ email, status: 'deleting' });
+
+    expect(await confirmEmail(email)).toMatchObject({ status: 'sign_up_required' });
+    expect(await readData(COLLECTIONS.users, user.id)).toBeUndefined();
+  });
+});
+
+describe('signUp', () => {
+  it('creates an active user with a referral code', async () => {
+    await signUpUser();
+
+    expect(await findUserByEmail(context, email)).toMatchObject({
+      displayName: 'Robin Park',
+      status: 'active',
+      points: 0,
+      referralCode: expect.stringMatching(/^[A-Z0-9]{6}$/),
+    });
+  });
+
+  it('changes nothing when it is repeated', async () => {
+    const referrer = await createTestUser();
+    await signUpUser();
+    const user = await findUserByEmail(context, email);
+
+    await signUpUser({ referralCode: referrer.referralCode });
+
+    expect(await findUserByEmail(context, email)).toEqual(user);
+  });
+
+  it('refuses a ticket that was signed for another address', async () => {
+    const signUpTicket = { ...createSignUpTicket(context, createUniqueEmail()), email };
+
+    await expect(signUpUser({ signUpTicket })).rejects.toMatchObject({
+      details: { errorCode: 'sign_up_expired' },
+    });
+  });
+
+  it('refuses a ticket after 30 minutes', async () => {
+    const signUpTicket = createSignUpTicket(context, email);
+
+    context.clock.advance(30 * MINUTE_MS);
+
+    await expect(signUpUser({ signUpTicket })).rejects.toMatchObject({
+      details: { errorCode: 'sign_up_expired' },
+    });
+  });
+
+  it('refuses an unknown referral code before it creates an Auth user', async () => {
+    await expect(signUpUser({ referralCode: 'ZZZZZZ' })).rejects.toMatchObject({
+      details: { errorCode: 'referral_code_unknown' },
+    });
+
+    expect(await findUidByEmail(context.auth, email)).toBeNull();
+  });
+
+  it('refuses a referral from an alias of the same address', async () => {
+    const { referralCode } = await createTestUser({ email: email.replace('@', '+hockey@') });
+
+    await expect(signUpUser({ referralCode })).rejects.toMatchObject({
+      details: { errorCode: 'referral_self' },
+    });
+  });
+
+  it('refuses a second referral after the account was deleted', async () => {
+    const { referralCode } = await createTestUser();
+    await deleteAccountByUid(context, await signUpUser({ referralCode }), DELETION_OPTIONS);
+
+    await expect(signUpUser({ referralCode })).rejects.toMatchObject({
+      details: { errorCode: 'referral_not_new' },
+    });
+  });
+
+  it('gives a new uid to the address of a deleted account', async () => {
+    const firstUid = await signUpUser();
+    await deleteAccountByUid(context, firstUid, DELETION_OPTIONS);
+
+    expect(await signUpUser()).not.toBe(firstUid);
+  });
+
+  it('refuses the address of an account that was deleted while suspended', async () => {
+    const user = await createTestUser({ email, status: 'suspended' });
+    await deleteAccountByUid(context, user.id, DELETION_OPTIONS);
+
+    await expect(signUpUser()).rejects.toMatchObject({
+      details: { errorCode: 'account_suspended' },
+    });
+  });
+});
+
+describe('updateDisplayName', () => {
+  it.each([
+    [COLLECTIONS.reports, buildReport],
+    [COLLECTIONS.reviews, buildReview],
+  ])('renames the author in %s', async (collectionId, buildContribution) => {
+    const user = await createTestUser();
+    const contribution = buildContribution({ userId: user.id });
+    await writeData(collectionId, contribution.id, contribution);
+
+    await updateDisplayName(context, user, { displayName: 'Robin Park' });
+
+    expect(await readData(collectionId, contribution.id)).toMatchObject({
+      authorName: 'Robin Park',
+    });
+  });
+});
