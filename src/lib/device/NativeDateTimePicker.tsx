@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { Platform } from 'react-native';
 import { THEME_COLORS } from '@/constants/colors';
 import type { DateTimePickerProps } from '@/lib/services/deviceServices';
@@ -10,8 +10,14 @@ export function NativeDateTimePicker({
   onChange,
   ...pickerProps
 }: DateTimePickerProps): ReactElement {
+  // Android reopens its dialog when this callback's identity changes.
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => onChange(date),
+    [onChange],
+  );
+
   if (Platform.OS === 'android') {
-    return <DateTimePicker {...pickerProps} onValueChange={(_event, date) => onChange(date)} />;
+    return <DateTimePicker {...pickerProps} onValueChange={handleValueChange} />;
   }
 
   return (
@@ -21,7 +27,7 @@ export function NativeDateTimePicker({
       display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
       themeVariant={colorScheme}
       accentColor={THEME_COLORS[colorScheme].link}
-      onValueChange={(_event, date) => onChange(date)}
+      onValueChange={handleValueChange}
     />
   );
 }
