@@ -52,6 +52,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 module.exports = {
   testTimeout: 60_000,
+  // Firebase Auth leaves a 30 s timer running after each request that a test cut off.
+  forceExit: true,
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{admin,cli,dev,domain,functions}/**/__tests__/**/*.test.ts',
@@ -59,6 +61,11 @@ module.exports = {
     createAppProject('app', iosPreset, ['<rootDir>/src/**/*.test.{ts,tsx}']),
     createAppProject('android', androidPreset, ['<rootDir>/src/**/*.platform.test.{ts,tsx}']),
     createNodeProject('server', ['<rootDir>/tests/{cli,functions,rules}/**/*.test.ts']),
-    createAppProject('acceptance', iosPreset, ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}']),
+    createAppProject(
+      'acceptance',
+      iosPreset,
+      ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
+      ['<rootDir>/tests/jest/setUpAcceptance.ts'],
+    ),
   ],
 };

@@ -5,7 +5,6 @@ import { createUniqueId } from './builders';
 import { EMULATOR_HOST, TEST_PORTS, TEST_PROJECT_ID } from './emulatorAddresses';
 import { recordIsolatedProjectId } from './isolatedProjectLog';
 
-process.env.FIRESTORE_EMULATOR_HOST = `${EMULATOR_HOST}:${TEST_PORTS.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `${EMULATOR_HOST}:${TEST_PORTS.auth}`;
 // With this and `serviceAccountId`, Google's auth library skips the cloud metadata server.
 process.env.METADATA_SERVER_DETECTION = 'none';
@@ -18,7 +17,9 @@ function createAdminApp(projectId: string): App {
 export const db = createAdminClient(TEST_PROJECT_ID);
 export const auth = getAuth(createAdminApp(TEST_PROJECT_ID));
 
-export function createAdminClient(projectId: string): Firestore {
+export function createAdminClient(projectId: string, port = TEST_PORTS.firestore): Firestore {
+  // The SDK reads this variable once, when it creates a client.
+  process.env.FIRESTORE_EMULATOR_HOST = `${EMULATOR_HOST}:${port}`;
   return getFirestore(createAdminApp(projectId));
 }
 
@@ -46,5 +47,7 @@ export async function writeData(
   id: string,
   data: DocumentData,
 ): Promise<void> {
-  await db.collection(collectionId).doc(id).set(data);
+  const reference = db.collection(collectionId).doc(id);
+  // The emulator applies a write that revokes an offline client's listener, then reports failure.
+  await reference.set(data).catch(() => reference.set(data));
 }

@@ -2,9 +2,9 @@ import type { PushMessage, PushRegistration } from '@fresh-sheet/domain/notifica
 import type { ServerContext } from '@fresh-sheet/functions/core/serverContext';
 import type { Mailer, MailMessage } from '@fresh-sheet/functions/mail/mailer';
 import type { PushResult, PushSender } from '@fresh-sheet/functions/push/pushSender';
-import { FIREBASE_OPTIONS } from '../../dev/stack/stackAddress';
+import { buildDevConfig } from '../../dev/functions/devConfig';
 import { auth, db } from './adminClient';
-import { FUNCTIONS_BASE_URL, TEST_PROJECT_ID } from './emulatorAddresses';
+import { TEST_STACK_ADDRESS } from './emulatorAddresses';
 
 /** Holds its creation time until a test moves it. */
 class ManualClock {
@@ -60,13 +60,7 @@ export function createTestContext(
     mailer: new RecordingMailer(),
     pushSender: new RecordingPushSender(),
     geocoder: { geocode: async () => null },
-    getConfig: () => ({
-      hashSecret: 'dev-hash-secret',
-      functionsBaseUrl: FUNCTIONS_BASE_URL,
-      supportEmail: 'support@freshsheet.example',
-      webApiKey: FIREBASE_OPTIONS.apiKey,
-      projectId: TEST_PROJECT_ID,
-    }),
+    getConfig: () => buildDevConfig(TEST_STACK_ADDRESS),
     ...overrides,
   };
 }
