@@ -10,7 +10,7 @@ export async function runWithTestStack<Result>(
   work: () => Promise<Result>,
 ): Promise<Result> {
   if (await isStackRunning(TEST_STACK_ADDRESS)) {
-    await resetStack();
+    await resetStack(TEST_STACK_ADDRESS);
     clearIsolatedProjectIds();
     return work();
   }
