@@ -3,7 +3,10 @@ import { InputFileError } from './inputFileError';
 
 export const CSV_DELIMITERS = [',', ';', '\t', '|'];
 
-function parseCsv(text: string, delimiter: string, rowLimit = 0): Papa.ParseResult<string[]> {
+/** The height of an Excel sheet. It bounds memory, as blank lines count toward no other limit. */
+const MAX_LINE_COUNT = 1_048_576;
+
+function parseCsv(text: string, delimiter: string, rowLimit: number): Papa.ParseResult<string[]> {
   // Papa Parse accepts one line ending per file, and an edited file can mix them.
   const lines = text.replace(/\r\n?/g, '\n');
   return Papa.parse<string[]>(lines, { delimiter, newline: '\n', preview: rowLimit });
@@ -16,7 +19,9 @@ export function previewCsvGrid(text: string, delimiter: string, rowCount: number
 
 /** Returns every row, blank ones included, so that an index maps to a spreadsheet row number. */
 export function readCsvGrid(text: string, delimiter: string): string[][] {
-  const { data: grid, errors } = parseCsv(text, delimiter);
+  const { data: grid, errors } = parseCsv(text, delimiter, MAX_LINE_COUNT + 1);
+  if (grid.length > MAX_LINE_COUNT) throw new InputFileError('This file has too many lines.');
+
   const [quoteError] = errors;
   if (!quoteError) return grid;
   const rowNumber = (quoteError.row ?? 0) + 1;

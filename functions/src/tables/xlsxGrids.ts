@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import readXlsxFile from 'read-excel-file/node';
 import { InputFileError } from './inputFileError';
+import { repackWorkbook } from './repackWorkbook';
 
 /** Excel stores a time without a date on its epoch day, which is in 1899 or 1904. */
 const MAX_EPOCH_YEAR = 1904;
@@ -20,9 +21,10 @@ function formatCell(cell: unknown): string {
 /** Returns the cells of each sheet as text. */
 export async function readXlsxGrids(bytes: Uint8Array): Promise<string[][][]> {
   try {
-    const sheets = await readXlsxFile(Buffer.from(bytes));
+    const sheets = await readXlsxFile(repackWorkbook(bytes));
     return sheets.map((sheet) => sheet.data.map((row) => row.map(formatCell)));
   } catch (cause) {
+    if (cause instanceof InputFileError) throw cause;
     throw new InputFileError('This file is not a readable Excel workbook (.xlsx).', { cause });
   }
 }
