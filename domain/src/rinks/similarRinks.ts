@@ -3,13 +3,13 @@ import { getDistanceKm } from '../geo/distance';
 import { foldText } from '../text/foldText';
 
 /** Sources place one rink at its ice, its street entrance or the middle of its park. */
-export const SIMILAR_RINK_RADIUS_KM = 0.3;
+export const SIMILAR_RINK_RADIUS_KM = 0.35;
 
 /** Words that say what kind of facility a rink is, not which one. */
 const GENERIC_WORDS = new Set(
   [
     'and at de des du et la le les of the',
-    'arena arenas center centre club complex facility park parc playground rink rinks',
+    'arena arenas center centre club complex facility grounds park parc playground rink rinks',
     'artificial exterieure indoor natural outdoor',
     'communautaire community municipal public rec recreation recreational sport sportif sports',
     'glace hockey ice pad patinoire skate skating',
@@ -30,7 +30,7 @@ interface NamedPoint extends Coordinates {
 }
 
 /** Returns the words that identify a rink: ["saint", "michaels"] for "St. Michael's Ice Arena". */
-export function listDistinctiveWords(name: string): string[] {
+function listDistinctiveWords(name: string): string[] {
   return foldText(name)
     .split(' ')
     .map((word) => FULL_WORDS.get(word) ?? word)

@@ -10,6 +10,7 @@ const CITIES_BY_COUNTY: Record<string, string> = {
   'CA-075': 'San Francisco',
   'CO-031': 'Denver',
   'DC-001': 'Washington',
+  'KY-067': 'Lexington',
   'MD-510': 'Baltimore',
   'MO-510': 'St. Louis',
   'NY-005': 'Bronx',
@@ -19,6 +20,7 @@ const CITIES_BY_COUNTY: Record<string, string> = {
   'NY-085': 'Staten Island',
   'ON-3506': 'Ottawa',
   'ON-3520': 'Toronto',
+  'ON-3553': 'Greater Sudbury',
   'PA-101': 'Philadelphia',
   'QC-13': 'Laval',
 };
