@@ -4,17 +4,13 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { sendFakePush } from '../push/fakePushChannel';
-import {
-  FIREBASE_OPTIONS,
-  LOOPBACK_HOST,
-  PROJECT_ID,
-  type StackAddress,
-} from '../stack/stackAddress';
+import { LOOPBACK_HOST, PROJECT_ID, type StackAddress } from '../stack/stackAddress';
+import { buildDevConfig } from './devConfig';
 import { gazetteerGeocoder } from './gazetteerGeocoder';
 
 /** The Admin SDK is configured through the environment, so a process can use only one stack. */
 export function createDevContext(address: StackAddress): ServerContext {
-  const { ports, functionsBaseUrl } = address;
+  const { ports } = address;
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
   // With this and `serviceAccountId`, Google's auth library skips the cloud metadata server.
@@ -37,12 +33,6 @@ export function createDevContext(address: StackAddress): ServerContext {
     },
     geocoder: gazetteerGeocoder,
     clock: { now: () => Date.now() },
-    getConfig: () => ({
-      hashSecret: 'dev-hash-secret',
-      functionsBaseUrl,
-      supportEmail: 'support@freshsheet.example',
-      webApiKey: FIREBASE_OPTIONS.apiKey,
-      projectId: PROJECT_ID,
-    }),
+    getConfig: () => buildDevConfig(address),
   };
 }

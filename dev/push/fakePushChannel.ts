@@ -1,4 +1,5 @@
 import type { PushMessage } from '@fresh-sheet/domain/notifications/push';
+import { sendRequest } from '../stack/sendRequest';
 import type { StackAddress } from '../stack/stackAddress';
 
 // Stands in for FCM and APNs. Messages are kept in a separate project of the Firestore emulator,
@@ -11,19 +12,17 @@ interface MessageDocument {
   fields: { json: { stringValue: string } };
 }
 
-async function postToChannel(
+function postToChannel(
   { firestoreUrl }: StackAddress,
   endpoint: '/messages' | ':runQuery',
   body: object,
 ): Promise<Response> {
   const url = `${firestoreUrl}/v1/projects/${CHANNEL_PROJECT_ID}/databases/(default)/documents${endpoint}`;
-  const response = await fetch(url, {
+  return sendRequest(url, {
     method: 'POST',
     headers: EMULATOR_ADMIN_HEADERS,
     body: JSON.stringify(body),
   });
-  if (!response.ok) throw new Error(`POST ${url} failed with status ${response.status}`);
-  return response;
 }
 
 export async function sendFakePush(

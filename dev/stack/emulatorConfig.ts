@@ -1,5 +1,4 @@
-import path from 'node:path';
-import { ROOT_DIRECTORY } from './directories';
+import { RULES_PATH } from './directories';
 import { BUNDLE_DIRECTORY_NAME } from './functionsEmulator';
 import { LOOPBACK_HOST, type StackAddress } from './stackAddress';
 
@@ -11,7 +10,7 @@ const ALL_INTERFACES_HOST = '0.0.0.0';
 export function buildEmulatorConfig({ host, ports }: StackAddress): object {
   const clientFacingHost = host === LOOPBACK_HOST ? LOOPBACK_HOST : ALL_INTERFACES_HOST;
   return {
-    firestore: { rules: path.join(ROOT_DIRECTORY, 'firestore.rules') },
+    firestore: { rules: RULES_PATH },
     // `ignore` turns the emulator's file watcher off, in favor of `reloadFunctions`.
     functions: { source: BUNDLE_DIRECTORY_NAME, ignore: ['*'] },
     emulators: {

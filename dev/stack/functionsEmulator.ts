@@ -3,6 +3,7 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import functionsPackage from '../../functions/package.json';
 import { getStackDirectory, ROOT_DIRECTORY } from './directories';
+import { sendRequest } from './sendRequest';
 import { LOOPBACK_HOST, type StackAddress } from './stackAddress';
 
 export const BUNDLE_DIRECTORY_NAME = 'functions';
@@ -40,8 +41,7 @@ async function sendHubCommand(
   command: 'disableBackgroundTriggers' | 'enableBackgroundTriggers',
 ): Promise<void> {
   const url = `http://${LOOPBACK_HOST}:${ports.hub}/functions/${command}`;
-  const response = await fetch(url, { method: 'PUT' });
-  if (!response.ok) throw new Error(`PUT ${url} failed with status ${response.status}`);
+  await sendRequest(url, { method: 'PUT' });
 }
 
 /** Resolves once a running stack serves the current source. Does nothing if it already does. */

@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
@@ -7,7 +7,13 @@ import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 
 const STOP_TIMEOUT_MS = 60 * SECOND_MS;
 
-interface ServerProcessOptions {
+export interface ServerControls {
+  /** Aborting it stops the server, also while it starts. */
+  signal: AbortSignal;
+  onOutputLine?: (line: string) => void;
+}
+
+interface ServerProcessOptions extends ServerControls {
   command: string;
   args: string[];
   workingDirectory: string;
@@ -15,7 +21,6 @@ interface ServerProcessOptions {
   environment?: Record<string, string>;
   /** Matches the output line that the server prints once it accepts requests. */
   readyPattern: RegExp;
-  onOutputLine?: (line: string) => void;
 }
 
 export interface ServerProcess {
@@ -39,6 +44,8 @@ function killProcessGroup(pid: number | undefined): void {
  * each server once: the Firebase CLI abandons its data export on a second signal.
  */
 export function startServerProcess(options: ServerProcessOptions): ServerProcess {
+  options.signal.throwIfAborted();
+  mkdirSync(options.logDirectory, { recursive: true });
   const name = path.basename(options.command);
   const logPath = path.join(options.logDirectory, `${name}.log`);
   const logFile = createWriteStream(logPath);
@@ -76,5 +83,6 @@ export function startServerProcess(options: ServerProcessOptions): ServerProcess
     clearTimeout(timeout);
   }
 
+  options.signal.addEventListener('abort', stop);
   return { ready, exited, stop };
 }

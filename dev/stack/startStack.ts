@@ -5,17 +5,14 @@ import { getPackageBinaryPath, getStackDirectory } from './directories';
 import { buildEmulatorConfig } from './emulatorConfig';
 import { buildFunctionsBundle } from './functionsEmulator';
 import { assertPortsFree, assertPrerequisitesInstalled } from './prerequisites';
-import { type ServerProcess, startServerProcess } from './serverProcess';
+import { type ServerControls, type ServerProcess, startServerProcess } from './serverProcess';
 import { LOOPBACK_HOST, PROJECT_ID, type StackAddress } from './stackAddress';
 
 const JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 
-interface StackOptions {
+interface StackOptions extends ServerControls {
   /** Data is imported from this directory at start and exported to it on `stop`. */
   dataDirectory?: string;
-  /** Aborting it stops the stack, also while it starts. */
-  signal?: AbortSignal;
-  onEmulatorOutputLine?: (line: string) => void;
 }
 
 export type Stack = Omit<ServerProcess, 'ready'>;
@@ -26,7 +23,7 @@ function getTemporaryDirectory({ portOffset }: StackAddress): string {
 }
 
 function startEmulators(address: StackAddress, options: StackOptions): ServerProcess {
-  const { dataDirectory } = options;
+  const { dataDirectory, ...controls } = options;
   return startServerProcess({
     command: 'firebase',
     args: [
@@ -51,11 +48,11 @@ function startEmulators(address: StackAddress, options: StackOptions): ServerPro
       npm_config_offline: 'true',
     },
     readyPattern: /All emulators ready/,
-    onOutputLine: options.onEmulatorOutputLine,
+    ...controls,
   });
 }
 
-function startMailInbox(address: StackAddress): ServerProcess {
+function startMailInbox(address: StackAddress, signal: AbortSignal): ServerProcess {
   const { smtp, mailInbox } = address.ports;
   return startServerProcess({
     command: getPackageBinaryPath('maildev'),
@@ -68,14 +65,12 @@ function startMailInbox(address: StackAddress): ServerProcess {
     workingDirectory: getStackDirectory(address),
     logDirectory: getStackDirectory(address),
     readyPattern: new RegExp(`:${mailInbox}`),
+    signal,
   });
 }
 
 /** Starts the Auth, Firestore and Functions emulators and the mail inbox at `address`. */
-export async function startStack(
-  address: StackAddress,
-  options: StackOptions = {},
-): Promise<Stack> {
+export async function startStack(address: StackAddress, options: StackOptions): Promise<Stack> {
   assertPrerequisitesInstalled();
   await assertPortsFree(address.ports);
   await buildFunctionsBundle(address);
@@ -85,12 +80,10 @@ export async function startStack(
     JSON.stringify(buildEmulatorConfig(address), null, 2),
   );
 
-  options.signal?.throwIfAborted();
-  const servers = [startEmulators(address, options), startMailInbox(address)];
+  const servers = [startEmulators(address, options), startMailInbox(address, options.signal)];
   async function stop(): Promise<void> {
     await Promise.all(servers.map((server) => server.stop()));
   }
-  options.signal?.addEventListener('abort', stop);
 
   try {
     await Promise.all(servers.map((server) => server.ready));

@@ -1,0 +1,78 @@
+/* A phone shows neither scroll bars nor a focus ring around the field that has the keyboard. */
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  outline: none;
+}
+
+.status-bar,
+.home-indicator {
+  position: fixed;
+  pointer-events: none;
+  /* Black over a light screen, white over a dark one. */
+  backdrop-filter: blur(12px) grayscale(1) invert(1) contrast(100);
+}
+.status-bar {
+  inset: 0 0 auto;
+}
+.home-indicator {
+  inset: auto calc(50% - 67px) 8px;
+  height: 5px;
+  border-radius: 3px;
+}
+
+.system-picker {
+  padding: 12px 20px;
+  margin: 24px 0;
+  font: 22px system-ui;
+  background: #8884;
+  border: 0;
+  border-radius: 12px;
+}
+
+.system-dialog {
+  width: 270px;
+  padding: 0;
+  font: 13px / 1.35 system-ui;
+  text-align: center;
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+  background: color-mix(in srgb, Canvas 93%, CanvasText);
+  border: 0;
+  border-radius: 14px;
+  pointer-events: auto;
+
+  &::backdrop {
+    background: #0007;
+  }
+  & h2 {
+    margin: 20px 16px 4px;
+    font-size: 17px;
+    font-weight: 600;
+    outline: none;
+  }
+  & p {
+    margin: 0 16px 18px;
+  }
+  & footer {
+    display: flex;
+  }
+  & button {
+    flex: 1;
+    min-height: 44px;
+    font: 17px system-ui;
+    color: #0a84ff;
+    cursor: pointer;
+    background: none;
+    border: 0;
+    box-shadow: -1px -1px #8884;
+  }
+  & .preferred {
+    font-weight: 600;
+  }
+  & .destructive {
+    color: #ff453a;
+  }
+}
