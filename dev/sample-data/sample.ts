@@ -11,7 +11,7 @@ export const SAMPLE_RINK_IDS = {
   roller: 'sample-dockside-roller-court',
   /** Indoor and unclaimed, with a phone number and a website. */
   unclaimed: 'sample-maplegate-arena',
-  longName: 'sample-long-name',
+  longName: 'sample-marguerite-beauchamp-lindqvist-memorial-community-ice-centre',
   /** Has only a name and a location, and gets no sample content. */
   sparse: 'sample-birch-lane-rink',
   /** These two share one coordinate. */
