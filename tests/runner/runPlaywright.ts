@@ -1,0 +1,48 @@
+import { createDevContext } from '../../dev/functions/devContext';
+import { seedDatabase } from '../../dev/sample-data/seedDatabase';
+import { getPackageBinaryPath } from '../../dev/stack/directories';
+import {
+  buildPreviewBundle,
+  getPreviewUrl,
+  isPreviewRunning,
+  startMetro,
+} from '../../dev/stack/metro';
+import { resetStack } from '../../dev/stack/resetStack';
+import { printLine } from '../../dev/stack/runCommand';
+import type { StackAddress } from '../../dev/stack/stackAddress';
+import { runProcess } from './runProcess';
+
+/** Uses the preview of `npm run dev` if it is up: a page chooses which stack it talks to. */
+async function preparePreview(address: StackAddress, signal: AbortSignal): Promise<string> {
+  let previewUrl = getPreviewUrl(0);
+  if (!(await isPreviewRunning(previewUrl))) {
+    await startMetro(address, { signal }).ready;
+    previewUrl = getPreviewUrl(address.portOffset);
+  }
+  await buildPreviewBundle(previewUrl);
+  return previewUrl;
+}
+
+/** Resets the stack at `address` to the sample data and runs Playwright with `args`. */
+export async function runPlaywright(
+  address: StackAddress,
+  args: string[],
+  signal: AbortSignal,
+  { shouldKeepData = false } = {},
+): Promise<void> {
+  printLine('Preparing the sample data and the preview…');
+  const context = createDevContext(address);
+  const [previewUrl] = await Promise.all([
+    preparePreview(address, signal),
+    shouldKeepData
+      ? null
+      : resetStack(address, () => seedDatabase(context, { shouldAddSamples: true })),
+  ]);
+
+  const hasPassed = await runProcess(
+    getPackageBinaryPath('playwright'),
+    ['test', '--config=tests/playwright.config.ts', ...args],
+    { env: { PREVIEW_URL: previewUrl }, signal },
+  );
+  if (!hasPassed) throw new Error('Playwright reported failures.');
+}
