@@ -5,8 +5,18 @@ import type { SessionType } from './sessionType';
 export interface SessionFilters {
   /** Empty means every type. */
   sessionTypes: readonly SessionType[];
-  ageGroup: AgeGroup | null;
+  ageGroup?: AgeGroup | null;
 }
+
+/** Open skate leads, because most people look for it and only the first chips fit a screen. */
+export const FILTER_SESSION_TYPES: readonly SessionType[] = [
+  'open_skate',
+  'drop_in_hockey',
+  'stick_and_puck',
+  'lessons',
+  'league',
+  'other',
+];
 
 const SESSION_TYPE_NOUNS: Record<SessionType, string> = {
   drop_in_hockey: 'drop-in hockey',
@@ -17,8 +27,14 @@ const SESSION_TYPE_NOUNS: Record<SessionType, string> = {
   other: 'other sessions',
 };
 
+/** Returns the types that occur in `sessions`, in filter order. */
+export function listSessionTypes(sessions: readonly Session[]): SessionType[] {
+  const presentTypes = new Set(sessions.map((session) => session.type));
+  return FILTER_SESSION_TYPES.filter((type) => presentTypes.has(type));
+}
+
 export function hasSessionFilters({ sessionTypes, ageGroup }: SessionFilters): boolean {
-  return sessionTypes.length > 0 || ageGroup !== null;
+  return sessionTypes.length > 0 || Boolean(ageGroup);
 }
 
 export function filterSessions(
@@ -28,7 +44,7 @@ export function filterSessions(
   return sessions.filter(
     (session) =>
       (sessionTypes.length === 0 || sessionTypes.includes(session.type)) &&
-      (ageGroup === null || isOpenToAgeGroup(session, ageGroup)),
+      (!ageGroup || isOpenToAgeGroup(session, ageGroup)),
   );
 }
 

@@ -30,6 +30,13 @@ export function formatSessionDays({ date, repeatWeekly, weekdays }: SessionDetai
   return repeatWeekly ? formatWeekdays(weekdays) : formatLocalDate(date);
 }
 
+/** Returns "Tuesdays until Mar 30" or "Mon, Wed, Fri", or null for a session with one date. */
+export function formatRepeat({ repeatWeekly, weekdays, endDate }: SessionDetails): string | null {
+  if (!repeatWeekly) return null;
+  const days = formatWeekdays(weekdays);
+  return endDate ? `${days} until ${formatLocalDate(endDate, 'MMM d')}` : days;
+}
+
 /** Formats `date` for a narrow column: "Today", "Sat" within a week, otherwise "Jan 23". */
 export function formatShortDay(date: LocalDate, today: LocalDate): string {
   if (date === today) return 'Today';

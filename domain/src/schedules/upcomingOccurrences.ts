@@ -3,8 +3,8 @@ import { getZonedTime } from '../time/zonedTime';
 import { expandSessions, type Occurrence } from './expandSessions';
 import type { Session } from './session';
 
-/** Tried in turn, so that a busy rink expands one week and an off-season rink a year. */
-const LOOKAHEAD_DAY_COUNTS = [7, 42, 366];
+/** Tried in turn, so that a busy rink expands one day and an off-season rink a year. */
+const LOOKAHEAD_DAY_COUNTS = [1, 7, 42, 366];
 
 /** Returns the occurrences that have not ended at `now` and start on or before `toDate`. */
 export function listUpcomingOccurrences(
@@ -34,6 +34,23 @@ export function listNextOccurrences(
     if (occurrences.length >= maxCount) break;
   }
   return occurrences.slice(0, maxCount);
+}
+
+/** Returns the first occurrence after `afterDate` that is not cancelled, up to a year ahead. */
+export function findOccurrenceAfter(
+  sessions: readonly Session[],
+  timeZone: string,
+  afterDate: LocalDate,
+): Occurrence | null {
+  const fromDate = addLocalDays(afterDate, 1);
+  for (const dayCount of LOOKAHEAD_DAY_COUNTS) {
+    const range = { fromDate, toDate: addLocalDays(afterDate, dayCount) };
+    const occurrence = expandSessions(sessions, timeZone, range).find(
+      ({ isCancelled }) => !isCancelled,
+    );
+    if (occurrence) return occurrence;
+  }
+  return null;
 }
 
 export function hasSessionEnded(session: Session, timeZone: string, now: number): boolean {

@@ -26,7 +26,7 @@ interface FeedOptions {
 export function buildCalendarFeed({ rink, schedule, sessionTypes, now }: FeedOptions): string {
   const today = getZonedTime(now, rink.timeZone).date;
   const range = { fromDate: addLocalDays(today, -1), toDate: addLocalDays(today, FEED_DAY_COUNT) };
-  const sessions = filterSessions(schedule?.sessions ?? [], { sessionTypes, ageGroup: null });
+  const sessions = filterSessions(schedule?.sessions ?? [], { sessionTypes });
   const occurrences = expandSessions(sessions, rink.timeZone, range).slice(0, MAX_EVENT_COUNT);
 
   const calendar = new ICalCalendar({

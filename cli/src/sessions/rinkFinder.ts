@@ -1,0 +1,38 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
+import { findNearest } from '@fresh-sheet/domain/geo/nearest';
+import { formatTownName } from '@fresh-sheet/domain/geo/town';
+import { type Rink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
+import { foldText } from '@fresh-sheet/domain/text/foldText';
+import { readDocuments } from '@fresh-sheet/functions/core/documents';
+import type { Firestore } from 'firebase-admin/firestore';
+
+/** Returns null for an unknown name. Throws for one that several rinks share and `near` is unset. */
+export type RinkFinder = (rinkName: string) => Rink | null;
+
+export function readActiveRinks(db: Firestore): Promise<Rink[]> {
+  return readDocuments(
+    db.collection(COLLECTIONS.rinks).where('status', '==', 'active'),
+    rinkSchema,
+  );
+}
+
+/** Matches names and alternate names, ignoring case, accents and punctuation. */
+export function createRinkFinder(rinks: Rink[], near?: Coordinates): RinkFinder {
+  const rinksByName = new Map<string, Rink[]>();
+  for (const rink of rinks) {
+    for (const name of new Set([rink.name, ...rink.alternateNames].map(foldText))) {
+      rinksByName.set(name, [...(rinksByName.get(name) ?? []), rink]);
+    }
+  }
+
+  return (rinkName) => {
+    const candidates = rinksByName.get(foldText(rinkName)) ?? [];
+    if (candidates.length <= 1) return candidates[0] ?? null;
+    if (near) return findNearest(candidates, near);
+    const towns = candidates.map(formatTownName).join('; ');
+    throw new Error(
+      `rink name "${rinkName}" matches ${candidates.length} rinks (${towns}). Pass --near LAT,LNG to choose the nearest.`,
+    );
+  };
+}

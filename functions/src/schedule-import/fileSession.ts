@@ -1,0 +1,105 @@
+import { createHash } from 'node:crypto';
+import type { DateRange } from '@fresh-sheet/domain/schedules/expandSessions';
+import type { DateOrder, SkippedRow } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
+import type {
+  Session,
+  SessionDetails,
+  SessionException,
+} from '@fresh-sheet/domain/schedules/session';
+import { sessionDetailsSchema } from '@fresh-sheet/domain/schedules/sessionFields';
+import { InputFileError } from '../tables/inputFileError';
+
+/** No field accepts text this long. Cutting it first bounds the time that patterns take. */
+export const MAX_TEXT_LENGTH = 300;
+const IMPORT_HASH_LENGTH = 12;
+
+const FIELD_LABELS: Partial<Record<PropertyKey, string>> = {
+  title: 'Title',
+  sheetName: 'Sheet',
+  priceNote: 'Price',
+};
+
+/** A session as one row or event of a file describes it. */
+export interface FileSession extends Pick<Session, 'exceptions'> {
+  rowNumber: number;
+  rinkName: string | null;
+  details: SessionDetails;
+  /** False for a weekly row that has no first date, and so starts with `ReadOptions.range`. */
+  hasOwnDate: boolean;
+}
+
+export interface ScheduleFile {
+  sessions: FileSession[];
+  skippedRows: SkippedRow[];
+}
+
+export interface ReadOptions {
+  fileName: string;
+  dateOrder?: DateOrder | null;
+  /** The dates to list for a repeat that no weekly session can express. */
+  range: DateRange;
+  /** Returns the zone of a row's rink, into which times of other zones are converted. */
+  getTimeZone(rinkName: string | null): string;
+}
+
+export function buildImportedException(status: 'cancelled' | 'replaced'): SessionException {
+  return { status, time: null, reason: null, isImported: true };
+}
+
+/** Applies the editor's rules to a row. Throws `InputFileError` for the first one that it breaks. */
+export function validateDetails(details: SessionDetails): SessionDetails {
+  const { data, error } = sessionDetailsSchema.safeParse(details);
+  if (data) return data;
+  const [issue] = error.issues;
+  const label = FIELD_LABELS[issue?.path[0] ?? ''];
+  throw new InputFileError(label ? `${label}: ${issue?.message}` : issue?.message);
+}
+
+/** Marks a single date as cancelled. A series that the file cancels as a whole is skipped. */
+export function cancelFileSession(session: FileSession): FileSession {
+  if (session.details.repeatWeekly) throw new InputFileError('The whole series is cancelled.');
+  return {
+    ...session,
+    exceptions: { [session.details.date]: buildImportedException('cancelled') },
+  };
+}
+
+/** Converts each of `rows`. One whose conversion throws `InputFileError` becomes a skipped row. */
+export function convertRows<Row extends { rowNumber: number }, Item>(
+  rows: Row[],
+  convertRow: (row: Row) => Item[],
+): { items: Item[]; skippedRows: SkippedRow[] } {
+  const skippedRows: SkippedRow[] = [];
+  const items = rows.flatMap((row) => {
+    try {
+      return convertRow(row);
+    } catch (error) {
+      if (!(error instanceof InputFileError)) throw error;
+      skippedRows.push({ rowNumber: row.rowNumber, reason: error.message });
+      return [];
+    }
+  });
+  return { items, skippedRows };
+}
+
+/** Returns a value that is equal for rows that say the same, on whichever day they are read. */
+export function getImportHash({ details, exceptions, hasOwnDate }: FileSession): string {
+  const content = JSON.stringify({ ...details, date: hasOwnDate && details.date, exceptions });
+  return createHash('sha256').update(content).digest('base64url').slice(0, IMPORT_HASH_LENGTH);
+}
+
+/** Moves each session for which `getReason` returns a sentence into the skipped rows. */
+export function skipSessions(
+  file: ScheduleFile,
+  getReason: (session: FileSession) => string | null,
+): ScheduleFile {
+  const sessions: FileSession[] = [];
+  const skippedRows = [...file.skippedRows];
+  for (const session of file.sessions) {
+    const reason = getReason(session);
+    if (reason) skippedRows.push({ rowNumber: session.rowNumber, reason });
+    else sessions.push(session);
+  }
+  skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
+  return { sessions, skippedRows };
+}

@@ -1,0 +1,111 @@
+import type { AgeRange } from '@fresh-sheet/domain/schedules/ageRange';
+import type { SessionType } from '@fresh-sheet/domain/schedules/sessionType';
+import { InputFileError } from '../../tables/inputFileError';
+import { readTable, type TableRow } from '../../tables/readTable';
+import {
+  cancelFileSession,
+  convertRows,
+  type FileSession,
+  MAX_TEXT_LENGTH,
+  type ReadOptions,
+  type ScheduleFile,
+  validateDetails,
+} from '../fileSession';
+import { inferSessionType } from '../inferSessionType';
+import { findAgeRange, parseAgeCell } from '../parseAgeRange';
+import { detectDateOrder } from './detectDateOrder';
+import type { DateContext } from './parseDate';
+import { parseRepeat } from './parseRepeat';
+import { parseTimes } from './parseTimes';
+import { SESSION_COLUMNS, type SessionCells, type SessionField } from './sessionColumns';
+import { splitDateTimes } from './splitDateTimes';
+
+const MAX_ROW_COUNT = 100_000;
+/** Registration systems write "no upper limit" as 98, 99 or more. */
+const UNLIMITED_AGE = 98;
+
+function truncateCells(cells: SessionCells): SessionCells {
+  const entries = Object.entries(cells);
+  return Object.fromEntries(
+    entries.map(([field, text]) => [field, text.slice(0, MAX_TEXT_LENGTH)]),
+  );
+}
+
+function readType({ type = '', title = '' }: SessionCells): SessionType {
+  const statedType = inferSessionType(type);
+  return statedType === 'other' && !/^other$/i.test(type) ? inferSessionType(title) : statedType;
+}
+
+/** Returns null for a placeholder such as "None" or "N/A". */
+function readAge(text = ''): number | null {
+  const age = Number.parseInt(text, 10);
+  return Number.isNaN(age) ? null : age;
+}
+
+function readAgeRange(cells: SessionCells): AgeRange {
+  const statedAges = cells.ages ? parseAgeCell(cells.ages) : findAgeRange(cells.title ?? '');
+  const maxAge = readAge(cells.maxAge) ?? statedAges.maxAge;
+  return {
+    minAge: readAge(cells.minAge) ?? statedAges.minAge,
+    maxAge: maxAge !== null && maxAge < UNLIMITED_AGE ? maxAge : null,
+  };
+}
+
+/** A spreadsheet's currency cell is a bare number, so it gets its dollar sign back. */
+function readPriceNote({ price }: SessionCells): string | null {
+  if (!price || !/^\d+([.,]\d{1,2})?$/.test(price)) return price ?? null;
+  const amount = Number(price.replace(',', '.'));
+  if (amount === 0) return 'Free';
+  return `$${Number.isInteger(amount) ? amount : amount.toFixed(2)}`;
+}
+
+function isCancelledRow({ status = '', cancelled = '' }: SessionCells): boolean {
+  return /^(cancel|annul)/i.test(status) || /^(cancel|annul|y|oui|true|x|1)/i.test(cancelled);
+}
+
+function convertRow(
+  { rowNumber, cells }: TableRow<SessionField>,
+  context: DateContext,
+): FileSession {
+  if (!cells.title) throw new InputFileError('The title is missing.');
+  const session: FileSession = {
+    rowNumber,
+    rinkName: cells.rink ?? null,
+    hasOwnDate: Boolean(cells.date ?? cells.startDate),
+    exceptions: {},
+    details: validateDetails({
+      type: readType(cells),
+      title: cells.title,
+      sheetName: cells.sheet ?? null,
+      priceNote: readPriceNote(cells),
+      ...readAgeRange(cells),
+      ...parseRepeat(cells, context),
+      ...parseTimes(cells),
+    }),
+  };
+  return isCancelledRow(cells) ? cancelFileSession(session) : session;
+}
+
+/** Reads a CSV or .xlsx schedule. Rejects with `InputFileError` when the whole file is faulty. */
+export async function readSessionTable(
+  bytes: Uint8Array,
+  options: ReadOptions,
+): Promise<ScheduleFile> {
+  const { fileName, getTimeZone, range } = options;
+  const table = await readTable(bytes, {
+    fileName,
+    columns: SESSION_COLUMNS,
+    maxRowCount: MAX_ROW_COUNT,
+  });
+  const rows = table.rows.map(({ rowNumber, cells }) => ({
+    rowNumber,
+    cells: splitDateTimes(truncateCells(cells), getTimeZone(cells.rink ?? null)),
+  }));
+
+  const today = range.fromDate;
+  const dateOrder = options.dateOrder ?? detectDateOrder(rows, today);
+  const { items, skippedRows } = convertRows(rows, (row) => [
+    convertRow(row, { dateOrder, today }),
+  ]);
+  return { sessions: items, skippedRows };
+}
