@@ -2,6 +2,7 @@ import { APP_PATHS } from '@fresh-sheet/domain/links/appPaths';
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RootStack } from '@/navigation/rootStack';
+import { ScheduleScreen } from '@/screens/schedules/ScheduleScreen';
 
 export type ScheduleRouteParams = {
   Schedule: { rinkId: string };
@@ -12,5 +13,9 @@ export const SCHEDULE_ROUTE_PATHS: PathConfigMap<ScheduleRouteParams> = {
 };
 
 export function renderScheduleRoutes(): ReactElement {
-  return <RootStack.Group>{null}</RootStack.Group>;
+  return (
+    <RootStack.Group>
+      <RootStack.Screen name="Schedule" component={ScheduleScreen} />
+    </RootStack.Group>
+  );
 }

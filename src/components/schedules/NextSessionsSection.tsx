@@ -1,0 +1,91 @@
+import { formatAgeRange } from '@fresh-sheet/domain/schedules/ageRange';
+import type { Occurrence } from '@fresh-sheet/domain/schedules/expandSessions';
+import { formatShortDay } from '@fresh-sheet/domain/schedules/sessionFormat';
+import type { SessionRink } from '@fresh-sheet/domain/schedules/sessionRink';
+import { listNextOccurrences } from '@fresh-sheet/domain/schedules/upcomingOccurrences';
+import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
+import { formatDuration } from '@fresh-sheet/domain/time/timeFormat';
+import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { SectionError } from '@/components/ui/SectionError';
+import { useNow } from '@/hooks/core/useNow';
+import { useSchedule } from '@/hooks/schedules/useSchedule';
+import { useSessionSheet } from '@/hooks/schedules/useSessionSheet';
+import { NoScheduleCard } from './NoSchedule';
+import { getStatusTag } from './occurrenceTags';
+import { RinkTimeNote } from './RinkTimeNote';
+import { SessionRow } from './SessionRow';
+import { SessionRowsSkeleton } from './SessionRowsSkeleton';
+import { SessionSheet } from './SessionSheet';
+
+const TITLE = 'Next sessions';
+const SESSION_COUNT = 5;
+
+function formatDetails({ session, durationMinutes }: Occurrence): string {
+  return joinDetails(formatDuration(durationMinutes), formatAgeRange(session), session.priceNote);
+}
+
+interface NextSessionsSectionProps {
+  rink: SessionRink;
+}
+
+export function NextSessionsSection({ rink }: NextSessionsSectionProps): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const sheet = useSessionSheet();
+  const { data: schedule, error, refetch } = useSchedule(rink.id);
+  const occurrences = useMemo(
+    () =>
+      schedule ? listNextOccurrences(schedule.sessions, rink.timeZone, now, SESSION_COUNT) : [],
+    [schedule, rink.timeZone, now],
+  );
+
+  if (schedule === undefined) {
+    return (
+      <Section title={TITLE}>
+        {error ? (
+          <SectionError subject="sessions" error={error} onRetry={refetch} />
+        ) : (
+          <SessionRowsSkeleton />
+        )}
+      </Section>
+    );
+  }
+
+  if (occurrences.length === 0) {
+    return (
+      <Section title={TITLE}>
+        <NoScheduleCard rink={rink} />
+      </Section>
+    );
+  }
+
+  const today = getZonedTime(now, rink.timeZone).date;
+  return (
+    <Section
+      title={TITLE}
+      action={{
+        label: 'Schedule',
+        onPress: () => navigation.navigate('Schedule', { rinkId: rink.id }),
+      }}
+    >
+      <RinkTimeNote timeZone={rink.timeZone} />
+      <RowGroup>
+        {occurrences.map((occurrence) => (
+          <SessionRow
+            key={occurrence.key}
+            occurrence={occurrence}
+            timeCaption={formatShortDay(occurrence.date, today)}
+            details={[occurrence.reason ?? formatDetails(occurrence)]}
+            tag={getStatusTag(occurrence, now)}
+            onPress={() => sheet.open({ rink, occurrence })}
+          />
+        ))}
+      </RowGroup>
+      <SessionSheet state={sheet} />
+    </Section>
+  );
+}

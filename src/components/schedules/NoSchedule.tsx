@@ -1,0 +1,54 @@
+import type { SessionRink } from '@fresh-sheet/domain/schedules/sessionRink';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RinkContactRows } from '@/components/rinks/RinkContactRows';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SPACING } from '@/constants/spacing';
+import { RinkContactButtons } from './RinkContactButtons';
+
+const TITLE = 'No schedule published';
+
+interface NoScheduleProps {
+  rink: SessionRink;
+}
+
+function getAdvice({ phone, website }: SessionRink): string {
+  if (phone && website) return 'Call the rink or check its website for session times.';
+  if (phone) return 'Call the rink for session times.';
+  if (website) return "Check the rink's website for session times.";
+  return 'Session times will show here once the rink adds them.';
+}
+
+/** Fills a screen. */
+export function NoScheduleState({ rink }: NoScheduleProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <View>
+        <EmptyState icon="calendar-outline" title={TITLE} message={getAdvice(rink)} />
+      </View>
+      <RinkContactRows rink={rink} />
+    </View>
+  );
+}
+
+/** Fills one section of a screen. */
+export function NoScheduleCard({ rink }: NoScheduleProps): ReactElement {
+  return (
+    <Card>
+      <View style={styles.text}>
+        <AppText variant="rowTitle">{TITLE}</AppText>
+        <AppText variant="secondary" color="foregroundMuted">
+          {getAdvice(rink)}
+        </AppText>
+      </View>
+      <RinkContactButtons rink={rink} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.xxxl },
+  text: { gap: SPACING.xxs },
+});

@@ -1,0 +1,98 @@
+import type { Occurrence } from '@fresh-sheet/domain/schedules/expandSessions';
+import { formatClockTime } from '@fresh-sheet/domain/time/timeFormat';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Tag, type TagProps } from '@/components/ui/Tag';
+import { Touchable } from '@/components/ui/Touchable';
+import { SESSION_TYPE_COLORS } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/spacing';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+
+/** Fits "10:00 AM" at the default font size. */
+export const TIME_COLUMN_WIDTH = 68;
+/** Below this window width, divided by the font scale, a tag at the end would crush the title. */
+const TRAILING_TAG_MIN_WIDTH = 360;
+
+interface SessionRowProps {
+  occurrence: Occurrence;
+  /** The lines under the title. Empty ones are left out. */
+  details: (string | null)[];
+  /** Shown under the start time in place of the end time. */
+  timeCaption?: string;
+  tag?: TagProps | null;
+  /** Shown in place of the chevron. */
+  accessory?: { content: ReactNode; spokenLabel: string } | null;
+  onPress: () => void;
+}
+
+export function SessionRow({
+  occurrence,
+  details,
+  timeCaption,
+  tag,
+  accessory,
+  onPress,
+}: SessionRowProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const { session, startMinute, durationMinutes, isCancelled } = occurrence;
+  const startTime = formatClockTime(startMinute);
+  const endTime = formatClockTime(startMinute + durationMinutes);
+  const detailText = details.filter(Boolean).join('\n');
+  const isTagTrailing = !accessory && width / fontScale >= TRAILING_TAG_MIN_WIDTH;
+  const timeProps = { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE, numberOfLines: 1 };
+
+  const spokenTime = timeCaption ? `${timeCaption} ${startTime}` : `${startTime} to ${endTime}`;
+  const spokenLabel = [session.title, tag?.label, spokenTime, ...details, accessory?.spokenLabel]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={styles.row}>
+      <View style={{ minWidth: TIME_COLUMN_WIDTH * Math.min(fontScale, COMPACT_MAX_FONT_SCALE) }}>
+        <AppText variant="controlStrong" {...timeProps}>
+          {startTime}
+        </AppText>
+        <AppText variant="caption" color="foregroundMuted" style={styles.caption} {...timeProps}>
+          {timeCaption ?? endTime}
+        </AppText>
+      </View>
+      <View style={[styles.typeBar, { backgroundColor: SESSION_TYPE_COLORS[session.type] }]} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" style={isCancelled && styles.cancelled}>
+          {session.title}
+        </AppText>
+        {detailText ? (
+          <AppText variant="secondary" color="foregroundMuted">
+            {detailText}
+          </AppText>
+        ) : null}
+        {tag && !isTagTrailing && (
+          <View style={styles.inlineTag}>
+            <Tag {...tag} />
+          </View>
+        )}
+      </View>
+      {tag && isTagTrailing ? (
+        <Tag {...tag} />
+      ) : (
+        (accessory?.content ?? <Icon name="chevron-forward" size="sm" color="foregroundMuted" />)
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm + SPACING.xxs,
+    paddingVertical: SPACING.md,
+  },
+  caption: { marginTop: SPACING.xxs },
+  typeBar: { alignSelf: 'stretch', width: SPACING.xs, borderRadius: RADII.round },
+  text: { flex: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
+  inlineTag: { flexDirection: 'row', marginTop: SPACING.xs },
+});
