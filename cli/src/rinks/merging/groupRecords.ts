@@ -1,0 +1,60 @@
+import type { SourceRecord } from '../sourceRecord';
+import { mergeSites, type Site } from './mergeSites';
+
+/**
+ * A stored record that its file no longer has is filed under this name. As a separate source, it
+ * matches the renamed or moved row that replaces it.
+ */
+function getEarlierSourceName(sourceName: string): string {
+  return `${sourceName} (earlier version)`;
+}
+
+/** Keeps what `--places` and `--credit` added in an earlier run that this run does not repeat. */
+function inheritOptions(records: SourceRecord[], storedSites: Site[]): SourceRecord[] {
+  const storedRecords = storedSites.flatMap((site) => site.records);
+  const placesByKey = new Map(storedRecords.map((record) => [record.key, record.enclosingPlace]));
+  const creditsBySource = new Map(
+    storedRecords.map((record) => [record.sourceName, record.credit]),
+  );
+  return records.map((record) => ({
+    ...record,
+    credit: record.credit ?? creditsBySource.get(record.sourceName) ?? null,
+    enclosingPlace: record.enclosingPlace ?? placesByKey.get(record.key) ?? null,
+  }));
+}
+
+/** Puts each of `records` in place of the stored record with its key, or else in a new site. */
+function assignRecords(records: SourceRecord[], storedSites: Site[]): Site[] {
+  const recordsByKey = new Map(records.map((record) => [record.key, record]));
+  const sourceNames = new Set(records.map((record) => record.sourceName));
+
+  function refreshRecord(storedRecord: SourceRecord): SourceRecord {
+    const currentRecord = recordsByKey.get(storedRecord.key);
+    if (currentRecord) return currentRecord;
+    if (!sourceNames.has(storedRecord.sourceName)) return storedRecord;
+    return { ...storedRecord, sourceName: getEarlierSourceName(storedRecord.sourceName) };
+  }
+
+  const storedKeys = new Set(storedSites.flatMap((site) => site.records.map(({ key }) => key)));
+  const newRecords = [...recordsByKey.values()].filter((record) => !storedKeys.has(record.key));
+  return [
+    ...storedSites.map((site) => ({ ...site, records: site.records.map(refreshRecord) })),
+    ...newRecords.map((record) => ({ rinkId: null, records: [record] })),
+  ];
+}
+
+function removeReplacedRecords({ rinkId, records }: Site): Site {
+  const replacedNames = new Set(records.map(({ sourceName }) => getEarlierSourceName(sourceName)));
+  return { rinkId, records: records.filter(({ sourceName }) => !replacedNames.has(sourceName)) };
+}
+
+/**
+ * Returns the sites that `records` belong to. The records of earlier runs take part through
+ * `storedSites`, so files give the same rinks whether they are imported together or one by one.
+ */
+export function groupRecords(records: SourceRecord[], storedSites: Site[] = []): Site[] {
+  const keys = new Set(records.map((record) => record.key));
+  return mergeSites(assignRecords(inheritOptions(records, storedSites), storedSites))
+    .filter((site) => site.records.some((record) => keys.has(record.key)))
+    .map(removeReplacedRecords);
+}

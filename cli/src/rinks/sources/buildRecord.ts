@@ -1,0 +1,79 @@
+import { parsePhoneNumber } from '@fresh-sheet/domain/fields/phoneNumber';
+import { type Coordinates, coordinatesSchema } from '@fresh-sheet/domain/geo/coordinates';
+import { townNameSchema } from '@fresh-sheet/domain/geo/town';
+import { timeZoneSchema } from '@fresh-sheet/domain/time/zonedTime';
+import { findPlace } from '@fresh-sheet/functions/places/findPlace';
+import { parseRegion } from '@fresh-sheet/functions/places/regions';
+import { MAX_ALTERNATE_NAME_COUNT, MAX_NAME_LENGTH, parseName } from '../fields/names';
+import { parseOpeningHours } from '../fields/openingHours';
+import { parseWebsite } from '../fields/website';
+import type { RowResult, SourceRecord } from '../sourceRecord';
+
+const MAX_ADDRESS_LENGTH = 200;
+/** About 10 cm. */
+const COORDINATE_DECIMAL_COUNT = 6;
+
+type TextField =
+  | 'name'
+  | 'alternateNames'
+  | 'address'
+  | 'city'
+  | 'region'
+  | 'timeZone'
+  | 'hours'
+  | 'phone'
+  | 'website';
+
+type ParsedField =
+  'key' | 'sourceName' | 'credit' | 'outline' | 'surface' | 'setting' | 'access' | 'amenities';
+
+interface RecordInput extends Pick<SourceRecord, ParsedField> {
+  coordinates: Coordinates;
+  /** Values as the source wrote them. Several names, numbers or URLs are separated by ";". */
+  text: Partial<Record<TextField, string>>;
+}
+
+export function splitList(text = ''): string[] {
+  return text
+    .split(';')
+    .map((item) => item.trim())
+    .filter(Boolean);
+}
+
+function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
+}
+
+/** Validates what every format has in common. An invalid optional value becomes unknown. */
+export function buildRecord({ coordinates, text, ...parsedFields }: RecordInput): RowResult {
+  const position = `latitude ${coordinates.lat}, longitude ${coordinates.lng}`;
+  const point = { lat: roundDegrees(coordinates.lat), lng: roundDegrees(coordinates.lng) };
+  if (!coordinatesSchema.safeParse(point).success) {
+    return { skipReason: `${position} is out of range; expected WGS 84 degrees` };
+  }
+  if (!findPlace(point)) return { skipReason: `${position} is outside the US and Canada` };
+  if (text.name && text.name.length > MAX_NAME_LENGTH) {
+    return { skipReason: `name is longer than ${MAX_NAME_LENGTH} characters` };
+  }
+
+  const [name, ...otherNames] = splitList(text.name);
+  return {
+    record: {
+      ...parsedFields,
+      ...point,
+      name: parseName(name),
+      alternateNames: [...otherNames, ...splitList(text.alternateNames)]
+        .filter((otherName) => otherName.length <= MAX_NAME_LENGTH)
+        .flatMap((otherName) => parseName(otherName) ?? [])
+        .slice(0, MAX_ALTERNATE_NAME_COUNT),
+      enclosingPlace: null,
+      address: text.address && text.address.length <= MAX_ADDRESS_LENGTH ? text.address : null,
+      city: townNameSchema.shape.city.safeParse(text.city).data ?? null,
+      region: parseRegion(text.region ?? ''),
+      timeZone: timeZoneSchema.safeParse(text.timeZone).data ?? null,
+      ...parseOpeningHours(text.hours),
+      phone: parsePhoneNumber(splitList(text.phone)[0] ?? ''),
+      website: parseWebsite(splitList(text.website)[0]),
+    },
+  };
+}
