@@ -3,10 +3,8 @@ import type { LocationService, PermissionState } from '@/lib/services/deviceServ
 import { FakePushGateway } from '../push/FakePushGateway';
 import { showPermissionPrompt } from '../push/permissionPrompt';
 import { CITY_CENTERS } from '../sample-data/cityCenters';
-import { locationAtom, previewStore, pushPermissionAtom } from './previewSettings';
+import { locationAtom, previewStore, pushPermissionAtom, pushTokenAtom } from './previewSettings';
 import { dialogs } from './SystemDialog';
-
-const PUSH_TOKEN_STORAGE_KEY = 'preview.pushToken';
 
 export const locationService: LocationService = {
   async getPermissionState(): Promise<PermissionState> {
@@ -32,8 +30,8 @@ export const locationService: LocationService = {
 
 /** Each browser profile is one device, whose permission follows the preview's switch. */
 export function createPushGateway(): FakePushGateway {
-  const token = localStorage.getItem(PUSH_TOKEN_STORAGE_KEY) ?? crypto.randomUUID();
-  localStorage.setItem(PUSH_TOKEN_STORAGE_KEY, token);
+  const token = previewStore.get(pushTokenAtom) ?? crypto.randomUUID();
+  previewStore.set(pushTokenAtom, token);
 
   const gateway = new FakePushGateway(token);
   gateway.permission = previewStore.get(pushPermissionAtom);

@@ -9,7 +9,8 @@ export interface PreviewSettings {
   /** The phone reports a connection when 'dead' (requests fail) or 'stalled' (requests hang). */
   network: 'online' | 'offline' | 'dead' | 'stalled';
   pushPermission: PermissionState;
-  /** Browser tests set the remaining three, which have no switch. */
+  /** Browser tests set the remaining ones, which have no switch. */
+  pushToken: string | null;
   portOffset: number;
   initialUid: string | null;
   hasSystemBars: boolean;
@@ -31,6 +32,7 @@ export const previewStore = getDefaultStore();
 export const locationAtom = createSettingAtom('location', 'toronto');
 export const networkAtom = createSettingAtom('network', 'online');
 export const pushPermissionAtom = createSettingAtom('pushPermission', 'undetermined');
+export const pushTokenAtom = createSettingAtom('pushToken', null);
 export const initialUidAtom = createSettingAtom('initialUid', null);
 export const hasSystemBarsAtom = createSettingAtom('hasSystemBars', window.parent !== window);
 

@@ -5,7 +5,9 @@ import { seedFavorites } from './seedFavorites';
 import { seedMetrics } from './seedMetrics';
 import { seedReports } from './seedReports';
 import { seedReviews } from './seedReviews';
+import { seedRewards } from './seedRewards';
 import { seedRinkRequests } from './seedRinkRequests';
+import { seedSchedules } from './seedSchedules';
 
 type AreaSeeder = (context: ServerContext, sample: Sample, now: number) => Promise<void>;
 
@@ -13,8 +15,10 @@ type AreaSeeder = (context: ServerContext, sample: Sample, now: number) => Promi
 export const AREA_SEEDERS: AreaSeeder[] = [
   seedReports,
   seedReviews,
+  seedRewards,
   seedFavorites,
   seedClaims,
   seedRinkRequests,
   seedMetrics,
+  seedSchedules,
 ];

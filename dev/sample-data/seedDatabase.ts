@@ -2,9 +2,7 @@ import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import type { ServerContext } from '@fresh-sheet/functions/core/serverContext';
-import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
-import { rebuildSchedules } from '@fresh-sheet/functions/schedules/scheduleMaintenance';
-import { rebuildSummaries } from '@fresh-sheet/functions/summaries/rebuildSummaries';
+import { rebuildReadModels } from '@fresh-sheet/functions/rebuildReadModels';
 import { AREA_SEEDERS } from './areaSeeders';
 import { SAMPLE_RINK_IDS, type Sample } from './sample';
 import { buildCityRinks, buildTownRinks } from './sampleRinks';
@@ -62,7 +60,5 @@ export async function seedDatabase(
   if (!sampleRink.exists) return;
   await seedUsers(context, Object.values(sample.members).flat());
   for (const seedArea of AREA_SEEDERS) await seedArea(context, sample, now);
-  await rebuildSummaries(db, now);
-  await rebuildSchedules(db, now);
-  await rebuildDirectoryShards(db, now);
+  await rebuildReadModels(db, now);
 }

@@ -3,7 +3,7 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { type EncodedPhoto, encodePhoto } from '@fresh-sheet/functions/photos/encodePhoto';
 import { storePhoto } from '@fresh-sheet/functions/photos/photoStore';
 import type { Firestore } from 'firebase-admin/firestore';
-import { drawRinkPhoto, type PhotoScene } from './photos/drawRinkPhoto';
+import { drawRinkPhoto, getPhotoScene, type PhotoScene } from './photos/drawRinkPhoto';
 import { getCyclicItem, SAMPLE_RINK_IDS } from './sample';
 
 const VARIANTS_PER_SCENE = 4;
@@ -21,10 +21,6 @@ function encodeSceneVariants(scene: PhotoScene): Promise<EncodedPhoto[]> {
 function getPhotoCount({ id, amenities }: Rink): number {
   if (id === SAMPLE_RINK_IDS.managed || id === SAMPLE_RINK_IDS.outdoor) return VARIANTS_PER_SCENE;
   return amenities.includes('nets') ? 1 : 0;
-}
-
-function getPhotoScene({ surface, setting }: Rink): PhotoScene {
-  return surface === 'roller' ? 'roller' : (setting ?? 'outdoor');
 }
 
 /** Writes `cityRinks` with drawn photos, and `townRinks` without. */

@@ -11,7 +11,7 @@ export function buildEmulatorConfig({ host, ports }: StackAddress): object {
   const clientFacingHost = host === LOOPBACK_HOST ? LOOPBACK_HOST : ALL_INTERFACES_HOST;
   return {
     firestore: { rules: RULES_PATH },
-    // `ignore` turns the emulator's file watcher off, in favor of `reloadFunctions`.
+    // `ignore` turns the emulator's file watcher off, in favor of `watchFunctions`.
     functions: { source: BUNDLE_DIRECTORY_NAME, ignore: ['*'] },
     emulators: {
       auth: { host: clientFacingHost, port: ports.auth },

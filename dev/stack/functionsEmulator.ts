@@ -1,10 +1,10 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build } from 'esbuild';
+import * as esbuild from 'esbuild';
 import functionsPackage from '../../functions/package.json';
 import { getStackDirectory, ROOT_DIRECTORY } from './directories';
 import { sendRequest } from './sendRequest';
-import { LOOPBACK_HOST, type StackAddress } from './stackAddress';
+import { getStackAddress, LOOPBACK_HOST, type StackAddress } from './stackAddress';
 
 export const BUNDLE_DIRECTORY_NAME = 'functions';
 
@@ -13,44 +13,61 @@ const EXTERNAL_PACKAGES = Object.keys(functionsPackage.dependencies).filter(
   (name) => !name.startsWith('@fresh-sheet/'),
 );
 
-function getBundlePath(address: StackAddress): string {
-  return path.join(getStackDirectory(address), BUNDLE_DIRECTORY_NAME, 'index.js');
+function getBundleDirectory(address: StackAddress): string {
+  return path.join(getStackDirectory(address), BUNDLE_DIRECTORY_NAME);
 }
 
-/** Bundles dev/functions into the directory from which the Functions emulator loads. */
-export async function buildFunctionsBundle(address: StackAddress): Promise<void> {
-  const bundlePath = getBundlePath(address);
-  const bundleDirectory = path.dirname(bundlePath);
-  const manifest = { engines: { node: '20' }, dependencies: functionsPackage.dependencies };
-  await mkdir(bundleDirectory, { recursive: true });
-  await writeFile(path.join(bundleDirectory, 'package.json'), JSON.stringify(manifest));
-  await build({
+function getBuildOptions(address: StackAddress): esbuild.BuildOptions {
+  return {
     entryPoints: [path.join(ROOT_DIRECTORY, 'dev/functions/index.ts')],
-    outfile: bundlePath,
+    outdir: getBundleDirectory(address),
     bundle: true,
     platform: 'node',
     target: 'node20',
     external: EXTERNAL_PACKAGES,
     sourcemap: true,
-    logLevel: 'silent',
-  });
+    logLevel: 'error',
+  };
 }
 
+/** Bundles dev/functions into the directory from which the Functions emulator loads. */
+export async function buildFunctionsBundle(address: StackAddress): Promise<void> {
+  const bundleDirectory = getBundleDirectory(address);
+  const manifest = { engines: { node: '20' }, dependencies: functionsPackage.dependencies };
+  await mkdir(bundleDirectory, { recursive: true });
+  await writeFile(path.join(bundleDirectory, 'package.json'), JSON.stringify(manifest));
+  await esbuild.build(getBuildOptions(address));
+}
+
+/** 'enableBackgroundTriggers' also loads the bundle again, and resolves once it is served. */
 async function sendHubCommand(
   { ports }: StackAddress,
   command: 'disableBackgroundTriggers' | 'enableBackgroundTriggers',
 ): Promise<void> {
-  const url = `http://${LOOPBACK_HOST}:${ports.hub}/functions/${command}`;
-  await sendRequest(url, { method: 'PUT' });
+  await sendRequest(`http://${LOOPBACK_HOST}:${ports.hub}/functions/${command}`, { method: 'PUT' });
 }
 
-/** Resolves once a running stack serves the current source. Does nothing if it already does. */
-export async function reloadFunctions(address: StackAddress): Promise<void> {
-  const previousBundle = await readFile(getBundlePath(address));
-  await buildFunctionsBundle(address);
-  const bundle = await readFile(getBundlePath(address));
-  // This command loads the bundle again and, unlike the emulator's file watcher, reports when done.
-  if (!bundle.equals(previousBundle)) await sendHubCommand(address, 'enableBackgroundTriggers');
+/** Until `signal` aborts, gives the running stack a new bundle after each change to its source. */
+export async function watchFunctions(address: StackAddress, signal: AbortSignal): Promise<void> {
+  let isInitialBuild = true;
+  async function reloadBundle({ errors }: esbuild.BuildResult): Promise<void> {
+    const shouldReload = !isInitialBuild && errors.length === 0;
+    isInitialBuild = false;
+    if (shouldReload) await sendHubCommand(address, 'enableBackgroundTriggers');
+  }
+
+  const buildContext = await esbuild.context({
+    ...getBuildOptions(address),
+    plugins: [{ name: 'reload-bundle', setup: (build) => build.onEnd(reloadBundle) }],
+  });
+  if (signal.aborted) return buildContext.dispose();
+  signal.addEventListener('abort', () => buildContext.dispose());
+  await buildContext.watch();
+}
+
+/** Makes the first call, which takes seconds to load the bundle, before the preview does. */
+export async function warmUpFunctions({ portOffset }: StackAddress): Promise<void> {
+  await sendRequest(`${getStackAddress(portOffset).functionsBaseUrl}/devTowns`, { method: 'HEAD' });
 }
 
 /** No Firestore trigger runs for the documents that `writeDocuments` writes. */

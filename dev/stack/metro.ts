@@ -1,39 +1,16 @@
 import path from 'node:path';
 import { getPackageBinaryPath, getStackDirectory, ROOT_DIRECTORY } from './directories';
+import { assertPortsFree } from './prerequisites';
 import { type ServerControls, type ServerProcess, startServerProcess } from './serverProcess';
 import { LOOPBACK_HOST, type StackAddress } from './stackAddress';
 
 const BASE_PORT = 8081;
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+const PREVIEW_ARGS = [PREVIEW_DIRECTORY, '--web', '--localhost'];
+const PHONE_ARGS = [path.join(ROOT_DIRECTORY, 'dev/phone'), '--dev-client', '--lan'];
 
 export function getMetroPort(portOffset: number): number {
   return BASE_PORT + portOffset;
-}
-
-/** Serves dev/ to a browser when `address` is on loopback, otherwise dev/phone/ to a phone. */
-export function startMetro(address: StackAddress, controls: ServerControls): ServerProcess {
-  const projectArgs =
-    address.host === LOOPBACK_HOST
-      ? [PREVIEW_DIRECTORY, '--web', '--localhost']
-      : [path.join(PREVIEW_DIRECTORY, 'phone'), '--dev-client', '--lan'];
-
-  return startServerProcess({
-    command: getPackageBinaryPath('expo'),
-    args: ['start', ...projectArgs, `--port=${getMetroPort(address.portOffset)}`],
-    workingDirectory: ROOT_DIRECTORY,
-    logDirectory: getStackDirectory(address),
-    environment: {
-      EXPO_PUBLIC_STACK_HOST: address.host,
-      EXPO_PUBLIC_PORT_OFFSET: String(address.portOffset),
-      BROWSER: 'none',
-      // These three stop Expo's requests to its servers and its broadcasts on the local network.
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-    },
-    readyPattern: /Waiting on http/,
-    ...controls,
-  });
 }
 
 export function getPreviewUrl(portOffset: number): string {
@@ -47,8 +24,38 @@ export async function isPreviewRunning(previewUrl: string): Promise<boolean> {
 }
 
 /** Metro bundles on the first request, so this makes that request before a browser does. */
-export async function buildPreviewBundle(previewUrl: string): Promise<void> {
+async function buildPreviewBundle(previewUrl: string): Promise<void> {
   const html = await (await fetch(previewUrl)).text();
   const bundlePath = html.match(/<script src="(.+?)"/)?.[1];
   await (await fetch(`${previewUrl}${bundlePath}`)).arrayBuffer();
+}
+
+/** Serves dev/ to a browser when `address` is on loopback, otherwise dev/phone/ to a phone. */
+export async function startMetro(
+  address: StackAddress,
+  controls: ServerControls,
+): Promise<ServerProcess> {
+  const { host, portOffset } = address;
+  const isPreview = host === LOOPBACK_HOST;
+  const port = getMetroPort(portOffset);
+  await assertPortsFree({ metro: port });
+
+  const metro = await startServerProcess({
+    command: getPackageBinaryPath('expo'),
+    args: ['start', ...(isPreview ? PREVIEW_ARGS : PHONE_ARGS), `--port=${port}`],
+    workingDirectory: getStackDirectory(address),
+    environment: {
+      EXPO_PUBLIC_STACK_HOST: host,
+      EXPO_PUBLIC_PORT_OFFSET: String(portOffset),
+      BROWSER: 'none',
+      // These three stop Expo's requests to its servers and its broadcasts on the local network.
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
+    readyPattern: /Waiting on http/,
+    ...controls,
+  });
+  if (isPreview) await buildPreviewBundle(getPreviewUrl(portOffset));
+  return metro;
 }

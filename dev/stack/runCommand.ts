@@ -1,4 +1,8 @@
+import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
+import { waitForServersToExit } from './serverProcess';
+
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const EXIT_TIMEOUT_MS = 3 * SECOND_MS;
 
 export function printLine(line: string): void {
   process.stdout.write(`${line}\n`);
@@ -11,11 +15,15 @@ export function printLine(line: string): void {
 export function runCommand(command: (signal: AbortSignal) => Promise<void>): void {
   const controller = new AbortController();
   for (const signalName of STOP_SIGNALS) process.on(signalName, () => controller.abort());
+  controller.signal.addEventListener('abort', async () => {
+    await waitForServersToExit();
+    // An interrupted Firestore request would otherwise be retried for minutes.
+    setTimeout(() => process.exit(), EXIT_TIMEOUT_MS).unref();
+  });
 
   command(controller.signal)
     .catch((error: Error) => {
-      if (controller.signal.aborted) return;
-      process.stderr.write(`${error.message}\n`);
+      if (!controller.signal.aborted) process.stderr.write(`${error.message}\n`);
       process.exitCode = 1;
     })
     .finally(() => controller.abort());

@@ -16,19 +16,23 @@ export interface ServerControls {
 interface ServerProcessOptions extends ServerControls {
   command: string;
   args: string[];
+  /** Also receives the server's log file. */
   workingDirectory: string;
-  logDirectory: string;
   environment?: Record<string, string>;
   /** Matches the output line that the server prints once it accepts requests. */
   readyPattern: RegExp;
 }
 
 export interface ServerProcess {
-  /** Rejects if the process exits before it is ready. */
-  ready: Promise<void>;
   /** Resolves, with a description for the developer, when the process has exited. */
   exited: Promise<string>;
   stop(): Promise<void>;
+}
+
+const serverExits: Promise<string>[] = [];
+
+export async function waitForServersToExit(): Promise<void> {
+  await Promise.all(serverExits);
 }
 
 function killProcessGroup(pid: number | undefined): void {
@@ -40,14 +44,14 @@ function killProcessGroup(pid: number | undefined): void {
 }
 
 /**
- * Starts a server in its own process group. Ctrl-C then reaches only this process, which stops
- * each server once: the Firebase CLI abandons its data export on a second signal.
+ * Resolves once the server is ready. It gets its own process group, so that Ctrl-C reaches only
+ * this process, which signals it once: the Firebase CLI abandons its export on a second signal.
  */
-export function startServerProcess(options: ServerProcessOptions): ServerProcess {
+export async function startServerProcess(options: ServerProcessOptions): Promise<ServerProcess> {
   options.signal.throwIfAborted();
-  mkdirSync(options.logDirectory, { recursive: true });
+  mkdirSync(options.workingDirectory, { recursive: true });
   const name = path.basename(options.command);
-  const logPath = path.join(options.logDirectory, `${name}.log`);
+  const logPath = path.join(options.workingDirectory, `${name}.log`);
   const logFile = createWriteStream(logPath);
   const child = spawn(options.command, options.args, {
     cwd: options.workingDirectory,
@@ -63,6 +67,7 @@ export function startServerProcess(options: ServerProcessOptions): ServerProcess
       resolve(`${name} exited with status ${code ?? signal}. See ${logPath}.`);
     });
   });
+  serverExits.push(exited);
 
   const ready = new Promise<void>((resolve, reject) => {
     for (const input of [child.stdout, child.stderr]) {
@@ -84,5 +89,6 @@ export function startServerProcess(options: ServerProcessOptions): ServerProcess
   }
 
   options.signal.addEventListener('abort', stop);
-  return { ready, exited, stop };
+  await ready;
+  return { exited, stop };
 }

@@ -50,6 +50,6 @@ export function getStackAddress(portOffset: number, host: string = LOOPBACK_HOST
     ports,
     functionsBaseUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1`,
     firestoreUrl: `http://${host}:${ports.firestore}`,
-    mailInboxUrl: `http://${host}:${ports.mailInbox}`,
+    mailInboxUrl: `http://${LOOPBACK_HOST}:${ports.mailInbox}`,
   };
 }

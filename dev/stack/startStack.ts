@@ -15,14 +15,12 @@ interface StackOptions extends ServerControls {
   dataDirectory?: string;
 }
 
-export type Stack = Omit<ServerProcess, 'ready'>;
-
 /** The Firebase CLI finds its hub through a file in TMPDIR, so each stack needs its own. */
 function getTemporaryDirectory({ portOffset }: StackAddress): string {
   return path.join(tmpdir(), `fresh-sheet-${portOffset}`);
 }
 
-function startEmulators(address: StackAddress, options: StackOptions): ServerProcess {
+function startEmulators(address: StackAddress, options: StackOptions): Promise<ServerProcess> {
   const { dataDirectory, ...controls } = options;
   return startServerProcess({
     command: 'firebase',
@@ -35,7 +33,6 @@ function startEmulators(address: StackAddress, options: StackOptions): ServerPro
       ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
     ],
     workingDirectory: getStackDirectory(address),
-    logDirectory: getStackDirectory(address),
     environment: {
       STACK_HOST: address.host,
       STACK_PORT_OFFSET: String(address.portOffset),
@@ -52,7 +49,7 @@ function startEmulators(address: StackAddress, options: StackOptions): ServerPro
   });
 }
 
-function startMailInbox(address: StackAddress, signal: AbortSignal): ServerProcess {
+function startMailInbox(address: StackAddress, signal: AbortSignal): Promise<ServerProcess> {
   const { smtp, mailInbox } = address.ports;
   return startServerProcess({
     command: getPackageBinaryPath('maildev'),
@@ -63,14 +60,16 @@ function startMailInbox(address: StackAddress, signal: AbortSignal): ServerProce
       `--web=${mailInbox}`,
     ],
     workingDirectory: getStackDirectory(address),
-    logDirectory: getStackDirectory(address),
     readyPattern: new RegExp(`:${mailInbox}`),
     signal,
   });
 }
 
 /** Starts the Auth, Firestore and Functions emulators and the mail inbox at `address`. */
-export async function startStack(address: StackAddress, options: StackOptions): Promise<Stack> {
+export async function startStack(
+  address: StackAddress,
+  options: StackOptions,
+): Promise<ServerProcess> {
   assertPrerequisitesInstalled();
   await assertPortsFree(address.ports);
   await buildFunctionsBundle(address);
@@ -80,18 +79,16 @@ export async function startStack(address: StackAddress, options: StackOptions): 
     JSON.stringify(buildEmulatorConfig(address), null, 2),
   );
 
-  const servers = [startEmulators(address, options), startMailInbox(address, options.signal)];
-  async function stop(): Promise<void> {
-    await Promise.all(servers.map((server) => server.stop()));
-  }
-
-  try {
-    await Promise.all(servers.map((server) => server.ready));
-  } catch (error) {
-    await stop();
-    throw error;
-  }
-  return { exited: Promise.race(servers.map((server) => server.exited)), stop };
+  const servers = await Promise.all([
+    startEmulators(address, options),
+    startMailInbox(address, options.signal),
+  ]);
+  return {
+    exited: Promise.race(servers.map((server) => server.exited)),
+    async stop(): Promise<void> {
+      await Promise.all(servers.map((server) => server.stop()));
+    },
+  };
 }
 
 export async function isStackRunning({ ports }: StackAddress): Promise<boolean> {

@@ -1,12 +1,8 @@
 import { createDevContext } from '../../dev/functions/devContext';
 import { seedDatabase } from '../../dev/sample-data/seedDatabase';
 import { getPackageBinaryPath } from '../../dev/stack/directories';
-import {
-  buildPreviewBundle,
-  getPreviewUrl,
-  isPreviewRunning,
-  startMetro,
-} from '../../dev/stack/metro';
+import { warmUpFunctions } from '../../dev/stack/functionsEmulator';
+import { getPreviewUrl, isPreviewRunning, startMetro } from '../../dev/stack/metro';
 import { resetStack } from '../../dev/stack/resetStack';
 import { printLine } from '../../dev/stack/runCommand';
 import type { StackAddress } from '../../dev/stack/stackAddress';
@@ -14,13 +10,10 @@ import { runProcess } from './runProcess';
 
 /** Uses the preview of `npm run dev` if it is up: a page chooses which stack it talks to. */
 async function preparePreview(address: StackAddress, signal: AbortSignal): Promise<string> {
-  let previewUrl = getPreviewUrl(0);
-  if (!(await isPreviewRunning(previewUrl))) {
-    await startMetro(address, { signal }).ready;
-    previewUrl = getPreviewUrl(address.portOffset);
-  }
-  await buildPreviewBundle(previewUrl);
-  return previewUrl;
+  const devPreviewUrl = getPreviewUrl(0);
+  if (await isPreviewRunning(devPreviewUrl)) return devPreviewUrl;
+  await startMetro(address, { signal });
+  return getPreviewUrl(address.portOffset);
 }
 
 /** Resets the stack at `address` to the sample data and runs Playwright with `args`. */
@@ -38,6 +31,7 @@ export async function runPlaywright(
       ? null
       : resetStack(address, () => seedDatabase(context, { shouldAddSamples: true })),
   ]);
+  await warmUpFunctions(address);
 
   const hasPassed = await runProcess(
     getPackageBinaryPath('playwright'),

@@ -16,7 +16,7 @@ const MAX_SETTLE_ATTEMPT_COUNT = 5;
 /** Captures the current screen as `stateName`: light and dark, on a large and a small phone. */
 type Capture = (stateName: string) => Promise<void>;
 
-/** Returns a screenshot once two in a row are equal, so that animations and images have ended. */
+/** Returns a screenshot once two in a row are equal, so that animations have ended. */
 async function takeSettledScreenshot(page: Page): Promise<Buffer> {
   let png: Buffer = Buffer.alloc(0);
   for (let attemptCount = 0; attemptCount < MAX_SETTLE_ATTEMPT_COUNT; attemptCount++) {
@@ -28,7 +28,17 @@ async function takeSettledScreenshot(page: Page): Promise<Buffer> {
   return png;
 }
 
+async function waitForImages(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const images = [...document.images];
+    // A lazy image outside the viewport would never complete.
+    for (const image of images) image.loading = 'eager';
+    return images.every((image) => image.complete);
+  });
+}
+
 async function captureVariants(page: Page): Promise<Screenshot[]> {
+  await waitForImages(page);
   const screenshots: Screenshot[] = [];
   for (const viewport of [LARGE_PHONE, SMALL_PHONE]) {
     await page.setViewportSize(viewport);

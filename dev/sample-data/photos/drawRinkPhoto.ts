@@ -1,3 +1,4 @@
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import sharp from 'sharp';
 import { getCyclicItem } from '../sample';
 import { drawArena, drawPark, type ParkPalette } from './drawBackdrops';
@@ -24,6 +25,10 @@ const SUMMER_PALETTES: ParkPalette[] = [
   { ...NOON, ground: ['#7DB765', '#3F8549'] },
   { ...DUSK, ground: ['#4C6B52', '#24423A'] },
 ];
+
+export function getPhotoScene({ surface, setting }: Rink): PhotoScene {
+  return surface === 'roller' ? 'roller' : (setting ?? 'outdoor');
+}
 
 function drawScene(scene: PhotoScene, variantIndex: number): string {
   const yaw = getCyclicItem(CAMERA_YAWS, variantIndex);

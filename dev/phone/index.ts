@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { PhoneApp } from './PhoneApp';
+
+registerRootComponent(PhoneApp);
