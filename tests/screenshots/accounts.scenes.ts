@@ -1,0 +1,132 @@
+import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { getUserBadgeId } from '@fresh-sheet/domain/rewards/badge';
+import type { Page } from '@playwright/test';
+import { SAMPLE_RINK_IDS } from '../../dev/sample-data/sample';
+import { auth, db, writeData } from '../support/adminClient';
+import { createUniqueEmail, createWrongCode } from '../support/emailCodes';
+import { waitForMail } from '../support/inbox';
+import { test } from './sceneTest';
+
+const LONG_NAME = 'Alexandria Wilhelmina Konstantinopoulos-Featherstonehaugh II';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function requestCode(page: Page, email: string) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await pressButton(page, /Send code|Retry/);
+  await page.getByRole('heading', { name: 'Check your e-mail' }).waitFor();
+  return extractEmailCode((await waitForMail(email)).subject);
+}
+
+test('sign-in', async ({ app, page, capture }) => {
+  await app.open(`rinks/${SAMPLE_RINK_IDS.outdoor}`);
+  await pressButton(page, /to favorites/);
+  await capture('e-mail');
+
+  const code = await requestCode(page, createUniqueEmail());
+  await page.getByLabel('6-digit code').fill(createWrongCode(code));
+  await page.getByText("That code isn't right").waitFor();
+  await capture('wrong code');
+
+  await app.setNetwork('dead');
+  await page.getByLabel('6-digit code').fill(code);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('unreachable');
+});
+
+test('new user', async ({ app, page, capture }) => {
+  const email = createUniqueEmail();
+  await app.open('invite/CAPT77');
+  await page.getByText('A friend invited you').waitFor();
+  await capture('invited');
+
+  await page.getByLabel('6-digit code').fill(await requestCode(page, email));
+  await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
+  await page.getByRole('checkbox', { name: /I agree/ }).click();
+  await capture('sign-up');
+
+  await pressButton(page, 'Create account');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByText(LONG_NAME).waitFor();
+  await capture('profile');
+
+  const { uid: userId } = await auth.getUserByEmail(email);
+  const id = getUserBadgeId(userId, 'first_report');
+  await writeData(COLLECTIONS.badges, id, {
+    id,
+    userId,
+    code: 'first_report',
+    earnedAt: Date.now(),
+  });
+  await page.getByRole('heading', { name: 'Badge earned' }).waitFor();
+  await capture('celebration');
+  await pressButton(page, 'Keep skating');
+
+  await pressButton(page, 'Share your referral code');
+  await page.getByText('Nobody yet').waitFor();
+  await capture('no referrals');
+  await pressButton(page, 'Back');
+
+  await db.collection(COLLECTIONS.users).doc(userId).update({ status: 'suspended' });
+  await page.getByRole('heading', { name: 'Your account is suspended' }).waitFor();
+  await capture('suspended');
+});
+
+test('guest', async ({ app, page, capture }) => {
+  await app.open('profile');
+  await page.getByText('Get more ice time').waitFor();
+  await capture('profile');
+
+  await pressButton(page, 'Settings');
+  await capture('settings');
+});
+
+test('profile', async ({ app, page, capture }) => {
+  await app.open('profile', { login: 'skater' });
+  await page.getByText('MAYA42').waitFor();
+  await capture('content');
+
+  await pressButton(page, /Recruiter badge/);
+  await capture('badge');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'How points work');
+  await capture('points');
+  await pressButton(page, 'Close');
+
+  await page.getByText('My claims and added rinks').scrollIntoViewIfNeeded();
+  await capture('menu');
+
+  await pressButton(page, 'Share your referral code');
+  await page.getByText('No post yet').waitFor();
+  await capture('referrals');
+
+  await app.openLink('invite/CAPT77');
+  await page.getByText("You're already a member").waitFor();
+  await capture('invitation link');
+
+  await app.open('profile', { login: 'skater', network: 'offline' });
+  await page.getByText('MAYA42').waitFor();
+  await capture('offline');
+});
+
+test('settings', async ({ app, page, capture }) => {
+  await app.open('profile', { login: 'skater' });
+  await page.getByText('MAYA42').waitFor();
+  await pressButton(page, 'Settings');
+  await capture('content');
+
+  await pressButton(page, /^Name/);
+  await capture('edit profile');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'About and data credits');
+  await capture('about');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Delete account');
+  await capture('delete account');
+});
