@@ -18,7 +18,7 @@ import { buildFeatureCollection, buildPointFeature } from '@/lib/map/geoJson';
 import { useServices } from '@/lib/providers/ServicesProvider';
 import type { MapViewProps } from '@/lib/services/mapView';
 import { dispatchClick, queryPins, readViewport } from './mapEvents';
-import { buildLayers, buildMapStyle } from './mapStyle';
+import { buildLayers, buildMapStyle, loadMapFonts } from './mapStyle';
 import { buildStreetGrid } from './streetGrid';
 
 function useSourceData(map: MapLibreMap | null, sourceId: string, data?: GeoJSON | null): void {
@@ -75,7 +75,7 @@ export function MapLibreMapView({
     mapRef.current = map;
     map.touchZoomRotate.disableRotation();
     map.once('style.load', () => {
-      setLoadedMap(map);
+      loadMapFonts().then(() => setLoadedMap(map));
       handleMoveEnd(map);
     });
     map.on('moveend', () => handleMoveEnd(map));

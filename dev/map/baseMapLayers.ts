@@ -6,6 +6,7 @@ import type {
 import type { ColorScheme } from '@/constants/colors';
 import { FONT_FAMILIES } from '@/constants/typography';
 
+const TOWN_MIN_ZOOM = 3;
 const CITY_MIN_ZOOM = 8;
 const GRID_MIN_ZOOM = 9.5;
 
@@ -58,33 +59,44 @@ function buildLineLayer(
   return { id: source, type: 'line', source, minzoom, paint, layout: { 'line-join': 'round' } };
 }
 
+function buildLabelLayer(
+  source: string,
+  colorScheme: ColorScheme,
+  minzoom: number,
+): LayerSpecification {
+  const { label, land } = BASE_MAP_COLORS[colorScheme];
+  return {
+    id: source,
+    type: 'symbol',
+    source,
+    minzoom,
+    filter: ['>=', POPULATION, MIN_POPULATION],
+    layout: {
+      'symbol-sort-key': ['-', 0, POPULATION],
+      'text-field': ['get', 'name'],
+      'text-font': [FONT_FAMILIES.medium, 'sans-serif'],
+      'text-size': ['step', POPULATION, 11, 200_000, 14],
+      'text-max-width': 8,
+      'text-padding': 8,
+    },
+    paint: { 'text-color': label, 'text-halo-color': land, 'text-halo-width': 1 },
+  };
+}
+
 export function buildBaseMapLayers(colorScheme: ColorScheme): LayerSpecification[] {
   const colors = BASE_MAP_COLORS[colorScheme];
   return [
     { id: 'ocean', type: 'background', paint: { 'background-color': colors.water } },
     buildFillLayer('land', colors.land),
-    buildLineLayer('streets', colors.street, ['case', ['get', 'isMain'], 2.5, 0.7], GRID_MIN_ZOOM),
-    buildLineLayer('regions', colors.border, 0.5),
-    buildLineLayer('countries', colors.border, 1),
+    buildLineLayer('streets', colors.street, ['case', ['get', 'isMain'], 2, 0.5], GRID_MIN_ZOOM),
+    { ...buildLineLayer('regions', colors.border, 0.5), maxzoom: GRID_MIN_ZOOM },
+    { ...buildLineLayer('countries', colors.border, 0.8), maxzoom: CITY_MIN_ZOOM },
     buildFillLayer('lakes', colors.water),
     buildFillLayer('parks', colors.park, CITY_MIN_ZOOM),
     buildFillLayer('cityLakes', colors.water, CITY_MIN_ZOOM),
     buildLineLayer('rivers', colors.water, 4, CITY_MIN_ZOOM),
     buildLineLayer('highways', colors.highway, 3, CITY_MIN_ZOOM),
-    {
-      id: 'towns',
-      type: 'symbol',
-      source: 'towns',
-      filter: ['>=', POPULATION, MIN_POPULATION],
-      layout: {
-        'symbol-sort-key': ['-', 0, POPULATION],
-        'text-field': ['get', 'name'],
-        'text-font': [FONT_FAMILIES.medium, 'sans-serif'],
-        'text-size': ['step', POPULATION, 11, 200_000, 14],
-        'text-max-width': 8,
-        'text-padding': 18,
-      },
-      paint: { 'text-color': colors.label, 'text-halo-color': colors.land, 'text-halo-width': 1 },
-    },
+    buildLabelLayer('neighborhoods', colorScheme, GRID_MIN_ZOOM),
+    buildLabelLayer('towns', colorScheme, TOWN_MIN_ZOOM),
   ];
 }

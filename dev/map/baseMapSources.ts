@@ -2,10 +2,11 @@ import { getBounds, isWithinBounds } from '@fresh-sheet/domain/geo/bounds';
 import type { FeatureCollection, GeoJSON, Position } from 'geojson';
 import type { GeoJSONSourceSpecification } from 'maplibre-gl';
 import { feature } from 'topojson-client';
-import { parsePosition } from '@/lib/map/geoJson';
+import { buildFeatureCollection, buildPointFeature, parsePosition } from '@/lib/map/geoJson';
 import {
   CITY_HIGHWAYS,
   CITY_LAKES,
+  CITY_NEIGHBORHOODS,
   CITY_PARKS,
   CITY_RIVERS,
   TORONTO_SHORELINE,
@@ -42,6 +43,14 @@ function readLakes(): FeatureCollection {
   return lakes;
 }
 
+function buildNeighborhoods(): FeatureCollection {
+  return buildFeatureCollection(
+    Object.entries(CITY_NEIGHBORHOODS).map(([name, position]) =>
+      buildPointFeature(parsePosition(position), { name, population: 0 }),
+    ),
+  );
+}
+
 export function buildSource(data: GeoJSON | string): GeoJSONSourceSpecification {
   return { type: 'geojson', data };
 }
@@ -56,6 +65,7 @@ export function buildBaseMapSources(townsUrl: string): Record<string, GeoJSONSou
     parks: buildSource({ type: 'MultiPolygon', coordinates: CITY_PARKS }),
     rivers: buildSource({ type: 'MultiLineString', coordinates: CITY_RIVERS }),
     highways: buildSource({ type: 'MultiLineString', coordinates: CITY_HIGHWAYS }),
+    neighborhoods: buildSource(buildNeighborhoods()),
     towns: buildSource(townsUrl),
   };
 }

@@ -66,3 +66,25 @@ export const CITY_HIGHWAYS = [
   `-93.289,44.780 -93.298,44.888 -93.275,44.895 -93.270,44.965 -93.245,44.978 -93.232,45.002 -93.190,45.015 -93.185,45.130`,
   `-93.500,44.972 -93.350,44.971 -93.288,44.972`,
 ].map(parsePath);
+
+/** The gazetteer has few neighborhoods in these two cities. */
+export const CITY_NEIGHBORHOODS: Record<string, Position> = {
+  'The Annex': [-79.404, 43.674],
+  Rosedale: [-79.379, 43.683],
+  Riverdale: [-79.347, 43.679],
+  Leslieville: [-79.332, 43.663],
+  Parkdale: [-79.437, 43.641],
+  'The Junction': [-79.466, 43.666],
+  'Forest Hill': [-79.416, 43.693],
+  Leaside: [-79.366, 43.708],
+  'Lawrence Park': [-79.395, 43.724],
+  Harbourfront: [-79.383, 43.638],
+  'The Beaches': [-79.296, 43.671],
+  Uptown: [-93.296, 44.948],
+  Northeast: [-93.25, 45.008],
+  Longfellow: [-93.221, 44.941],
+  Powderhorn: [-93.258, 44.94],
+  Camden: [-93.3, 45.027],
+  'Highland Park': [-93.178, 44.916],
+  Midway: [-93.165, 44.959],
+};

@@ -19,6 +19,12 @@ function replaceFont(layer: MapLayer): MapLayer {
   return { ...layer, style: { ...layer.style, textFont: [FONT_FAMILIES.bold, 'sans-serif'] } };
 }
 
+/** MapLibre draws each glyph once, and would keep a fallback font if asked before these load. */
+export function loadMapFonts(): Promise<unknown> {
+  const families = [FONT_FAMILIES.medium, FONT_FAMILIES.bold];
+  return Promise.allSettled(families.map((family) => document.fonts.load(`1em ${family}`)));
+}
+
 /** Returns the base map's layers, then the same layers that the app gives Mapbox. */
 export function buildLayers(colorScheme: ColorScheme): LayerSpecification[] {
   const appLayers = Object.entries(MAP_LAYERS[colorScheme]).flatMap(([source, layers]) =>

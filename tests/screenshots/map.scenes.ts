@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 import { test } from './sceneTest';
 
+/** Where the two stacked sample rinks appear when the map opens on Toronto. */
+const STACKED_RINKS_POINT = { x: 306, y: 349 };
+
 function waitForMap(page: Page) {
   return page.locator('[data-map-state="idle"]').waitFor();
 }
@@ -13,6 +16,12 @@ test('map', async ({ app, page, capture }) => {
   await app.open();
   await page.getByRole('heading', { name: /Best \w+ nearby/ }).waitFor();
   await waitForMap(page);
+  await page.mouse.click(STACKED_RINKS_POINT.x, STACKED_RINKS_POINT.y);
+  await page.getByRole('heading', { name: '2 rinks here' }).waitFor();
+  await capture('stacked rinks');
+
+  await pressButton(page, 'Close');
+  await page.getByRole('heading', { name: '2 rinks here' }).waitFor({ state: 'hidden' });
   await capture('content');
 
   await pressButton(page, 'Filters');

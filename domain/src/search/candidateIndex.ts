@@ -1,7 +1,8 @@
 import { getCanonicalWord } from './searchWords';
 import { buildVocabulary, findMatchingWords, type Vocabulary } from './vocabulary';
 
-const MATCH_SCORES = { wholeName: 4, partialName: 3, wholeLocation: 2, partialLocation: 1 };
+/** Whole words outrank partial ones, so that "st paul" puts Saint Paul above State St, Paulding. */
+const MATCH_SCORES = { wholeName: 6, wholeLocation: 4, partialName: 2, partialLocation: 1 };
 
 /** A shorter query word is more likely the start of a word than a whole one. */
 const MIN_WHOLE_WORD_LENGTH = 3;
@@ -63,8 +64,8 @@ function listScoredPostings(index: CandidateIndex, queryWord: string): ScoredPos
 
   return [
     ...scoreWords(wholeWords, 'nameWords', MATCH_SCORES.wholeName),
-    ...scoreWords(partialWords, 'nameWords', MATCH_SCORES.partialName),
     ...scoreWords(wholeWords, 'locationWords', MATCH_SCORES.wholeLocation),
+    ...scoreWords(partialWords, 'nameWords', MATCH_SCORES.partialName),
     ...scoreWords(partialWords, 'locationWords', MATCH_SCORES.partialLocation),
   ];
 }

@@ -37,12 +37,14 @@ async function readDirectoryRinks(db: Firestore): Promise<DirectoryRink[]> {
 
 /** Derives every shard from the rinks and their summaries. Unchanged shards are not written. */
 export async function rebuildDirectoryShards(db: Firestore, now: number): Promise<RebuildResult> {
+  const shards = db.collection(COLLECTIONS.directoryShards);
   let totals = { rinkCount: 0, shardCount: 0 };
   const writtenShardCount = await replaceShards(db, now, async (shardIds) => {
+    const oldShards = await Promise.all(shardIds.map((shardId) => shards.doc(shardId).get()));
     const rinks = await readDirectoryRinks(db);
     const newShards = buildShards(rinks);
     totals = { rinkCount: rinks.length, shardCount: newShards.length };
-    return { oldShardIds: shardIds, newShards };
+    return { oldShards, newShards };
   });
   return { ...totals, writtenShardCount };
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import {
   DIRECTORY_MANIFEST_ID,
@@ -5,7 +6,7 @@ import {
   type DirectoryShard,
   directoryManifestSchema,
 } from '@fresh-sheet/domain/directory/directoryShard';
-import { type Firestore, GrpcStatus } from 'firebase-admin/firestore';
+import { type DocumentSnapshot, type Firestore, GrpcStatus } from 'firebase-admin/firestore';
 
 const MAX_ATTEMPT_COUNT = 20;
 const CONFLICT_CODES: unknown[] = [
@@ -15,7 +16,7 @@ const CONFLICT_CODES: unknown[] = [
 ];
 
 export interface ShardReplacement {
-  oldShardIds: string[];
+  oldShards: DocumentSnapshot[];
   newShards: DirectoryShard[];
 }
 
@@ -40,14 +41,19 @@ async function attemptReplacement(
   const snapshot = await collection.doc(DIRECTORY_MANIFEST_ID).get();
   const shardHashes = directoryManifestSchema.safeParse(snapshot.data()).data?.shardHashes ?? {};
 
-  const { oldShardIds, newShards } = await planReplacement(Object.keys(shardHashes));
-  const changedShards = newShards.filter((shard) => shard.hash !== shardHashes[shard.id]);
+  const { oldShards, newShards } = await planReplacement(Object.keys(shardHashes));
+  const changedShards = newShards.filter(
+    (shard) =>
+      shard.hash !== shardHashes[shard.id] ||
+      !oldShards.some((oldShard) => isDeepStrictEqual(oldShard.data(), shard)),
+  );
   if (changedShards.length === 0) return 0;
 
   const batch = db.batch();
-  for (const shardId of oldShardIds.filter((id) => !newShards.some((shard) => shard.id === id))) {
-    batch.delete(collection.doc(shardId));
-    delete shardHashes[shardId];
+  for (const { id, ref } of oldShards) {
+    if (newShards.some((shard) => shard.id === id)) continue;
+    batch.delete(ref);
+    delete shardHashes[id];
   }
   for (const shard of changedShards) {
     batch.set(collection.doc(shard.id), shard);

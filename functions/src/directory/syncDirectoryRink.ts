@@ -30,14 +30,14 @@ async function planRinkUpdate(
   ]);
   const shard = directoryShardSchema.safeParse(shardSnapshot.data()).data;
   // Overwriting an unreadable shard would drop its other rinks. The next rebuild replaces it.
-  if (shardSnapshot.exists && !shard) return { oldShardIds: [], newShards: [] };
+  if (shardSnapshot.exists && !shard) return { oldShards: [], newShards: [] };
 
   const listedRinks = shard ? decodeShardPayload(shard.payload) : [];
   const averageRating = listedRinks.find(({ id }) => id === rinkId)?.averageRating ?? null;
   const updatedRinks = listedRinks.filter(({ id }) => id !== rinkId);
   const rink = parseActiveRink(rinkSnapshot);
   if (rink) updatedRinks.push(buildDirectoryRink(rink, averageRating));
-  return { oldShardIds: [shardId], newShards: buildShards(updatedRinks, shardId) };
+  return { oldShards: [shardSnapshot], newShards: buildShards(updatedRinks, shardId) };
 }
 
 /** Brings the one shard that holds `rinkId` up to date with the rink's current state. */

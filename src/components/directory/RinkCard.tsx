@@ -3,19 +3,18 @@ import type { Condition } from '@fresh-sheet/domain/reports/condition';
 import { ACCESS_LABELS, formatRinkType } from '@fresh-sheet/domain/rinks/rinkLabels';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
+import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { ConditionLine, HoursLine, TownLine } from './RinkCardLines';
 import { RinkThumbnail } from './RinkThumbnail';
 
-const THUMBNAIL_SIZES = { regular: 84, compact: 60 };
-/** Below this window width, divided by the font scale, the text needs the thumbnail's room. */
-const REGULAR_MIN_WIDTH = 360;
+const THUMBNAIL_SIZES = { regular: 84, narrow: 60 };
 
 interface RinkCardProps {
   rink: DirectoryRink;
@@ -38,8 +37,7 @@ export const RinkCard = memo(function RinkCard({
   isFloating = false,
 }: RinkCardProps): ReactElement {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < REGULAR_MIN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const isConditionKnown = condition !== undefined;
   const details = joinDetails(
     formatRinkType(rink),
@@ -60,7 +58,7 @@ export const RinkCard = memo(function RinkCard({
         <RinkThumbnail
           rink={rink}
           photoUrl={rink.photoUrl}
-          size={THUMBNAIL_SIZES[isCompact ? 'compact' : 'regular']}
+          size={THUMBNAIL_SIZES[isNarrow ? 'narrow' : 'regular']}
         />
         <View style={styles.lines}>
           <AppText variant="rowTitle" numberOfLines={isFloating ? 1 : 3}>

@@ -1,3 +1,5 @@
+import { SURFACE_NOUNS } from '@fresh-sheet/domain/rinks/rinkLabels';
+import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,20 +9,36 @@ import { IconButton } from '@/components/ui/IconButton';
 import { FLOATING_SHADOW } from '@/constants/colors';
 import { GUTTER, RADII, SPACING } from '@/constants/spacing';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import { useRequestPosition } from '@/hooks/location/useRequestPosition';
 import { useUserLocation } from '@/hooks/location/useUserLocation';
+import type { BestIce } from '@/hooks/map/useBestIce';
 import { getCityCamera, type MapCamera } from '@/lib/map/camera';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
 interface MapControlsProps {
-  /** The heading of the cards below. */
-  title: string | null;
+  bestIce: BestIce;
   onShowList: () => void;
   onCameraChange: (camera: MapCamera) => void;
 }
 
-export function MapControls({ title, onShowList, onCameraChange }: MapControlsProps): ReactElement {
+function formatBestIceTitle({ items, activeIndex }: BestIce, isNarrow: boolean): string | null {
+  const activeRink = items[activeIndex]?.rink;
+  if (!activeRink) return null;
+  return joinDetails(
+    `Best ${SURFACE_NOUNS[activeRink.surface]} nearby`,
+    items.length > 1 && !isNarrow && `${activeIndex + 1} of ${items.length}`,
+  );
+}
+
+/** The row above the cards: their heading, the List button and the locate button. */
+export function MapControls({
+  bestIce,
+  onShowList,
+  onCameraChange,
+}: MapControlsProps): ReactElement {
   const { colors } = useTheme();
+  const title = formatBestIceTitle(bestIce, useIsNarrowScreen());
   const { status } = useUserLocation();
   const requestPosition = useRequestPosition();
   const locateMutation = useMutation({

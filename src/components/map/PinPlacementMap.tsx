@@ -42,7 +42,9 @@ export function PinPlacementMap({
 
   async function moveToUser(): Promise<void> {
     const center = await requestPosition();
-    if (center) mapRef.current?.moveCamera({ center, zoom: ZOOM_LEVELS.street }, 0);
+    if (!center) return;
+    mapRef.current?.moveCamera({ center, zoom: ZOOM_LEVELS.street }, 0);
+    onChange(center);
   }
 
   if (!MapView) {

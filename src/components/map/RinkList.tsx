@@ -1,8 +1,11 @@
+import type { DirectoryRink } from '@fresh-sheet/domain/directory/directoryRink';
 import { sortByName } from '@fresh-sheet/domain/directory/sortByName';
 import { sortByDistance } from '@fresh-sheet/domain/geo/nearest';
 import { formatCount } from '@fresh-sheet/domain/text/countFormat';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
-import { type ReactElement, useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useStore } from 'jotai';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectoryFallback } from '@/components/directory/DirectoryFallback';
 import { RinkCard } from '@/components/directory/RinkCard';
@@ -17,6 +20,7 @@ import { useUserLocation } from '@/hooks/location/useUserLocation';
 import type { MapRinks } from '@/hooks/map/useMapRinks';
 import { useNoRinksNotice } from '@/hooks/map/useNoRinksNotice';
 import { useOpenRink } from '@/hooks/map/useOpenRink';
+import { rinkFiltersAtom } from '@/lib/stores/map';
 import { AddRinkRow } from './AddRinkRow';
 
 interface RinkListProps {
@@ -31,6 +35,8 @@ export function RinkList({ mapRinks }: RinkListProps): ReactElement {
   const getDistanceText = useDistanceText();
   const openRink = useOpenRink();
   const noRinksNotice = useNoRinksNotice(mapRinks);
+  const store = useStore();
+  const listRef = useRef<FlashListRef<DirectoryRink>>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const listedRinks = isExpanded || areaRinks.length === 0 ? rinks : areaRinks;
@@ -39,10 +45,16 @@ export function RinkList({ mapRinks }: RinkListProps): ReactElement {
     [listedRinks, position],
   );
 
+  useEffect(
+    () => store.sub(rinkFiltersAtom, () => listRef.current?.scrollToTop({ animated: false })),
+    [store],
+  );
+
   if (!directoryQuery.data) return <DirectoryFallback />;
 
   return (
     <CardList
+      ref={listRef}
       data={sortedRinks}
       keyExtractor={(rink) => rink.id}
       onRefresh={directoryQuery.refetch}

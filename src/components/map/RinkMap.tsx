@@ -1,9 +1,7 @@
-import { SURFACE_NOUNS } from '@fresh-sheet/domain/rinks/rinkLabels';
-import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUserLocation } from '@/hooks/location/useUserLocation';
-import { type BestIce, useBestIce } from '@/hooks/map/useBestIce';
+import { useBestIce } from '@/hooks/map/useBestIce';
 import { useClusterPress } from '@/hooks/map/useClusterPress';
 import type { MapCameraState } from '@/hooks/map/useMapCamera';
 import { useMapNotice } from '@/hooks/map/useMapNotice';
@@ -16,6 +14,7 @@ import { BestIceCarousel } from './BestIceCarousel';
 import { ClusterSheet } from './ClusterSheet';
 import { MapControls } from './MapControls';
 import { MapNoticeCard } from './MapNoticeCard';
+import { StatusBarScrim } from './StatusBarScrim';
 
 interface RinkMapProps {
   MapView: ComponentType<MapViewProps>;
@@ -24,15 +23,6 @@ interface RinkMapProps {
   /** True under the list or the search. The map stays mounted, since each load is billed. */
   isCovered: boolean;
   onShowList: () => void;
-}
-
-function formatBestIceTitle({ items, activeIndex }: BestIce): string | null {
-  const activeRink = items[activeIndex]?.rink;
-  if (!activeRink) return null;
-  return joinDetails(
-    `Best ${SURFACE_NOUNS[activeRink.surface]} nearby`,
-    items.length > 1 && `${activeIndex + 1}\u00a0of\u00a0${items.length}`,
-  );
 }
 
 export function RinkMap({
@@ -67,12 +57,13 @@ export function RinkMap({
         onClusterPress={handleClusterPress}
         onAvailabilityChange={setIsMapAvailable}
       />
+      <StatusBarScrim />
       <View
         style={styles.footer}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         <MapControls
-          title={formatBestIceTitle(bestIce)}
+          bestIce={bestIce}
           onShowList={onShowList}
           onCameraChange={mapCamera.moveCamera}
         />

@@ -38,8 +38,7 @@ export const TownResultRow = memo(function TownResultRow({
     <ListRow
       leading={<ResultIcon name="location" />}
       label={formatTownName(town)}
-      description={formatCount(town.rinks.length, 'rink')}
-      value={distanceText ?? undefined}
+      description={joinDetails(formatCount(town.rinks.length, 'rink'), distanceText)}
       trailingIcon={null}
       onPress={() => onPress(town)}
     />
@@ -55,8 +54,7 @@ export const RinkResultRow = memo(function RinkResultRow({
     <ListRow
       leading={<RinkThumbnail rink={rink} photoUrl={rink.photoUrl} size={SIZES.touchTarget} />}
       label={rink.name}
-      description={joinDetails(formatRinkType(rink), formatTownName(rink))}
-      value={distanceText ?? undefined}
+      description={joinDetails(formatRinkType(rink), formatTownName(rink), distanceText)}
       trailingIcon={null}
       onPress={() => onPress(rink)}
     />

@@ -5,7 +5,7 @@ import { useCallback } from 'react';
 import { useServices } from '@/lib/providers/ServicesProvider';
 import type { LocationService, PermissionState } from '@/lib/services/deviceServices';
 
-// Not a persistent key, so the position is never stored.
+// Not a persistent key: a stored position would give wrong distances at the next start.
 const LOCATION_QUERY_KEY = ['location'];
 
 /** 'unavailable' is permission without a position fix. 'abroad' is outside the US and Canada. */

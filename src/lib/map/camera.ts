@@ -6,7 +6,7 @@ import { z } from 'zod';
 export const ZOOM_LEVELS = {
   min: 1,
   region: 6,
-  city: 11.5,
+  city: 10.9,
   neighborhood: 13,
   street: 15,
   max: 18,
@@ -15,7 +15,7 @@ export const ZOOM_LEVELS = {
 export const mapCameraSchema = z.object({ center: coordinatesSchema, zoom: z.number() });
 export type MapCamera = z.infer<typeof mapCameraSchema>;
 
-export const CONTINENT_CAMERA: MapCamera = { center: { lat: 46, lng: -93 }, zoom: 1.8 };
+export const CONTINENT_CAMERA: MapCamera = { center: { lat: 42, lng: -96 }, zoom: 2 };
 
 /** From the center of a phone's map to its side, less a margin for pins. */
 const VIEW_RADIUS_PIXELS = 160;

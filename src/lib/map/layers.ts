@@ -129,7 +129,7 @@ const USER_POSITION_LAYERS: MapLayer[] = [
 ];
 
 function buildMapLayers(colors: ThemeColors): MapLayers {
-  const outlineStyle = { circleRadius: 25, circleColor: colors.foreground };
+  const outlineStyle = { circleRadius: 25, circleColor: MAP_MARK_COLORS.outline };
   return {
     userPosition: USER_POSITION_LAYERS,
     pins: [

@@ -40,18 +40,22 @@ export function MapboxView({
 }: MapViewProps): ReactElement {
   const cameraRef = useRef<Camera>(null);
   const isStyleLoaded = useRef(false);
-  const [defaultStop] = useState(() => buildCameraStop(initialCamera));
+  const [defaultStop, setDefaultStop] = useState(() => buildCameraStop(initialCamera));
   const layers = MAP_LAYERS[colorScheme];
   const ornamentBottom = bottomInset + SPACING.sm;
 
-  useImperativeHandle(ref, () => ({
-    moveCamera: (camera, durationMs) =>
-      cameraRef.current?.setCamera({
-        ...buildCameraStop(camera),
-        animationMode: durationMs > 0 ? 'flyTo' : 'none',
-        animationDuration: durationMs,
-      }),
-  }));
+  function moveCamera(camera: MapCamera, durationMs: number): void {
+    const stop = buildCameraStop(camera);
+    // `Camera` mounts only after the map's first layout, and an earlier move must not be lost.
+    setDefaultStop(stop);
+    cameraRef.current?.setCamera({
+      ...stop,
+      animationMode: durationMs > 0 ? 'flyTo' : 'none',
+      animationDuration: durationMs,
+    });
+  }
+
+  useImperativeHandle(ref, () => ({ moveCamera }));
 
   function handleStyleLoad(): void {
     isStyleLoaded.current = true;
