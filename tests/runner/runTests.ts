@@ -1,11 +1,26 @@
 import { printLine, runCommand } from '../../dev/stack/runCommand';
+import { checkIndexes } from './checkIndexes';
+import { sumTestCounts, type TestCounts } from './testCounts';
 import { runWithTestStack } from './testStack';
-import { runJestSuites } from './testSuites';
+import { runBrowserSuite, runJestSuites } from './testSuites';
+
+/** `args` go to Playwright when the first is a path in tests/browser, otherwise to Jest. */
+async function runSuites(args: string[], signal: AbortSignal): Promise<TestCounts> {
+  if (args[0]?.startsWith('tests/browser')) return runBrowserSuite(args, signal);
+  if (args.length > 0) return runJestSuites(args, signal);
+
+  return sumTestCounts([
+    await runJestSuites([], signal),
+    await checkIndexes(),
+    // The browser suite resets the emulator, and with it the record of used indexes.
+    await runBrowserSuite([], signal),
+    await checkIndexes(),
+  ]);
+}
 
 runCommand(async (signal) => {
-  const jestArgs = process.argv.slice(2);
   const { passedCount, failedCount } = await runWithTestStack(signal, () =>
-    runJestSuites(jestArgs, signal),
+    runSuites(process.argv.slice(2), signal),
   );
   printLine(`${passedCount} passed, ${failedCount} failed`);
   if (failedCount > 0) process.exitCode = 1;

@@ -1,9 +1,12 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import { getPackageBinaryPath } from '../../dev/stack/directories';
+import { printLine } from '../../dev/stack/runCommand';
+import { TEST_STACK_ADDRESS } from '../support/emulatorAddresses';
+import { runPlaywright } from './runPlaywright';
 import { runProcess } from './runProcess';
+import { runInTemporaryDirectory } from './temporaryDirectory';
 import type { TestCounts } from './testCounts';
 
 const jestReportSchema = z
@@ -17,31 +20,48 @@ const jestReportSchema = z
     failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
   }));
 
-/** `runSuite` writes a JSON report to `reportPath` and returns whether its process succeeded. */
-async function countResults(
+const playwrightReportSchema = z
+  .object({ stats: z.object({ expected: z.number(), unexpected: z.number() }) })
+  .transform(({ stats }) => ({ passedCount: stats.expected, failedCount: stats.unexpected }));
+
+/**
+ * `runSuite` writes a JSON report to `reportPath` and returns whether it succeeded. A failure
+ * outside any test, such as a crash or a filter that matches no file, counts as one failed test.
+ */
+function countResults(
   reportSchema: z.ZodType<TestCounts>,
   runSuite: (reportPath: string) => Promise<boolean>,
 ): Promise<TestCounts> {
-  const reportDirectory = await mkdtemp(path.join(tmpdir(), 'fresh-sheet-report-'));
-  const reportPath = path.join(reportDirectory, 'report.json');
-  try {
+  return runInTemporaryDirectory(async (directory) => {
+    const reportPath = path.join(directory, 'report.json');
     const hasSucceeded = await runSuite(reportPath);
-    const counts = reportSchema.parse(JSON.parse(await readFile(reportPath, 'utf8')));
-    // A runner can fail outside any test, as when its arguments match no file.
+    const reportText = await readFile(reportPath, 'utf8').catch(() => null);
+    if (reportText === null) return { passedCount: 0, failedCount: 1 };
+    const counts = reportSchema.parse(JSON.parse(reportText));
     return hasSucceeded ? counts : { ...counts, failedCount: Math.max(1, counts.failedCount) };
-  } finally {
-    await rm(reportDirectory, { recursive: true });
-  }
+  });
 }
 
 export function runJestSuites(jestArgs: string[], signal: AbortSignal): Promise<TestCounts> {
-  return countResults(jestReportSchema, (reportPath) =>
-    runProcess(
-      getPackageBinaryPath('jest'),
-      ['--json', `--outputFile=${reportPath}`, ...jestArgs],
-      {
-        signal,
-      },
-    ),
-  );
+  return countResults(jestReportSchema, (reportPath) => {
+    const args = ['--json', `--outputFile=${reportPath}`, ...jestArgs];
+    return runProcess(getPackageBinaryPath('jest'), args, { signal });
+  });
+}
+
+export function runBrowserSuite(
+  playwrightArgs: string[],
+  signal: AbortSignal,
+): Promise<TestCounts> {
+  return countResults(playwrightReportSchema, async (reportPath) => {
+    process.env.PLAYWRIGHT_JSON_OUTPUT_FILE = reportPath;
+    const args = [...playwrightArgs, '--reporter=list,json', '--project=browser'];
+    try {
+      await runPlaywright(TEST_STACK_ADDRESS, args, signal);
+      return true;
+    } catch (error) {
+      printLine(String(error));
+      return false;
+    }
+  });
 }
