@@ -1,0 +1,30 @@
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+
+/** Set in functions/.env. The build stops when one is empty. */
+export const REQUIRED_PARAMETERS = {
+  functionsBaseUrl: defineString('FUNCTIONS_BASE_URL'),
+  supportEmail: defineString('SUPPORT_EMAIL'),
+  webApiKey: defineString('WEB_API_KEY'),
+  smtpHost: defineString('SMTP_HOST'),
+  smtpUser: defineString('SMTP_USER'),
+  mailFrom: defineString('MAIL_FROM'),
+};
+
+export const OPTIONAL_PARAMETERS = {
+  smtpPort: defineInt('SMTP_PORT', { default: 587 }),
+  geocoderUrl: defineString('GEOCODER_URL', { default: '' }),
+};
+
+/** Stored in Secret Manager. `firebase deploy` asks for any that does not exist. */
+export const SECRETS = {
+  hashSecret: defineSecret('HASH_SECRET'),
+  smtpPassword: defineSecret('SMTP_PASSWORD'),
+};
+
+/** `value()` returns an empty string for an unset parameter, which must never serve as a key. */
+export function readParameter(parameter: { name: string; value(): string }): string {
+  const value = parameter.value();
+  if (!value)
+    throw new Error(`Parameter ${parameter.name} is required. See functions/.env.example.`);
+  return value;
+}
