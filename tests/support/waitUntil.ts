@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Covers a chain of triggers that each start a new emulator process on a busy machine. */
-export const WAIT_TIMEOUT_MS = 30_000;
+const WAIT_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 100;
 
 /** Calls `assertion` until it stops throwing and returns its value. Rethrows at the timeout. */
