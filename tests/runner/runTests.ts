@@ -4,13 +4,16 @@ import { sumTestCounts, type TestCounts } from './testCounts';
 import { runWithTestStack } from './testStack';
 import { runBrowserSuite, runJestSuites } from './testSuites';
 
+// The Functions emulator runs one call at a time, so more workers would only queue behind it.
+const FULL_RUN_JEST_ARGS = ['--maxWorkers=2', '--workerIdleMemoryLimit=1GB'];
+
 /** `args` go to Playwright when the first is a path in tests/browser, otherwise to Jest. */
 async function runSuites(args: string[], signal: AbortSignal): Promise<TestCounts> {
   if (args[0]?.startsWith('tests/browser')) return runBrowserSuite(args, signal);
   if (args.length > 0) return runJestSuites(args, signal);
 
   return sumTestCounts([
-    await runJestSuites([], signal),
+    await runJestSuites(FULL_RUN_JEST_ARGS, signal),
     await checkIndexes(),
     // The browser suite resets the emulator, and with it the record of used indexes.
     await runBrowserSuite([], signal),
