@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import * as esbuild from 'esbuild';
+import { getBundleOptions } from '../../functions/build/bundleOptions';
 import functionsPackage from '../../functions/package.json';
 import { getStackDirectory, ROOT_DIRECTORY } from './directories';
 import { sendRequest } from './sendRequest';
@@ -8,26 +9,13 @@ import { getStackAddress, LOOPBACK_HOST, type StackAddress } from './stackAddres
 
 export const BUNDLE_DIRECTORY_NAME = 'functions';
 
-// Workspaces are TypeScript source, so they are bundled. Other packages load from node_modules.
-const EXTERNAL_PACKAGES = Object.keys(functionsPackage.dependencies).filter(
-  (name) => !name.startsWith('@fresh-sheet/'),
-);
-
 function getBundleDirectory(address: StackAddress): string {
   return path.join(getStackDirectory(address), BUNDLE_DIRECTORY_NAME);
 }
 
-function getBuildOptions(address: StackAddress): esbuild.BuildOptions {
-  return {
-    entryPoints: [path.join(ROOT_DIRECTORY, 'dev/functions/index.ts')],
-    outdir: getBundleDirectory(address),
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    external: EXTERNAL_PACKAGES,
-    sourcemap: true,
-    logLevel: 'error',
-  };
+function getDevBundleOptions(address: StackAddress): esbuild.BuildOptions {
+  const entryPath = path.join(ROOT_DIRECTORY, 'dev/functions/index.ts');
+  return getBundleOptions(entryPath, path.join(getBundleDirectory(address), 'index.js'));
 }
 
 /** Bundles dev/functions into the directory from which the Functions emulator loads. */
@@ -36,7 +24,7 @@ export async function buildFunctionsBundle(address: StackAddress): Promise<void>
   const manifest = { engines: { node: '20' }, dependencies: functionsPackage.dependencies };
   await mkdir(bundleDirectory, { recursive: true });
   await writeFile(path.join(bundleDirectory, 'package.json'), JSON.stringify(manifest));
-  await esbuild.build(getBuildOptions(address));
+  await esbuild.build(getDevBundleOptions(address));
 }
 
 /** 'enableBackgroundTriggers' also loads the bundle again, and resolves once it is served. */
@@ -57,7 +45,8 @@ export async function watchFunctions(address: StackAddress, signal: AbortSignal)
   }
 
   const buildContext = await esbuild.context({
-    ...getBuildOptions(address),
+    ...getDevBundleOptions(address),
+    logLevel: 'error',
     plugins: [{ name: 'reload-bundle', setup: (build) => build.onEnd(reloadBundle) }],
   });
   if (signal.aborted) return buildContext.dispose();
