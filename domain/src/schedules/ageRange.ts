@@ -5,10 +5,10 @@ export type AgeRange = Pick<Session, 'minAge' | 'maxAge'>;
 export const AGE_GROUPS = ['child', 'teen', 'adult'] as const;
 export type AgeGroup = (typeof AGE_GROUPS)[number];
 
-export const AGE_GROUP_LABELS: Record<AgeGroup, { name: string; ages: string }> = {
-  child: { name: 'Child', ages: '12 and under' },
-  teen: { name: 'Teen', ages: '13 to 17' },
-  adult: { name: 'Adult', ages: '18 and over' },
+export const AGE_GROUP_LABELS: Record<AgeGroup, { name: string; ages: string; plural: string }> = {
+  child: { name: 'Child', ages: '12 and under', plural: 'kids' },
+  teen: { name: 'Teen', ages: '13 to 17', plural: 'teens' },
+  adult: { name: 'Adult', ages: '18 and over', plural: 'adults' },
 };
 
 const AGE_GROUP_BOUNDS: Record<AgeGroup, { minAge: number; maxAge: number }> = {

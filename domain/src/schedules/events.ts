@@ -1,11 +1,14 @@
+import { joinDetails } from '../text/joinDetails';
 import { MINUTES_PER_HOUR } from '../time/durations';
 import type { LocalDate } from '../time/localDate';
+import { formatLocalDate } from '../time/timeFormat';
 import { expandSessions, type Occurrence } from './expandSessions';
 import type { Session } from './session';
 import type { SessionRink } from './sessionRink';
 import { findOccurrenceAfter, isOnNow, listUpcomingOccurrences } from './upcomingOccurrences';
 
 const ON_NOW_TITLE = 'On now';
+const TODAY_TITLES = { Morning: 'This morning', Afternoon: 'This afternoon', Evening: 'Tonight' };
 const AFTERNOON_START_MINUTE = 12 * MINUTES_PER_HOUR;
 const EVENING_START_MINUTE = 17 * MINUTES_PER_HOUR;
 
@@ -79,12 +82,15 @@ export function findUpNextEvent(
   );
 }
 
+function getDayPart(startMinute: number): keyof typeof TODAY_TITLES {
+  if (startMinute < AFTERNOON_START_MINUTE) return 'Morning';
+  return startMinute < EVENING_START_MINUTE ? 'Afternoon' : 'Evening';
+}
+
 function getSectionTitle(occurrence: Occurrence, { date, today, now }: EventDay): string {
-  const isToday = date === today;
   if (isOnNow(occurrence, now)) return ON_NOW_TITLE;
-  if (occurrence.startMinute >= EVENING_START_MINUTE) return isToday ? 'Tonight' : 'Evening';
-  if (occurrence.startMinute < AFTERNOON_START_MINUTE) return isToday ? 'This morning' : 'Morning';
-  return isToday ? 'This afternoon' : 'Afternoon';
+  const dayPart = getDayPart(occurrence.startMinute);
+  return date === today ? TODAY_TITLES[dayPart] : dayPart;
 }
 
 /** Groups one day's sorted `events` into those on now, then by part of the day. */
@@ -96,7 +102,11 @@ export function groupEvents(events: readonly RinkEvent[], day: EventDay): EventS
     sectionEvents.push(event);
     eventsByTitle.set(title, sectionEvents);
   }
+  const dateText = day.date !== day.today && formatLocalDate(day.date);
   return [...eventsByTitle]
-    .map(([title, sectionEvents]) => ({ title, events: sectionEvents }))
+    .map(([title, sectionEvents]) => ({
+      title: joinDetails(dateText, title),
+      events: sectionEvents,
+    }))
     .filter((section) => section.events.length > 0);
 }

@@ -1,4 +1,4 @@
-import { type AgeGroup, isOpenToAgeGroup } from './ageRange';
+import { AGE_GROUP_LABELS, type AgeGroup, isOpenToAgeGroup } from './ageRange';
 import type { Session } from './session';
 import type { SessionType } from './sessionType';
 
@@ -48,10 +48,9 @@ export function filterSessions(
   );
 }
 
-/** Names what `filters` select, to follow "No": "stick & puck", "matching sessions", "sessions". */
-export function describeSessionFilters(filters: SessionFilters): string {
-  const [sessionType, ...otherTypes] = filters.sessionTypes;
-  if (!hasSessionFilters(filters)) return 'sessions';
-  if (!sessionType || otherTypes.length > 0 || filters.ageGroup) return 'matching sessions';
-  return SESSION_TYPE_NOUNS[sessionType];
+/** Names what the filters select, to follow "No": "sessions", "lessons for kids". */
+export function describeSessionFilters({ sessionTypes, ageGroup }: SessionFilters): string {
+  if (sessionTypes.length > 1) return 'matching sessions';
+  const noun = sessionTypes[0] ? SESSION_TYPE_NOUNS[sessionTypes[0]] : 'sessions';
+  return ageGroup ? `${noun} for ${AGE_GROUP_LABELS[ageGroup].plural}` : noun;
 }

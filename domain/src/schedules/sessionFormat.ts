@@ -30,10 +30,11 @@ export function formatSessionDays({ date, repeatWeekly, weekdays }: SessionDetai
   return repeatWeekly ? formatWeekdays(weekdays) : formatLocalDate(date);
 }
 
-/** Returns "Tuesdays until Mar 30" or "Mon, Wed, Fri", or null for a session with one date. */
+/** Returns "Repeats Tuesdays until Mar 30", or null for a session with one date. */
 export function formatRepeat({ repeatWeekly, weekdays, endDate }: SessionDetails): string | null {
   if (!repeatWeekly) return null;
-  const days = formatWeekdays(weekdays);
+  const isDaily = weekdays.length === WEEKDAYS.length;
+  const days = `Repeats ${isDaily ? 'daily' : formatWeekdays(weekdays)}`;
   return endDate ? `${days} until ${formatLocalDate(endDate, 'MMM d')}` : days;
 }
 

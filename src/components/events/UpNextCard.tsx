@@ -11,6 +11,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConditionMarker } from '@/components/ui/ConditionMarker';
 import { HighlightCard } from '@/components/ui/HighlightCard';
 import { Touchable } from '@/components/ui/Touchable';
+import { HIGHLIGHT_CONTROL_COLOR } from '@/constants/highlightColors';
 import { SPACING } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
 import { useSessionActions } from '@/hooks/schedules/useSessionActions';
@@ -57,6 +58,7 @@ export function UpNextCard({ event, distanceText, condition, onPress }: EventPro
           label="Calendar"
           aria-label="Add to calendar"
           onPress={addToCalendar}
+          style={styles.calendarButton}
         />
       </ButtonRow>
     </HighlightCard>
@@ -67,4 +69,5 @@ const styles = StyleSheet.create({
   summary: { gap: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   countdown: { flex: 1 },
+  calendarButton: { backgroundColor: HIGHLIGHT_CONTROL_COLOR },
 });

@@ -29,7 +29,7 @@ function formatDetails({ session, durationMinutes }: Occurrence): string {
 }
 
 interface NextSessionsSectionProps {
-  rink: SessionRink;
+  rink: SessionRink & { hasSchedule: boolean };
 }
 
 export function NextSessionsSection({ rink }: NextSessionsSectionProps): ReactElement {
@@ -43,7 +43,7 @@ export function NextSessionsSection({ rink }: NextSessionsSectionProps): ReactEl
     [schedule, rink.timeZone, now],
   );
 
-  if (schedule === undefined) {
+  if (schedule === undefined && rink.hasSchedule) {
     return (
       <Section title={TITLE}>
         {error ? (

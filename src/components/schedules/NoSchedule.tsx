@@ -2,7 +2,7 @@ import type { SessionRink } from '@fresh-sheet/domain/schedules/sessionRink';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RinkContactRows } from '@/components/rinks/RinkContactRows';
-import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SPACING } from '@/constants/spacing';
@@ -37,11 +37,8 @@ export function NoScheduleState({ rink }: NoScheduleProps): ReactElement {
 export function NoScheduleCard({ rink }: NoScheduleProps): ReactElement {
   return (
     <Card>
-      <View style={styles.text}>
-        <AppText variant="rowTitle">{TITLE}</AppText>
-        <AppText variant="secondary" color="foregroundMuted">
-          {getAdvice(rink)}
-        </AppText>
+      <View style={styles.banner}>
+        <Banner variant="neutral" icon="calendar-outline" title={TITLE} message={getAdvice(rink)} />
       </View>
       <RinkContactButtons rink={rink} />
     </Card>
@@ -50,5 +47,6 @@ export function NoScheduleCard({ rink }: NoScheduleProps): ReactElement {
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.xxxl },
-  text: { gap: SPACING.xxs },
+  // Cancels the banner's own padding, which the card already provides.
+  banner: { margin: -SPACING.lg },
 });

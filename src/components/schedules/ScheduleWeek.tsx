@@ -16,7 +16,7 @@ import type { SessionType } from '@fresh-sheet/domain/schedules/sessionType';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { formatRelativeTime } from '@fresh-sheet/domain/time/timeFormat';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -37,12 +37,19 @@ interface ScheduleWeekProps {
   rink: SessionRink;
   schedule: Schedule;
   query: UseQueryResult<unknown>;
+  sessionTypes: SessionType[];
+  onChangeTypes: (sessionTypes: SessionType[]) => void;
 }
 
 /** One rink's sessions from the selected day to the end of its week. */
-export function ScheduleWeek({ rink, schedule, query }: ScheduleWeekProps): ReactElement {
+export function ScheduleWeek({
+  rink,
+  schedule,
+  query,
+  sessionTypes,
+  onChangeTypes,
+}: ScheduleWeekProps): ReactElement {
   const [day, selectDate] = useSelectedDay(rink.timeZone);
-  const [sessionTypes, setSessionTypes] = useState<SessionType[]>([]);
   const sheet = useSessionSheet();
 
   const subject = describeSessionFilters({ sessionTypes });
@@ -72,9 +79,9 @@ export function ScheduleWeek({ rink, schedule, query }: ScheduleWeekProps): Reac
       <SessionTypeChips
         options={listSessionTypes(schedule.sessions)}
         values={sessionTypes}
-        onChange={setSessionTypes}
+        onChange={onChangeTypes}
       />
-      <OfflineBanner subject="the schedule" query={query} style={styles.notice} />
+      <OfflineBanner subject="sessions" query={query} style={styles.notice} />
       <RinkTimeNote timeZone={rink.timeZone} style={styles.notice} />
       {sections.some((section) => section.events.length > 0) ? (
         <SessionList
@@ -95,7 +102,7 @@ export function ScheduleWeek({ rink, schedule, query }: ScheduleWeekProps): Reac
             nextEvent={findEventAfter([matches], toDate)}
             day={day}
             onSelectDate={selectDate}
-            onClearFilters={sessionTypes.length > 0 ? (): void => setSessionTypes([]) : null}
+            onClearFilters={sessionTypes.length > 0 ? (): void => onChangeTypes([]) : null}
           />
         </ScrollScreen>
       )}

@@ -29,12 +29,13 @@ interface OccurrenceProps {
 function SessionTags({ occurrence }: OccurrenceProps): ReactElement {
   const timingTag = getTimingTag(occurrence, useNow());
   const { session } = occurrence;
+  const typeLabel = SESSION_TYPE_LABELS[session.type];
   const ageRange = formatAgeRange(session);
 
   return (
     <TagRow>
       {timingTag && <Tag {...timingTag} />}
-      <Tag label={SESSION_TYPE_LABELS[session.type]} />
+      {typeLabel !== session.title && <Tag label={typeLabel} />}
       {ageRange ? <Tag icon="people-outline" label={ageRange} /> : null}
       {session.priceNote ? <Tag icon="pricetag-outline" label={session.priceNote} /> : null}
     </TagRow>

@@ -1,6 +1,6 @@
 import { buildCalendarFeedUrls } from '@fresh-sheet/domain/schedules/calendarFeedUrls';
 import { SESSION_TYPE_LABELS, type SessionType } from '@fresh-sheet/domain/schedules/sessionType';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { MultiSelectChips } from '@/components/ui/ChipGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,6 +14,8 @@ import { useServices } from '@/lib/providers/ServicesProvider';
 interface SubscribeSheetProps {
   rinkId: string;
   typeOptions: readonly SessionType[];
+  sessionTypes: SessionType[];
+  onChangeTypes: (sessionTypes: SessionType[]) => void;
   isOpen: boolean;
   onClose: () => void;
 }
@@ -21,26 +23,27 @@ interface SubscribeSheetProps {
 export function SubscribeSheet({
   rinkId,
   typeOptions,
+  sessionTypes,
+  onChangeTypes,
   isOpen,
   onClose,
 }: SubscribeSheetProps): ReactElement {
   const { functionsBaseUrl } = useServices();
   const openUrl = useOpenUrl();
   const shareText = useShareText();
-  const [sessionTypes, setSessionTypes] = useState<SessionType[]>([]);
   const urls = buildCalendarFeedUrls(functionsBaseUrl, rinkId, sessionTypes);
 
   return (
     <Sheet title="Subscribe" isOpen={isOpen} onClose={onClose}>
       <AppText color="foregroundMuted">
-        Keep this schedule in your calendar. Changes and cancellations follow by themselves.
+        Add this schedule to your calendar. It updates when the rink makes changes.
       </AppText>
       <Section title="Only these (optional)">
         <MultiSelectChips
           options={typeOptions}
           getLabel={(type) => SESSION_TYPE_LABELS[type]}
           values={sessionTypes}
-          onChange={setSessionTypes}
+          onChange={onChangeTypes}
         />
       </Section>
       <RowGroup>

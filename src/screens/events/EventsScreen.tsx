@@ -6,13 +6,11 @@ import { NoFavoriteSchedules, NoNearbySchedules } from '@/components/events/NoEv
 import { TownPickerModal } from '@/components/search/TownPickerModal';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useEventRinks } from '@/hooks/events/useEventRinks';
 import { useSearchOrigin } from '@/hooks/location/useSearchOrigin';
 
 export function EventsScreen(): ReactElement {
-  const { data: directory, error, refetch } = useDirectory();
-  const { source, setSource, rinks } = useEventRinks();
+  const { source, setSource, rinks, failedQuery } = useEventRinks();
   const { setPickedTown } = useSearchOrigin();
   const [isTownPickerOpen, setIsTownPickerOpen] = useState(false);
 
@@ -26,7 +24,7 @@ export function EventsScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (!directory && error) return <ErrorState error={error} onRetry={refetch} />;
+    if (failedQuery) return <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />;
     if (!rinks || rinks.some((rink) => rink.hasSchedule)) return <EventBrowser rinks={rinks} />;
     if (source === 'nearby')
       return <NoNearbySchedules rinks={rinks} onChooseTown={openTownPicker} />;

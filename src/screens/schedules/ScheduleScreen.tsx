@@ -1,5 +1,6 @@
 import { listSessionTypes } from '@fresh-sheet/domain/schedules/sessionFilters';
 import type { SessionRink } from '@fresh-sheet/domain/schedules/sessionRink';
+import type { SessionType } from '@fresh-sheet/domain/schedules/sessionType';
 import { type ReactElement, useState } from 'react';
 import { NoScheduleState } from '@/components/schedules/NoSchedule';
 import { ScheduleWeek } from '@/components/schedules/ScheduleWeek';
@@ -17,6 +18,7 @@ import type { RootScreenProps } from '@/navigation/routeTypes';
 function RinkSchedule({ rink }: { rink: SessionRink }): ReactElement {
   const query = useSchedule(rink.id);
   const { data: schedule, error, refetch } = query;
+  const [sessionTypes, setSessionTypes] = useState<SessionType[]>([]);
   const [isSubscribeOpen, setIsSubscribeOpen] = useState(false);
 
   const subscribeButton = (
@@ -40,10 +42,18 @@ function RinkSchedule({ rink }: { rink: SessionRink }): ReactElement {
       )}
       {schedule && (
         <>
-          <ScheduleWeek rink={rink} schedule={schedule} query={query} />
+          <ScheduleWeek
+            rink={rink}
+            schedule={schedule}
+            query={query}
+            sessionTypes={sessionTypes}
+            onChangeTypes={setSessionTypes}
+          />
           <SubscribeSheet
             rinkId={rink.id}
             typeOptions={listSessionTypes(schedule.sessions)}
+            sessionTypes={sessionTypes}
+            onChangeTypes={setSessionTypes}
             isOpen={isSubscribeOpen}
             onClose={() => setIsSubscribeOpen(false)}
           />

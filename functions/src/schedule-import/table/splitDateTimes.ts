@@ -23,21 +23,25 @@ function splitDateTime(text: string | undefined, timeZone: string): DateTimeText
   return date && time ? { date, time } : null;
 }
 
+/** Exports pad a date to midnight, often in UTC, so the date counts as it is written. */
+function removeTime(dateText: string | undefined): string | undefined {
+  return dateText?.replace(DATE_TIME_PATTERN, '$1');
+}
+
 /** Moves each date and time of a row into its own cell, wherever the file put it. */
 export function splitDateTimes(cells: SessionCells, timeZone: string): SessionCells {
   // A "Day" column holds either weekdays or dates.
   const isDayADate = /\d/.test(cells.weekdays ?? '');
   const dateText = cells.date ?? (isDayADate ? cells.weekdays : undefined);
-  const date = splitDateTime(dateText, timeZone);
   const start = splitDateTime(cells.start, timeZone);
   const endsAtMidnight = start !== null && MIDNIGHT_PATTERN.test(cells.end ?? '');
 
   return {
     ...cells,
     weekdays: isDayADate ? undefined : cells.weekdays,
-    date: date?.date ?? dateText ?? start?.date,
-    startDate: splitDateTime(cells.startDate, timeZone)?.date ?? cells.startDate,
-    endDate: splitDateTime(cells.endDate, timeZone)?.date ?? cells.endDate,
+    date: start?.date ?? removeTime(dateText),
+    startDate: removeTime(cells.startDate),
+    endDate: removeTime(cells.endDate),
     start: start?.time ?? cells.start,
     end: endsAtMidnight ? '24:00' : (splitDateTime(cells.end, timeZone)?.time ?? cells.end),
   };

@@ -1,0 +1,283 @@
+import type { CallableContract } from '@fresh-sheet/domain/callableContract';
+import { buildCalendarFeedUrls } from '@fresh-sheet/domain/schedules/calendarFeedUrls';
+import {
+  cancelSessionContract,
+  closeDayContract,
+  deleteSessionContract,
+  reopenDayContract,
+  rescheduleOccurrenceContract,
+  restoreSessionContract,
+  saveSessionContract,
+} from '@fresh-sheet/domain/schedules/scheduleContracts';
+import {
+  commitScheduleImportContract,
+  previewScheduleImportContract,
+} from '@fresh-sheet/domain/schedules/scheduleImportContracts';
+import { deleteScheduleData } from '@fresh-sheet/functions/schedules/deleteScheduleData';
+import {
+  pruneSchedules,
+  rebuildSchedules,
+} from '@fresh-sheet/functions/schedules/scheduleMaintenance';
+import type { DocumentData } from 'firebase-admin/firestore';
+import { createIsolatedDb, db, readData } from '../support/adminClient';
+import { buildRink } from '../support/builders';
+import { FUNCTIONS_BASE_URL } from '../support/emulatorAddresses';
+import { createTestContext } from '../support/serverContext';
+import { buildSession, buildSessionDetails } from '../support/sessionBuilders';
+import { createSignedInClient } from '../support/testClients';
+import { createTestRink } from '../support/testRinks';
+import { createTestSchedule, readSchedule } from '../support/testSchedules';
+import { createTestManager } from '../support/testUsers';
+
+const DETAILS = buildSessionDetails({
+  type: 'stick_and_puck',
+  title: 'Stick & puck',
+  startMinute: 19 * 60,
+  repeatWeekly: true,
+  weekdays: ['tue'],
+});
+
+async function createManagedRink() {
+  const { id: rinkId } = await createTestRink();
+  const client = await createSignedInClient(await createTestManager(rinkId));
+  const target = { rinkId, sessionId: 'tuesdays' };
+  return {
+    rinkId,
+    client,
+    target,
+    saveSession: () => client.call(saveSessionContract, { ...target, details: DETAILS }),
+  };
+}
+
+async function readChanges(rinkId: string): Promise<DocumentData[]> {
+  const { docs } = await db.collection('scheduleChanges').where('rinkId', '==', rinkId).get();
+  return docs.map((document) => document.data());
+}
+
+function buildUpload(rinkId: string, rows: string[]) {
+  const text = ['Title,Day,Start,End', ...rows].join('\n');
+  return { rinkId, fileName: 'season.csv', fileBase64: Buffer.from(text).toString('base64') };
+}
+
+function buildRows(rowCount: number): string[] {
+  return Array.from({ length: rowCount }, (_, index) => `Shinny group ${index},Tue,19:00,20:00`);
+}
+
+describe('a session that is saved twice', () => {
+  let managed: Awaited<ReturnType<typeof createManagedRink>>;
+
+  beforeAll(async () => {
+    managed = await createManagedRink();
+    await managed.saveSession();
+    await managed.saveSession();
+  });
+
+  it('is in the schedule once', async () => {
+    expect(await readSchedule(managed.rinkId)).toMatchObject({ sessions: [DETAILS] });
+  });
+
+  it('sets hasSchedule', async () => {
+    expect(await readData('rinks', managed.rinkId)).toMatchObject({ hasSchedule: true });
+  });
+
+  it('is announced once', async () => {
+    expect(await readChanges(managed.rinkId)).toMatchObject([
+      {
+        rinkName: 'Cedar Park Rink',
+        actorId: managed.client.user.id,
+        summary: 'Stick & puck (Tuesdays, 7:00 – 8:00 PM) was added.',
+        sessionTypes: ['stick_and_puck'],
+        isCancellation: false,
+      },
+    ]);
+  });
+
+  it("is untouched by another rink's session with the same id", async () => {
+    const other = await createManagedRink();
+
+    await other.saveSession();
+    await other.client.call(deleteSessionContract, other.target);
+
+    expect(await readData('sessions', `${managed.rinkId}_tuesdays`)).toMatchObject(DETAILS);
+  });
+});
+
+it('cancels a series with its reason', async () => {
+  const { rinkId, client, target, saveSession } = await createManagedRink();
+  await saveSession();
+
+  await client.call(cancelSessionContract, { ...target, reason: 'Roof repair' });
+
+  expect(await readSchedule(rinkId)).toMatchObject({
+    sessions: [{ cancelled: true, cancellationReason: 'Roof repair' }],
+  });
+});
+
+it('clears hasSchedule when the last session is deleted', async () => {
+  const { rinkId, client, target, saveSession } = await createManagedRink();
+  await saveSession();
+
+  await client.call(deleteSessionContract, target);
+
+  expect(await readData('rinks', rinkId)).toMatchObject({ hasSchedule: false });
+});
+
+it("removes a deleted manager's uid from the outbox", async () => {
+  const { rinkId, client, saveSession } = await createManagedRink();
+  await saveSession();
+
+  await deleteScheduleData(createTestContext(), client.user.id);
+
+  expect(await readChanges(rinkId)).toMatchObject([{ actorId: null }]);
+});
+
+describe("another rink's manager", () => {
+  let managed: Awaited<ReturnType<typeof createManagedRink>>;
+  let rinkId: string;
+
+  beforeAll(async () => {
+    managed = await createManagedRink();
+    rinkId = (await createTestRink()).id;
+  });
+
+  it.each<CallableContract>([
+    saveSessionContract,
+    deleteSessionContract,
+    rescheduleOccurrenceContract,
+    cancelSessionContract,
+    restoreSessionContract,
+    closeDayContract,
+    reopenDayContract,
+    previewScheduleImportContract,
+    commitScheduleImportContract,
+  ])('is refused by $name', async (contract) => {
+    const request = {
+      ...buildUpload(rinkId, []),
+      sessionId: 'tuesdays',
+      details: DETAILS,
+      date: DETAILS.date,
+      time: DETAILS,
+    };
+
+    await expect(managed.client.call(contract, request)).rejects.toMatchObject({
+      details: { errorCode: 'manager_required' },
+    });
+  });
+});
+
+describe('import', () => {
+  it('previews without writing', async () => {
+    const { rinkId, client } = await createManagedRink();
+
+    const report = await client.call(
+      previewScheduleImportContract,
+      buildUpload(rinkId, buildRows(2)),
+    );
+
+    expect(report.added).toHaveLength(2);
+    expect(await readSchedule(rinkId)).toBeNull();
+  });
+
+  it('announces 60 sessions once, even when they are imported twice', async () => {
+    const { rinkId, client } = await createManagedRink();
+
+    await client.call(commitScheduleImportContract, buildUpload(rinkId, buildRows(60)));
+    await client.call(commitScheduleImportContract, buildUpload(rinkId, buildRows(60)));
+
+    expect(await readChanges(rinkId)).toMatchObject([
+      { summary: 'The schedule was updated: 60 sessions added.' },
+    ]);
+  });
+
+  it.each([
+    ['too_many_sessions', buildRows(1001)],
+    ['import_date_order_required', ['Shinny,03/04/2090,19:00,20:00']],
+    ['import_file_unreadable', ['Shinny,someday,19:00,20:00']],
+  ])('refuses with %s and writes nothing', async (errorCode, rows) => {
+    const { rinkId, client } = await createManagedRink();
+
+    const commit = client.call(commitScheduleImportContract, buildUpload(rinkId, rows));
+
+    await expect(commit).rejects.toMatchObject({ details: { errorCode } });
+    expect(await readSchedule(rinkId)).toBeNull();
+  });
+});
+
+describe('calendar feed', () => {
+  it('serves only the requested types', async () => {
+    const rink = await createTestRink();
+    await createTestSchedule(rink.id, [
+      buildSession(DETAILS),
+      buildSession({ repeatWeekly: true, weekdays: ['sat'] }),
+    ]);
+
+    const response = await fetch(
+      buildCalendarFeedUrls(FUNCTIONS_BASE_URL, rink.id, ['open_skate']).feed,
+    );
+
+    expect(new Set((await response.text()).match(/^SUMMARY:.*/gm))).toEqual(
+      new Set(['SUMMARY:Open skate']),
+    );
+  });
+
+  it('answers 404 for a hidden rink', async () => {
+    const rink = await createTestRink({ status: 'hidden' });
+
+    expect((await fetch(`${FUNCTIONS_BASE_URL}/calendar/${rink.id}.ics`)).status).toBe(404);
+  });
+
+  it('answers 400 for an unknown type', async () => {
+    expect((await fetch(`${FUNCTIONS_BASE_URL}/calendar/rink-1.ics?types=curling`)).status).toBe(
+      400,
+    );
+  });
+});
+
+describe('maintenance of a Los Angeles rink with sessions on January 16 and 23', () => {
+  const CREATED_AT = Date.parse('2027-01-08T12:00-08:00');
+
+  async function createScheduledRink() {
+    const isolatedDb = createIsolatedDb();
+    const rink = buildRink({ timeZone: 'America/Los_Angeles' });
+    await isolatedDb.doc(`rinks/${rink.id}`).set(rink);
+    const sessions = [
+      buildSession({ id: 'first' }),
+      buildSession({ id: 'second', date: '2027-01-23' }),
+    ];
+    await createTestSchedule(rink.id, sessions, { db: isolatedDb, now: CREATED_AT });
+    return { isolatedDb, rinkId: rink.id };
+  }
+
+  it.each([
+    ['2027-01-16T13:30-08:00', [{ id: 'first' }, { id: 'second' }]],
+    ['2027-01-17T01:00-08:00', [{ id: 'second' }]],
+  ])('prunes at %s to %j, without changing updatedAt', async (time, sessions) => {
+    const { isolatedDb, rinkId } = await createScheduledRink();
+
+    await pruneSchedules(isolatedDb, Date.parse(time));
+
+    expect(await readSchedule(rinkId, isolatedDb)).toMatchObject({
+      sessions,
+      updatedAt: CREATED_AT,
+    });
+  });
+
+  it('deletes the schedule once every session has ended', async () => {
+    const { isolatedDb, rinkId } = await createScheduledRink();
+
+    await pruneSchedules(isolatedDb, Date.parse('2027-01-24T01:00-08:00'));
+
+    expect(await readSchedule(rinkId, isolatedDb)).toBeNull();
+  });
+
+  it('rebuilds a lost schedule from the sessions', async () => {
+    const { isolatedDb, rinkId } = await createScheduledRink();
+    await isolatedDb.doc(`schedules/${rinkId}`).delete();
+
+    await rebuildSchedules(isolatedDb, CREATED_AT);
+
+    expect(await readSchedule(rinkId, isolatedDb)).toMatchObject({
+      sessions: [{ id: 'first' }, { id: 'second' }],
+    });
+  });
+});
