@@ -5,6 +5,7 @@ import { startClaim } from '@fresh-sheet/functions/claims/startClaim';
 import { verifyClaim } from '@fresh-sheet/functions/claims/verifyClaim';
 import { db, readData, writeData } from '../support/adminClient';
 import { buildUser } from '../support/builders';
+import { getLastSentCode } from '../support/emailCodes';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { createTestRink } from '../support/testRinks';
 
@@ -19,7 +20,7 @@ async function requestCode(claimant = user, domain = 'arena.example'): Promise<s
     roleStatement: 'General manager',
     businessEmail: `${claimant.id}@${domain}`,
   });
-  return context.mailer.messages.at(-1)?.subject.match(/\d{6}/)?.[0] ?? '';
+  return getLastSentCode(context);
 }
 
 function submitCode(code: string): Promise<Claim> {

@@ -6,12 +6,12 @@ import {
 } from '@fresh-sheet/domain/rinks/rinkContracts';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { StepHeader } from '@/components/auth/StepHeader';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useCallable } from '@/hooks/core/useCallable';
+import { StepTitle } from './StepTitle';
 
 interface AddressStepProps {
   form: UseFormReturn<RinkAddressForm>;
@@ -42,9 +42,7 @@ export function AddressStep({ form, onContinue }: AddressStepProps): ReactElemen
         </ActionBar>
       }
     >
-      <StepHeader icon="add-circle-outline" title="Know a rink we missed?">
-        Tell us where it is. A moderator checks it before it goes on the map.
-      </StepHeader>
+      <StepTitle title="Know a rink we missed?" hint="Tell us what it's called and where it is." />
       <FormTextField
         {...fieldProps}
         name="name"
@@ -59,7 +57,7 @@ export function AddressStep({ form, onContinue }: AddressStepProps): ReactElemen
         name="address"
         label="Street address"
         placeholder="120 Lakeshore Road"
-        hint="No street number? The park's name works too."
+        hint="A park's name works too."
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('town')}
@@ -67,7 +65,7 @@ export function AddressStep({ form, onContinue }: AddressStepProps): ReactElemen
       <FormTextField
         {...fieldProps}
         name="town"
-        label="City, state or province"
+        label="City and state or province"
         placeholder="Duluth, MN"
         returnKeyType="search"
         onSubmitEditing={findAddress}

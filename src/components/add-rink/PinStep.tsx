@@ -9,6 +9,7 @@ import { GUTTER, RADII, SPACING } from '@/constants/spacing';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useSearchOrigin } from '@/hooks/location/useSearchOrigin';
 import { ZOOM_LEVELS } from '@/lib/map/camera';
+import { StepTitle } from './StepTitle';
 
 interface PinStepProps {
   /** Null starts near the user, who must then move the map before confirming. */
@@ -26,12 +27,11 @@ export function PinStep({ initialPin, onConfirm, onBack }: PinStepProps): ReactE
   return (
     <>
       <View style={styles.content}>
-        <AppText role="heading" variant="heading" {...textProps}>
-          {initialPin ? 'Is the pin on the rink?' : 'Where is the rink?'}
-        </AppText>
-        <AppText color="foregroundMuted" {...textProps}>
-          Move the map until the pin sits on it. Directions will lead there.
-        </AppText>
+        <StepTitle
+          title={initialPin ? 'Is the pin on the rink?' : 'Where is the rink?'}
+          hint="Move the map until the pin sits on it."
+          {...textProps}
+        />
         <View style={styles.map}>
           <PinPlacementMap
             initialCenter={initialPin ?? origin}

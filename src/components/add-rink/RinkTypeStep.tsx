@@ -5,16 +5,16 @@ import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { RinkThumbnail } from '@/components/directory/RinkThumbnail';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SIZES } from '@/constants/spacing';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import type { RinkDraft } from '@/hooks/rinks/useRinkDraft';
 import { RinkTypeFields } from './RinkTypeFields';
 import { SimilarRinks } from './SimilarRinks';
+import { StepTitle } from './StepTitle';
 
 interface RinkTypeStepProps {
   draft: RinkDraft;
@@ -36,7 +36,7 @@ export function RinkTypeStep({ draft, pin, onBack }: RinkTypeStepProps): ReactEl
   const hiddenFieldError = hasSimilarRinks ? formState.errors.setting?.message : undefined;
 
   return (
-    <ScrollScreen
+    <FormScreen
       footer={
         <ActionBar errorMessage={draft.error ? getErrorMessage(draft.error) : hiddenFieldError}>
           <Button label="Back" variant="secondary" onPress={onBack} />
@@ -49,9 +49,10 @@ export function RinkTypeStep({ draft, pin, onBack }: RinkTypeStepProps): ReactEl
       }
     >
       {hasSimilarRinks && <SimilarRinks rinks={similarRinks} />}
-      <AppText role="heading" variant="heading">
-        What kind of rink is it?
-      </AppText>
+      <StepTitle
+        title="What kind of rink is it?"
+        hint="A moderator checks it before it goes live."
+      />
       <RowGroup>
         <ListRow
           leading={
@@ -62,6 +63,6 @@ export function RinkTypeStep({ draft, pin, onBack }: RinkTypeStepProps): ReactEl
         />
       </RowGroup>
       <RinkTypeFields control={control} />
-    </ScrollScreen>
+    </FormScreen>
   );
 }

@@ -1,25 +1,18 @@
 import { type ReactElement, useState } from 'react';
-import { RinkNotListed } from '@/components/rinks/RinkNotListed';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { useMyClaims } from '@/hooks/claims/useMyClaims';
-import type { RinkDetailQuery } from '@/hooks/rinks/useRinkDetail';
+import type { RinkDetail } from '@/hooks/rinks/useRinkDetail';
 import { ClaimCodeStep } from './ClaimCodeStep';
 import { ClaimFormStep } from './ClaimFormStep';
 import { ClaimStatusStep } from './ClaimStatusStep';
 
 /** The step comes from the stored claim, so a user who leaves to fetch the code returns to it. */
-export function ClaimFlow({ rinkQuery }: { rinkQuery: RinkDetailQuery }): ReactElement {
-  const claimsQuery = useMyClaims();
+export function ClaimFlow({ rink }: { rink: RinkDetail }): ReactElement {
+  const { data: claims, error, refetch } = useMyClaims();
   const [isEditing, setIsEditing] = useState(false);
-  const rink = rinkQuery.data;
-  const claims = claimsQuery.data;
 
-  if (rink === null) return <RinkNotListed />;
-  if (!rink || !claims) {
-    const { error, refetch } = rink ? claimsQuery : rinkQuery;
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
-  }
+  if (!claims) return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
 
   const claim = claims.find(({ rinkId }) => rinkId === rink.id);
   if (!claim || isEditing) {

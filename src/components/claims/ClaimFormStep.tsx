@@ -51,8 +51,7 @@ export function ClaimFormStep({
       }
     >
       <StepHeader icon="shield-checkmark-outline" title="Do you run this rink?">
-        Keep its details and schedule current, answer reviews and see how many skaters look it up.
-        It's free.
+        Post its hours and schedule, answer reviews and see how often it's viewed. It's free.
       </StepHeader>
       {rink.hasManager && (
         <Banner

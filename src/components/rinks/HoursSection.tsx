@@ -9,8 +9,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
@@ -45,23 +43,12 @@ function DayRow({ weekday, intervals, isToday }: DayRowProps): ReactElement {
   );
 }
 
-export function HoursSection({ rink }: { rink: RinkDetail }): ReactElement {
+/** Renders nothing when the hours are unknown. `VisitSection` then says so. */
+export function HoursSection({ rink }: { rink: RinkDetail }): ReactElement | null {
   const now = useNow();
   const { hours, hoursNote, timeZone } = rink;
 
-  if (!hours) {
-    return (
-      <Section title="Hours">
-        <RowGroup>
-          <ListRow
-            icon="time-outline"
-            label={hoursNote ?? 'Hours not listed'}
-            description="Check the times before you travel."
-          />
-        </RowGroup>
-      </Section>
-    );
-  }
+  if (!hours) return null;
 
   const today = getZonedTime(now, timeZone).weekday;
   const footnote = joinDetails(hoursNote, getRinkTimeLabel(timeZone, now));

@@ -42,7 +42,7 @@ export function PhotoCarousel({ rink }: PhotoCarouselProps): ReactElement {
           <Touchable
             aria-label={`Open photo ${index + 1} of ${photoCount}`}
             onPress={() => setViewerIndex(index)}
-            style={[styles.page, { width }]}
+            style={{ width }}
           >
             <Photo photoUrl={photoUrl} size="full" style={StyleSheet.absoluteFill} />
           </Touchable>
@@ -72,7 +72,6 @@ export function PhotoCarousel({ rink }: PhotoCarouselProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { height: '100%' },
   counter: {
     position: 'absolute',
     right: SPACING.lg,

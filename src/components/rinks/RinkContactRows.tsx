@@ -1,27 +1,25 @@
 import { formatPhoneNumber } from '@fresh-sheet/domain/fields/phoneNumber';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { getWebsiteHost } from '@fresh-sheet/domain/rinks/website';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useOpenUrl } from '@/hooks/core/useOpenUrl';
 
-interface RinkContactRowsProps {
+interface RinkContactRowsProps extends PropsWithChildren {
   rink: Partial<Pick<Rink, 'phone' | 'website'>>;
-  /** A row to show above the phone and website. */
-  firstRow?: ReactElement;
 }
 
-/** A card with a rink's phone and website. It renders nothing when it has no rows. */
-export function RinkContactRows({ rink, firstRow }: RinkContactRowsProps): ReactElement | null {
+/** A card of the `children` rows, then the rink's phone and website. Empty, it renders nothing. */
+export function RinkContactRows({ rink, children }: RinkContactRowsProps): ReactElement | null {
   const openUrl = useOpenUrl();
   const { phone, website } = rink;
 
-  if (!firstRow && !phone && !website) return null;
+  if (!children && !phone && !website) return null;
 
   return (
     <RowGroup>
-      {firstRow}
+      {children}
       {phone ? (
         <ListRow
           icon="call-outline"

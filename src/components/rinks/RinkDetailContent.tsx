@@ -8,7 +8,6 @@ import { useRecordRinkView } from '@/hooks/rinks/useRecordRinkView';
 import type { RinkDetail, RinkDetailQuery } from '@/hooks/rinks/useRinkDetail';
 import { useSchedule } from '@/hooks/schedules/useSchedule';
 import { useRinkSummary } from '@/hooks/summaries/useRinkSummary';
-import { AddressSection } from './AddressSection';
 import { AmenitiesSection } from './AmenitiesSection';
 import { DataCredit } from './DataCredit';
 import { HeroLayout } from './HeroLayout';
@@ -18,6 +17,7 @@ import { RinkHeaderButtons } from './RinkHeaderButtons';
 import { RinkHeading } from './RinkHeading';
 import { RinkHero } from './RinkHero';
 import { RinkMenu } from './RinkMenu';
+import { VisitSection } from './VisitSection';
 
 interface RinkDetailContentProps {
   rink: RinkDetail;
@@ -58,7 +58,7 @@ export function RinkDetailContent({ rink, rinkQuery }: RinkDetailContentProps): 
       )}
       <HoursSection rink={rink} />
       <AmenitiesSection amenities={rink.amenities} />
-      <AddressSection rink={rink} />
+      <VisitSection rink={rink} />
       {isActive && <ReviewsSection rink={rink} />}
       {isActive && <RinkMenu rink={rink} />}
       {rink.source !== undefined && <DataCredit source={rink.source} />}

@@ -4,7 +4,7 @@ import type { WeeklyHours } from '@fresh-sheet/domain/rinks/hours';
 import { getOpenStatus } from '@fresh-sheet/domain/rinks/openStatus';
 import { ACCESS_LABELS, formatRinkType } from '@fresh-sheet/domain/rinks/rinkLabels';
 import type { RinkSummary } from '@fresh-sheet/domain/summaries/rinkSummary';
-import { formatCount, formatNumber } from '@fresh-sheet/domain/text/countFormat';
+import { formatNumber } from '@fresh-sheet/domain/text/countFormat';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
 import type { ReactElement } from 'react';
@@ -14,24 +14,29 @@ import { Icon } from '@/components/ui/Icon';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { SPACING } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
+import { useDirectoryRink } from '@/hooks/directory/useDirectoryRink';
 import { useDistanceText } from '@/hooks/location/useDistanceText';
 import type { RinkDetail } from '@/hooks/rinks/useRinkDetail';
 
-function AverageRating({ starCounts }: Pick<RinkSummary, 'starCounts'>): ReactElement | null {
-  const ratingText = getAverageRating(starCounts)?.toFixed(1);
-  const reviewCount = countReviews(starCounts);
+interface RinkHeadingProps {
+  rink: RinkDetail;
+  summary: RinkSummary | null | undefined;
+}
 
-  if (!ratingText) return null;
+/** Until the summary loads, the directory supplies the average but not the review count. */
+function AverageRating({ rink, summary }: RinkHeadingProps): ReactElement | null {
+  const directoryRink = useDirectoryRink(rink.id);
+  const rating = summary ? getAverageRating(summary.starCounts) : directoryRink?.averageRating;
+
+  if (!rating) return null;
 
   return (
-    <View
-      accessible
-      aria-label={`Rated ${ratingText} out of 5 in ${formatCount(reviewCount, 'review')}`}
-      style={styles.facts}
-    >
+    <View accessible aria-label={`Rated ${rating.toFixed(1)} out of 5`} style={styles.facts}>
       <Icon name="star" size="xs" color="star" />
-      <AppText variant="bodyStrong">{ratingText}</AppText>
-      <AppText color="foregroundMuted">({formatNumber(reviewCount)}) ·</AppText>
+      <AppText variant="bodyStrong">{rating.toFixed(1)}</AppText>
+      <AppText color="foregroundMuted">
+        {summary && `(${formatNumber(countReviews(summary.starCounts))}) `}·
+      </AppText>
     </View>
   );
 }
@@ -54,11 +59,6 @@ function OpenStatusText({ hours, timeZone }: OpenStatusTextProps): ReactElement 
   );
 }
 
-interface RinkHeadingProps {
-  rink: RinkDetail;
-  summary: RinkSummary | null | undefined;
-}
-
 export function RinkHeading({ rink, summary }: RinkHeadingProps): ReactElement {
   const getDistanceText = useDistanceText();
 
@@ -69,7 +69,7 @@ export function RinkHeading({ rink, summary }: RinkHeadingProps): ReactElement {
           {rink.name}
         </AppText>
         <View style={styles.facts}>
-          {summary && <AverageRating starCounts={summary.starCounts} />}
+          <AverageRating rink={rink} summary={summary} />
           <AppText color="foregroundMuted">
             {joinDetails(formatTownName(rink), getDistanceText(rink))}
           </AppText>

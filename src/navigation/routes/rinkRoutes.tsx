@@ -48,7 +48,11 @@ export function renderRinkRoutes(): ReactElement {
         component={AddRinkScreen}
         options={{ ...FORM_SCREEN_OPTIONS, title: 'Add a rink' }}
       />
-      <RootStack.Screen name="Claim" component={ClaimScreen} options={FORM_SCREEN_OPTIONS} />
+      <RootStack.Screen
+        name="Claim"
+        component={ClaimScreen}
+        options={{ ...FORM_SCREEN_OPTIONS, title: 'Claim this rink' }}
+      />
     </RootStack.Group>
   );
 }

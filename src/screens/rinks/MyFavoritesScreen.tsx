@@ -30,8 +30,8 @@ function MyFavorites(): ReactElement {
 export function MyFavoritesScreen(): ReactElement {
   return (
     <SignInGate
-      title="Keep your rinks close"
-      message="Sign in to save favorites and hear about their ice and sessions."
+      title="Save your favorite rinks"
+      message="Sign in to keep them here and hear about their ice and sessions."
     >
       <MyFavorites />
     </SignInGate>

@@ -42,7 +42,7 @@ function MyRinkRequests(): ReactElement {
       <ScrollScreen onRefresh={refreshQueries}>
         <EmptyState
           title="No claims or added rinks"
-          message="Add a rink we missed, or claim one you run from its page. You can follow the decision here."
+          message="Add a rink we missed, or claim one you run from its page."
           action={addRinkAction}
         />
       </ScrollScreen>

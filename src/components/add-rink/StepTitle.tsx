@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type TextProps, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { SPACING } from '@/constants/spacing';
+
+interface StepTitleProps extends Pick<TextProps, 'maxFontSizeMultiplier'> {
+  title: string;
+  hint: string;
+}
+
+export function StepTitle({ title, hint, ...textProps }: StepTitleProps): ReactElement {
+  return (
+    <View style={styles.lines}>
+      <AppText role="heading" variant="heading" {...textProps}>
+        {title}
+      </AppText>
+      <AppText color="foregroundMuted" {...textProps}>
+        {hint}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: SPACING.xs },
+});

@@ -1,0 +1,184 @@
+import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import * as toggleModule from '@/hooks/favorites/useFavoriteToggle';
+import * as favoritesApi from '@/lib/api/favorites';
+import * as haptics from '@/lib/device/haptics';
+import { db, readData, writeData } from '../support/adminClient';
+import { buildReport } from '../support/builders';
+import { waitForMail } from '../support/inbox';
+import { fillField, pressButton, pressByRole } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { createTestRink } from '../support/testRinks';
+import { createTestUser, type TestUser } from '../support/testUsers';
+
+const ADD_LABEL = 'Add Cedar Park Rink to favorites';
+const REMOVE_LABEL = 'Remove Cedar Park Rink from favorites';
+
+let rink: Rink;
+let user: TestUser;
+
+function storeFavorite(rinkId = rink.id): Promise<void> {
+  const favorite = {
+    userId: user.id,
+    rinkId,
+    notify: true,
+    sessionTypes: [],
+    createdAt: new Date(),
+  };
+  return writeData('favorites', `${user.id}_${rinkId}`, favorite);
+}
+
+function readFavorite(): ReturnType<typeof readData> {
+  return readData('favorites', `${user.id}_${rink.id}`);
+}
+
+async function completeSignIn(): Promise<void> {
+  await fillField('E-mail', user.email);
+  await pressButton('Send code');
+  const { subject } = await waitForMail(user.email);
+  await fillField('6-digit code', extractEmailCode(subject));
+}
+
+beforeEach(async () => {
+  [rink, user] = await Promise.all([createTestRink(), createTestUser()]);
+});
+
+describe('the favorite heart', () => {
+  it('check 3: opens sign-in for a guest, and favorites the rink afterwards', async () => {
+    await renderApp({ path: `rinks/${rink.id}` });
+
+    await pressButton(ADD_LABEL);
+    await completeSignIn();
+
+    expect(await screen.findByRole('button', { name: REMOVE_LABEL })).toBeOnTheScreen();
+    await waitFor(async () => expect(await readFavorite()).toMatchObject({ notify: true }));
+  });
+
+  it('ends in the state of the last of three quick taps', async () => {
+    await storeFavorite();
+    await renderApp({ path: `rinks/${rink.id}`, user });
+
+    await pressButton(REMOVE_LABEL);
+    await pressButton(ADD_LABEL);
+    await pressButton(REMOVE_LABEL);
+
+    expect(await screen.findByRole('button', { name: ADD_LABEL })).toBeOnTheScreen();
+    await waitFor(async () => expect(await readFavorite()).toBeUndefined());
+  });
+
+  it('rolls back with a message when the phone is offline', async () => {
+    await storeFavorite();
+    const app = await renderApp({ path: `rinks/${rink.id}`, user });
+    await screen.findByRole('button', { name: REMOVE_LABEL });
+    await app.setNetwork('offline');
+
+    await pressButton(REMOVE_LABEL);
+
+    expect(await screen.findByText(/You're offline, so your favorites/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: REMOVE_LABEL })).toBeOnTheScreen();
+  });
+
+  it('rolls back with a message when the write is refused', async () => {
+    await storeFavorite();
+    await renderApp({ path: `rinks/${rink.id}`, user });
+    await screen.findByRole('button', { name: REMOVE_LABEL });
+    await db.doc(`users/${user.id}`).update({ status: 'suspended' });
+
+    await pressButton(REMOVE_LABEL);
+
+    expect(await screen.findByText(/We couldn't update your favorites/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: REMOVE_LABEL })).toBeOnTheScreen();
+  });
+
+  it('fills, with a haptic, while the write is still pending', async () => {
+    const playTapHaptic = jest.spyOn(haptics, 'playTapHaptic');
+    jest.spyOn(favoritesApi, 'createFavorite').mockReturnValueOnce(new Promise(jest.fn()));
+    await renderApp({ path: `rinks/${rink.id}`, user });
+
+    await pressButton(ADD_LABEL);
+
+    await waitFor(() => expect(favoritesApi.createFavorite).toHaveBeenCalled());
+    expect(await screen.findByRole('button', { name: REMOVE_LABEL })).toBeOnTheScreen();
+    expect(playTapHaptic).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("a favorite's notification options", () => {
+  beforeEach(async () => {
+    await storeFavorite();
+    await renderApp({ path: `rinks/${rink.id}`, user });
+    await pressButton('Notifications, All updates');
+  });
+
+  it('mutes the rink', async () => {
+    const notifySwitch = await screen.findByRole('switch', { name: 'Notify me about this rink' });
+
+    await fireEventAsync(notifySwitch, 'valueChange', false);
+
+    await waitFor(async () => expect(await readFavorite()).toMatchObject({ notify: false }));
+  });
+
+  it('limits the rink to the chosen session types', async () => {
+    await pressByRole('checkbox', 'Open skate');
+    await screen.findByRole('checkbox', { name: 'Open skate', checked: true });
+    await pressByRole('checkbox', 'Lessons');
+
+    await waitFor(async () =>
+      expect(await readFavorite()).toMatchObject({ sessionTypes: ['open_skate', 'lessons'] }),
+    );
+  });
+});
+
+describe('My favorites', () => {
+  it('shows the current ice of a favorite', async () => {
+    const report = buildReport({ rinkId: rink.id, rating: 5, subStatus: [] });
+    await Promise.all([storeFavorite(), writeData('reports', report.id, report)]);
+    await rebuildDirectoryShards(db, Date.now());
+
+    await renderApp({ path: 'my/favorites', user });
+
+    expect(await screen.findByText(/^Perfect$/)).toBeOnTheScreen();
+  });
+
+  it('keeps a removed favorite on screen so that it can be restored', async () => {
+    await storeFavorite();
+    await renderApp({ path: 'my/favorites', user });
+
+    await pressButton(REMOVE_LABEL);
+
+    await waitFor(() =>
+      expect(screen.queryByLabelText(/^Notifications for/)).not.toBeOnTheScreen(),
+    );
+    expect(screen.getByRole('button', { name: ADD_LABEL })).toBeOnTheScreen();
+  });
+
+  it('re-renders no other row when a heart is toggled', async () => {
+    const otherRink = await createTestRink({ name: 'Maple Arena' });
+    await Promise.all([storeFavorite(), storeFavorite(otherRink.id)]);
+    await rebuildDirectoryShards(db, Date.now());
+    await renderApp({ path: 'my/favorites', user, location: null });
+    await screen.findAllByText('No recent report');
+    // Each render of a row's heart calls this hook with the row's rink.
+    const toggleHook = jest.spyOn(toggleModule, 'useFavoriteToggle');
+
+    await pressButton(REMOVE_LABEL);
+    await waitFor(() =>
+      expect(screen.queryByLabelText(/^Notifications for Cedar/)).not.toBeOnTheScreen(),
+    );
+
+    const renderedNames = toggleHook.mock.calls.map(([{ name }]) => name);
+    expect(new Set(renderedNames)).toEqual(new Set(['Cedar Park Rink']));
+  });
+
+  it('lets the user remove a favorite whose rink was hidden', async () => {
+    rink = await createTestRink({ status: 'hidden' });
+    await storeFavorite();
+    await renderApp({ path: 'my/favorites', user });
+
+    await pressButton('Remove unlisted rink from favorites');
+
+    await waitFor(async () => expect(await readFavorite()).toBeUndefined());
+  });
+});

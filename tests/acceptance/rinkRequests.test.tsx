@@ -1,0 +1,146 @@
+import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
+import { screen } from '@testing-library/react-native';
+import type { DocumentData } from 'firebase-admin/firestore';
+import { db, readData } from '../support/adminClient';
+import { createWrongCode } from '../support/emailCodes';
+import { waitForMail } from '../support/inbox';
+import { fillField, pressButton, pressByRole } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { createTestRink, reserveLocation } from '../support/testRinks';
+import { createTestUser, type TestUser } from '../support/testUsers';
+
+let user: TestUser;
+
+beforeEach(async () => {
+  user = await createTestUser();
+});
+
+describe('Claim', () => {
+  let rink: Rink;
+  let claimId: string;
+  let code: string;
+
+  beforeEach(async () => {
+    rink = await createTestRink();
+    claimId = `${rink.id}_${user.id}`;
+    const businessEmail = `office.${user.email}`;
+    await renderApp({ path: `rinks/${rink.id}`, user });
+    await pressButton(/^Claim this rink/);
+    await fillField('Your role', 'General manager');
+    await fillField('Business e-mail', businessEmail);
+    await pressButton('Send code');
+    await screen.findByText('Check your e-mail');
+    code = extractEmailCode((await waitForMail(businessEmail)).subject);
+  });
+
+  it('check 11: refuses a wrong code, and sets the claim to verified on the right one', async () => {
+    await fillField('6-digit code', createWrongCode(code));
+
+    expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
+    expect(await readData('claims', claimId)).toMatchObject({ status: 'code_sent' });
+
+    await fillField('6-digit code', code);
+
+    expect(await screen.findByText('Your claim is in review')).toBeOnTheScreen();
+    expect(await readData('claims', claimId)).toMatchObject({ status: 'verified' });
+  });
+
+  it("shows the moderator's reason for a rejection", async () => {
+    const rejectionReason = 'Use your work address.';
+
+    await db
+      .doc(`claims/${claimId}`)
+      .update({ status: 'rejected', rejectionReason, decidedAt: Date.now() });
+
+    expect(await screen.findByText('Use your work address.')).toBeOnTheScreen();
+  });
+});
+
+describe('Add rink', () => {
+  async function submitAddress(name: string, town: string): Promise<void> {
+    await fillField('Rink name', name);
+    await fillField('Street address', '12 Lake Ave');
+    await fillField('City and state or province', town);
+    await pressButton('Find on map');
+  }
+
+  async function placePinAtDeviceLocation(): Promise<void> {
+    await pressButton('Place the pin');
+    await pressButton('Move the pin to my location');
+    await pressButton('Confirm pin');
+  }
+
+  async function readAddedRinks(): Promise<DocumentData[]> {
+    const rinks = await db.collection('rinks').where('createdBy', '==', user.id).get();
+    return rinks.docs.map((rink) => rink.data());
+  }
+
+  it('geocodes the address and shows the creator a pending rink', async () => {
+    await renderApp({ path: 'add-rink', user });
+
+    await submitAddress('Hillside Rink', 'Duluth, MN');
+    await pressButton('Confirm pin');
+    await pressByRole('radio', 'Outdoor');
+    await pressButton('Add rink');
+
+    expect(await screen.findByText('Pending approval')).toBeOnTheScreen();
+    expect(await readAddedRinks()).toMatchObject([
+      { name: 'Hillside Rink', city: 'Duluth', setting: 'outdoor', status: 'pending' },
+    ]);
+  });
+
+  it('adds one rink when the user retries after a lost reply', async () => {
+    const app = await renderApp({ path: 'add-rink', user });
+    await submitAddress('Hillside Rink', 'Duluth, MN');
+    await pressButton('Confirm pin');
+    await pressByRole('radio', 'Outdoor');
+    app.dropNextReply();
+    await pressButton('Add rink');
+    await screen.findByText(/We couldn't reach Fresh Sheet/);
+
+    await pressButton('Add rink');
+
+    await screen.findByText('Pending approval');
+    expect(await readAddedRinks()).toHaveLength(1);
+  });
+
+  it('explains an address with no match', async () => {
+    await renderApp({ path: 'add-rink', user });
+
+    await submitAddress('Hillside Rink', 'Xyzzyville');
+
+    expect(await screen.findByText(/We couldn't find that address/)).toBeOnTheScreen();
+  });
+
+  it('shows a similarly named rink 30 m from a hand-placed pin', async () => {
+    const location = await reserveLocation();
+    await createTestRink({ name: 'Memorial Arena', ...location, lat: location.lat + 0.00027 });
+    await rebuildDirectoryShards(db, Date.now());
+    await renderApp({ path: 'add-rink', user, location });
+
+    await submitAddress('Memorial Ice Arena', 'Xyzzyville');
+    await placePinAtDeviceLocation();
+
+    expect(await screen.findByRole('button', { name: /^Memorial Arena/ })).toBeOnTheScreen();
+  });
+});
+
+describe('Claims and added rinks', () => {
+  it('shows why a rink was rejected, although the rink is deleted', async () => {
+    await db.collection('rinkRequests').add({
+      rinkId: 'deleted-rink',
+      rinkName: 'Backyard Rink',
+      userId: user.id,
+      status: 'rejected',
+      rejectionReason: "We don't list private homes.",
+      createdAt: Date.now(),
+      decidedAt: Date.now(),
+    });
+
+    await renderApp({ path: 'my/rinks', user });
+
+    expect(await screen.findByText("We don't list private homes.")).toBeOnTheScreen();
+  });
+});
