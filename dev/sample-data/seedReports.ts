@@ -7,7 +7,7 @@ import type { ServerContext } from '@fresh-sheet/functions/core/serverContext';
 import { encodePhoto } from '@fresh-sheet/functions/photos/encodePhoto';
 import { setPhotoHidden, storePhoto } from '@fresh-sheet/functions/photos/photoStore';
 import type { Firestore } from 'firebase-admin/firestore';
-import { drawRinkPhoto, type PhotoScene } from './photos/drawRinkPhoto';
+import { drawRinkPhoto, getPhotoScene } from './photos/drawRinkPhoto';
 import { getCyclicItem, SAMPLE_RINK_IDS, type Sample, type SampleCity } from './sample';
 import { getSampleAuthor } from './sampleAuthors';
 import { CLOSED_REPORT_TEXT, REPORT_TEXTS } from './sampleReportTexts';
@@ -80,10 +80,6 @@ const OTHER_RINK_ROWS: ReportRow[][] = [
   [{ ageHours: 18, rating: 2 }],
   [],
 ];
-
-function getPhotoScene({ surface, setting }: Rink): PhotoScene {
-  return surface === 'roller' ? 'roller' : (setting ?? 'indoor');
-}
 
 function buildReport(rink: Rink, author: User, row: ReportRow, index: number, now: number): Report {
   const observedAt = Math.round(now - row.ageHours * HOUR_MS);

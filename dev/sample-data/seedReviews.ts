@@ -22,9 +22,9 @@ function buildReview(
   author: User | null,
   row: ReviewRow,
   rowIndex: number,
-  now: number,
+  newestCreatedAt: number,
 ): Review {
-  const createdAt = now - 5 * HOUR_MS - rowIndex * (rowIndex + 1) * DAY_MS;
+  const createdAt = newestCreatedAt - rowIndex * (rowIndex + 1) * DAY_MS;
   return {
     id: `${rink.id}-review-${rowIndex}`,
     rinkId: rink.id,
@@ -48,9 +48,11 @@ function buildCityReviews(sample: Sample, city: SampleCity, now: number): Review
 
   return sample.cityRinks[city].flatMap((rink, rinkIndex) => {
     const rows = REVIEW_ROWS_BY_RINK_ID[rink.id] ?? listGeneralRows(rinkIndex);
+    const newestCreatedAt = now - (5 + 17 * rinkIndex) * HOUR_MS;
     return rows.map((row, rowIndex) => {
       const member = getSampleAuthor(sample, city, 2 * rinkIndex + rowIndex);
-      return buildReview(rink, row.author ? namedAuthors[row.author] : member, row, rowIndex, now);
+      const author = row.author ? namedAuthors[row.author] : member;
+      return buildReview(rink, author, row, rowIndex, newestCreatedAt);
     });
   });
 }

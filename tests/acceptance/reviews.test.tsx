@@ -94,5 +94,7 @@ it("offers the rink's manager no review form", async () => {
   await renderApp({ user: await createTestManager(rink.id), path });
   await screen.findByText('No reviews yet');
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Write a review' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Write a review' })).not.toBeOnTheScreen(),
+  );
 });

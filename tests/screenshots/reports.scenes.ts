@@ -21,6 +21,10 @@ test('report list', async ({ app, page, capture }) => {
   await page.getByText('No reports yet').waitFor();
   await capture('empty');
 
+  await app.setNetwork('stalled');
+  await app.openLink(`rinks/${SAMPLE_RINK_IDS.longName}/reports`);
+  await capture('loading');
+
   await app.setNetwork('dead');
   await app.openLink(`rinks/${SAMPLE_RINK_IDS.roller}/reports`);
   await page.getByRole('button', { name: 'Retry' }).waitFor();

@@ -17,8 +17,8 @@ async function readStarCounts(transaction: Transaction, reviews: Query): Promise
 }
 
 /**
- * Derives the review fields of a rink's summary from its current reviews. It costs at most eight
- * reads, because Firestore bills a count as one read per 1,000 matches.
+ * Derives the review fields of a rink's summary from its current reviews. It costs eight reads:
+ * three reviews and five counts, each billed as one read per 1,000 matches.
  */
 export async function refreshReviewSummary(db: Firestore, rinkId: string): Promise<void> {
   const visibleReviews = queryVisibleContent(db, COLLECTIONS.reviews, rinkId);

@@ -8,6 +8,7 @@ import { RinkLink } from '@/components/submissions/RinkLink';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useReviewMenuActions } from '@/hooks/reviews/useReviewMenuActions';
 import { useIsOwnContent } from '@/hooks/submissions/useIsOwnContent';
 import type { ListedReview } from '@/lib/offline/mergeSubmissions';
@@ -20,6 +21,12 @@ function formatReviewDetails(review: ListedReview): string {
     review.updatedAt > review.createdAt && 'Edited',
     review.isByManager && 'Not counted: the author now manages this rink',
   );
+}
+
+/** A queued review carries no author name, because the server adds it. */
+function CurrentUserAvatar(): ReactElement {
+  const { data: user } = useCurrentUser();
+  return <Avatar name={user?.displayName ?? 'You'} size="small" />;
 }
 
 interface ReviewCardProps extends PropsWithChildren {
@@ -43,7 +50,9 @@ export function ReviewCard({
     <Card key={review.id}>
       {hasRinkLink && <RinkLink rinkId={review.rinkId} rinkName={review.rinkName} />}
       <ContributionHeader
-        leading={<Avatar name={authorLabel} size="small" />}
+        leading={
+          review.submission ? <CurrentUserAvatar /> : <Avatar name={authorLabel} size="small" />
+        }
         postedAt={review.createdAt}
         submission={review.submission}
         menuTitle={isOwnReview ? 'Your review' : `Review by ${authorLabel}`}

@@ -4,6 +4,7 @@ import { CardList } from '@/components/ui/CardList';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SPACING } from '@/constants/spacing';
 import type { PagedQuery } from '@/hooks/core/usePagedLiveQuery';
 import { UnloadedCard } from './UnloadedCard';
@@ -36,6 +37,15 @@ export function ContributionList<Item extends { id: string }>({
     return <ListSkeleton />;
   }
 
+  if (!hasItems) {
+    return (
+      <ScrollScreen onRefresh={query.refetch}>
+        <OfflineBanner subject={subject} query={query} />
+        {emptyState}
+      </ScrollScreen>
+    );
+  }
+
   return (
     <CardList
       data={items}
@@ -46,13 +56,12 @@ export function ContributionList<Item extends { id: string }>({
       ListHeaderComponent={
         <>
           <OfflineBanner subject={subject} query={query} style={styles.header} />
-          {hasItems && header && <View style={styles.header}>{header}</View>}
+          {header && <View style={styles.header}>{header}</View>}
         </>
       }
-      ListEmptyComponent={emptyState}
       ListFooterComponent={
         <View style={styles.footer}>
-          {query.data ? hasItems && footer : <UnloadedCard subject={subject} query={query} />}
+          {query.data ? footer : <UnloadedCard subject={subject} query={query} />}
         </View>
       }
     />

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { GuestInvitation } from '@/components/auth/GuestInvitation';
+import { SignInGate } from '@/components/auth/SignInGate';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { useUid } from '@/hooks/auth/useUid';
 import { ContributionList, type ContributionListProps } from './ContributionList';
 
 interface MyContributionListProps<Item extends { id: string }>
@@ -18,30 +16,23 @@ export function MyContributionList<Item extends { id: string }>({
   ...listProps
 }: MyContributionListProps<Item>): ReactElement {
   const navigation = useNavigation();
-  const uid = useUid();
 
   function openMap(): void {
     navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
   }
 
-  if (!uid) {
-    return (
-      <ScrollScreen>
-        <GuestInvitation title={`Sign in to see your ${listProps.subject}`} message={invitation} />
-      </ScrollScreen>
-    );
-  }
-
   return (
-    <ContributionList
-      {...listProps}
-      emptyState={
-        <EmptyState
-          title={`No ${listProps.subject} yet`}
-          message={invitation}
-          action={{ label: 'Find a rink', onPress: openMap }}
-        />
-      }
-    />
+    <SignInGate title={`Sign in to see your ${listProps.subject}`} message={invitation}>
+      <ContributionList
+        {...listProps}
+        emptyState={
+          <EmptyState
+            title={`No ${listProps.subject} yet`}
+            message={invitation}
+            action={{ label: 'Find a rink', onPress: openMap }}
+          />
+        }
+      />
+    </SignInGate>
   );
 }

@@ -1,4 +1,5 @@
 import { photoBase64Schema } from '@fresh-sheet/domain/photos/photoUpload';
+import { useOfferSettings } from '@/hooks/core/useOfferSettings';
 import { useToast } from '@/hooks/core/useToast';
 import { useServices } from '@/lib/providers/ServicesProvider';
 import type { PhotoSource } from '@/lib/services/deviceServices';
@@ -8,24 +9,20 @@ import type { PhotoSource } from '@/lib/services/deviceServices';
  * cancels, and after telling the user about a denied permission or an unusable photo.
  */
 export function usePickPhoto(): (source: PhotoSource) => Promise<string | null> {
-  const { photoPicker, dialogs, links } = useServices();
+  const { photoPicker } = useServices();
+  const offerSettings = useOfferSettings();
   const { showToast } = useToast();
-
-  async function offerCameraSettings(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: 'Camera access is off',
-      message: 'Allow it in Settings, or choose a photo from your library instead.',
-      confirmLabel: 'Open Settings',
-      cancelLabel: 'Not now',
-    });
-    if (isConfirmed) await links.openSettings();
-  }
 
   return async (source) => {
     try {
       const result = await photoPicker.pickPhoto(source);
       if (result.status === 'picked') return photoBase64Schema.parse(result.jpegBase64);
-      if (result.status === 'denied') await offerCameraSettings();
+      if (result.status === 'denied') {
+        await offerSettings(
+          'Camera access is off',
+          'Allow it in Settings, or choose a photo from your library instead.',
+        );
+      }
     } catch {
       showToast("That photo couldn't be used. Try another one, under 5 MB.", 'error');
     }

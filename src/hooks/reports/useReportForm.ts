@@ -67,10 +67,13 @@ export function useReportForm(
     await saveAndClose(() => enqueue(rink, { kind: 'report', content }, photoBase64));
   });
 
+  // Whoever has filled in other fields may have scrolled the rating and its error out of view.
+  const ratingReminder = errors.rating && isDirty ? 'A rating is still missing.' : null;
+
   return {
     form,
     submit,
     cooldownMessage: getCooldownMessage(earlierSubmissions, now),
-    errorMessage: errors.root?.message ?? storageErrorMessage,
+    errorMessage: errors.root?.message ?? ratingReminder ?? storageErrorMessage,
   };
 }

@@ -32,7 +32,8 @@ export function useReviewForm(
     values: review && { stars: review.stars, body: review.body, visitedOn: review.visitedOn },
     resetOptions: { keepDirtyValues: true },
   });
-  const { saveAndClose, storageErrorMessage } = useQueuedForm(form.formState.isDirty);
+  const { isDirty, errors } = form.formState;
+  const { saveAndClose, storageErrorMessage } = useQueuedForm(isDirty);
 
   async function enqueueReview({ stars, body, visitedOn = null }: ReviewFormValues): Promise<void> {
     await enqueue(rink, { kind: 'review', content: { stars, body, visitedOn } });
@@ -42,11 +43,13 @@ export function useReviewForm(
     );
   }
 
+  // The keyboard can push the stars and their error out of view.
+  const starsReminder = errors.stars && isDirty ? 'The stars are still missing.' : null;
   const blankFormMode = ownReview.isUnknown ? 'unknown' : 'create';
   return {
     form,
     mode: review ? 'edit' : blankFormMode,
     submit: form.handleSubmit((values) => saveAndClose(() => enqueueReview(values))),
-    errorMessage: storageErrorMessage,
+    errorMessage: starsReminder ?? storageErrorMessage,
   };
 }
