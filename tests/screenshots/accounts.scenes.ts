@@ -113,6 +113,16 @@ test('profile', async ({ app, page, capture }) => {
   await capture('offline');
 });
 
+test('profile without data', async ({ app, page, capture }) => {
+  await page.route(/google\.firestore/, () => {});
+  await app.open('profile', { login: 'skater' });
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await capture('loading');
+
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('error');
+});
+
 test('settings', async ({ app, page, capture }) => {
   await app.open('profile', { login: 'skater' });
   await page.getByText('MAYA42').waitFor();

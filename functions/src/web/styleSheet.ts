@@ -25,6 +25,8 @@ main { display: grid; flex: 1; align-content: start; gap: 24px; }
 section, form, hgroup, label { display: grid; gap: 12px; }
 hgroup, label { gap: 6px; }
 form { gap: 20px; }
+main > hgroup:first-child { margin-top: 16px; }
+h1, .centered { text-wrap: balance; }
 h1 { font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.02em; }
 h2 { font-size: 1.125rem; line-height: 1.3; }
 ul { display: grid; gap: 8px; padding-left: 20px; }
@@ -32,7 +34,7 @@ li::marker { color: var(--link); }
 a { color: var(--link); }
 :focus-visible { outline: 2px solid var(--link); outline-offset: 2px; }
 footer {
-  display: flex; flex-wrap: wrap; column-gap: 20px; margin-top: 40px; padding: 8px 0 16px;
+  display: flex; flex-wrap: wrap; column-gap: 16px; margin-top: 40px; padding: 8px 0 16px;
   border-top: 1px solid var(--divider); font-size: 0.8125rem;
 }
 footer a { padding: 13px 0; color: var(--foreground-muted); text-decoration: none; }
@@ -54,7 +56,7 @@ svg.hero { background: linear-gradient(#17466B, #0C2135); }
 .rows > * + * { border-top: 1px solid var(--divider); }
 .row { display: flex; align-items: center; gap: 14px; }
 .row > :first-child { flex: none; }
-.row-start { width: 4.75rem; }
+.row-start { width: 4.75rem; white-space: nowrap; }
 .highlight { --foreground-muted: #C5D6E3; gap: 2px; background: linear-gradient(135deg, #17466B, #0E2438); color: #F3F8FB; }
 .code { font-size: 2rem; font-weight: 700; letter-spacing: 0.15em; text-align: center; }
 p.code { -webkit-user-select: all; user-select: all; }
@@ -76,6 +78,6 @@ p.code { -webkit-user-select: all; user-select: all; }
 .button.primary { background: var(--accent); color: var(--on-accent); }
 .button.danger { background: var(--danger-background); color: var(--danger); }
 input { font: inherit; accent-color: var(--link); }
-.field { width: 100%; padding: 13px 16px; border: 1px solid var(--divider); border-radius: 12px; background: var(--card); color: inherit; }
+.field { outline-offset: -1px; width: 100%; padding: 13px 16px; border: 1px solid var(--divider); border-radius: 12px; background: var(--card); color: inherit; }
 .checkbox { width: 22px; height: 22px; }
 `;

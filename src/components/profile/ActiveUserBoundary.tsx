@@ -2,12 +2,12 @@ import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useUid } from '@/hooks/auth/useUid';
 import { useOpenWebPage } from '@/hooks/core/useOpenWebPage';
 import { GuestProfile } from './GuestProfile';
+import { ProfileSkeleton } from './ProfileSkeleton';
 
 function SuspendedState(): ReactElement {
   const openWebPage = useOpenWebPage();
@@ -38,5 +38,5 @@ export function ActiveUserBoundary({ children }: ActiveUserBoundaryProps): React
   if (user?.status === 'active') return children(user);
   if (user?.status === 'suspended') return <SuspendedState />;
   if (error) return <ErrorState error={error} onRetry={refetch} />;
-  return <ListSkeleton />;
+  return <ProfileSkeleton />;
 }

@@ -2,12 +2,13 @@ import { BADGES } from '@fresh-sheet/domain/rewards/badge';
 import type { BadgeProgress } from '@fresh-sheet/domain/rewards/badgeProgress';
 import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/spacing';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { BadgeMedal } from './BadgeMedal';
 
 interface BadgeTileProps {
@@ -16,6 +17,7 @@ interface BadgeTileProps {
 
 /** A badge with its progress. A tap opens the sheet that explains it. */
 export function BadgeTile({ progress }: BadgeTileProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { code, completedCount, requiredCount, isEarned, earnedAt } = progress;
   const { name, rule } = BADGES[code];
@@ -27,10 +29,10 @@ export function BadgeTile({ progress }: BadgeTileProps): ReactElement {
       <Touchable
         aria-label={`${name} badge, ${statusText}`}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.tile}
+        style={[styles.tile, { width: fontScale > COMPACT_MAX_FONT_SCALE ? '50%' : '25%' }]}
       >
         <BadgeMedal code={code} completedFraction={completedFraction} size="small" />
-        <AppText variant="secondaryStrong" style={styles.name}>
+        <AppText variant="captionStrong" align="center" style={styles.name}>
           {name}
         </AppText>
         <AppText variant="caption" color="foregroundMuted">
@@ -55,7 +57,7 @@ export function BadgeTile({ progress }: BadgeTileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', gap: SPACING.xxs },
+  tile: { alignItems: 'center', gap: SPACING.xxs },
   name: { marginTop: SPACING.xs },
   explanation: { alignItems: 'center', gap: SPACING.lg, paddingBottom: SPACING.sm },
 });

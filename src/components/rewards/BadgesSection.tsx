@@ -32,5 +32,10 @@ export function BadgesSection({ counts }: BadgesSectionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg, columnGap: SPACING.xxs },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.lg,
+    marginHorizontal: -SPACING.md,
+  },
 });

@@ -47,14 +47,6 @@ export function DeleteAccountScreen(): ReactElement {
         title="This can't be undone"
         message="You'll be signed out everywhere. You can still browse rinks as a guest."
       />
-      <Section title="What is deleted">
-        <RowGroup>
-          <ListRow icon="person-outline" label="Your name, e-mail and home town" />
-          <ListRow icon="ribbon-outline" label="Your favorites, points and badges" />
-          <ListRow icon="people-outline" label="Your listing, openings and notes" />
-          <ListRow icon="key-outline" label="Your access to rinks you manage" />
-        </RowGroup>
-      </Section>
       <Section title="Your reports and reviews">
         <RowGroup>
           <ChoiceRow
@@ -64,6 +56,14 @@ export function DeleteAccountScreen(): ReactElement {
             isChecked={shouldDeleteContributions}
             onPress={() => setShouldDeleteContributions(!shouldDeleteContributions)}
           />
+        </RowGroup>
+      </Section>
+      <Section title="Always deleted">
+        <RowGroup>
+          <ListRow icon="person-outline" label="Your name, e-mail and home town" />
+          <ListRow icon="ribbon-outline" label="Your favorites, points and badges" />
+          <ListRow icon="people-outline" label="Your listing, openings and notes" />
+          <ListRow icon="key-outline" label="Your access to rinks you manage" />
         </RowGroup>
       </Section>
     </ScrollScreen>
