@@ -27,3 +27,24 @@ export const userSchema = z.object({
   createdAt: epochMsSchema,
 });
 export type User = z.infer<typeof userSchema>;
+
+export function buildNewUser(
+  fields: Pick<User, 'id' | 'displayName' | 'referralCode' | 'referredBy'>,
+  now: number,
+): User {
+  return {
+    ...fields,
+    authSubject: fields.id,
+    homeTown: null,
+    homeLat: null,
+    homeLng: null,
+    disabledNotificationKinds: [],
+    points: 0,
+    reportCount: 0,
+    reviewCount: 0,
+    rewardedReferralCount: 0,
+    status: 'active',
+    termsAcceptedAt: now,
+    createdAt: now,
+  };
+}

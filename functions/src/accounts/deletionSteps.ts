@@ -1,6 +1,6 @@
 import type { DeletionOptions } from '@fresh-sheet/domain/accounts/accountContracts';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { deleteDocuments } from '../core/documents';
+import { deleteDocuments, updateDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 import { deleteRewardData } from '../rewards/deleteRewardData';
 import { deleteRinkData } from '../rinks/deleteRinkData';
@@ -17,8 +17,10 @@ type DeletionStep = (
 async function deleteRoleData({ db }: ServerContext, uid: string): Promise<void> {
   const managerRoles = await db.collection(COLLECTIONS.managers).where('userId', '==', uid).get();
   for (const { id: rinkId, ref: managerReference } of managerRoles.docs) {
-    const rinkReference = db.collection(COLLECTIONS.rinks).doc(rinkId);
-    await db.batch().delete(managerReference).update(rinkReference, { hasManager: false }).commit();
+    // A query, unlike a reference, does not fail when the rink no longer exists.
+    const rinkQuery = db.collection(COLLECTIONS.rinks).where('id', '==', rinkId);
+    await updateDocuments(rinkQuery, { hasManager: false });
+    await managerReference.delete();
   }
   await db.collection(COLLECTIONS.moderators).doc(uid).delete();
 }

@@ -1,5 +1,5 @@
 import type { signUpContract } from '@fresh-sheet/domain/accounts/accountContracts';
-import type { User } from '@fresh-sheet/domain/accounts/user';
+import { buildNewUser } from '@fresh-sheet/domain/accounts/user';
 import type { CallableRequest, CallableResponse } from '@fresh-sheet/domain/callableContract';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { buildPendingReferral } from '@fresh-sheet/domain/rewards/referral';
@@ -12,27 +12,6 @@ import { findUidByEmail, findUserByEmail } from './findAccount';
 import { verifySignUpTicket } from './signUpTicket';
 
 type SignUpRequest = CallableRequest<typeof signUpContract>;
-
-function buildNewUser(
-  fields: Pick<User, 'id' | 'displayName' | 'referralCode' | 'referredBy'>,
-  now: number,
-): User {
-  return {
-    ...fields,
-    authSubject: fields.id,
-    homeTown: null,
-    homeLat: null,
-    homeLng: null,
-    disabledNotificationKinds: [],
-    points: 0,
-    reportCount: 0,
-    reviewCount: 0,
-    rewardedReferralCount: 0,
-    status: 'active',
-    termsAcceptedAt: now,
-    createdAt: now,
-  };
-}
 
 /** Refuses an address or a referral that is not eligible. Returns the referrer's uid, if any. */
 async function checkEligibility(
