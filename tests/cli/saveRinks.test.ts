@@ -102,6 +102,16 @@ describe('importing rinks', () => {
     expect(await readRinks()).toMatchObject(expectedRinks);
   });
 
+  it('reports two stored rinks that a later file shows to be one', async () => {
+    await importFiles({ 'city.csv': buildCsv({ name: 'Cedar Park' }, { name: 'Lund Rink' }) });
+
+    const result = await importFiles({
+      'state.csv': buildCsv({ name: 'Lund Rink at Cedar Park' }),
+    });
+
+    expect(result.duplicateGroups.map((group) => group.length)).toEqual([2]);
+  });
+
   it('renames a rink that its file renamed', async () => {
     await importFiles(CITY_FILE);
 

@@ -1,5 +1,6 @@
 import { formatTownName } from '@fresh-sheet/domain/geo/town';
 import { formatCount, formatNumber } from '@fresh-sheet/domain/text/countFormat';
+import type { ImportedRink } from './merging/buildImportedRink';
 import type { SkippedRow } from './sources/collectRecords';
 import type { SaveResult } from './storage/saveRecords';
 
@@ -12,13 +13,18 @@ export function formatSkippedRows(skippedRows: SkippedRow[]): string {
   ].join('\n');
 }
 
-export function formatSaveResult({ counts, duplicateRinks }: SaveResult): string {
+function formatRink(rink: ImportedRink): string {
+  return `${rink.name} (${formatTownName(rink)})`;
+}
+
+export function formatSaveResult({ counts, omittedRinks, duplicateGroups }: SaveResult): string {
   const totals = Object.entries(counts).map(
     ([outcome, count]) => `${formatNumber(count)} ${outcome}`,
   );
   return [
-    ...duplicateRinks.map(
-      (rink) => `Left out ${rink.name} (${formatTownName(rink)}): a user has already added it`,
+    ...omittedRinks.map((rink) => `Left out ${formatRink(rink)}: a user has already added it`),
+    ...duplicateGroups.map(
+      (group) => `Likely duplicates, for a moderator: ${group.map(formatRink).join(' and ')}`,
     ),
     `Rinks: ${totals.join(', ')}.`,
   ].join('\n');

@@ -103,6 +103,14 @@ describe('GeoJSON', () => {
     expect(rinks).toMatchObject([{ lat: 43.66, lng: -79.4 }]);
   });
 
+  it('reads coordinates that are written as text', async () => {
+    const geometry = { type: 'Point', coordinates: ['-79.4', '43.66'] };
+
+    const { rinks } = await previewFeature({ name: 'Cedar Rink' }, geometry);
+
+    expect(rinks).toMatchObject([{ lat: 43.66, lng: -79.4 }]);
+  });
+
   it('prefers "Public Name" to "Asset Name"', async () => {
     const properties = { 'Asset Name': 'Cedar Pad', 'Public Name': 'Ada Lund Rink' };
 

@@ -50,11 +50,22 @@ function removeReplacedRecords({ rinkId, records }: Site): Site {
 
 /**
  * Returns the sites that `records` belong to. The records of earlier runs take part through
- * `storedSites`, so files give the same rinks whether they are imported together or one by one.
+ * `storedSites`, so a file merges with those that were imported before it.
  */
 export function groupRecords(records: SourceRecord[], storedSites: Site[] = []): Site[] {
   const keys = new Set(records.map((record) => record.key));
   return mergeSites(assignRecords(inheritOptions(records, storedSites), storedSites))
     .filter((site) => site.records.some((record) => keys.has(record.key)))
     .map(removeReplacedRecords);
+}
+
+/**
+ * Returns the groups of `sites` that one run over all their records would have merged. This
+ * happens when a later file links two rinks that an earlier one listed under unrelated names.
+ */
+export function listDuplicateSites(sites: Site[]): Site[][] {
+  const sitesByKey = new Map(sites.flatMap((site) => site.records.map(({ key }) => [key, site])));
+  return groupRecords(sites.flatMap((site) => site.records))
+    .map(({ records }) => [...new Set(records.flatMap(({ key }) => sitesByKey.get(key) ?? []))])
+    .filter((group) => group.length > 1);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseDegrees } from '../fields/degrees';
 import { getCenter, type Position, parseOutline } from '../outline';
 import type { MapFeature } from './mapFeature';
 
@@ -7,8 +8,11 @@ const OSM_ID = /^(node|way|relation)\/\d+$/;
 
 export const featureCollectionSchema = z.object({ features: z.array(z.unknown()) });
 
+/** Converters from spreadsheets write coordinates as text. */
+const degreesSchema = z.union([z.number(), z.string().transform(parseDegrees).pipe(z.number())]);
+
 const positionSchema = z
-  .tuple([z.number(), z.number()], z.unknown())
+  .tuple([degreesSchema, degreesSchema], z.unknown())
   .transform(([lng, lat]): Position => [lng, lat]);
 
 /** Parses the `coordinates` of any geometry type into lines. A polygon's first is its boundary. */
