@@ -11,8 +11,10 @@ import { LOOPBACK_HOST, PROJECT_ID, type StackAddress } from './stackAddress';
 const JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 
 interface StackOptions extends ServerControls {
-  /** Data is imported from this directory at start and exported to it on `stop`. */
-  dataDirectory?: string;
+  /** Holds the data with which the emulators start. */
+  importDirectory?: string;
+  /** Receives the emulators' data when they stop. */
+  exportDirectory?: string;
 }
 
 /** The Firebase CLI finds its hub through a file in TMPDIR, so each stack needs its own. */
@@ -21,7 +23,7 @@ function getTemporaryDirectory({ portOffset }: StackAddress): string {
 }
 
 function startEmulators(address: StackAddress, options: StackOptions): Promise<ServerProcess> {
-  const { dataDirectory, ...controls } = options;
+  const { importDirectory, exportDirectory, ...controls } = options;
   return startServerProcess({
     command: 'firebase',
     args: [
@@ -30,7 +32,8 @@ function startEmulators(address: StackAddress, options: StackOptions): Promise<S
       `--project=${PROJECT_ID}`,
       // All functions then share one process and run in sequence, instead of 150 MB each.
       `--inspect-functions=${address.ports.inspector}`,
-      ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
+      ...(importDirectory ? [`--import=${importDirectory}`] : []),
+      ...(exportDirectory ? [`--export-on-exit=${exportDirectory}`] : []),
     ],
     workingDirectory: getStackDirectory(address),
     environment: {
