@@ -10,6 +10,7 @@ import { RINK_PROFILES, type RinkKind } from './rinkProfiles';
 import { getCyclicItem, SAMPLE_RINK_IDS, type SampleCity } from './sample';
 
 const AREA_CODES: Record<SampleCity, string> = { toronto: '416', minneapolis: '612' };
+const TOWN_AREA_CODE = '312';
 
 const TOWN_RINK_COUNT = 1500;
 const CITY_RADIUS_KM = 20;
@@ -70,14 +71,18 @@ function buildRink(
   };
 }
 
+/** Indoor rinks get a number from 555-0100 to 555-0199 and a .example site: both are fictional. */
+function addContactDetails(rink: Rink, areaCode: string, index: number): Rink {
+  if (rink.setting !== 'indoor') return rink;
+  const phone = `+1${areaCode}5550${100 + (index % 100)}`;
+  return { ...rink, phone, website: `https://${createSlug(rink.name)}.example` };
+}
+
 /** Returns the rinks of `city`, nearest to its center first. */
 export function buildCityRinks(city: SampleCity, createdAt: number): Rink[] {
   const rinks = CITY_RINK_ROWS[city].map(([name, kind, lat, lng, address], index) => {
     const rink = { ...buildRink(name, kind, { lat, lng }, createdAt), address };
-    if (rink.setting !== 'indoor') return rink;
-    // 555-0100 to 555-0199 and the .example domain are reserved for fiction.
-    const phone = `+1${AREA_CODES[city]}5550${100 + index}`;
-    return { ...rink, phone, website: `https://${createSlug(name)}.example` };
+    return addContactDetails(rink, AREA_CODES[city], index);
   });
   const center = CITY_CENTERS[city];
   return rinks.sort(
@@ -101,6 +106,10 @@ export function buildTownRinks(createdAt: number): Rink[] {
       const rinkTypes = town.lat >= COLD_MIN_LATITUDE ? TOWN_RINK_TYPES : WARM_TOWN_RINK_TYPES;
       const [nameSuffix, kind] = getCyclicItem(rinkTypes, index);
       const rink = buildRink(`${town.city} ${nameSuffix}`, kind, town, createdAt);
-      return { ...rink, id: `sample-town-rink-${index}`, city: town.city };
+      return {
+        ...addContactDetails(rink, TOWN_AREA_CODE, index),
+        id: `sample-town-rink-${index}`,
+        city: town.city,
+      };
     });
 }
