@@ -2,7 +2,7 @@ import type { User } from '@fresh-sheet/domain/accounts/user';
 import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useIsOffline } from '@/hooks/core/useIsOffline';
 import { useToast } from '@/hooks/core/useToast';
-import { createUserSource, type UserSettings, updateUserSettings } from '@/lib/api/users';
+import { buildUserKey, type UserSettings, updateUserSettings } from '@/lib/api/users';
 import { useServices } from '@/lib/providers/ServicesProvider';
 import { useUid } from './useUid';
 
@@ -17,7 +17,7 @@ export function useUpdateUserSettings(): UseMutationResult<void, Error, Partial<
   async function saveSettings(settings: Partial<UserSettings>): Promise<void> {
     if (!uid || isOffline) throw new Error('saving settings requires a uid and a connection');
 
-    const { queryKey } = createUserSource(firebase, uid);
+    const queryKey = buildUserKey(uid);
     const previousUser = queryClient.getQueryData<User>(queryKey);
     queryClient.setQueryData<User>(queryKey, (user) => user && { ...user, ...settings });
     try {

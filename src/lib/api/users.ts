@@ -1,6 +1,7 @@
 import { type User, userSchema } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
+import type { QueryKey } from '@tanstack/react-query';
 import { doc, updateDoc } from 'firebase/firestore';
 import { buildPrivateKey } from '@/lib/offline/queryKeys';
 import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
@@ -15,9 +16,13 @@ export type UserSettings = Pick<
   'homeTown' | 'homeLat' | 'homeLng' | 'disabledNotificationKinds'
 >;
 
+export function buildUserKey(uid: string): QueryKey {
+  return buildPrivateKey(uid, 'user');
+}
+
 export function createUserSource(firebase: FirebaseClient, uid: string): LiveSource<User | null> {
   const reference = doc(firebase.firestore, COLLECTIONS.users, uid);
-  return createDocumentSource(buildPrivateKey(uid, 'user'), reference, userSchema);
+  return createDocumentSource(buildUserKey(uid), reference, userSchema);
 }
 
 /** Rejects after `WRITE_TIMEOUT_MS`, because a write never settles without a connection. */
