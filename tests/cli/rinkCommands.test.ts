@@ -1,16 +1,8 @@
-import { spawnSync } from 'node:child_process';
 import { createAdminClient, createIsolatedProjectId } from '../support/adminClient';
 import { buildRink } from '../support/builders';
-import { EMULATOR_HOST, TEST_PORTS } from '../support/emulatorAddresses';
+import { runScript } from '../support/runScript';
 
 const RINKS_CSV = 'tests/cli/fixtures/rinks.csv';
-
-function runScript(scriptName: string, args: string[]) {
-  return spawnSync('npm', ['run', '--silent', scriptName, '--', ...args], {
-    encoding: 'utf8',
-    env: { ...process.env, FIRESTORE_EMULATOR_HOST: `${EMULATOR_HOST}:${TEST_PORTS.firestore}` },
-  });
-}
 
 async function createProjectWithRink(): Promise<string> {
   const projectId = createIsolatedProjectId();

@@ -36,7 +36,7 @@ const MISCLASSIFIED_NEIGHBORHOODS = [
 /** As in "Middlebury (village)". */
 const NAME_QUALIFIER = / \(.*\)$/;
 
-export interface GazetteerTown extends Town {
+interface GazetteerTown extends Town {
   country: Country;
   population: number;
   isNeighborhood: boolean;

@@ -17,7 +17,7 @@ import {
 } from '../fields/classification';
 import { splitList } from './buildRecord';
 
-export type OsmTags = Partial<Record<string, string>>;
+type OsmTags = Partial<Record<string, string>>;
 
 const ICE_SPORTS = ['ice hockey', 'ice skating', 'figure skating', 'speed skating'];
 const ROLLER_SPORTS = ['roller hockey', 'roller skating', 'inline hockey', 'inline skating'];
