@@ -15,6 +15,11 @@ const RANKING_OPTIONS = {
   ignoreFieldNorm: true,
 };
 
+/** Words that people add to a name or a city, as in "ice rinks in Boston". */
+const GENERIC_WORDS = new Set(
+  'arena arenas at hockey ice in near rink rinks skating the'.split(' '),
+);
+
 export interface SearchResults {
   towns: DirectoryTown[];
   rinks: DirectoryRink[];
@@ -37,16 +42,23 @@ function buildPhrase(words: string[]): string {
   return words.map(getCanonicalWord).join(' ');
 }
 
+/** Puts Saint Paul above a nearer Saint Paul Park for "st paul". */
+function isWholeNameTyped(nameWords: string[], queryWords: string[]): boolean {
+  if (nameWords.length > queryWords.length) return false;
+  return buildPhrase(nameWords) === buildPhrase(queryWords.slice(0, nameWords.length));
+}
+
 /** Returns the entries that match, in groups of equal score, best group first. */
 function groupCandidates<Item extends TownName>(
   entries: SearchEntry<Item>[],
   scores: Uint16Array,
-  region: string | null,
+  { words, region }: SearchQuery,
 ): SearchEntry<Item>[][] {
   const groupsByScore: SearchEntry<Item>[][] = [];
   for (const entry of entries.filter(({ entryIndex }) => scores[entryIndex])) {
     if (region && entry.item.region !== region) continue;
-    const score = scores[entry.entryIndex] ?? 0;
+    const score =
+      (scores[entry.entryIndex] ?? 0) + Number(isWholeNameTyped(entry.nameWords, words));
     groupsByScore[score] ??= [];
     groupsByScore[score].push(entry);
   }
@@ -70,12 +82,22 @@ function findBestItems<Item extends TownName>(
   query: SearchQuery,
 ): Item[] {
   const items: Item[] = [];
-  for (const group of groupCandidates(entries, scores, query.region)) {
+  for (const group of groupCandidates(entries, scores, query)) {
     const candidates = group.slice(0, MAX_RESULT_COUNT - items.length);
     items.push(...rankCandidates(candidates, buildPhrase(query.words)));
     if (items.length === MAX_RESULT_COUNT) break;
   }
   return items;
+}
+
+function findMatches(index: SearchIndex, query: SearchQuery): SearchResults {
+  if (query.words.length === 0) return { towns: [], rinks: [] };
+
+  const scores = scoreEntries(index.candidateIndex, query.words);
+  return {
+    towns: findBestItems(index.townEntries, scores, query),
+    rinks: findBestItems(index.rinkEntries, scores, query),
+  };
 }
 
 function listFirstItems<Item>(entries: SearchEntry<Item>[]): Item[] {
@@ -91,11 +113,8 @@ export function searchDirectory(index: SearchIndex, text: string): SearchResults
     return { towns: listFirstItems(index.townEntries), rinks: listFirstItems(index.rinkEntries) };
   }
   const query = parseSearchQuery(text);
-  if (query.words.length === 0) return { towns: [], rinks: [] };
-
-  const scores = scoreEntries(index.candidateIndex, query.words);
-  return {
-    towns: findBestItems(index.townEntries, scores, query),
-    rinks: findBestItems(index.rinkEntries, scores, query),
-  };
+  const results = findMatches(index, query);
+  const specificWords = query.words.filter((word) => !GENERIC_WORDS.has(word));
+  if (results.rinks.length > 0 || specificWords.length === query.words.length) return results;
+  return findMatches(index, { ...query, words: specificWords });
 }

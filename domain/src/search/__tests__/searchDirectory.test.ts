@@ -68,6 +68,17 @@ describe('town search', () => {
     expect(searchTowns('paul')).toEqual(['Saint Paul, MN', 'Paulding, OH']);
   });
 
+  it('ranks the exact name above a nearer name that contains it', () => {
+    const twinCitiesIndex = buildSearchIndex([
+      buildListedRink({ city: 'Saint Paul Park', ...PAULDING }),
+      buildListedRink({ city: 'Saint Paul' }),
+    ]);
+
+    const { towns } = searchDirectory(sortSearchIndex(twinCitiesIndex, PAULDING), 'st paul');
+
+    expect(towns.map(({ city }) => city)).toEqual(['Saint Paul', 'Saint Paul Park']);
+  });
+
   it('restricts towns and rinks to a region code after a comma', () => {
     expect(searchTowns('portland, me')).toEqual(['Portland, ME']);
     expect(searchRinks('portland, me')).toEqual(['Riverside Community Skating Pond']);
@@ -81,6 +92,8 @@ describe('rink search', () => {
     ['sacre coeur', 'Aréna du Sacré-Cœur'],
     ['kenwood', 'Parade Ice Garden'],
     ['minneapolis parade', 'Parade Ice Garden'],
+    ['ice rinks in levis', 'Aréna du Sacré-Cœur'],
+    ['highland skating rink', 'Highland Arena'],
     ['colliseum', 'Memorial Coliseum'],
   ])('resolves "%s" to %s', (text, name) => {
     expect(searchRinks(text)).toEqual([name]);
