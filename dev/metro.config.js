@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 
 // obscenity's ES module wrapper works only under Node. This selects its CommonJS build, which
 // phones get through the package's "react-native" export condition.
