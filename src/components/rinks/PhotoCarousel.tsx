@@ -5,11 +5,11 @@ import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
+import { StatusBarScrim } from '@/components/ui/StatusBarScrim';
 import { Touchable } from '@/components/ui/Touchable';
 import { OVERLAY_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
 import { ColorSchemeProvider } from '@/lib/providers/ThemeProvider';
-import { StatusBarScrim } from './StatusBarScrim';
 
 /** The visible photo and one on each side. The others are not downloaded until swiped to. */
 const RENDERED_PAGE_COUNT = 3;
@@ -21,12 +21,16 @@ interface PhotoCarouselProps {
 /** Fills its parent with a rink's photos. A tap opens them full screen. */
 export function PhotoCarousel({ rink }: PhotoCarouselProps): ReactElement {
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const photoCount = rink.photoUrls.length;
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <FlatList
         data={rink.photoUrls}
         keyExtractor={(photoUrl) => photoUrl}
@@ -42,13 +46,13 @@ export function PhotoCarousel({ rink }: PhotoCarouselProps): ReactElement {
           <Touchable
             aria-label={`Open photo ${index + 1} of ${photoCount}`}
             onPress={() => setViewerIndex(index)}
-            style={{ width }}
+            style={{ width, height }}
           >
             <Photo photoUrl={photoUrl} size="full" style={StyleSheet.absoluteFill} />
           </Touchable>
         )}
       />
-      <StatusBarScrim />
+      <StatusBarScrim color={OVERLAY_COLORS.backdrop} opacity={0.55} />
       {photoCount > 1 && (
         <ColorSchemeProvider value="dark">
           <View aria-hidden style={styles.counter}>
