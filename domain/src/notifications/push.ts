@@ -21,5 +21,7 @@ export interface PushMessage {
   body: string;
   /** Messages with the same key replace each other in the notification tray. */
   collapseKey: string;
+  /** The push service discards the message if the device is still unreachable at this instant. */
+  expiresAt: number;
   data: z.infer<typeof pushDataSchema>;
 }

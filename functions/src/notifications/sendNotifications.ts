@@ -1,0 +1,41 @@
+import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
+import { warn as logWarning } from 'firebase-functions/logger';
+import type { ServerContext } from '../core/serverContext';
+import { splitIntoChunks } from '../core/splitIntoChunks';
+import { filterAllowedNotifications } from './allowedNotifications';
+import { writeInboxEntries } from './inboxEntries';
+import type { AddressedNotification, NotificationRequest } from './notificationRequest';
+import { pushEntries } from './pushEntries';
+
+export const NOTIFICATION_PAGE_SIZE = 250;
+
+/** Short, because a user may be waiting for the callable. `retryPushes` sends what is left. */
+const FIRST_PUSH_TIMEOUT_MS = 2 * SECOND_MS;
+
+/**
+ * Every notification passes through this function, at most `NOTIFICATION_PAGE_SIZE` at a time.
+ * It rejects only when the inbox entries cannot be written, never because of a push.
+ */
+export async function deliverNotifications(
+  context: ServerContext,
+  notifications: AddressedNotification[],
+): Promise<void> {
+  const allowedNotifications = await filterAllowedNotifications(context.db, notifications);
+  const createdEntries = await writeInboxEntries(context, allowedNotifications);
+  // Only the call that created an entry pushes it, so concurrent duplicates push once.
+  await pushEntries(context, createdEntries, FIRST_PUSH_TIMEOUT_MS).catch((error) =>
+    logWarning(`pushing ${createdEntries.length} entries failed and will be retried: ${error}`),
+  );
+}
+
+/** Sends `notification` to each of `userIds`. Call it after the commit, outside any transaction. */
+export async function sendNotifications(
+  context: ServerContext,
+  userIds: readonly string[],
+  notification: NotificationRequest,
+): Promise<void> {
+  const notifications = [...new Set(userIds)].map((userId) => ({ ...notification, userId }));
+  for (const page of splitIntoChunks(notifications, NOTIFICATION_PAGE_SIZE)) {
+    await deliverNotifications(context, page);
+  }
+}

@@ -1,0 +1,26 @@
+import { atom } from 'jotai';
+import { z } from 'zod';
+import { createStoredAtom } from './storedAtom';
+
+const pushReasonSchema = z.enum(['favorite', 'listing', 'opening']);
+
+/** What the user just created, which makes push notifications useful to them. */
+export type PushReason = z.infer<typeof pushReasonSchema>;
+
+/** The reasons that were already explained on this device, oldest first. */
+export const explainedPushReasonsAtom = createStoredAtom(
+  'explainedPushReasons',
+  z.array(pushReasonSchema),
+  [],
+);
+
+export const isPushExplanationOpenAtom = atom(false);
+
+/** The registration that the server may hold for this device. It outlives sign-out until removed. */
+export const deviceRegistrationAtom = createStoredAtom(
+  'deviceRegistration',
+  z
+    .object({ userId: z.string(), token: z.string(), confirmedAt: z.number().nullable() })
+    .nullable(),
+  null,
+);
