@@ -125,4 +125,16 @@ describe('a name that two rinks have', () => {
 
     expect(await readSchedule('texas', db)).toMatchObject({ sessions: { length: 2 } });
   });
+
+  it('goes to the one with an address when both are in the nearest town', async () => {
+    const misplacedRink = { ...CEDAR_PARK, id: 'misplaced', address: null };
+    const db = await createDbWithRinks([
+      misplacedRink,
+      { ...CEDAR_PARK, lat: 43.6, address: '1 Elm St' },
+    ]);
+
+    await importFixture(db, { near: misplacedRink });
+
+    expect(await readSchedule('cedar', db)).toMatchObject({ sessions: { length: 2 } });
+  });
 });

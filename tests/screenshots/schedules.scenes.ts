@@ -34,8 +34,17 @@ test('schedule', async ({ app, page, capture }) => {
 });
 
 test('schedule states', async ({ app, page, capture }) => {
-  await app.open(`rinks/${SAMPLE_RINK_IDS.unclaimed}/schedule`);
-  await page.getByRole('button', { name: /Call the rink/ }).waitFor();
+  await app.open(`rinks/${SAMPLE_RINK_IDS.unclaimed}`);
+  await page
+    .getByRole('button', { name: /^Call Maplegate/ })
+    .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+  await capture('unpublished-section');
+
+  await app.openLink(`rinks/${SAMPLE_RINK_IDS.unclaimed}/schedule`);
+  await page
+    .getByRole('button', { name: /Call the rink/ })
+    .last()
+    .waitFor();
   await capture('unpublished');
 
   await app.openLink(`rinks/${SAMPLE_RINK_IDS.minneapolisOutdoor}/schedule`);

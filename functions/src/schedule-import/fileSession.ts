@@ -7,8 +7,10 @@ import type {
   SessionException,
 } from '@fresh-sheet/domain/schedules/session';
 import { sessionDetailsSchema } from '@fresh-sheet/domain/schedules/sessionFields';
+import { formatNumber } from '@fresh-sheet/domain/text/countFormat';
 import { InputFileError } from '../tables/inputFileError';
 
+export const MAX_FILE_SESSION_COUNT = 100_000;
 /** No field accepts text this long. Cutting it first bounds the time that patterns take. */
 export const MAX_TEXT_LENGTH = 300;
 const IMPORT_HASH_LENGTH = 12;
@@ -70,15 +72,21 @@ export function convertRows<Row extends { rowNumber: number }, Item>(
   convertRow: (row: Row) => Item[],
 ): { items: Item[]; skippedRows: SkippedRow[] } {
   const skippedRows: SkippedRow[] = [];
-  const items = rows.flatMap((row) => {
+  const items: Item[] = [];
+  for (const row of rows) {
     try {
-      return convertRow(row);
+      items.push(...convertRow(row));
     } catch (error) {
       if (!(error instanceof InputFileError)) throw error;
       skippedRows.push({ rowNumber: row.rowNumber, reason: error.message });
-      return [];
     }
-  });
+    // A few bytes of repeat rule can stand for hundreds of sessions.
+    if (items.length > MAX_FILE_SESSION_COUNT) {
+      throw new InputFileError(
+        `This file has more than ${formatNumber(MAX_FILE_SESSION_COUNT)} sessions. Split it into smaller files.`,
+      );
+    }
+  }
   return { items, skippedRows };
 }
 

@@ -14,7 +14,8 @@ import {
 import { createManagerCallable } from '../core/callables';
 import type { FunctionGroup } from '../core/functionGroup';
 import type { ServerContext } from '../core/serverContext';
-import { commitScheduleImport, previewScheduleImport } from '../schedule-import/importHandlers';
+import { createImportHandler } from '../schedule-import/importHandler';
+import { commitImport, previewImport } from '../schedule-import/importSchedule';
 import { createCalendarFunction } from './calendarFunction';
 import { cancelSession, closeDay, reopenDay, restoreSession } from './cancellationEdits';
 import { createEditHandler } from './editHandler';
@@ -52,12 +53,12 @@ export function createScheduleFunctions(context: ServerContext): FunctionGroup {
     previewScheduleImport: createManagerCallable(
       context,
       previewScheduleImportContract,
-      previewScheduleImport,
+      createImportHandler(previewImport),
     ),
     commitScheduleImport: createManagerCallable(
       context,
       commitScheduleImportContract,
-      commitScheduleImport,
+      createImportHandler(commitImport),
     ),
     calendar: createCalendarFunction(context),
   };

@@ -58,7 +58,7 @@ export function UpNextCard({ event, distanceText, condition, onPress }: EventPro
           label="Calendar"
           aria-label="Add to calendar"
           onPress={addToCalendar}
-          style={styles.calendarButton}
+          style={{ backgroundColor: HIGHLIGHT_CONTROL_COLOR }}
         />
       </ButtonRow>
     </HighlightCard>
@@ -69,5 +69,4 @@ const styles = StyleSheet.create({
   summary: { gap: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   countdown: { flex: 1 },
-  calendarButton: { backgroundColor: HIGHLIGHT_CONTROL_COLOR },
 });

@@ -104,6 +104,11 @@ it.each<[Record<string, string>, Partial<SessionDetails>]>([
     { minAge: 0, maxAge: null },
   ],
   [{ Title: '18+ Drop-In Hockey' }, { minAge: 18, maxAge: null }],
+  [
+    { Price: '#DIV/0!', Until: 'N/A' },
+    { priceNote: null, endDate: null },
+  ],
+  [{ Start: '１３：１５' }, { startMinute: 795 }],
   [{ Price: '4.5' }, { priceNote: '$4.50' }],
   [{ Type: 'drop_in_hockey' }, { type: 'drop_in_hockey' }],
 ])('reads the cells %j', async (cells, expected) => {

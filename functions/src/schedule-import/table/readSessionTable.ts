@@ -6,6 +6,7 @@ import {
   cancelFileSession,
   convertRows,
   type FileSession,
+  MAX_FILE_SESSION_COUNT,
   MAX_TEXT_LENGTH,
   type ReadOptions,
   type ScheduleFile,
@@ -20,15 +21,20 @@ import { parseTimes } from './parseTimes';
 import { SESSION_COLUMNS, type SessionCells, type SessionField } from './sessionColumns';
 import { splitDateTimes } from './splitDateTimes';
 
-const MAX_ROW_COUNT = 100_000;
+/** What people and spreadsheets write for "no value". */
+const PLACEHOLDER_PATTERN = /^([-–—]+|#?n\/a|nan|null|#[\w/]+[!?])$/i;
 /** Registration systems write "no upper limit" as 98, 99 or more. */
 const UNLIMITED_AGE = 98;
 
-function truncateCells(cells: SessionCells): SessionCells {
-  const entries = Object.entries(cells);
-  return Object.fromEntries(
-    entries.map(([field, text]) => [field, text.slice(0, MAX_TEXT_LENGTH)]),
-  );
+/** Drops placeholders, bounds the length, and turns full-width digits into plain ones. */
+function cleanCells(cells: SessionCells): SessionCells {
+  const entries = Object.entries(cells)
+    .filter(([, text]) => !PLACEHOLDER_PATTERN.test(text))
+    .map(([field, text]) => [
+      field,
+      text.slice(0, MAX_TEXT_LENGTH).normalize(field === 'title' ? 'NFC' : 'NFKC'),
+    ]);
+  return Object.fromEntries(entries);
 }
 
 function readType({ type = '', title = '' }: SessionCells): SessionType {
@@ -36,7 +42,7 @@ function readType({ type = '', title = '' }: SessionCells): SessionType {
   return statedType === 'other' && !/^other$/i.test(type) ? inferSessionType(title) : statedType;
 }
 
-/** Returns null for a placeholder such as "None" or "N/A". */
+/** Returns null for a word such as "None" or "Any". */
 function readAge(text = ''): number | null {
   const age = Number.parseInt(text, 10);
   return Number.isNaN(age) ? null : age;
@@ -95,11 +101,11 @@ export async function readSessionTable(
   const table = await readTable(bytes, {
     fileName,
     columns: SESSION_COLUMNS,
-    maxRowCount: MAX_ROW_COUNT,
+    maxRowCount: MAX_FILE_SESSION_COUNT,
   });
   const rows = table.rows.map(({ rowNumber, cells }) => ({
     rowNumber,
-    cells: splitDateTimes(truncateCells(cells), getTimeZone(cells.rink ?? null)),
+    cells: splitDateTimes(cleanCells(cells), getTimeZone(cells.rink ?? null)),
   }));
 
   const today = range.fromDate;

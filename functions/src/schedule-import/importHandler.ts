@@ -10,7 +10,7 @@ import type { ServerContext } from '../core/serverContext';
 import { InputFileError } from '../tables/inputFileError';
 import { DateOrderError } from './dateOrderError';
 import type { ScheduleFile } from './fileSession';
-import { commitImport, previewImport } from './importSchedule';
+import type { commitImport } from './importSchedule';
 import { getImportRange, readScheduleFile } from './readScheduleFile';
 import { selectRinkSessions } from './selectRinkSessions';
 
@@ -39,20 +39,12 @@ async function readUploadedFile(
   }
 }
 
-export async function previewScheduleImport(
-  context: ServerContext,
-  user: User,
-  request: ImportRequest,
-): Promise<ImportReport> {
-  const target = { rinkId: request.rinkId, actorId: user.id, now: context.clock.now() };
-  return previewImport(context.db, target, await readUploadedFile(context, request), request);
-}
-
-export async function commitScheduleImport(
-  context: ServerContext,
-  user: User,
-  request: ImportRequest,
-): Promise<ImportReport> {
-  const target = { rinkId: request.rinkId, actorId: user.id, now: context.clock.now() };
-  return commitImport(context.db, target, await readUploadedFile(context, request), request);
+/** Turns `previewImport` or `commitImport` into the handler of a manager's callable. */
+export function createImportHandler(
+  runImport: typeof commitImport,
+): (context: ServerContext, user: User, request: ImportRequest) => Promise<ImportReport> {
+  return async (context, user, request) => {
+    const target = { rinkId: request.rinkId, actorId: user.id, now: context.clock.now() };
+    return runImport(context.db, target, await readUploadedFile(context, request), request);
+  };
 }
