@@ -64,6 +64,10 @@ describe('issueEmailCode', () => {
   });
 
   describe('when SMTP fails', () => {
+    beforeEach(() => {
+      jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation();
+    });
+
     function failToIssueCode() {
       jest
         .spyOn(context.mailer, 'send')
