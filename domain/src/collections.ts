@@ -25,6 +25,7 @@ export const COLLECTIONS = {
   photos: 'photos',
   rateLimits: 'rateLimits',
   referrals: 'referrals',
+  reminderStates: 'reminderStates',
   reports: 'reports',
   reviews: 'reviews',
   rinkImports: 'rinkImports',
