@@ -7,7 +7,8 @@ export type FreeAgencyRouteParams = {
   FreeAgent: { userId: string };
   ListingForm: undefined;
   MyListing: undefined;
-  Conversation: { userId: string };
+  /** `userName` is the title until the first note exists. */
+  Conversation: { userId: string; userName?: string };
   Conversations: undefined;
 };
 

@@ -1,0 +1,97 @@
+import type { Coordinates } from '../geo/coordinates';
+import { listCellIds } from './grid';
+import type { Listing } from './listing';
+
+/** Firestore's limit on the values of an `in` filter. */
+const MAX_CELLS_PER_QUERY = 30;
+const MAX_CELLS_PER_RING = 8 * MAX_CELLS_PER_QUERY;
+const RING_GROWTH_FACTOR = 5;
+
+export type ListingCursor = Pick<Listing, 'cellId' | 'updatedAt' | 'id'>;
+
+export interface ListingBatch {
+  listings: Listing[];
+  /** True when the query reached its limit, so more listings may follow. */
+  isTruncated: boolean;
+}
+
+export interface ListingSearch {
+  origin: Coordinates;
+  radiusKm: number;
+  isMatch(listing: Listing): boolean;
+  /** Runs one limited query on `cellIds`, ordered by `updatedAt` and then id, both descending. */
+  fetchBatch(cellIds: string[], cursor: ListingCursor | null): Promise<ListingBatch>;
+}
+
+function splitIntoGroups(cellIds: string[], groupSize: number): string[][] {
+  return Array.from({ length: Math.ceil(cellIds.length / groupSize) }, (_, groupIndex) =>
+    cellIds.slice(groupIndex * groupSize, (groupIndex + 1) * groupSize),
+  );
+}
+
+/** Pages through one cell until it has `minCount` matches or the cell ends. */
+async function searchCell(
+  search: ListingSearch,
+  cellId: string,
+  minCount: number,
+  cursor: ListingCursor | null,
+): Promise<Listing[]> {
+  const { listings, isTruncated } = await search.fetchBatch([cellId], cursor);
+  const matches = listings.filter(search.isMatch);
+  const lastListing = listings.at(-1);
+  if (!isTruncated || !lastListing || matches.length >= minCount) return matches;
+  return matches.concat(await searchCell(search, cellId, minCount - matches.length, lastListing));
+}
+
+/** Returns matches in the order of `cellIds`: the first `minCount` or more, if that many exist. */
+async function searchCells(
+  search: ListingSearch,
+  cellIds: string[],
+  minCount: number,
+): Promise<Listing[]> {
+  const [firstCellId] = cellIds;
+  if (!firstCellId || minCount <= 0) return [];
+  if (cellIds.length === 1) return searchCell(search, firstCellId, minCount, null);
+
+  const { listings, isTruncated } = await search.fetchBatch(cellIds, null);
+  if (!isTruncated) {
+    const matches = listings.filter(search.isMatch);
+    return cellIds.flatMap((cellId) => matches.filter((match) => match.cellId === cellId));
+  }
+
+  // A truncated batch may lack the nearest listings, so the nearer half is searched on its own.
+  const middleIndex = Math.ceil(cellIds.length / 2);
+  const nearMatches = await searchCells(search, cellIds.slice(0, middleIndex), minCount);
+  const remainingCount = minCount - nearMatches.length;
+  return nearMatches.concat(await searchCells(search, cellIds.slice(middleIndex), remainingCount));
+}
+
+/**
+ * Returns the `maxCount` nearest matches after `cursor`, and fewer only when no more exist. It
+ * searches outward in growing rings of cells: a city fills a page from its first few cells, and
+ * an empty region costs one read for every 30 cells.
+ */
+export async function findNearestListings(
+  search: ListingSearch,
+  maxCount: number,
+  cursor: ListingCursor | null = null,
+): Promise<Listing[]> {
+  const cellIds = listCellIds(search.origin, search.radiusKm);
+  const matches = cursor ? await searchCell(search, cursor.cellId, maxCount, cursor) : [];
+  let startIndex = cursor ? cellIds.indexOf(cursor.cellId) + 1 : 0;
+  let ringSize = 1;
+
+  while (matches.length < maxCount && startIndex < cellIds.length) {
+    const ring = cellIds.slice(startIndex, startIndex + ringSize);
+    const remainingCount = maxCount - matches.length;
+    const groupMatches = await Promise.all(
+      splitIntoGroups(ring, MAX_CELLS_PER_QUERY).map((group) =>
+        searchCells(search, group, remainingCount),
+      ),
+    );
+    matches.push(...groupMatches.flat());
+    startIndex += ringSize;
+    ringSize = Math.min(ringSize * RING_GROWTH_FACTOR, MAX_CELLS_PER_RING);
+  }
+  return matches.slice(0, maxCount);
+}

@@ -1,0 +1,79 @@
+import {
+  CONTACT_KINDS,
+  type ContactKind,
+  type ContactMethods,
+  isPhoneEnabled,
+} from '@fresh-sheet/domain/free-agency/contactMethods';
+import type { ReactElement } from 'react';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Field } from '@/components/ui/Field';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { TextField } from '@/components/ui/TextField';
+import { CONTACT_KIND_LABELS } from './contactKindLabels';
+
+interface ContactMethodsFieldProps {
+  value: ContactMethods;
+  onChange: (value: ContactMethods) => void;
+  errors?: Partial<Record<keyof ContactMethods, { message?: string }>>;
+}
+
+/** The choice of methods, followed by a text field for each value that the choice needs. */
+export function ContactMethodsField({
+  value,
+  onChange,
+  errors,
+}: ContactMethodsFieldProps): ReactElement {
+  const { kinds, phone, email } = value;
+
+  function toggleKind(kind: ContactKind): void {
+    const otherKinds = kinds.filter((otherKind) => otherKind !== kind);
+    onChange({ ...value, kinds: kinds.includes(kind) ? otherKinds : [...kinds, kind] });
+  }
+
+  return (
+    <>
+      <Field
+        label="How to reach you"
+        hint="Signed-in members can use only the ways you choose."
+        errorMessage={errors?.kinds?.message}
+      >
+        <RowGroup>
+          {CONTACT_KINDS.map((kind) => (
+            <ChoiceRow
+              key={kind}
+              role="checkbox"
+              {...CONTACT_KIND_LABELS[kind]}
+              description={kind === 'note' ? 'In the app. Shares no number or address.' : null}
+              isChecked={kinds.includes(kind)}
+              onPress={() => toggleKind(kind)}
+            />
+          ))}
+        </RowGroup>
+      </Field>
+      {isPhoneEnabled(kinds) && (
+        <TextField
+          label="Phone number"
+          placeholder="(416) 555-0123"
+          keyboardType="phone-pad"
+          autoComplete="tel"
+          value={phone ?? ''}
+          onChangeText={(text) => onChange({ ...value, phone: text })}
+          errorMessage={errors?.phone?.message}
+        />
+      )}
+      {kinds.includes('email') && (
+        <TextField
+          label="E-mail address"
+          placeholder="name@example.com"
+          keyboardType="email-address"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={email ?? ''}
+          onChangeText={(text) => onChange({ ...value, email: text })}
+          errorMessage={errors?.email?.message}
+        />
+      )}
+    </>
+  );
+}

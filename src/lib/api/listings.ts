@@ -1,0 +1,91 @@
+import type { User } from '@fresh-sheet/domain/accounts/user';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import {
+  type ContactMethods,
+  contactMethodsSchema,
+} from '@fresh-sheet/domain/free-agency/contactMethods';
+import {
+  buildListing,
+  type Listing,
+  type ListingFormValues,
+  listingSchema,
+} from '@fresh-sheet/domain/free-agency/listing';
+import {
+  type DocumentReference,
+  doc,
+  serverTimestamp,
+  updateDoc,
+  writeBatch,
+} from 'firebase/firestore';
+import { buildPrivateKey } from '@/lib/offline/queryKeys';
+import type { FirebaseClient } from './firebaseClient';
+import { createDocumentSource, type LiveSource } from './liveSource';
+
+function getListingReference({ firestore }: FirebaseClient, ownerId: string): DocumentReference {
+  // A deep link can put a slash in `ownerId`, on which `doc` throws.
+  return doc(firestore, COLLECTIONS.freeAgents, encodeURIComponent(ownerId));
+}
+
+function getContactsReference({ firestore }: FirebaseClient, uid: string): DocumentReference {
+  return doc(firestore, COLLECTIONS.freeAgentContacts, uid);
+}
+
+/** The listing of `ownerId` as `uid` may see it. */
+export function createListingSource(
+  firebase: FirebaseClient,
+  uid: string,
+  ownerId: string = uid,
+): LiveSource<Listing | null> {
+  return createDocumentSource(
+    buildPrivateKey(uid, 'listing', ownerId),
+    getListingReference(firebase, ownerId),
+    listingSchema,
+  );
+}
+
+export function createOwnContactMethodsSource(
+  firebase: FirebaseClient,
+  uid: string,
+): LiveSource<ContactMethods | null> {
+  return createDocumentSource(
+    buildPrivateKey(uid, 'ownContactMethods'),
+    getContactsReference(firebase, uid),
+    contactMethodsSchema,
+  );
+}
+
+export function saveListing(
+  firebase: FirebaseClient,
+  owner: User,
+  values: ListingFormValues,
+  isActive: boolean,
+): Promise<void> {
+  const listing = {
+    ...buildListing(owner, values),
+    active: isActive,
+    updatedAt: serverTimestamp(),
+  };
+  return writeBatch(firebase.firestore)
+    .set(getListingReference(firebase, owner.id), listing)
+    .set(getContactsReference(firebase, owner.id), values.contactMethods)
+    .commit();
+}
+
+/** Like every write by the owner, it also restarts the listing's lifetime. */
+export function setListingActive(
+  firebase: FirebaseClient,
+  uid: string,
+  isActive: boolean,
+): Promise<void> {
+  return updateDoc(getListingReference(firebase, uid), {
+    active: isActive,
+    updatedAt: serverTimestamp(),
+  });
+}
+
+export function deleteListing(firebase: FirebaseClient, uid: string): Promise<void> {
+  return writeBatch(firebase.firestore)
+    .delete(getListingReference(firebase, uid))
+    .delete(getContactsReference(firebase, uid))
+    .commit();
+}
