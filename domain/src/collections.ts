@@ -6,6 +6,7 @@ export const COLLECTIONS = {
   claims: 'claims',
   conditionCells: 'conditionCells',
   contentFlags: 'contentFlags',
+  conversations: 'conversations',
   deviceTokens: 'deviceTokens',
   directMessages: 'directMessages',
   directoryShards: 'directoryShards',
