@@ -16,6 +16,7 @@ export const COLLECTIONS = {
   freeAgentContacts: 'freeAgentContacts',
   freeAgents: 'freeAgents',
   geocodeCache: 'geocodeCache',
+  hiddenContent: 'hiddenContent',
   managers: 'managers',
   metricEvents: 'metricEvents',
   metrics: 'metrics',
