@@ -8,17 +8,21 @@ export const REQUIRED_PARAMETERS = {
   smtpHost: defineString('SMTP_HOST'),
   smtpUser: defineString('SMTP_USER'),
   mailFrom: defineString('MAIL_FROM'),
+  apnsKeyId: defineString('APNS_KEY_ID'),
+  apnsTeamId: defineString('APNS_TEAM_ID'),
 };
 
 export const OPTIONAL_PARAMETERS = {
   smtpPort: defineInt('SMTP_PORT', { default: 587 }),
   geocoderUrl: defineString('GEOCODER_URL', { default: '' }),
+  apnsBundleId: defineString('APNS_BUNDLE_ID', { default: 'app.freshsheet.mobile' }),
 };
 
 /** Stored in Secret Manager. `firebase deploy` asks for any that does not exist. */
 export const SECRETS = {
   hashSecret: defineSecret('HASH_SECRET'),
   smtpPassword: defineSecret('SMTP_PASSWORD'),
+  apnsKey: defineSecret('APNS_KEY'),
 };
 
 /** `value()` returns an empty string for an unset parameter, which must never serve as a key. */

@@ -1,0 +1,78 @@
+import { buildAppPath } from '../links/appPaths';
+import type { Report } from '../reports/report';
+import { RATING_LABELS, SUB_STATUS_LABELS } from '../reports/reportLabels';
+import type { Stars } from '../reviews/review';
+import type { Rink } from '../rinks/rink';
+import { SURFACE_NOUNS } from '../rinks/rinkLabels';
+import { formatCount } from '../text/countFormat';
+import { joinDetails } from '../text/joinDetails';
+import { formatClockTime, formatLocalDate } from '../time/timeFormat';
+import type { InboxEntry } from './notification';
+import type { ReminderPlan } from './reminders';
+
+// No builder here copies a skater's name or text, so hiding or deleting content leaves no copy.
+export type NotificationContent = Pick<InboxEntry, 'kind' | 'title' | 'body' | 'path'>;
+
+type NamedRink = Pick<Rink, 'id' | 'name'>;
+
+export function buildReportContent(
+  rink: NamedRink & Pick<Rink, 'surface'>,
+  { rating, subStatus, isOfficial }: Pick<Report, 'rating' | 'subStatus' | 'isOfficial'>,
+): NotificationContent {
+  const condition = subStatus.includes('closed')
+    ? SUB_STATUS_LABELS.closed
+    : joinDetails(RATING_LABELS[rating], ...subStatus.map((status) => SUB_STATUS_LABELS[status]));
+  return {
+    kind: 'ice_report',
+    title: rink.name,
+    body: `${isOfficial ? 'Official' : 'New'} ${SURFACE_NOUNS[rink.surface]} report: ${condition}`,
+    path: buildAppPath('reports', rink.id),
+  };
+}
+
+export function buildScheduleChangeContent(
+  rink: NamedRink,
+  latestSummary: string,
+  changeCount: number,
+): NotificationContent {
+  return {
+    kind: 'schedule_change',
+    title: rink.name,
+    body: changeCount > 1 ? `${changeCount} schedule changes. ${latestSummary}` : latestSummary,
+    path: buildAppPath('schedule', rink.id),
+  };
+}
+
+/** Names the weekday, because "tomorrow" is wrong when the entry is read a day later. */
+export function buildReminderContent(
+  rink: NamedRink,
+  [{ session, date, startMinute }, ...laterOccurrences]: ReminderPlan['occurrences'],
+): NotificationContent {
+  const start = `${formatLocalDate(date, 'EEEE')} at ${formatClockTime(startMinute)}`;
+  const laterCount = laterOccurrences.length;
+  const suffix = laterCount > 0 ? `, then ${formatCount(laterCount, 'more session')}` : '';
+  return {
+    kind: 'event_reminder',
+    title: rink.name,
+    body: `Coming up: ${session.title} on ${start}${suffix}.`,
+    path: buildAppPath('schedule', rink.id),
+  };
+}
+
+export function buildReviewContent(rink: NamedRink, stars: Stars): NotificationContent {
+  return {
+    kind: 'manager_review',
+    title: rink.name,
+    body: `Your rink has a new ${stars}-star review.`,
+    path: buildAppPath('managerDashboard', rink.id),
+  };
+}
+
+export function buildFavoriteContent(rink: NamedRink): NotificationContent {
+  return {
+    kind: 'manager_favorite',
+    title: rink.name,
+    body: 'A skater added your rink to their favorites.',
+    path: buildAppPath('managerDashboard', rink.id),
+  };
+}

@@ -1,0 +1,30 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { buildReportContent } from '@fresh-sheet/domain/notifications/notificationContent';
+import { AGING_MAX_AGE_MS, getReportFreshness } from '@fresh-sheet/domain/reports/freshness';
+import { reportSchema } from '@fresh-sheet/domain/reports/report';
+import type { ServerContext } from '../core/serverContext';
+import { iterateFollowers } from './followers';
+import { readActiveRink } from './readActiveRink';
+import { sendNotifications } from './sendNotifications';
+
+/** Tells a rink's followers about a new report, unless it is stale, hidden or deleted by now. */
+export async function notifyReport(context: ServerContext, reportId: string): Promise<void> {
+  const { db, clock } = context;
+  const snapshot = await db.collection(COLLECTIONS.reports).doc(reportId).get();
+  const { data: report } = reportSchema.safeParse(snapshot.data());
+  if (report?.status !== 'visible') return;
+  if (getReportFreshness(report.observedAt, clock.now()) === 'stale') return;
+  const rink = await readActiveRink(db, report.rinkId);
+  if (!rink) return;
+
+  for await (const followers of iterateFollowers(db, rink.id)) {
+    const userIds = followers.map(({ userId }) => userId);
+    await sendNotifications(context, userIds, {
+      ...buildReportContent(rink, report),
+      key: report.id,
+      actorId: report.userId,
+      collapseKey: rink.id,
+      pushExpiresAt: report.observedAt + AGING_MAX_AGE_MS,
+    });
+  }
+}
