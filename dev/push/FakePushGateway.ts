@@ -23,6 +23,10 @@ export class FakePushGateway implements PushGateway {
     return registration;
   }
 
+  async unregister(): Promise<void> {
+    this.registrations.length = 0;
+  }
+
   onReceive(handler: (event: PushEvent) => void): Unsubscribe {
     this.handlers.add(handler);
     return () => this.handlers.delete(handler);
