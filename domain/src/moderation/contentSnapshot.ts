@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { documentIdSchema } from '../fields/documentId';
+import { epochMsSchema } from '../fields/timestamps';
+import { photoUrlSchema } from '../photos/photoUrl';
+import { flagTargetSchema } from './contentTarget';
+
+/** A copy of what a moderator needs to judge one target, in the same shape for every kind. */
+export const contentSnapshotSchema = flagTargetSchema.extend({
+  /** Null for a former member, and for a reply, a photo or a rink, which record no author. */
+  authorId: documentIdSchema.nullable(),
+  rink: z.object({ id: documentIdSchema, name: z.string() }).nullable(),
+  title: z.string().nullable(),
+  text: z.string().nullable(),
+  photoUrl: photoUrlSchema.nullable(),
+  postedAt: epochMsSchema.nullable(),
+});
+export type ContentSnapshot = z.infer<typeof contentSnapshotSchema>;
