@@ -1,11 +1,16 @@
 import { type PushRegistration, pushDataSchema } from '@fresh-sheet/domain/notifications/push';
 import { PUSH_CHANNEL_NAMES } from '@fresh-sheet/domain/notifications/pushChannels';
+import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
 import type { PermissionState, Unsubscribe } from '@/lib/services/deviceServices';
 import type { PushEvent, PushGateway } from '@/lib/services/pushGateway';
 import { resolvePermissionState } from './permissionState';
+
+/** Without a connection, iOS leaves the request for a token unanswered. */
+const TOKEN_TIMEOUT_MS = 15 * SECOND_MS;
 
 async function createAndroidChannels(): Promise<void> {
   const importance = Notifications.AndroidImportance.HIGH;
@@ -22,10 +27,21 @@ async function registerDevice(): Promise<PushRegistration | null> {
   const { granted } = await Notifications.requestPermissionsAsync();
   if (!granted) return null;
 
-  const { data: token } = await Notifications.getDevicePushTokenAsync();
+  const { data: token } = await rejectAfterTimeout(
+    Notifications.getDevicePushTokenAsync(),
+    TOKEN_TIMEOUT_MS,
+  );
   if (Platform.OS === 'android') return { platform: 'android', token, isSandbox: false };
   const environment = await getIosPushNotificationServiceEnvironmentAsync();
   return { platform: 'ios', token, isSandbox: environment === 'development' };
+}
+
+/** iOS stops pushes at once. Android needs a connection to delete its token, and may fail. */
+async function unregisterDevice(): Promise<void> {
+  await Promise.allSettled([
+    Notifications.dismissAllNotificationsAsync(),
+    Notifications.unregisterForNotificationsAsync(),
+  ]);
 }
 
 function subscribeToPushes(handler: (event: PushEvent) => void): Unsubscribe {
@@ -76,6 +92,7 @@ export function createNativePushGateway(): PushGateway {
 
   return {
     register: registerDevice,
+    unregister: unregisterDevice,
     onReceive: subscribeToPushes,
     permissionState: getPermissionState,
   };

@@ -16,11 +16,16 @@ export const explainedPushReasonsAtom = createStoredAtom(
 
 export const isPushExplanationOpenAtom = atom(false);
 
-/** The registration that the server may hold for this device. It outlives sign-out until removed. */
+const deviceRegistrationSchema = z.object({
+  userId: z.string(),
+  token: z.string(),
+  confirmedAt: z.number().nullable(),
+});
+export type DeviceRegistration = z.infer<typeof deviceRegistrationSchema>;
+
+/** What the server may hold for this device. It outlives a sign-out until the server removes it. */
 export const deviceRegistrationAtom = createStoredAtom(
   'deviceRegistration',
-  z
-    .object({ userId: z.string(), token: z.string(), confirmedAt: z.number().nullable() })
-    .nullable(),
+  deviceRegistrationSchema.nullable(),
   null,
 );

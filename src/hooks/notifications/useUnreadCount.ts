@@ -1,0 +1,8 @@
+import { useAccountQuery } from '@/hooks/auth/useAccountQuery';
+import { createUnreadEntriesSource } from '@/lib/api/notifications';
+
+/** Counts unread inbox entries up to one more than `MAX_EXACT_UNREAD_COUNT`. */
+export function useUnreadCount(): number {
+  const { data: entries = [] } = useAccountQuery(createUnreadEntriesSource);
+  return entries.length;
+}
