@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import { waitForServersToExit } from './serverProcess';
 
@@ -18,7 +19,8 @@ export function runCommand(command: (signal: AbortSignal) => Promise<void>): voi
   controller.signal.addEventListener('abort', async () => {
     await waitForServersToExit();
     // An interrupted Firestore request would otherwise be retried for minutes.
-    setTimeout(() => process.exit(), EXIT_TIMEOUT_MS).unref();
+    await setTimeout(EXIT_TIMEOUT_MS, undefined, { ref: false });
+    process.exit();
   });
 
   command(controller.signal)
