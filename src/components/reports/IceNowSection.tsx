@@ -46,6 +46,19 @@ export function IceNowSection({ rink }: IceNowSectionProps): ReactElement {
     );
   }
 
+  if (latestReport) {
+    return (
+      <Section title={title}>
+        <Banner
+          variant="neutral"
+          icon="ban-outline"
+          message="The latest report is from someone you blocked."
+          action={{ label: 'See earlier reports', onPress: openReports }}
+        />
+      </Section>
+    );
+  }
+
   return (
     <Section title={title}>
       {summaryQuery.data === undefined ? (

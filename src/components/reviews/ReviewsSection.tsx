@@ -18,7 +18,8 @@ export function ReviewsSection({ rink }: { rink: Pick<Rink, 'id' | 'name'> }): R
   const summaryQuery = useRinkSummary(rink.id);
   const summary = summaryQuery.data;
   const reviews = useListedReviews(summary?.newestReviews, rink.id);
-  const hasReviews = reviews.length > 0;
+  // `reviews` leaves out blocked authors, who may have written all of the newest ones.
+  const hasReviews = reviews.length > 0 || Boolean(summary?.newestReviews.length);
 
   function openReviews(): void {
     navigation.navigate('Reviews', { rinkId: rink.id });

@@ -28,6 +28,11 @@ export function AccountSection(): ReactElement | null {
           value={user.homeTown ? formatTownName(user.homeTown) : 'Not set'}
           onPress={() => navigate('EditProfile')}
         />
+        <ListRow
+          icon="ban-outline"
+          label="Blocked users"
+          onPress={() => navigate('BlockedUsers')}
+        />
       </RowGroup>
     </Section>
   );

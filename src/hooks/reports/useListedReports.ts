@@ -1,6 +1,7 @@
 import type { Report } from '@fresh-sheet/domain/reports/report';
 import { useMemo } from 'react';
 import { useNow } from '@/hooks/core/useNow';
+import { useUnblockedContent } from '@/hooks/moderation/useUnblockedContent';
 import { useQueuedSubmissions } from '@/hooks/submissions/useQueuedSubmissions';
 import { type ListedReport, mergeQueuedReports } from '@/lib/offline/mergeSubmissions';
 
@@ -13,10 +14,11 @@ export function useListedReports(
   rinkId?: string,
 ): ListedReport[] {
   const now = useNow();
+  const unblockedReports = useUnblockedContent(storedReports);
   const submissions = useQueuedSubmissions(rinkId);
 
   return useMemo(
-    () => mergeQueuedReports(storedReports ?? [], submissions, now),
-    [storedReports, submissions, now],
+    () => mergeQueuedReports(unblockedReports, submissions, now),
+    [unblockedReports, submissions, now],
   );
 }

@@ -1,6 +1,7 @@
 import type { Review } from '@fresh-sheet/domain/reviews/review';
 import { useMemo } from 'react';
 import { useNow } from '@/hooks/core/useNow';
+import { useUnblockedContent } from '@/hooks/moderation/useUnblockedContent';
 import { useQueuedSubmissions } from '@/hooks/submissions/useQueuedSubmissions';
 import { type ListedReview, mergeQueuedReviews } from '@/lib/offline/mergeSubmissions';
 
@@ -13,10 +14,11 @@ export function useListedReviews(
   rinkId?: string,
 ): ListedReview[] {
   const now = useNow();
+  const unblockedReviews = useUnblockedContent(storedReviews);
   const submissions = useQueuedSubmissions(rinkId);
 
   return useMemo(
-    () => mergeQueuedReviews(storedReviews ?? [], submissions, now),
-    [storedReviews, submissions, now],
+    () => mergeQueuedReviews(unblockedReviews, submissions, now),
+    [unblockedReviews, submissions, now],
   );
 }

@@ -2,6 +2,8 @@ import { deleteReviewContract } from '@fresh-sheet/domain/reviews/reviewContract
 import { useNavigation } from '@react-navigation/native';
 import type { MenuAction } from '@/components/ui/MenuButton';
 import { useCallable } from '@/hooks/core/useCallable';
+import { useContentMenuActions } from '@/hooks/moderation/useContentMenuActions';
+import { useFlagMenuAction } from '@/hooks/moderation/useFlagMenuAction';
 import { useIsOwnContent } from '@/hooks/submissions/useIsOwnContent';
 import { useRemovalActions } from '@/hooks/submissions/useRemovalActions';
 import { useSubmissionQueue } from '@/hooks/submissions/useSubmissionQueue';
@@ -12,6 +14,8 @@ export function useReviewMenuActions(review: ListedReview): MenuAction[] {
   const { rinkId, stars, body, visitedOn } = review;
   const navigation = useNavigation();
   const isOwnReview = useIsOwnContent(review);
+  const moderationActions = useContentMenuActions({ kind: 'review', id: review.id }, review);
+  const buildFlagAction = useFlagMenuAction();
   const { discard } = useSubmissionQueue();
   const deletion = useCallable(deleteReviewContract);
   const { deleteAction, discardAction } = useRemovalActions('review', {
@@ -19,7 +23,11 @@ export function useReviewMenuActions(review: ListedReview): MenuAction[] {
     discardFromQueue: () => discard((item) => item.kind === 'review' && item.rinkId === rinkId),
   });
 
-  if (!isOwnReview) return [];
+  const replyActions = review.managerReply
+    ? [buildFlagAction({ kind: 'reply', id: review.id })]
+    : [];
+
+  if (!isOwnReview) return [...moderationActions, ...replyActions];
 
   const editAction: MenuAction = {
     label: 'Edit review',
@@ -27,5 +35,5 @@ export function useReviewMenuActions(review: ListedReview): MenuAction[] {
     onPress: () =>
       navigation.navigate('ReviewForm', { rinkId, initialValues: { stars, body, visitedOn } }),
   };
-  return [editAction, isUnposted(review) ? discardAction : deleteAction];
+  return [editAction, isUnposted(review) ? discardAction : deleteAction, ...replyActions];
 }
