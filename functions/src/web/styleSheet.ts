@@ -1,19 +1,8 @@
+import { THEME_CSS } from '@fresh-sheet/domain/theme/themeCss';
+
 /** The app's design tokens and components as CSS. Every page inlines it. */
 export const STYLE_SHEET = `
-:root {
-  color-scheme: light dark;
-  --background: #FFFFFF; --card: #F1F5F8; --control: #E5ECF1; --divider: #D8E1E8;
-  --foreground: #0E1A24; --foreground-muted: #526575; --link: #00698A; --positive: #0B7A43;
-  --danger: #A3231A; --danger-background: #FFE1DE; --accent: #5FE3FF; --on-accent: #06202A;
-}
-@media (prefers-color-scheme: dark) {
-  :root {
-    --background: #0B1117; --card: #151D26; --control: #1F2A36; --divider: #2A3745;
-    --foreground: #F3F8FB; --foreground-muted: #9DB0C0; --link: #5FE3FF; --positive: #35D07F;
-    --danger: #FF8A80; --danger-background: #3D1B1A;
-  }
-}
-
+${THEME_CSS}
 * { box-sizing: border-box; margin: 0; }
 body {
   display: flex; flex-direction: column; max-width: 640px; min-height: 100vh;
