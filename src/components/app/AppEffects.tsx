@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { FlagSheet } from '@/components/moderation/FlagSheet';
 import { BadgeCelebration } from '@/components/rewards/BadgeCelebration';
 import { useAuthStateSync } from '@/hooks/auth/useAuthStateSync';
 import { useDeletedAccountSignOut } from '@/hooks/auth/useDeletedAccountSignOut';
 import { useDeviceStateSync } from '@/hooks/core/useDeviceStateSync';
 import { useFavorites } from '@/hooks/favorites/useFavorites';
+import { useBlocks } from '@/hooks/moderation/useBlocks';
 import { useReportDraftRecovery } from '@/hooks/reports/useReportDraftRecovery';
 import { useSubmissionQueueSync } from '@/hooks/submissions/useSubmissionQueueSync';
 
@@ -14,8 +16,14 @@ export function AppEffects(): ReactElement {
   useDeletedAccountSignOut();
   useSubmissionQueueSync();
   useReportDraftRecovery();
-  // Hearts read this listener's cache, so opening a rink reads no favorites.
+  // Screens read these listeners' cache, so opening a rink reads neither favorites nor blocks.
   useFavorites();
+  useBlocks();
 
-  return <BadgeCelebration />;
+  return (
+    <>
+      <BadgeCelebration />
+      <FlagSheet />
+    </>
+  );
 }
