@@ -8,11 +8,13 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useInbox } from '@/hooks/notifications/useInbox';
+import { useUnblockedEntries } from '@/hooks/notifications/useUnblockedEntries';
 
 function Inbox(): ReactElement {
   const { dispatch } = useNavigation();
   const { query, loadNextPage } = useInbox();
-  const { data: entries, error, refetch } = query;
+  const { error, refetch } = query;
+  const entries = useUnblockedEntries(query.data);
   const offlineBanner = <OfflineBanner subject="updates" query={query} />;
 
   if (!entries && error) return <ErrorState error={error} onRetry={refetch} />;

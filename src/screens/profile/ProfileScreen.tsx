@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { ActiveUserBoundary } from '@/components/profile/ActiveUserBoundary';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { ProfileMenu } from '@/components/profile/ProfileMenu';
@@ -19,12 +20,15 @@ export function ProfileScreen(): ReactElement {
     <TabScreen
       title="Profile"
       actions={
-        <IconButton
-          icon="settings-outline"
-          label="Settings"
-          variant="filled"
-          onPress={() => navigate('Settings')}
-        />
+        <>
+          {userQuery.data?.status === 'active' && <InboxButton />}
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            variant="filled"
+            onPress={() => navigate('Settings')}
+          />
+        </>
       }
     >
       <ActiveUserBoundary>
