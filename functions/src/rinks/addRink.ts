@@ -53,7 +53,7 @@ async function buildPendingRink(
   };
 }
 
-export function buildRinkRequest(rink: Rink, userId: string): RinkRequest {
+function buildRinkRequest(rink: Rink, userId: string): RinkRequest {
   return {
     rinkId: rink.id,
     rinkName: rink.name,

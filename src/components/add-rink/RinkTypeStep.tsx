@@ -49,10 +49,7 @@ export function RinkTypeStep({ draft, pin, onBack }: RinkTypeStepProps): ReactEl
       }
     >
       {hasSimilarRinks && <SimilarRinks rinks={similarRinks} />}
-      <StepTitle
-        title="What kind of rink is it?"
-        hint="A moderator checks it before it goes live."
-      />
+      <StepTitle title="What kind of rink is it?" hint="A moderator checks each new rink." />
       <RowGroup>
         <ListRow
           leading={

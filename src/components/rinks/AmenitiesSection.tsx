@@ -48,5 +48,5 @@ export function AmenitiesSection({ amenities }: Pick<Rink, 'amenities'>): ReactE
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, rowGap: SPACING.lg },
   amenity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flex: 1 },
+  label: { flex: 1, paddingRight: SPACING.sm },
 });

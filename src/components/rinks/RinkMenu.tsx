@@ -30,7 +30,7 @@ export function RinkMenu({ rink }: { rink: RinkDetail }): ReactElement {
           label="Claim this rink"
           description={
             rink.hasManager
-              ? 'Taken over here? Ask to manage it.'
+              ? 'Are you its new manager? Let us know.'
               : 'Work here? Manage its hours, photos and schedule for free.'
           }
           onPress={openClaim}
