@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { phoneNumberSchema } from '../fields/phoneNumber';
+import { createPublicTextSchema } from '../fields/text';
+import { coordinatesSchema } from '../geo/coordinates';
+import { timeZoneSchema } from '../time/zonedTime';
+import { weeklyHoursSchema } from './hours';
+import { accessSchema, amenitySchema, settingSchema, surfaceSchema } from './rink';
+import { rinkAddressFormSchema } from './rinkContracts';
+
+export const HOURS_NOTE_MAX_LENGTH = 200;
+const CITY_MAX_LENGTH = 80;
+const WEBSITE_MAX_LENGTH = 500;
+const INVALID_WEBSITE_MESSAGE = 'Enter a web address, like lakeviewarena.ca.';
+
+/** Returns a schema that reads null and blank text as unknown, and other text with `schema`. */
+function createClearableSchema(
+  schema: z.ZodType<string, string>,
+): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((text) => text?.trim() || null)
+    .pipe(schema.nullable());
+}
+
+/** Accepts an address with or without its scheme. An "@" before the path would disguise the host. */
+const websiteSchema = z
+  .string()
+  .max(WEBSITE_MAX_LENGTH, INVALID_WEBSITE_MESSAGE)
+  .transform((text) => (text.includes('://') ? text : `https://${text}`))
+  .refine((url) => /^https?:\/\/[^\s/@]+(\/\S*)?$/i.test(url), INVALID_WEBSITE_MESSAGE)
+  .pipe(z.httpUrl(INVALID_WEBSITE_MESSAGE));
+
+/** The fields of a rink that its manager or a moderator can set. Forms `pick` theirs from it. */
+export const editableRinkSchema = z.object({
+  name: rinkAddressFormSchema.shape.name,
+  address: createClearableSchema(rinkAddressFormSchema.shape.address),
+  city: createPublicTextSchema({ minLength: 1, maxLength: CITY_MAX_LENGTH }),
+  location: coordinatesSchema,
+  timeZone: timeZoneSchema,
+  surface: surfaceSchema,
+  setting: settingSchema.nullable(),
+  access: accessSchema,
+  amenities: z
+    .array(amenitySchema)
+    .max(amenitySchema.options.length)
+    .transform((amenities) => amenitySchema.options.filter((option) => amenities.includes(option))),
+  hours: weeklyHoursSchema.nullable(),
+  hoursNote: createClearableSchema(createPublicTextSchema({ maxLength: HOURS_NOTE_MAX_LENGTH })),
+  phone: createClearableSchema(phoneNumberSchema),
+  website: createClearableSchema(websiteSchema),
+});
+
+/** An absent field keeps its value. Leave its key out, since a callable sends undefined as null. */
+export const rinkEditSchema = editableRinkSchema.partial();
+export type RinkEdit = z.output<typeof rinkEditSchema>;
