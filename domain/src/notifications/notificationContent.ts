@@ -10,11 +10,11 @@ import { formatClockTime, formatLocalDate } from '../time/timeFormat';
 import type { InboxEntry } from './notification';
 import type { ReminderPlan } from './reminders';
 
-// No builder here copies a skater's name or text, so hiding or deleting content leaves no copy.
 export type NotificationContent = Pick<InboxEntry, 'kind' | 'title' | 'body' | 'path'>;
 
 type NamedRink = Pick<Rink, 'id' | 'name'>;
 
+/** Leaves out the skater's name and note, because a push cannot be hidden or deleted later. */
 export function buildReportContent(
   rink: NamedRink & Pick<Rink, 'surface'>,
   { rating, subStatus, isOfficial }: Pick<Report, 'rating' | 'subStatus' | 'isOfficial'>,

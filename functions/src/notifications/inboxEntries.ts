@@ -1,5 +1,6 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { epochMsSchema } from '@fresh-sheet/domain/fields/timestamps';
+import { getTargetKey } from '@fresh-sheet/domain/moderation/contentTarget';
 import { inboxEntrySchema } from '@fresh-sheet/domain/notifications/notification';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import { z } from 'zod';
@@ -12,6 +13,7 @@ export const INBOX_RETENTION_MS = 90 * DAY_MS;
 /** An inbox entry with the delivery state that only the server reads. */
 export const storedEntrySchema = inboxEntrySchema.extend({
   revision: z.number(),
+  sourceKey: z.string().nullable(),
   collapseKey: z.string(),
   pushExpiresAt: epochMsSchema,
   /** The devices that a retry must skip. `pushedAt` is set once no other device is left. */
@@ -35,6 +37,7 @@ function buildEntry(context: ServerContext, notification: AddressedNotification)
     createdAt: now,
     pushedAt: null,
     revision: notification.revision ?? 0,
+    sourceKey: notification.source ? getTargetKey(notification.source) : null,
     collapseKey: createKeyedHash(context, 'collapseKey', kind, notification.collapseKey ?? key),
     pushExpiresAt: notification.pushExpiresAt ?? now + DAY_MS,
     settledDeviceIds: [],

@@ -22,6 +22,7 @@ export async function notifyReview(context: ServerContext, reviewId: string): Pr
     ...buildReviewContent({ id: review.rinkId, name: review.rinkName }, review.stars),
     key: review.id,
     actorId: review.userId,
+    source: { kind: 'review', id: review.id },
   });
 }
 

@@ -23,6 +23,7 @@ export async function notifyReport(context: ServerContext, reportId: string): Pr
       ...buildReportContent(rink, report),
       key: report.id,
       actorId: report.userId,
+      source: { kind: 'report', id: report.id },
       collapseKey: rink.id,
       pushExpiresAt: report.observedAt + AGING_MAX_AGE_MS,
     });

@@ -19,23 +19,29 @@ const FIRST_PUSH_TIMEOUT_MS = 2 * SECOND_MS;
 export async function deliverNotifications(
   context: ServerContext,
   notifications: AddressedNotification[],
-): Promise<void> {
+): Promise<number> {
   const allowedNotifications = await filterAllowedNotifications(context.db, notifications);
   const createdEntries = await writeInboxEntries(context, allowedNotifications);
   // Only the call that created an entry pushes it, so concurrent duplicates push once.
   await pushEntries(context, createdEntries, FIRST_PUSH_TIMEOUT_MS).catch((error) =>
     logWarning(`pushing ${createdEntries.length} entries failed and will be retried: ${error}`),
   );
+  return allowedNotifications.length;
 }
 
-/** Sends `notification` to each of `userIds`. Call it after the commit, outside any transaction. */
+/**
+ * Sends `notification` to each of `userIds`. Call it after the commit, outside any transaction.
+ * Returns the number of recipients, including those whom an earlier call with its key reached.
+ */
 export async function sendNotifications(
   context: ServerContext,
   userIds: readonly string[],
   notification: NotificationRequest,
-): Promise<void> {
+): Promise<number> {
   const notifications = [...new Set(userIds)].map((userId) => ({ ...notification, userId }));
+  let recipientCount = 0;
   for (const page of splitIntoChunks(notifications, NOTIFICATION_PAGE_SIZE)) {
-    await deliverNotifications(context, page);
+    recipientCount += await deliverNotifications(context, page);
   }
+  return recipientCount;
 }
