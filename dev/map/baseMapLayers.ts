@@ -43,6 +43,15 @@ const MIN_POPULATION: ExpressionSpecification = [
   8,
   0,
 ];
+const STREET_WIDTH: ExpressionSpecification = [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  12,
+  ['match', ['get', 'rank'], 0, 2, 1, 0.5, 0],
+  15,
+  ['match', ['get', 'rank'], 0, 12, 1, 8, 3],
+];
 const POPULATION: ExpressionSpecification = ['get', 'population'];
 
 function buildFillLayer(source: string, color: string, minzoom = 0): LayerSpecification {
@@ -88,7 +97,7 @@ export function buildBaseMapLayers(colorScheme: ColorScheme): LayerSpecification
   return [
     { id: 'ocean', type: 'background', paint: { 'background-color': colors.water } },
     buildFillLayer('land', colors.land),
-    buildLineLayer('streets', colors.street, ['case', ['get', 'isMain'], 2, 0.5], GRID_MIN_ZOOM),
+    buildLineLayer('streets', colors.street, STREET_WIDTH, GRID_MIN_ZOOM),
     { ...buildLineLayer('regions', colors.border, 0.5), maxzoom: GRID_MIN_ZOOM },
     { ...buildLineLayer('countries', colors.border, 0.8), maxzoom: CITY_MIN_ZOOM },
     buildFillLayer('lakes', colors.water),

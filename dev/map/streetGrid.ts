@@ -1,9 +1,10 @@
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import type { Feature, FeatureCollection, Position } from 'geojson';
 
-const BLOCK_SIZE_KM = 0.5;
-const BLOCKS_PER_MAIN_STREET = 4;
-const RADIUS_BLOCK_COUNT = 200;
+const BLOCK_SIZE_KM = 0.125;
+/** The number of blocks between two streets of each rank: main, secondary and side streets. */
+const STREET_INTERVALS = [16, 4, 1];
+const RADIUS_BLOCK_COUNT = 800;
 const KM_PER_LATITUDE_DEGREE = 111.2;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const TORONTO_GRID = { lat: 44, lng: -79, rotationDegrees: 16.5 };
@@ -34,7 +35,7 @@ export function buildStreetGrid(center: Coordinates): FeatureCollection {
     features.push({
       type: 'Feature',
       geometry: { type: 'MultiLineString', coordinates },
-      properties: { isMain: index % BLOCKS_PER_MAIN_STREET === 0 },
+      properties: { rank: STREET_INTERVALS.findIndex((interval) => index % interval === 0) },
     });
   }
   return { type: 'FeatureCollection', features };

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { test } from './sceneTest';
 
 /** Where the two stacked sample rinks appear when the map opens on Toronto. */
-const STACKED_RINKS_POINT = { x: 306, y: 349 };
+const STACKED_RINKS_POINT = { x: 314, y: 347 };
 
 function waitForMap(page: Page) {
   return page.locator('[data-map-state="idle"]').waitFor();
@@ -81,6 +81,16 @@ test('location denied', async ({ app, page, capture }) => {
 
   await pressButton(page, 'List');
   await capture('list');
+});
+
+test('town picker', async ({ app, page, capture }) => {
+  await app.open('events', { location: 'denied' });
+  await pressButton(page, 'Choose a town');
+  await page.getByRole('heading', { name: 'Most rinks' }).waitFor();
+  await capture('content');
+
+  await page.getByRole('searchbox', { name: 'Search towns' }).fill('Zamboni Flats');
+  await capture('empty');
 });
 
 test('first load', async ({ app, page, capture }) => {

@@ -1,5 +1,6 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StatusBarScrim } from '@/components/ui/StatusBarScrim';
 import { useUserLocation } from '@/hooks/location/useUserLocation';
 import { useBestIce } from '@/hooks/map/useBestIce';
 import { useClusterPress } from '@/hooks/map/useClusterPress';
@@ -14,7 +15,6 @@ import { BestIceCarousel } from './BestIceCarousel';
 import { ClusterSheet } from './ClusterSheet';
 import { MapControls } from './MapControls';
 import { MapNoticeCard } from './MapNoticeCard';
-import { StatusBarScrim } from './StatusBarScrim';
 
 interface RinkMapProps {
   MapView: ComponentType<MapViewProps>;
@@ -32,7 +32,7 @@ export function RinkMap({
   isCovered,
   onShowList,
 }: RinkMapProps): ReactElement {
-  const { colorScheme } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const { position } = useUserLocation();
   const bestIce = useBestIce(mapRinks, mapCamera.bounds);
   const { pins, highlightedPin } = usePins(mapRinks, bestIce.items[bestIce.activeIndex]?.rink);
@@ -57,7 +57,7 @@ export function RinkMap({
         onClusterPress={handleClusterPress}
         onAvailabilityChange={setIsMapAvailable}
       />
-      <StatusBarScrim />
+      <StatusBarScrim color={colors.background} opacity={1} />
       <View
         style={styles.footer}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

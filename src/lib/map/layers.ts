@@ -18,7 +18,7 @@ export type MapLayer = { id: string; filter?: Expression } & (
 /** The layers of each source, in drawing order. */
 export type MapLayers = Record<'userPosition' | 'pins' | 'highlightedPin', MapLayer[]>;
 
-export const CLUSTER_RADIUS = 38;
+export const CLUSTER_RADIUS = 44;
 /** Clustering never stops, so rinks that share a point stay a cluster that can list them. */
 export const CLUSTER_MAX_ZOOM = ZOOM_LEVELS.max;
 /** A source's own maximum must lie above that of its clusters. */

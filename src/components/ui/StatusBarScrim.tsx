@@ -2,14 +2,17 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useTheme } from '@/lib/providers/ThemeProvider';
 
-/** About the height of the search bar and the filter chips. */
-const FADE_HEIGHT = 110;
+const FADE_HEIGHT = 100;
 
-/** Fades the top of the map, so that pins and labels do not compete with the status bar. */
-export function StatusBarScrim(): ReactElement {
-  const { colors } = useTheme();
+interface StatusBarScrimProps {
+  color: string;
+  /** At the top edge. It falls to 0 below the status bar. */
+  opacity: number;
+}
+
+/** Tints the top of a map or a photo, so that the status bar can be read over it. */
+export function StatusBarScrim({ color, opacity }: StatusBarScrimProps): ReactElement {
   const insets = useSafeAreaInsets();
   const gradientId = useId();
 
@@ -18,8 +21,8 @@ export function StatusBarScrim(): ReactElement {
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.25" stopColor={colors.background} stopOpacity={0.8} />
-            <Stop offset="1" stopColor={colors.background} stopOpacity={0} />
+            <Stop offset="0" stopColor={color} stopOpacity={opacity} />
+            <Stop offset="1" stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
