@@ -24,8 +24,12 @@ import { SessionSheet } from './SessionSheet';
 const TITLE = 'Next sessions';
 const SESSION_COUNT = 5;
 
+/** Two details fit a line, so the duration gives way to an age limit and a price. */
 function formatDetails({ session, durationMinutes }: Occurrence): string {
-  return joinDetails(formatDuration(durationMinutes), formatAgeRange(session), session.priceNote);
+  const { minAge, maxAge, priceNote } = session;
+  const ageLimit = minAge || maxAge ? formatAgeRange(session) : null;
+  const duration = ageLimit && priceNote ? null : formatDuration(durationMinutes);
+  return joinDetails(duration, ageLimit, priceNote);
 }
 
 interface NextSessionsSectionProps {
