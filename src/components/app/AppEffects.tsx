@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { FlagSheet } from '@/components/moderation/FlagSheet';
+import { PushExplanationSheet } from '@/components/notifications/PushExplanationSheet';
 import { BadgeCelebration } from '@/components/rewards/BadgeCelebration';
 import { useAuthStateSync } from '@/hooks/auth/useAuthStateSync';
 import { useDeletedAccountSignOut } from '@/hooks/auth/useDeletedAccountSignOut';
 import { useDeviceStateSync } from '@/hooks/core/useDeviceStateSync';
 import { useFavorites } from '@/hooks/favorites/useFavorites';
 import { useBlocks } from '@/hooks/moderation/useBlocks';
+import { useDeviceRegistrationSync } from '@/hooks/notifications/useDeviceRegistrationSync';
+import { usePushTaps } from '@/hooks/notifications/usePushTaps';
 import { useReportDraftRecovery } from '@/hooks/reports/useReportDraftRecovery';
 import { useSubmissionQueueSync } from '@/hooks/submissions/useSubmissionQueueSync';
 
@@ -16,6 +19,8 @@ export function AppEffects(): ReactElement {
   useDeletedAccountSignOut();
   useSubmissionQueueSync();
   useReportDraftRecovery();
+  useDeviceRegistrationSync();
+  usePushTaps();
   // Screens read these listeners' cache, so opening a rink reads neither favorites nor blocks.
   useFavorites();
   useBlocks();
@@ -24,6 +29,7 @@ export function AppEffects(): ReactElement {
     <>
       <BadgeCelebration />
       <FlagSheet />
+      <PushExplanationSheet />
     </>
   );
 }
