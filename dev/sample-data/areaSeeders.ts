@@ -3,6 +3,7 @@ import type { Sample } from './sample';
 import { seedClaims } from './seedClaims';
 import { seedFavorites } from './seedFavorites';
 import { seedMetrics } from './seedMetrics';
+import { seedNotifications } from './seedNotifications';
 import { seedReports } from './seedReports';
 import { seedReviews } from './seedReviews';
 import { seedRewards } from './seedRewards';
@@ -21,4 +22,5 @@ export const AREA_SEEDERS: AreaSeeder[] = [
   seedRinkRequests,
   seedMetrics,
   seedSchedules,
+  seedNotifications,
 ];
