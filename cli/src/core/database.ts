@@ -3,9 +3,10 @@ import { Option } from 'commander';
 import { type App, deleteApp, initializeApp } from 'firebase-admin/app';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 
-/** The project and Firestore address of `npm run dev`. */
+/** The project and emulator addresses of `npm run dev`. */
 const DEFAULT_PROJECT_ID = 'demo-fresh-sheet';
 const DEFAULT_EMULATOR_HOST = '127.0.0.1:9411';
+const DEFAULT_AUTH_EMULATOR_HOST = '127.0.0.1:9410';
 const EMULATOR_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface ProjectOptions {
@@ -35,6 +36,7 @@ async function selectEmulator(emulatorHost: string): Promise<void> {
     );
   }
   process.env.FIRESTORE_EMULATOR_HOST = emulatorHost;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST ||= DEFAULT_AUTH_EMULATOR_HOST;
   // Without this, Google's auth library asks the cloud metadata address for credentials.
   process.env.METADATA_SERVER_DETECTION = 'none';
 }

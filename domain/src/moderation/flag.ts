@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { documentIdSchema } from '../fields/documentId';
 import { epochMsSchema } from '../fields/timestamps';
-import { contentSnapshotSchema } from './contentSnapshot';
+import { targetSnapshotSchema } from './contentSnapshot';
 
 export const contentFlagReasonSchema = z.enum([
   'abusive',
@@ -34,7 +34,7 @@ export const flagSchema = z.object({
   id: z.string(),
   targetKey: z.string(),
   /** The target when it was flagged, so that a later edit cannot remove the evidence. */
-  content: contentSnapshotSchema,
+  content: targetSnapshotSchema,
   /** Null once the reporter's account is deleted. */
   reporterId: documentIdSchema.nullable(),
   reason: z.union([contentFlagReasonSchema, rinkFlagReasonSchema]),

@@ -2,6 +2,7 @@ import type { DeletionOptions } from '@fresh-sheet/domain/accounts/accountContra
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { deleteDocuments, updateDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
+import { deleteModerationData } from '../moderation/deleteModerationData';
 import { deleteRewardData } from '../rewards/deleteRewardData';
 import { deleteRinkData } from '../rinks/deleteRinkData';
 import { deleteScheduleData } from '../schedules/deleteScheduleData';
@@ -35,6 +36,7 @@ export const DELETION_STEPS: DeletionStep[] = [
   deleteRinkData,
   deleteScheduleData,
   deleteRewardData,
+  deleteModerationData,
   deleteRoleData,
   deleteRateLimitData,
 ];

@@ -52,7 +52,8 @@ export function IceNowSection({ rink }: IceNowSectionProps): ReactElement {
         <Banner
           variant="neutral"
           icon="ban-outline"
-          message="The latest report is from someone you blocked."
+          title="Latest report hidden"
+          message="It was filed by someone you blocked."
           action={{ label: 'See earlier reports', onPress: openReports }}
         />
       </Section>
