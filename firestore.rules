@@ -8,6 +8,14 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/$(collection)/$(id)).data;
     }
 
+    function getDataAfter(collection, id) {
+      return getAfter(/databases/$(database)/documents/$(collection)/$(id)).data;
+    }
+
+    function isMissingAfter(collection, id) {
+      return !existsAfter(/databases/$(database)/documents/$(collection)/$(id));
+    }
+
     function hasUid(uid) {
       return request.auth != null && request.auth.uid == uid;
     }
@@ -61,6 +69,11 @@ service cloud.firestore {
 
     function isCoordinate(value, maxDegrees) {
       return value is number && value >= -maxDegrees && value <= maxDegrees;
+    }
+
+    function isOnlyMarkingRead() {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(['isRead'])
+        && request.resource.data.isRead == true;
     }
 
     // Accounts
@@ -131,9 +144,7 @@ service cloud.firestore {
 
     match /notifications/{notificationId} {
       allow read: if isOwner(resource.data.userId);
-      allow update: if isOwner(resource.data.userId)
-        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['isRead'])
-        && request.resource.data.isRead == true;
+      allow update: if isOwner(resource.data.userId) && isOnlyMarkingRead();
     }
 
     // Rinks
@@ -171,13 +182,86 @@ service cloud.firestore {
     // Free Agency
 
     match /freeAgents/{uid} {
+      function isDayPartList(values) {
+        return isSubset(values, ['morning', 'afternoon', 'evening']);
+      }
+
+      function isValidAvailability(week) {
+        return hasExactKeys(week, ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'])
+          && isDayPartList(week.mon) && isDayPartList(week.tue) && isDayPartList(week.wed)
+          && isDayPartList(week.thu) && isDayPartList(week.fri) && isDayPartList(week.sat)
+          && isDayPartList(week.sun)
+          && !week.values().hasOnly([[]]);
+      }
+
+      // The grid of domain/src/free-agency/grid.ts: 20 cells per degree, about 5 km each.
+      function getCellIndex(degrees) {
+        return int(math.round(degrees * 20.0));
+      }
+
+      function isCellCenter(data) {
+        return isCoordinate(data.lat, 90)
+          && isCoordinate(data.lng, 180)
+          && data.lat == getCellIndex(data.lat) / 20.0
+          && data.lng == getCellIndex(data.lng) / 20.0
+          && data.cellId == string(getCellIndex(data.lat)) + '_' + string(getCellIndex(data.lng));
+      }
+
+      function isValidListing(data) {
+        return hasExactKeys(data, [
+            'id', 'userId', 'displayName', 'positions', 'skill', 'availability', 'town', 'lat',
+            'lng', 'cellId', 'radiusKm', 'contactKinds', 'isAdult', 'active', 'status', 'updatedAt'
+          ])
+          && data.id == uid
+          && data.userId == uid
+          && data.displayName == getData('users', uid).displayName
+          && isSubset(data.positions, ['forward', 'defense', 'goalie', 'skater'])
+          && data.positions.size() > 0
+          && data.skill in ['beginner', 'intermediate', 'advanced', 'elite']
+          && isValidAvailability(data.availability)
+          && hasExactKeys(data.town, ['city', 'region'])
+          && isTownName(data.town)
+          && isCellCenter(data)
+          && data.radiusKm is int && data.radiusKm >= 1 && data.radiusKm <= 100
+          && data.contactKinds == getDataAfter('freeAgentContacts', uid).kinds
+          && data.isAdult == true
+          && data.active is bool
+          && data.status == 'visible'
+          && data.updatedAt == request.time;
+      }
+
       allow read: if isOwner(uid)
         || (resource.data.active == true && resource.data.status == 'visible' && isActiveUser())
         || isModerator();
+      allow create: if isOwner(uid) && isValidListing(request.resource.data);
+      allow update: if isOwner(uid)
+        && resource.data.status == 'visible'
+        && isValidListing(request.resource.data);
+      // Deleting a hidden listing would let its owner create a visible one.
+      allow delete: if isOwner(uid)
+        && resource.data.status == 'visible'
+        && isMissingAfter('freeAgentContacts', uid);
     }
 
+    // Written and deleted only in one batch with the listing, so the listing's rules apply too.
     match /freeAgentContacts/{uid} {
+      function isValidContactMethods(data) {
+        return hasExactKeys(data, ['kinds', 'phone', 'email'])
+          && isSubset(data.kinds, ['call', 'text', 'email', 'note'])
+          && data.kinds.size() > 0
+          && (data.kinds.hasAny(['call', 'text'])
+            ? data.phone.matches('[+][1-9][0-9]{6,14}')
+            : data.phone == null)
+          && ('email' in data.kinds
+            ? isText(data.email, 254) && data.email.matches("[a-z0-9_'+.-]+@[a-z0-9.-]+")
+            : data.email == null);
+      }
+
       allow get: if isOwner(uid);
+      allow create, update: if isOwner(uid)
+        && isValidContactMethods(request.resource.data)
+        && getDataAfter('freeAgents', uid).updatedAt == request.time;
+      allow delete: if isOwner(uid) && isMissingAfter('freeAgents', uid);
     }
 
     match /benchOpenings/{openingId} {
@@ -196,6 +280,11 @@ service cloud.firestore {
 
     match /directMessages/{messageId} {
       allow read: if isActiveUser() && request.auth.uid in resource.data.participantIds;
+    }
+
+    match /conversations/{conversationId} {
+      allow read: if isOwner(resource.data.userId);
+      allow update: if isOwner(resource.data.userId) && isOnlyMarkingRead();
     }
 
     // Managers and moderators
@@ -225,6 +314,10 @@ service cloud.firestore {
     }
 
     match /contentFlags/{flagId} {
+      allow read: if isModerator();
+    }
+
+    match /hiddenContent/{contentKey} {
       allow read: if isModerator();
     }
 

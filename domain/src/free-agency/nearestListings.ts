@@ -1,4 +1,5 @@
 import type { Coordinates } from '../geo/coordinates';
+import { splitIntoChunks } from '../lists/splitIntoChunks';
 import { listCellIds } from './grid';
 import type { Listing } from './listing';
 
@@ -21,12 +22,6 @@ export interface ListingSearch {
   isMatch(listing: Listing): boolean;
   /** Runs one limited query on `cellIds`, ordered by `updatedAt` and then id, both descending. */
   fetchBatch(cellIds: string[], cursor: ListingCursor | null): Promise<ListingBatch>;
-}
-
-function splitIntoGroups(cellIds: string[], groupSize: number): string[][] {
-  return Array.from({ length: Math.ceil(cellIds.length / groupSize) }, (_, groupIndex) =>
-    cellIds.slice(groupIndex * groupSize, (groupIndex + 1) * groupSize),
-  );
 }
 
 /** Pages through one cell until it has `minCount` matches or the cell ends. */
@@ -85,7 +80,7 @@ export async function findNearestListings(
     const ring = cellIds.slice(startIndex, startIndex + ringSize);
     const remainingCount = maxCount - matches.length;
     const groupMatches = await Promise.all(
-      splitIntoGroups(ring, MAX_CELLS_PER_QUERY).map((group) =>
+      splitIntoChunks(ring, MAX_CELLS_PER_QUERY).map((group) =>
         searchCells(search, group, remainingCount),
       ),
     );

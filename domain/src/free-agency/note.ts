@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { User } from '../accounts/user';
 import { documentIdSchema } from '../fields/documentId';
 import { createPublicTextSchema } from '../fields/text';
 import { epochMsSchema } from '../fields/timestamps';
@@ -29,11 +30,39 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
-export function getConversationId(userId: string, otherUserId: string): string {
-  return `${userId}_${otherUserId}`;
-}
-
 /** Returns the same id for both orders of the arguments. */
 export function getThreadId(firstUserId: string, secondUserId: string): string {
   return [firstUserId, secondUserId].sort().join('_');
+}
+
+export function buildNote(
+  fields: Pick<Note, 'id' | 'senderId' | 'text' | 'createdAt'>,
+  recipientId: string,
+): Note {
+  return {
+    ...fields,
+    threadId: getThreadId(fields.senderId, recipientId),
+    participantIds: [fields.senderId, recipientId],
+  };
+}
+
+function buildConversation(userId: string, otherUser: User, lastNote: Note): Conversation {
+  return {
+    id: `${userId}_${otherUser.id}`,
+    userId,
+    otherUserId: otherUser.id,
+    otherUserName: otherUser.displayName,
+    lastSenderId: lastNote.senderId,
+    lastText: lastNote.text,
+    isRead: lastNote.senderId === userId,
+    updatedAt: lastNote.createdAt,
+  };
+}
+
+/** Builds the conversation of each participant as it stands after `note`. */
+export function buildConversations(note: Note, sender: User, recipient: User): Conversation[] {
+  return [
+    buildConversation(sender.id, recipient, note),
+    buildConversation(recipient.id, sender, note),
+  ];
 }

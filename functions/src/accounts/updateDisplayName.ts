@@ -14,6 +14,8 @@ const NAME_COPIES = [
   { collection: COLLECTIONS.reports, uidField: 'userId', nameField: 'authorName' },
   { collection: COLLECTIONS.reviews, uidField: 'userId', nameField: 'authorName' },
   { collection: COLLECTIONS.referrals, uidField: 'refereeId', nameField: 'refereeName' },
+  { collection: COLLECTIONS.freeAgents, uidField: 'userId', nameField: 'displayName' },
+  { collection: COLLECTIONS.conversations, uidField: 'otherUserId', nameField: 'otherUserName' },
 ];
 
 export async function updateDisplayName(

@@ -11,6 +11,7 @@ import {
 import type { Position } from '@fresh-sheet/domain/free-agency/position';
 import { MAX_RADIUS_KM } from '@fresh-sheet/domain/free-agency/radius';
 import { FieldPath, type Firestore, type Query, Timestamp } from 'firebase-admin/firestore';
+import { parseValidDocuments } from '../core/parseValidDocuments';
 
 const BATCH_SIZE = 200;
 
@@ -35,7 +36,7 @@ async function fetchBatch(
   if (cursor) query = query.startAfter(Timestamp.fromMillis(cursor.updatedAt), cursor.id);
   const { docs } = await query.get();
   return {
-    listings: docs.flatMap((document) => listingSchema.safeParse(document.data()).data ?? []),
+    listings: parseValidDocuments(docs, listingSchema),
     isTruncated: docs.length === BATCH_SIZE,
   };
 }

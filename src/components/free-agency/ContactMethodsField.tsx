@@ -14,6 +14,8 @@ import { CONTACT_KIND_LABELS } from './contactKindLabels';
 interface ContactMethodsFieldProps {
   value: ContactMethods;
   onChange: (value: ContactMethods) => void;
+  /** Who will be able to use the chosen methods. */
+  hint?: string;
   errors?: Partial<Record<keyof ContactMethods, { message?: string }>>;
 }
 
@@ -21,6 +23,7 @@ interface ContactMethodsFieldProps {
 export function ContactMethodsField({
   value,
   onChange,
+  hint,
   errors,
 }: ContactMethodsFieldProps): ReactElement {
   const { kinds, phone, email } = value;
@@ -32,11 +35,7 @@ export function ContactMethodsField({
 
   return (
     <>
-      <Field
-        label="How to reach you"
-        hint="Signed-in members can use only the ways you choose."
-        errorMessage={errors?.kinds?.message}
-      >
+      <Field label="How to reach you" hint={hint} errorMessage={errors?.kinds?.message}>
         <RowGroup>
           {CONTACT_KINDS.map((kind) => (
             <ChoiceRow

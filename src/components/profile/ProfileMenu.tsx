@@ -2,6 +2,7 @@ import type { User } from '@fresh-sheet/domain/accounts/user';
 import { formatNumber } from '@fresh-sheet/domain/text/countFormat';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { FreeAgencyMenu } from '@/components/free-agency/FreeAgencyMenu';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -41,6 +42,7 @@ export function ProfileMenu({ user }: ProfileMenuProps): ReactElement {
           onPress={() => navigate('MyReviews')}
         />
       </RowGroup>
+      <FreeAgencyMenu />
       <Section title="Rink directory">
         <RowGroup>
           <ListRow

@@ -1,0 +1,94 @@
+import type { User } from '@fresh-sheet/domain/accounts/user';
+import { formatPhoneNumber } from '@fresh-sheet/domain/fields/phoneNumber';
+import { NO_AVAILABILITY } from '@fresh-sheet/domain/free-agency/availability';
+import {
+  type ContactMethods,
+  NOTE_ONLY_CONTACT_METHODS,
+} from '@fresh-sheet/domain/free-agency/contactMethods';
+import {
+  type Listing,
+  type ListingFormValues,
+  listingFormSchema,
+} from '@fresh-sheet/domain/free-agency/listing';
+import { getListingState } from '@fresh-sheet/domain/free-agency/listingState';
+import { DEFAULT_RADIUS_KM } from '@fresh-sheet/domain/free-agency/radius';
+import type { Town } from '@fresh-sheet/domain/geo/town';
+import { getErrorMessage } from '@fresh-sheet/domain/refusals/refusal';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type Control, type DefaultValues, useForm } from 'react-hook-form';
+import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
+import { useToast } from '@/hooks/core/useToast';
+import { usePushExplanation } from '@/hooks/notifications/usePushExplanation';
+import { saveListing } from '@/lib/api/listings';
+import { playSuccessHaptic } from '@/lib/device/haptics';
+import { useServices } from '@/lib/providers/ServicesProvider';
+import { useListingMutation } from './useListingMutation';
+import { useOriginTown } from './useOriginTown';
+
+export interface ListingFormData {
+  user: User;
+  listing: Listing | null;
+  contactMethods: ContactMethods | null;
+}
+
+interface ListingFormState {
+  control: Control<ListingFormValues>;
+  submitForm(): void;
+  isSaving: boolean;
+  errorMessage: string | null;
+}
+
+function buildDefaultValues(
+  { listing, contactMethods }: ListingFormData,
+  originTown: Town | null,
+): DefaultValues<ListingFormValues> {
+  const { kinds, phone, email } = contactMethods ?? NOTE_ONLY_CONTACT_METHODS;
+  const town = listing ? { ...listing.town, lat: listing.lat, lng: listing.lng } : originTown;
+  return {
+    positions: listing?.positions ?? [],
+    skill: listing?.skill,
+    availability: listing?.availability ?? NO_AVAILABILITY,
+    town: town ?? undefined,
+    radiusKm: listing?.radiusKm ?? DEFAULT_RADIUS_KM,
+    contactMethods: { kinds, phone: phone && formatPhoneNumber(phone), email },
+    isAdult: listing?.isAdult ?? false,
+  };
+}
+
+export function useListingForm(formData: ListingFormData): ListingFormState {
+  const { user, listing } = formData;
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { showToast } = useToast();
+  const explainPush = usePushExplanation();
+  const originTown = useOriginTown();
+  const { control, formState, handleSubmit } = useForm<ListingFormValues>({
+    resolver: zodResolver(listingFormSchema),
+    defaultValues: buildDefaultValues(formData, originTown),
+  });
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { mutate, error, isPending } = useListingMutation(user.id);
+
+  function closeForm(): void {
+    playSuccessHaptic();
+    showToast(listing ? 'Listing saved' : "You're on the board");
+    allowLeaving();
+    // Replaces the form when My listing is not already below it.
+    navigation.dispatch(StackActions.popTo('MyListing'));
+    explainPush('listing');
+  }
+
+  const submitForm = handleSubmit((values) => {
+    const isPaused = listing !== null && getListingState(listing, clock.now()) === 'paused';
+    mutate((firebase) => saveListing(firebase, user, values, !isPaused), { onSuccess: closeForm });
+  });
+
+  // The form is longer than the screen, so an invalid field may be out of view.
+  const hasInvalidFields = Object.keys(formState.errors).length > 0;
+  const errorMessage = hasInvalidFields
+    ? 'Check the marked fields above.'
+    : error && getErrorMessage(error);
+
+  return { control, submitForm, isSaving: isPending, errorMessage };
+}

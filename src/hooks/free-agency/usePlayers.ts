@@ -1,0 +1,50 @@
+import type { BoardFilters } from '@fresh-sheet/domain/free-agency/boardFilters';
+import { roundToGrid } from '@fresh-sheet/domain/free-agency/grid';
+import type { Listing } from '@fresh-sheet/domain/free-agency/listing';
+import type { ListingCursor } from '@fresh-sheet/domain/free-agency/nearestListings';
+import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
+import {
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
+import { useIsScreenVisible } from '@/hooks/core/useIsScreenVisible';
+import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
+import { fetchPlayerPage, PLAYER_PAGE_SIZE, type PlayerSearch } from '@/lib/api/players';
+import { buildPrivateKey } from '@/lib/offline/queryKeys';
+import { useServices } from '@/lib/providers/ServicesProvider';
+
+function getNextCursor(page: Listing[]): ListingCursor | undefined {
+  return page.length === PLAYER_PAGE_SIZE ? page.at(-1) : undefined;
+}
+
+/** A player who changes town between two fetches can be on two pages. */
+function mergePages({ pages }: InfiniteData<Listing[]>): Listing[] {
+  return [...new Map(pages.flat().map((listing) => [listing.id, listing])).values()];
+}
+
+/** Pages through the listings near `origin`, without `uid` and the people whom they blocked. */
+export function usePlayers(
+  uid: string,
+  origin: Coordinates,
+  filters: BoardFilters,
+): UseInfiniteQueryResult<Listing[]> {
+  const { firebase } = useServices();
+  const isScreenVisible = useIsScreenVisible();
+  const blockedUserIds = useBlockedUserIds();
+  const search: PlayerSearch = {
+    // Rounded, so that a small move of the device keeps the cached pages.
+    origin: roundToGrid(origin),
+    filters,
+    excludedUserIds: [uid, ...blockedUserIds],
+  };
+
+  return useInfiniteQuery({
+    queryKey: buildPrivateKey(uid, 'players', search),
+    queryFn: ({ pageParam }) => fetchPlayerPage(firebase, search, pageParam),
+    initialPageParam: null as ListingCursor | null,
+    getNextPageParam: getNextCursor,
+    select: mergePages,
+    enabled: isScreenVisible,
+  });
+}

@@ -1,0 +1,32 @@
+import type { User } from '@fresh-sheet/domain/accounts/user';
+import type { ReactElement } from 'react';
+import { FreeAgencyGate } from '@/components/free-agency/FreeAgencyGate';
+import { FreeAgentProfile } from '@/components/free-agency/FreeAgentProfile';
+import { ListingFallback } from '@/components/free-agency/ListingFallback';
+import { OwnListing } from '@/components/free-agency/OwnListing';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useListing } from '@/hooks/free-agency/useListing';
+import type { RootScreenProps } from '@/navigation/routeTypes';
+
+export function FreeAgentScreen({ navigation, route }: RootScreenProps<'FreeAgent'>): ReactElement {
+  const query = useListing(route.params.userId);
+  const { data: listing, error, refetch } = query;
+
+  function renderContent(user: User): ReactElement {
+    if (listing === undefined) return <ListingFallback error={error} onRetry={refetch} />;
+    if (listing === null) {
+      return (
+        <EmptyState
+          icon="person-outline"
+          title="Not on the board"
+          message="This player isn't looking for games right now."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      );
+    }
+    if (listing.userId === user.id) return <OwnListing listing={listing} query={query} />;
+    return <FreeAgentProfile listing={listing} query={query} />;
+  }
+
+  return <FreeAgencyGate>{renderContent}</FreeAgencyGate>;
+}

@@ -1,0 +1,35 @@
+import type { User } from '@fresh-sheet/domain/accounts/user';
+import type { ReactElement } from 'react';
+import { FreeAgencyGate } from '@/components/free-agency/FreeAgencyGate';
+import { ListingFallback } from '@/components/free-agency/ListingFallback';
+import { ListingForm } from '@/components/free-agency/ListingForm';
+import { OwnListing } from '@/components/free-agency/OwnListing';
+import { useListing } from '@/hooks/free-agency/useListing';
+import { useOwnContactMethods } from '@/hooks/free-agency/useOwnContactMethods';
+
+export function ListingFormScreen(): ReactElement {
+  const listingQuery = useListing();
+  const contactsQuery = useOwnContactMethods();
+  const { data: listing } = listingQuery;
+  const { data: contactMethods } = contactsQuery;
+
+  function refetchQueries(): void {
+    listingQuery.refetch();
+    contactsQuery.refetch();
+  }
+
+  function renderContent(user: User): ReactElement {
+    if (listing === undefined || contactMethods === undefined) {
+      return (
+        <ListingFallback
+          error={listingQuery.error ?? contactsQuery.error}
+          onRetry={refetchQueries}
+        />
+      );
+    }
+    if (listing?.status === 'hidden') return <OwnListing listing={listing} query={listingQuery} />;
+    return <ListingForm user={user} listing={listing} contactMethods={contactMethods} />;
+  }
+
+  return <FreeAgencyGate>{renderContent}</FreeAgencyGate>;
+}
