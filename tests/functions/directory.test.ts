@@ -82,15 +82,24 @@ describe('rebuildDirectoryShards', () => {
 });
 
 describe('syncDirectoryRink', () => {
-  it('updates an edited rink and keeps its star average', async () => {
+  it('updates an edited rink', async () => {
     await writeRink('r1');
-    await db.doc('rinkSummaries/r1').set({ id: 'r1', starCounts: STAR_COUNTS });
     await rebuildDirectoryShards(db, NOW);
     await writeRink('r1', { name: 'Renamed Rink' });
 
     await syncDirectoryRink(db, 'r1', NOW);
 
-    expect(await readListedRinks()).toMatchObject([{ name: 'Renamed Rink', averageRating: 4.3 }]);
+    expect(await readListedRinks()).toMatchObject([{ name: 'Renamed Rink' }]);
+  });
+
+  it('takes the current star average from the summary', async () => {
+    await writeRink('r1');
+    await rebuildDirectoryShards(db, NOW);
+    await db.doc('rinkSummaries/r1').set({ id: 'r1', starCounts: STAR_COUNTS });
+
+    await syncDirectoryRink(db, 'r1', NOW);
+
+    expect(await readListedRinks()).toMatchObject([{ averageRating: 4.3 }]);
   });
 
   it('removes a hidden rink', async () => {

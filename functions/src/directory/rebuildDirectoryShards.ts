@@ -3,10 +3,10 @@ import {
   buildDirectoryRink,
   type DirectoryRink,
 } from '@fresh-sheet/domain/directory/directoryRink';
-import { getAverageRating, starCountsSchema } from '@fresh-sheet/domain/reviews/starCounts';
 import type { Firestore } from 'firebase-admin/firestore';
 import { buildShards } from './buildShards';
 import { parseActiveRink } from './parseActiveRink';
+import { parseAverageRating } from './parseAverageRating';
 import { replaceShards } from './replaceShards';
 
 interface RebuildResult {
@@ -17,12 +17,7 @@ interface RebuildResult {
 
 async function readAverageRatings(db: Firestore): Promise<Map<string, number | null>> {
   const summaries = await db.collection(COLLECTIONS.rinkSummaries).select('starCounts').get();
-  return new Map(
-    summaries.docs.map((summary) => {
-      const starCounts = starCountsSchema.safeParse(summary.get('starCounts')).data;
-      return [summary.id, starCounts ? getAverageRating(starCounts) : null];
-    }),
-  );
+  return new Map(summaries.docs.map((summary) => [summary.id, parseAverageRating(summary)]));
 }
 
 async function readDirectoryRinks(db: Firestore): Promise<DirectoryRink[]> {

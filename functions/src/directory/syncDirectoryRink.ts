@@ -7,6 +7,7 @@ import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { buildShards, getShardPath, ROOT_SHARD_ID } from './buildShards';
 import { isBulkWrite } from './bulkWrite';
 import { parseActiveRink } from './parseActiveRink';
+import { parseAverageRating } from './parseAverageRating';
 import { replaceShards, type ShardReplacement } from './replaceShards';
 
 /** Returns true when a write to a rink changed its directory row. It reads no document. */
@@ -24,19 +25,19 @@ async function planRinkUpdate(
   shardIds: string[],
 ): Promise<ShardReplacement> {
   const shardId = shardIds.find((id) => getShardPath(rinkId).startsWith(id)) ?? ROOT_SHARD_ID;
-  const [shardSnapshot, rinkSnapshot] = await Promise.all([
+  const [shardSnapshot, rinkSnapshot, summarySnapshot] = await Promise.all([
     db.collection(COLLECTIONS.directoryShards).doc(shardId).get(),
     db.collection(COLLECTIONS.rinks).doc(rinkId).get(),
+    db.collection(COLLECTIONS.rinkSummaries).doc(rinkId).get(),
   ]);
   const shard = directoryShardSchema.safeParse(shardSnapshot.data()).data;
   // Overwriting an unreadable shard would drop its other rinks. The next rebuild replaces it.
   if (shardSnapshot.exists && !shard) return { oldShards: [], newShards: [] };
 
   const listedRinks = shard ? decodeShardPayload(shard.payload) : [];
-  const averageRating = listedRinks.find(({ id }) => id === rinkId)?.averageRating ?? null;
   const updatedRinks = listedRinks.filter(({ id }) => id !== rinkId);
   const rink = parseActiveRink(rinkSnapshot);
-  if (rink) updatedRinks.push(buildDirectoryRink(rink, averageRating));
+  if (rink) updatedRinks.push(buildDirectoryRink(rink, parseAverageRating(summarySnapshot)));
   return { oldShards: [shardSnapshot], newShards: buildShards(updatedRinks, shardId) };
 }
 
