@@ -80,11 +80,11 @@ describe('the favorite heart', () => {
     expect(await screen.findByRole('button', { name: REMOVE_LABEL })).toBeOnTheScreen();
   });
 
-  it('rolls back with a message when the write is refused', async () => {
+  it('rolls back with a message when the write fails', async () => {
     await storeFavorite();
     await renderApp({ path: `rinks/${rink.id}`, user });
     await screen.findByRole('button', { name: REMOVE_LABEL });
-    await db.doc(`users/${user.id}`).update({ status: 'suspended' });
+    jest.spyOn(favoritesApi, 'deleteFavorite').mockRejectedValueOnce(new Error('timed out'));
 
     await pressButton(REMOVE_LABEL);
 

@@ -1,3 +1,4 @@
+import { getPhotoId } from '@fresh-sheet/domain/photos/photoUrl';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,18 +10,20 @@ import { StatusBarScrim } from '@/components/ui/StatusBarScrim';
 import { Touchable } from '@/components/ui/Touchable';
 import { OVERLAY_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
+import { useFlagMenuAction } from '@/hooks/moderation/useFlagMenuAction';
 import { ColorSchemeProvider } from '@/lib/providers/ThemeProvider';
 
 /** The visible photo and one on each side. The others are not downloaded until swiped to. */
 const RENDERED_PAGE_COUNT = 3;
 
 interface PhotoCarouselProps {
-  rink: Pick<Rink, 'id' | 'name' | 'photoUrls'>;
+  rink: Pick<Rink, 'name' | 'photoUrls'>;
 }
 
 /** Fills its parent with a rink's photos. A tap opens them full screen. */
 export function PhotoCarousel({ rink }: PhotoCarouselProps): ReactElement {
   const { width } = useWindowDimensions();
+  const buildFlagAction = useFlagMenuAction();
   const [height, setHeight] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
@@ -68,6 +71,9 @@ export function PhotoCarousel({ rink }: PhotoCarouselProps): ReactElement {
           title={rink.name}
           photoUrls={rink.photoUrls}
           initialIndex={viewerIndex}
+          getMenuActions={(photoUrl) => [
+            buildFlagAction({ kind: 'photo', id: getPhotoId(photoUrl) }),
+          ]}
           onClose={() => setViewerIndex(null)}
         />
       )}

@@ -5,7 +5,7 @@ import { RinkArt } from '@/components/ui/RinkArt';
 import { PhotoCarousel } from './PhotoCarousel';
 
 interface RinkHeroProps {
-  rink: Pick<Rink, 'id' | 'name' | 'surface' | 'setting' | 'photoUrls'>;
+  rink: Pick<Rink, 'name' | 'surface' | 'setting' | 'photoUrls'>;
 }
 
 /** The art lies under the photos, so it also shows while a photo loads or cannot be loaded. */

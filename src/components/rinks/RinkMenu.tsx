@@ -21,6 +21,13 @@ export function RinkMenu({ rink }: { rink: RinkDetail }): ReactElement {
     });
   }
 
+  function openProblemForm(): void {
+    requireSignIn({
+      description: `ask what's wrong with the listing for ${rink.name}`,
+      run: () => navigation.navigate('ReportProblem', { rinkId: rink.id }),
+    });
+  }
+
   return (
     <Section title="More">
       <RowGroup>
@@ -34,6 +41,12 @@ export function RinkMenu({ rink }: { rink: RinkDetail }): ReactElement {
               : 'Work here? Manage its hours, photos and schedule for free.'
           }
           onPress={openClaim}
+        />
+        <ListRow
+          icon="flag-outline"
+          label="Report a problem"
+          description="Wrong details, closed for good or a duplicate"
+          onPress={openProblemForm}
         />
       </RowGroup>
     </Section>

@@ -1,6 +1,7 @@
 import type { Favorite } from '@fresh-sheet/domain/favorites/favorite';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
+import { usePushExplanation } from '@/hooks/notifications/usePushExplanation';
 import { createFavorite, deleteFavorite } from '@/lib/api/favorites';
 import { playTapHaptic } from '@/lib/device/haptics';
 import { useServices } from '@/lib/providers/ServicesProvider';
@@ -20,6 +21,7 @@ interface ToggleChange {
 export function useFavoriteToggle(rink: Pick<Rink, 'id' | 'name'>): FavoriteToggle {
   const { firebase, clock } = useServices();
   const requireSignIn = useRequireSignIn();
+  const explainPush = usePushExplanation();
   const isStored = useFavorite(rink.id) !== null;
   const mutation = useFavoriteMutation(rink.id, writeFavorite);
   const isFavorite = mutation.isPending ? mutation.variables.isFavorite : isStored;
@@ -43,6 +45,7 @@ export function useFavoriteToggle(rink: Pick<Rink, 'id' | 'name'>): FavoriteTogg
       createdAt: clock.now(),
     };
     await createFavorite(firebase, favorite);
+    explainPush('favorite');
     return favorite;
   }
 

@@ -5,21 +5,12 @@ import {
   getFavoriteId,
   MAX_FAVORITE_COUNT,
 } from '@fresh-sheet/domain/favorites/favorite';
-import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
-import {
-  type DocumentReference,
-  doc,
-  runTransaction,
-  serverTimestamp,
-  type Transaction,
-} from 'firebase/firestore';
+import { type DocumentReference, doc, serverTimestamp } from 'firebase/firestore';
 import { buildPrivateKey } from '@/lib/offline/queryKeys';
-import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
+import { commitWrite } from './commitWrite';
 import type { FirebaseClient } from './firebaseClient';
 import { createListSource, type LiveSource } from './liveSource';
 import { buildOwnerQuery } from './ownerQuery';
-
-const WRITE_TIMEOUT_MS = 8 * SECOND_MS;
 
 export function createFavoritesSource(
   firebase: FirebaseClient,
@@ -32,35 +23,26 @@ export function createFavoritesSource(
   );
 }
 
-/**
- * A transaction fails on a dead connection. A plain write would wait in the SDK's queue and be
- * applied later, after the user was told that it had failed.
- */
-async function commitWrite(
+function getFavoriteReference(
   { firestore }: FirebaseClient,
   { userId, rinkId }: Favorite,
-  write: (transaction: Transaction, reference: DocumentReference) => void,
-): Promise<void> {
-  const reference = doc(firestore, COLLECTIONS.favorites, getFavoriteId(userId, rinkId));
-  const commit = runTransaction(firestore, async (transaction) => write(transaction, reference), {
-    maxAttempts: 1,
-  });
-  await rejectAfterTimeout(commit, WRITE_TIMEOUT_MS);
+): DocumentReference {
+  return doc(firestore, COLLECTIONS.favorites, getFavoriteId(userId, rinkId));
 }
 
 export function createFavorite(firebase: FirebaseClient, favorite: Favorite): Promise<void> {
-  return commitWrite(firebase, favorite, (transaction, reference) =>
-    transaction.set(reference, { ...favorite, createdAt: serverTimestamp() }),
-  );
+  const reference = getFavoriteReference(firebase, favorite);
+  const fields = { ...favorite, createdAt: serverTimestamp() };
+  return commitWrite(firebase, (transaction) => transaction.set(reference, fields));
 }
 
 export function updateFavorite(firebase: FirebaseClient, favorite: Favorite): Promise<void> {
-  const { notify, sessionTypes } = favorite;
-  return commitWrite(firebase, favorite, (transaction, reference) =>
-    transaction.update(reference, { notify, sessionTypes }),
-  );
+  const reference = getFavoriteReference(firebase, favorite);
+  const fields = { notify: favorite.notify, sessionTypes: favorite.sessionTypes };
+  return commitWrite(firebase, (transaction) => transaction.update(reference, fields));
 }
 
 export function deleteFavorite(firebase: FirebaseClient, favorite: Favorite): Promise<void> {
-  return commitWrite(firebase, favorite, (transaction, reference) => transaction.delete(reference));
+  const reference = getFavoriteReference(firebase, favorite);
+  return commitWrite(firebase, (transaction) => transaction.delete(reference));
 }
