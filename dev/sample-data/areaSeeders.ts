@@ -2,7 +2,9 @@ import type { ServerContext } from '@fresh-sheet/functions/core/serverContext';
 import type { Sample } from './sample';
 import { seedClaims } from './seedClaims';
 import { seedFavorites } from './seedFavorites';
+import { seedListings } from './seedListings';
 import { seedMetrics } from './seedMetrics';
+import { seedNotes } from './seedNotes';
 import { seedNotifications } from './seedNotifications';
 import { seedReports } from './seedReports';
 import { seedReviews } from './seedReviews';
@@ -23,4 +25,6 @@ export const AREA_SEEDERS: AreaSeeder[] = [
   seedMetrics,
   seedSchedules,
   seedNotifications,
+  seedListings,
+  seedNotes,
 ];
