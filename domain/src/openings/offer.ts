@@ -28,7 +28,12 @@ export function getParticipantId(openingId: string, userId: string): string {
   return `${openingId}_${userId}`;
 }
 
+export function isActiveOffer({ status }: Offer): boolean {
+  return status === 'pending' || status === 'confirmed';
+}
+
 /** The two parties can reach each other from the confirmation until a day after the start. */
 export function canExchangeContacts({ status, game }: Offer, now: number): boolean {
-  return status === 'confirmed' && game.status !== 'cancelled' && now < game.startsAt + DAY_MS;
+  if (game.isHidden || game.status === 'cancelled') return false;
+  return status === 'confirmed' && now < game.startsAt + DAY_MS;
 }

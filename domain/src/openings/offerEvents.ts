@@ -1,4 +1,4 @@
-import type { Offer } from './offer';
+import { isActiveOffer, type Offer } from './offer';
 import type { Game } from './opening';
 
 export type OfferEvent =
@@ -10,7 +10,8 @@ export type OfferEvent =
   | 'game_filled'
   | 'game_reopened'
   | 'game_changed'
-  | 'game_cancelled';
+  | 'game_cancelled'
+  | 'game_hidden';
 
 const ANNOUNCED_FIELDS: { field: keyof Game; label: string }[] = [
   { field: 'startsAt', label: 'time' },
@@ -37,7 +38,8 @@ function getStatusEvent(before: Offer | null, after: Offer): OfferEvent {
 /** Returns what one write to an offer means to its parties. `before` is null for a new offer. */
 export function getOfferEvent(before: Offer | null, after: Offer): OfferEvent | null {
   if (before?.status !== after.status) return getStatusEvent(before, after);
-  if (after.status === 'declined' || after.status === 'withdrawn') return null;
+  if (!isActiveOffer(after) || before.game.status === 'cancelled') return null;
+  if (after.game.isHidden) return before.game.isHidden ? null : 'game_hidden';
 
   const newGameStatus = before.game.status === after.game.status ? null : after.game.status;
   if (newGameStatus === 'cancelled') return 'game_cancelled';

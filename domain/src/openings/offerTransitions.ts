@@ -1,5 +1,5 @@
 import type { Refusal } from '../refusals/refusal';
-import { getParticipantId, type Offer } from './offer';
+import { getParticipantId, isActiveOffer, type Offer } from './offer';
 import type { Opening } from './opening';
 import {
   buildOpeningState,
@@ -82,8 +82,8 @@ export function applyOfferEnd(
   endStatus: 'declined' | 'withdrawn',
   now: number,
 ): TransitionResult {
-  const status = findOffer(state, playerId)?.status;
-  if (status !== 'pending' && status !== 'confirmed') return state;
+  const offer = findOffer(state, playerId);
+  if (!offer || !isActiveOffer(offer)) return state;
   return getClosedRefusal(state.opening, now) ?? setOfferStatus(state, playerId, endStatus);
 }
 

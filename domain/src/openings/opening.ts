@@ -5,7 +5,11 @@ import { positionSchema } from '../free-agency/position';
 import { skillSchema } from '../free-agency/skill';
 import { coordinatesSchema } from '../geo/coordinates';
 import { townNameSchema } from '../geo/town';
+import { MINUTE_MS } from '../time/durations';
 import { timeZoneSchema } from '../time/zonedTime';
+
+/** An opening has no end time, so calendars and lists assume this length. */
+export const GAME_DURATION_MS = 90 * MINUTE_MS;
 
 const openingStatusSchema = z.enum(['open', 'filled', 'expired', 'cancelled']);
 export type OpeningStatus = z.infer<typeof openingStatusSchema>;
@@ -22,6 +26,7 @@ export const gameSchema = z.object({
   cost: z.string().nullable(),
   note: z.string().nullable(),
   status: openingStatusSchema,
+  isHidden: z.boolean(),
 });
 export type Game = z.infer<typeof gameSchema>;
 
@@ -39,7 +44,6 @@ export const openingSchema = gameSchema.extend({
   filledCount: z.number().int(),
   /** Null until matching has run for the current rink, time, position and skill. */
   notifiedCount: z.number().int().nullable(),
-  isHidden: z.boolean(),
   createdAt: epochMsSchema,
 });
 export type Opening = z.infer<typeof openingSchema>;

@@ -57,3 +57,8 @@ export function formatShareText(opening: Opening, url: string): string {
   ];
   return lines.filter(Boolean).join('\n');
 }
+
+/** Formats the title of a game that needs nobody, or in which the reader plays: "Goalie spot". */
+export function formatSpotTitle({ position }: Game): string {
+  return `${POSITION_LABELS[position]} spot`;
+}

@@ -10,39 +10,51 @@ import {
   offerSchema,
 } from '@fresh-sheet/domain/openings/offer';
 import { openingSchema } from '@fresh-sheet/domain/openings/opening';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { readDocument } from '../core/documents';
+import { getOfferReference, getOpeningReference } from './openingStore';
 
-/** `openingContacts/{openingId}_{userId}` holds `userId` and the methods given for that game. */
-export function getContactReference(
-  db: Firestore,
-  openingId: string,
-  userId: string,
-): DocumentReference {
+/** The poster of an opening, or a player who has made an offer for it. */
+interface Participant {
+  openingId: string;
+  userId: string;
+}
+
+function getContactReference(db: Firestore, { openingId, userId }: Participant): DocumentReference {
   return db.collection(COLLECTIONS.openingContacts).doc(getParticipantId(openingId, userId));
 }
 
-/** Returns null unless `callerUid` and `userId` are the poster and a confirmed player of the game. */
+/** Stores the methods that `participant` gave for this game only. Null removes them. */
+export function writeGameContactMethods(
+  db: Firestore,
+  transaction: Transaction,
+  participant: Participant,
+  contactMethods: ContactMethods | null,
+): void {
+  const reference = getContactReference(db, participant);
+  if (contactMethods) transaction.set(reference, { ...participant, ...contactMethods });
+  else transaction.delete(reference);
+}
+
+/** Returns null unless the caller and `target` are the poster and a confirmed player of the game. */
 export async function readGameContactMethods(
   db: Firestore,
   callerUid: string,
-  { openingId, userId }: { openingId: string; userId: string },
+  target: Participant,
   now: number,
 ): Promise<ContactMethods | null> {
-  const openingReference = db.collection(COLLECTIONS.benchOpenings).doc(openingId);
-  const opening = await readDocument(openingReference, openingSchema);
+  const { openingId, userId } = target;
+  const opening = await readDocument(getOpeningReference(db, openingId), openingSchema);
   if (!opening || opening.isHidden || ![callerUid, userId].includes(opening.userId)) return null;
 
-  const offerId = getParticipantId(openingId, opening.userId === callerUid ? userId : callerUid);
-  const offer = await readDocument(
-    db.collection(COLLECTIONS.openingOffers).doc(offerId),
-    offerSchema,
-  );
+  const playerId = opening.userId === callerUid ? userId : callerUid;
+  const offerReference = getOfferReference(db, getParticipantId(openingId, playerId));
+  const offer = await readDocument(offerReference, offerSchema);
   if (!offer || !canExchangeContacts(offer, now)) return null;
 
   const listingContactReference = db.collection(COLLECTIONS.freeAgentContacts).doc(userId);
   return (
-    (await readDocument(getContactReference(db, openingId, userId), contactMethodsSchema)) ??
+    (await readDocument(getContactReference(db, target), contactMethodsSchema)) ??
     (await readDocument(listingContactReference, contactMethodsSchema)) ??
     NOTE_ONLY_CONTACT_METHODS
   );

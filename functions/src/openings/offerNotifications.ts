@@ -1,0 +1,64 @@
+import { POSITION_LABELS } from '@fresh-sheet/domain/free-agency/position';
+import { SKILL_LABELS } from '@fresh-sheet/domain/free-agency/skill';
+import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
+import type { Offer } from '@fresh-sheet/domain/openings/offer';
+import {
+  getOfferEvent,
+  listGameChanges,
+  type OfferEvent,
+} from '@fresh-sheet/domain/openings/offerEvents';
+import { formatGameStart, formatGameSummary } from '@fresh-sheet/domain/openings/openingFormat';
+import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
+import type { AddressedNotification } from '../notifications/notificationRequest';
+
+export const GAME_CANCELLED_TITLE = 'Game cancelled';
+
+function getTitle(event: OfferEvent, before: Offer | null, { playerName, game }: Offer): string {
+  const changes = before ? listGameChanges(before.game, game) : [];
+  const titles: Record<OfferEvent, string> = {
+    offered: `${playerName} can play`,
+    withdrawn: `${playerName} can no longer play`,
+    confirmed: "You're confirmed",
+    declined: "The team doesn't need you this time",
+    removed: "You're no longer in this game",
+    game_filled: 'This game is full',
+    game_reopened: 'A spot opened up',
+    game_changed: `Game updated: new ${changes.join(', ')}`,
+    game_cancelled: GAME_CANCELLED_TITLE,
+    game_hidden: 'A moderator removed this game',
+  };
+  return titles[event];
+}
+
+function getBody(event: OfferEvent, { position, skill, game }: Offer): string {
+  if (event === 'offered') {
+    return joinDetails(POSITION_LABELS[position], SKILL_LABELS[skill], formatGameStart(game));
+  }
+  // The team name may be the reason why the opening is hidden.
+  return game.isHidden
+    ? joinDetails(formatGameStart(game), game.rinkName)
+    : formatGameSummary(game);
+}
+
+/** Returns what to tell the other party about a write to an offer, or null if nothing. */
+export function buildOfferNotification(
+  before: Offer | null,
+  after: Offer,
+): Omit<AddressedNotification, 'key'> | null {
+  const event = getOfferEvent(before, after);
+  if (!event) return null;
+
+  const { openingId, posterId, playerId, game } = after;
+  const content = {
+    title: getTitle(event, before, after),
+    body: getBody(event, after),
+    path: buildAppPath('opening', openingId),
+    // Hiding deletes the entries that name this source, and the notice of it must remain.
+    source: game.isHidden ? undefined : ({ kind: 'opening', id: openingId } as const),
+    collapseKey: after.id,
+    pushExpiresAt: game.startsAt,
+  };
+  return event === 'offered' || event === 'withdrawn'
+    ? { ...content, kind: 'opening_offer', userId: posterId, actorId: playerId }
+    : { ...content, kind: 'game_update', userId: playerId, actorId: posterId };
+}
