@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { RinkOpeningsSection } from '@/components/openings/RinkOpeningsSection';
 import { IceNowSection } from '@/components/reports/IceNowSection';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
 import { NextSessionsSection } from '@/components/schedules/NextSessionsSection';
@@ -48,6 +49,7 @@ export function RinkDetailContent({ rink, rinkQuery }: RinkDetailContentProps): 
         <>
           <IceNowSection rink={rink} />
           <NextSessionsSection rink={rink} />
+          <RinkOpeningsSection rink={rink} />
         </>
       ) : (
         <Banner

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { CardList } from '@/components/ui/CardList';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { SPACING } from '@/constants/spacing';
+import type { GameHistory } from '@/hooks/openings/useGameHistory';
+
+interface GameHistoryListProps<Item> {
+  /** A plural noun for the offline label. */
+  subject: string;
+  history: GameHistory<Item>;
+  renderCard: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  /** Stays fixed below a list that is not empty. */
+  footer?: ReactNode;
+}
+
+function buildSectionRows<Item>(heading: string, items: Item[]): (string | Item)[] {
+  return items.length > 0 ? [heading, ...items] : [];
+}
+
+export function GameHistoryList<Item extends { id: string }>({
+  subject,
+  history: { query, upcomingItems, pastItems, loadNextPage },
+  renderCard,
+  emptyState,
+  footer,
+}: GameHistoryListProps<Item>): ReactElement {
+  const rows = [
+    ...buildSectionRows('Upcoming', upcomingItems),
+    ...buildSectionRows('Past', pastItems),
+  ];
+
+  function renderRow(row: string | Item): ReactElement {
+    if (typeof row !== 'string') return renderCard(row);
+    return (
+      <AppText role="heading" variant="label" color="foregroundMuted" style={styles.heading}>
+        {row}
+      </AppText>
+    );
+  }
+
+  if (!query.data && query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (!query.data) return <ListSkeleton leadingShape="control" />;
+  if (rows.length === 0) {
+    return (
+      <ScrollScreen onRefresh={query.refetch}>
+        <OfflineBanner subject={subject} query={query} />
+        {emptyState}
+      </ScrollScreen>
+    );
+  }
+  return (
+    <>
+      <CardList
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        getItemType={(row) => typeof row}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={
+          <OfflineBanner subject={subject} query={query} style={styles.banner} />
+        }
+        onEndReached={loadNextPage}
+        onRefresh={query.refetch}
+      />
+      {footer}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.sm },
+  banner: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,94 @@
+import { canExchangeContacts, isActiveOffer } from '@fresh-sheet/domain/openings/offer';
+import { getOpeningStatus, isUpcoming } from '@fresh-sheet/domain/openings/opening';
+import { formatRelativeTime } from '@fresh-sheet/domain/time/timeFormat';
+import type { ReactElement } from 'react';
+import { GameContactButtons } from '@/components/free-agency/GameContactButtons';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { Section } from '@/components/ui/Section';
+import { useNow } from '@/hooks/core/useNow';
+import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
+import { useBrowseOpenings } from '@/hooks/openings/useBrowseOpenings';
+import { GameDetailsSection } from './GameDetailsSection';
+import { OfferButton } from './OfferButton';
+import { OpeningHero } from './OpeningHero';
+import type { OpeningViewProps } from './openingViewProps';
+import { PersonSummary } from './PersonSummary';
+import { PlayerBanner } from './PlayerBanner';
+import { PlayerHeader } from './PlayerHeader';
+import { WithdrawButton } from './WithdrawButton';
+
+export function PlayerView({
+  opening,
+  offers: [offer],
+  offlineBanner,
+  onRefresh,
+}: OpeningViewProps): ReactElement {
+  const now = useNow();
+  const browseAction = useBrowseOpenings();
+  const isPosterBlocked = useBlockedUserIds().has(opening.userId);
+  const canWithdraw = offer !== undefined && isActiveOffer(offer) && isUpcoming(opening, now);
+  const canContactPoster = offer !== undefined && canExchangeContacts(offer, now);
+  const isAvailable = getOpeningStatus(opening, now) === 'open' && offer?.status !== 'declined';
+
+  function renderAction(): ReactElement {
+    if (canWithdraw) return <WithdrawButton offer={offer} />;
+    return isAvailable ? <OfferButton opening={opening} /> : <Button {...browseAction} />;
+  }
+
+  if (isPosterBlocked && !canWithdraw) {
+    return (
+      <ScrollScreen>
+        <PlayerHeader opening={opening} />
+        <EmptyState
+          icon="ban-outline"
+          title="You blocked this person"
+          message="Their openings are hidden from you."
+          action={browseAction}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  const posterSection = (
+    <Section title="Team contact">
+      <Card>
+        <PersonSummary
+          name={opening.posterName}
+          details={`Posted ${formatRelativeTime(opening.createdAt, now)}`}
+        />
+        {canContactPoster && (
+          <GameContactButtons
+            userId={opening.userId}
+            userName={opening.posterName}
+            openingId={opening.id}
+          />
+        )}
+        {isAvailable && !canContactPoster && (
+          <AppText variant="secondary" color="foregroundMuted">
+            You can reach each other once you're confirmed.
+          </AppText>
+        )}
+      </Card>
+    </Section>
+  );
+
+  return (
+    <ScrollScreen footer={<ActionBar>{renderAction()}</ActionBar>} onRefresh={onRefresh}>
+      <PlayerHeader opening={opening} />
+      {offlineBanner}
+      <OpeningHero
+        opening={opening}
+        viewer={offer?.status === 'confirmed' ? 'confirmedPlayer' : 'other'}
+      />
+      <PlayerBanner opening={opening} offer={offer} />
+      {canContactPoster && posterSection}
+      <GameDetailsSection opening={opening} />
+      {!canContactPoster && posterSection}
+    </ScrollScreen>
+  );
+}

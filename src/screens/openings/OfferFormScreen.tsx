@@ -1,0 +1,103 @@
+import { NOTE_ONLY_CONTACT_METHODS } from '@fresh-sheet/domain/free-agency/contactMethods';
+import type { Opening } from '@fresh-sheet/domain/openings/opening';
+import {
+  offerFormSchema,
+  submitOfferContract,
+} from '@fresh-sheet/domain/openings/openingContracts';
+import { formatGameStart } from '@fresh-sheet/domain/openings/openingFormat';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { AgeField } from '@/components/free-agency/AgeField';
+import { ContactMethodsField } from '@/components/free-agency/ContactMethodsField';
+import { SkillField } from '@/components/free-agency/SkillField';
+import { OpeningLoader } from '@/components/openings/OpeningLoader';
+import { PositionField } from '@/components/openings/PositionField';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useCallable } from '@/hooks/core/useCallable';
+import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
+import { useToast } from '@/hooks/core/useToast';
+import { playSuccessHaptic } from '@/lib/device/haptics';
+import { getFormErrorMessage } from '@/lib/getFormErrorMessage';
+import type { RootScreenProps } from '@/navigation/routeTypes';
+
+interface OfferFormProps {
+  opening: Opening;
+}
+
+function OfferForm({ opening }: OfferFormProps): ReactElement {
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const { mutate, error, isPending } = useCallable(submitOfferContract);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(offerFormSchema),
+    defaultValues: {
+      position: opening.position,
+      skill: undefined,
+      contactMethods: NOTE_ONLY_CONTACT_METHODS,
+      isAdult: false,
+    },
+  });
+  const { errors, isDirty } = formState;
+  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { field: position } = useController({ control, name: 'position' });
+  const { field: skill } = useController({ control, name: 'skill' });
+  const { field: contactMethods } = useController({ control, name: 'contactMethods' });
+  const { field: isAdult } = useController({ control, name: 'isAdult' });
+
+  function closeForm(): void {
+    playSuccessHaptic();
+    showToast('Offer sent');
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const submitForm = handleSubmit((values) =>
+    mutate({ ...values, openingId: opening.id }, { onSuccess: closeForm }),
+  );
+
+  return (
+    <FormScreen
+      footer={
+        <ActionBar errorMessage={getFormErrorMessage(errors, error)}>
+          <Button label="Send offer" isLoading={isPending} onPress={submitForm} />
+        </ActionBar>
+      }
+    >
+      <ScreenHeader title="I can play" subtitle={formatGameStart(opening)} />
+      <AppText color="foregroundMuted">
+        {opening.posterName} will see your name, position and skill level.
+      </AppText>
+      <PositionField value={position.value} onChange={position.onChange} />
+      <SkillField
+        value={skill.value}
+        onChange={skill.onChange}
+        errorMessage={errors.skill?.message}
+      />
+      <ContactMethodsField
+        hint="Shared only if you're confirmed, and only for this game."
+        value={contactMethods.value}
+        onChange={contactMethods.onChange}
+        errors={errors.contactMethods}
+      />
+      <AgeField
+        value={isAdult.value}
+        onChange={isAdult.onChange}
+        errorMessage={errors.isAdult?.message}
+      />
+    </FormScreen>
+  );
+}
+
+export function OfferFormScreen({ route }: RootScreenProps<'OfferForm'>): ReactElement {
+  return (
+    <OpeningLoader openingId={route.params.openingId}>
+      {(opening) => <OfferForm opening={opening} />}
+    </OpeningLoader>
+  );
+}
