@@ -6,6 +6,7 @@ import { seedListings } from './seedListings';
 import { seedMetrics } from './seedMetrics';
 import { seedNotes } from './seedNotes';
 import { seedNotifications } from './seedNotifications';
+import { seedOpenings } from './seedOpenings';
 import { seedReports } from './seedReports';
 import { seedReviews } from './seedReviews';
 import { seedRewards } from './seedRewards';
@@ -27,4 +28,5 @@ export const AREA_SEEDERS: AreaSeeder[] = [
   seedNotifications,
   seedListings,
   seedNotes,
+  seedOpenings,
 ];
