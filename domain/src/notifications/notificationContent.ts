@@ -64,7 +64,7 @@ export function buildReviewContent(rink: NamedRink, stars: Stars): NotificationC
     kind: 'manager_review',
     title: rink.name,
     body: `Your rink has a new ${stars}-star review.`,
-    path: buildAppPath('managerDashboard', rink.id),
+    path: `${buildAppPath('managerDashboard', rink.id)}?tab=reviews`,
   };
 }
 

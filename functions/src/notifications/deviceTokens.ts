@@ -3,6 +3,7 @@ import type { CallableRequest } from '@fresh-sheet/domain/callableContract';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { documentIdSchema } from '@fresh-sheet/domain/fields/documentId';
 import { epochMsSchema } from '@fresh-sheet/domain/fields/timestamps';
+import { splitIntoChunks } from '@fresh-sheet/domain/lists/splitIntoChunks';
 import type { unregisterDeviceContract } from '@fresh-sheet/domain/notifications/notificationContracts';
 import {
   type PushRegistration,
@@ -15,7 +16,6 @@ import type { PublicCaller } from '../core/callables';
 import { createKeyedHash } from '../core/keyedHash';
 import { parseValidDocuments } from '../core/parseValidDocuments';
 import type { ServerContext } from '../core/serverContext';
-import { splitIntoChunks } from '../core/splitIntoChunks';
 
 const MAX_DEVICES_PER_USER = 10;
 const MAX_IN_FILTER_VALUE_COUNT = 30;

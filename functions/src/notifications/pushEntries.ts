@@ -31,15 +31,20 @@ function buildPushMessage(entry: StoredEntry): PushMessage {
   };
 }
 
+async function rejectAfter(timeoutMs: number): Promise<never> {
+  await resolveAfter(timeoutMs, null, { ref: false });
+  throw new Error(`timed out after ${timeoutMs} ms`);
+}
+
 async function attemptPush(
   pushSender: PushSender,
   { id: deviceId, platform, token, isSandbox }: DeviceToken,
   message: PushMessage,
-  timeout: Promise<'failed'>,
+  timeoutMs: number,
 ): Promise<PushAttempt> {
   try {
     const response = pushSender.send({ platform, token, isSandbox }, message);
-    return { deviceId, result: await Promise.race([response, timeout]) };
+    return { deviceId, result: await Promise.race([response, rejectAfter(timeoutMs)]) };
   } catch (error) {
     logWarning(`push to deviceId "${deviceId}" failed and will be retried: ${error}`);
     return { deviceId, result: 'failed' };
@@ -59,7 +64,6 @@ export async function pushEntries(
 
   const userIds = entries.map(({ userId }) => userId);
   const devices = await readDeviceTokens(db, userIds);
-  const timeout = resolveAfter(timeoutMs, 'failed' as const, { ref: false });
   const batch = db.batch();
 
   async function pushEntry(entry: StoredEntry): Promise<void> {
@@ -67,7 +71,7 @@ export async function pushEntries(
     const attempts = await Promise.all(
       devices
         .filter(({ id, userId }) => userId === entry.userId && !entry.settledDeviceIds.includes(id))
-        .map((device) => attemptPush(pushSender, device, message, timeout)),
+        .map((device) => attemptPush(pushSender, device, message, timeoutMs)),
     );
     const settledIds = attempts
       .filter(({ result }) => result !== 'failed')

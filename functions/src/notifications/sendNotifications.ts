@@ -1,7 +1,7 @@
+import { splitIntoChunks } from '@fresh-sheet/domain/lists/splitIntoChunks';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import { warn as logWarning } from 'firebase-functions/logger';
 import type { ServerContext } from '../core/serverContext';
-import { splitIntoChunks } from '../core/splitIntoChunks';
 import { filterAllowedNotifications } from './allowedNotifications';
 import { writeInboxEntries } from './inboxEntries';
 import type { AddressedNotification, NotificationRequest } from './notificationRequest';

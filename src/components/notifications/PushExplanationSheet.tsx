@@ -44,6 +44,13 @@ const EXPLANATIONS: Record<PushReason, Explanation> = {
       { kind: 'game_update', title: 'Changes', body: 'If a player drops out' },
     ],
   },
+  offer: {
+    title: "Know when you're in",
+    benefits: [
+      { kind: 'game_update', title: 'The answer', body: 'When the team confirms you' },
+      { kind: 'direct_message', title: 'Notes', body: 'When the team writes' },
+    ],
+  },
 };
 
 /** Says what push is for before the system asks, because iOS shows its prompt only once. */

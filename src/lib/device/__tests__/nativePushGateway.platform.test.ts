@@ -1,0 +1,149 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { createNativePushGateway } from '../nativePushGateway';
+
+// The package requires its native module on import under the Android preset.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-token' })),
+  unregisterForNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
+jest.mock('expo-application', () => ({
+  getIosPushNotificationServiceEnvironmentAsync: async () => 'development',
+}));
+
+const notificationsMock =
+  jest.requireMock<Record<keyof typeof Notifications, jest.Mock>>('expo-notifications');
+
+const PUSH_DATA = { notificationId: 'n1', kind: 'ice_report', path: 'rinks/r1/reports' };
+
+function buildResponse(date: number, data: object = PUSH_DATA): object {
+  return { notification: { date, request: { identifier: 'collapse-1', content: { data } } } };
+}
+
+function subscribeToPushes(): jest.Mock {
+  const handler = jest.fn();
+  createNativePushGateway().onReceive(handler);
+  return handler;
+}
+
+function emitTap(response: object): void {
+  const [listener] = notificationsMock.addNotificationResponseReceivedListener.mock.lastCall;
+  listener(response);
+}
+
+afterEach(() => {
+  jest.clearAllMocks();
+  jest.useRealTimers();
+});
+
+describe('register', () => {
+  it("returns the platform's own token", async () => {
+    expect(await createNativePushGateway().register()).toEqual(
+      Platform.select({
+        ios: { platform: 'ios', token: 'device-token', isSandbox: true },
+        android: { platform: 'android', token: 'device-token', isSandbox: false },
+      }),
+    );
+  });
+
+  it('creates the Android channels before the prompt', async () => {
+    let channelCountAtPrompt: number | undefined;
+    notificationsMock.requestPermissionsAsync.mockImplementationOnce(async () => {
+      channelCountAtPrompt = notificationsMock.setNotificationChannelAsync.mock.calls.length;
+      return { granted: true };
+    });
+
+    await createNativePushGateway().register();
+
+    expect(channelCountAtPrompt).toBe(Platform.select({ ios: 0, android: 5 }));
+  });
+
+  it('returns null when permission is refused', async () => {
+    notificationsMock.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+
+    expect(await createNativePushGateway().register()).toBeNull();
+  });
+
+  it('rejects when the system never supplies a token', async () => {
+    jest.useFakeTimers();
+    notificationsMock.getDevicePushTokenAsync.mockReturnValueOnce(new Promise(jest.fn()));
+
+    const assertion = expect(createNativePushGateway().register()).rejects.toThrow('timed out');
+    await jest.runAllTimersAsync();
+
+    await assertion;
+  });
+});
+
+it('empties the tray on unregister, even when the token cannot be deleted', async () => {
+  notificationsMock.unregisterForNotificationsAsync.mockRejectedValueOnce(new Error('offline'));
+
+  await createNativePushGateway().unregister();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+it.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('reads a missing permission with canAskAgain %s as %s', async (canAskAgain, expected) => {
+  notificationsMock.getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain });
+
+  expect(await createNativePushGateway().permissionState()).toBe(expected);
+});
+
+it('shows a banner for a push in the foreground', async () => {
+  createNativePushGateway();
+  const [{ handleNotification }] = notificationsMock.setNotificationHandler.mock.lastCall;
+
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
+});
+
+describe('onReceive', () => {
+  it('reports the launching tap once when the listener repeats it', () => {
+    notificationsMock.getLastNotificationResponse.mockReturnValueOnce(buildResponse(1));
+    const handler = subscribeToPushes();
+
+    emitTap(buildResponse(1));
+
+    expect(handler.mock.calls).toEqual([[{ type: 'opened', data: PUSH_DATA }]]);
+  });
+
+  it('clears the launching tap, so that a later subscriber does not get it', () => {
+    notificationsMock.getLastNotificationResponse.mockReturnValueOnce(buildResponse(1));
+
+    subscribeToPushes();
+
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports taps on two notifications that share an identifier', () => {
+    const handler = subscribeToPushes();
+
+    emitTap(buildResponse(1));
+    emitTap(buildResponse(2));
+
+    expect(handler).toHaveBeenCalledTimes(2);
+  });
+
+  it('ignores a notification with malformed data', () => {
+    const handler = subscribeToPushes();
+
+    emitTap(buildResponse(1, { path: 42 }));
+
+    expect(handler).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,251 @@
+import type { User } from '@fresh-sheet/domain/accounts/user';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import type { Report } from '@fresh-sheet/domain/reports/report';
+import type { ScheduleChange } from '@fresh-sheet/domain/schedules/scheduleChange';
+import { commitScheduleImportContract } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
+import { DAY_MS, MINUTE_MS } from '@fresh-sheet/domain/time/durations';
+import { getUtcDate, listLocalDates } from '@fresh-sheet/domain/time/localDate';
+import { notifyFavorite } from '@fresh-sheet/functions/notifications/notifyManager';
+import { notifyReport } from '@fresh-sheet/functions/notifications/notifyReport';
+import { notifyScheduleChange } from '@fresh-sheet/functions/notifications/notifyScheduleChange';
+import { writeData } from '../support/adminClient';
+import { buildReport, buildReview, buildUser, createUniqueId } from '../support/builders';
+import { NotificationScenario } from '../support/notificationScenario';
+import type { TestServerContext } from '../support/serverContext';
+import { createSignedInClient } from '../support/testClients';
+import { createTestFavorite } from '../support/testFavorites';
+import { readInbox } from '../support/testNotifications';
+import { createTestRink } from '../support/testRinks';
+import { createTestManager, createTestUser } from '../support/testUsers';
+import { waitUntil } from '../support/waitUntil';
+
+let scenario: NotificationScenario;
+let context: TestServerContext;
+
+beforeEach(async () => {
+  scenario = await NotificationScenario.create();
+  context = scenario.context;
+});
+
+describe('a new report', () => {
+  async function createReport(overrides: Partial<Report> = {}): Promise<string> {
+    const report = buildReport({ rinkId: scenario.rink.id, ...overrides });
+    await scenario.writeData(COLLECTIONS.reports, report.id, report);
+    return report.id;
+  }
+
+  it('skips a muted favorite', async () => {
+    const follower = await scenario.createFollower({ notify: false });
+
+    await notifyReport(context, await createReport());
+
+    expect(await scenario.readInboxBodies(follower)).toEqual([]);
+  });
+
+  it('skips its author', async () => {
+    const author = await scenario.createFollower();
+
+    await notifyReport(context, await createReport({ userId: author.id }));
+
+    expect(await scenario.readInboxBodies(author)).toEqual([]);
+  });
+
+  it.each<[string, Partial<Report>]>([
+    ['stale', { observedAt: Date.now() - DAY_MS }],
+    ['hidden', { status: 'hidden' }],
+  ])('notifies nobody when it is %s', async (_, fields) => {
+    const follower = await scenario.createFollower();
+
+    await notifyReport(context, await createReport(fields));
+
+    expect(await scenario.readInboxBodies(follower)).toEqual([]);
+  });
+
+  it("shares its collapse key with the rink's previous report", async () => {
+    await scenario.createFollower();
+
+    await notifyReport(context, await createReport());
+    await notifyReport(context, await createReport());
+
+    const collapseKeys = context.pushSender.pushes.map(({ message }) => message.collapseKey);
+    expect(collapseKeys).toHaveLength(2);
+    expect(collapseKeys[0]).toBe(collapseKeys[1]);
+  });
+
+  it('gives 260 followers one entry each when the first run dies after one page', async () => {
+    const users = Array.from({ length: 260 }, () => buildUser());
+    await Promise.all(users.map((user) => scenario.writeData(COLLECTIONS.users, user.id, user)));
+    await Promise.all(users.map((user) => scenario.createFavorite(user.id)));
+    const reportId = await createReport();
+    const runTransaction = context.db.runTransaction.bind(context.db);
+    jest
+      .spyOn(context.db, 'runTransaction')
+      .mockImplementationOnce(runTransaction)
+      .mockRejectedValueOnce(new Error('instance terminated'));
+    await expect(notifyReport(context, reportId)).rejects.toThrow('instance terminated');
+
+    await notifyReport(context, reportId);
+
+    const entries = await context.db.collection(COLLECTIONS.notifications).get();
+    const notifiedIds = entries.docs.map((entry) => entry.get('userId'));
+    expect(notifiedIds.sort()).toEqual(users.map(({ id }) => id).sort());
+  });
+});
+
+describe('a schedule change', () => {
+  async function publishChange(
+    summary: string,
+    overrides: Partial<ScheduleChange> = {},
+  ): Promise<string> {
+    const change: ScheduleChange = {
+      id: createUniqueId('change'),
+      rinkId: scenario.rink.id,
+      rinkName: scenario.rink.name,
+      actorId: 'manager',
+      summary,
+      sessionTypes: ['open_skate'],
+      isCancellation: false,
+      createdAt: context.clock.now(),
+      ...overrides,
+    };
+    await scenario.writeData(COLLECTIONS.scheduleChanges, change.id, change);
+    await notifyScheduleChange(context, change.id);
+    return change.id;
+  }
+
+  it('only updates the inbox entry within 10 minutes of the first edit', async () => {
+    const follower = await scenario.createFollower();
+    await publishChange('First.');
+    context.clock.advance(9 * MINUTE_MS);
+
+    await publishChange('Second.');
+
+    expect(scenario.listPushBodies()).toEqual(['First.']);
+    expect(await scenario.readInboxBodies(follower)).toEqual(['2 schedule changes. Second.']);
+  });
+
+  it('pushes again 10 minutes after the first edit', async () => {
+    await scenario.createFollower();
+    await publishChange('First.');
+    context.clock.advance(9 * MINUTE_MS);
+    await publishChange('Second.');
+    context.clock.advance(MINUTE_MS);
+
+    await publishChange('Third.');
+
+    expect(scenario.listPushBodies()).toEqual(['First.', 'Third.']);
+  });
+
+  it('pushes a cancellation within the 10 minutes', async () => {
+    await scenario.createFollower();
+    await publishChange('First.');
+    context.clock.advance(MINUTE_MS);
+
+    await publishChange('Cancelled.', { isCancellation: true });
+
+    expect(scenario.listPushBodies()).toEqual(['First.', 'Cancelled.']);
+  });
+
+  it('keeps the newer text when the trigger of the first edit runs again', async () => {
+    const follower = await scenario.createFollower();
+    const firstChangeId = await publishChange('First.');
+    context.clock.advance(MINUTE_MS);
+    await publishChange('Second.');
+
+    await notifyScheduleChange(context, firstChangeId);
+
+    expect(await scenario.readInboxBodies(follower)).toEqual(['2 schedule changes. Second.']);
+  });
+
+  it("pushes the first edit of a follower's own session types", async () => {
+    await scenario.createFollower({ sessionTypes: ['league'] });
+    await publishChange('Open skate moved.');
+    context.clock.advance(MINUTE_MS);
+
+    await publishChange('League moved.', { sessionTypes: ['league'] });
+
+    expect(scenario.listPushBodies()).toEqual(['League moved.']);
+  });
+});
+
+describe('a new favorite', () => {
+  let manager: User;
+
+  beforeEach(async () => {
+    manager = await scenario.createUser();
+    const rinkId = scenario.rink.id;
+    await scenario.writeData(COLLECTIONS.managers, rinkId, {
+      rinkId,
+      userId: manager.id,
+      createdAt: 0,
+    });
+  });
+
+  it('notifies the manager once when the heart is toggled repeatedly', async () => {
+    await notifyFavorite(context, await scenario.createFavorite('skater'));
+    context.clock.advance(DAY_MS);
+    await notifyFavorite(context, await scenario.createFavorite('skater'));
+
+    expect(scenario.listPushBodies()).toEqual(['A skater added your rink to their favorites.']);
+  });
+
+  it('does not identify the skater', async () => {
+    await notifyFavorite(context, await scenario.createFavorite('skater'));
+
+    expect(await readInbox(manager.id, context.db)).toMatchObject([{ actorId: null }]);
+  });
+
+  it("skips the manager's own favorite", async () => {
+    await notifyFavorite(context, await scenario.createFavorite(manager.id));
+
+    expect(await scenario.readInboxBodies(manager)).toEqual([]);
+  });
+});
+
+describe('the deployed triggers', () => {
+  async function createFollowedRink() {
+    const [rink, follower] = await Promise.all([createTestRink(), createTestUser()]);
+    const manager = await createTestManager(rink.id);
+    await createTestFavorite(follower.id, rink.id);
+    return { rinkId: rink.id, follower, manager };
+  }
+
+  function waitForInbox(user: User, expectedBodies: unknown[]): Promise<void> {
+    return waitUntil(async () => {
+      expect((await readInbox(user.id)).map(({ body }) => body).sort()).toEqual(expectedBodies);
+    });
+  }
+
+  it('tell a follower about a report', async () => {
+    const { rinkId, follower } = await createFollowedRink();
+    const report = buildReport({ rinkId, rating: 2, subStatus: ['slushy'] });
+
+    await writeData(COLLECTIONS.reports, report.id, report);
+
+    await waitForInbox(follower, ['New ice report: Poor · Slushy']);
+  });
+
+  it('tell the manager about a favorite and a review', async () => {
+    const { rinkId, manager } = await createFollowedRink();
+    const review = buildReview({ rinkId, stars: 4 });
+
+    await writeData(COLLECTIONS.reviews, review.id, review);
+
+    await waitForInbox(manager, [
+      'A skater added your rink to their favorites.',
+      'Your rink has a new 4-star review.',
+    ]);
+  });
+
+  it('send a follower one notification for an import of 60 sessions', async () => {
+    const { rinkId, follower, manager } = await createFollowedRink();
+    const client = await createSignedInClient(manager);
+    const dates = listLocalDates(getUtcDate(Date.now() + 2 * DAY_MS), 60);
+    const rows = dates.map((date) => `Public Skate,${date},13:00,14:00`);
+    const fileBase64 = Buffer.from(['Title,Date,Start,End', ...rows].join('\n')).toString('base64');
+
+    await client.call(commitScheduleImportContract, { rinkId, fileName: 'season.csv', fileBase64 });
+
+    await waitForInbox(follower, [expect.stringContaining('60')]);
+  });
+});
