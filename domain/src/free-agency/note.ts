@@ -30,6 +30,10 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+export function getConversationId(userId: string, otherUserId: string): string {
+  return `${userId}_${otherUserId}`;
+}
+
 /** Returns the same id for both orders of the arguments. */
 export function getThreadId(firstUserId: string, secondUserId: string): string {
   return [firstUserId, secondUserId].sort().join('_');
@@ -48,7 +52,7 @@ export function buildNote(
 
 function buildConversation(userId: string, otherUser: User, lastNote: Note): Conversation {
   return {
-    id: `${userId}_${otherUser.id}`,
+    id: getConversationId(userId, otherUser.id),
     userId,
     otherUserId: otherUser.id,
     otherUserName: otherUser.displayName,

@@ -16,6 +16,8 @@ const NAME_COPIES = [
   { collection: COLLECTIONS.referrals, uidField: 'refereeId', nameField: 'refereeName' },
   { collection: COLLECTIONS.freeAgents, uidField: 'userId', nameField: 'displayName' },
   { collection: COLLECTIONS.conversations, uidField: 'otherUserId', nameField: 'otherUserName' },
+  { collection: COLLECTIONS.benchOpenings, uidField: 'userId', nameField: 'posterName' },
+  { collection: COLLECTIONS.openingOffers, uidField: 'playerId', nameField: 'playerName' },
 ];
 
 export async function updateDisplayName(

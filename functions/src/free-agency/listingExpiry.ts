@@ -37,8 +37,8 @@ export async function expireListings({ db }: ServerContext, now: number): Promis
   } while (expiredCount === PAGE_SIZE);
 }
 
-function sendReminder(context: ServerContext, listing: Listing, now: number): Promise<void> {
-  return sendNotifications(context, [listing.userId], {
+async function sendReminder(context: ServerContext, listing: Listing, now: number): Promise<void> {
+  await sendNotifications(context, [listing.userId], {
     // Later runs repeat the key and send nothing. A renewal changes it.
     key: String(listing.updatedAt),
     kind: 'listing_expiry',

@@ -73,6 +73,7 @@ export async function sendNote(
     body: note.text,
     path: buildAppPath('conversation', sender.id),
     actorId: sender.id,
+    source: { kind: 'note', id: note.id },
   });
   return null;
 }

@@ -1,6 +1,7 @@
 import { useAtom, useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OpeningList } from '@/components/openings/OpeningList';
 import { TownPickerModal } from '@/components/search/TownPickerModal';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
@@ -55,6 +56,9 @@ export function Board({ uid }: BoardProps): ReactElement {
     }
     // A new search starts at the top of its list.
     const searchKey = JSON.stringify([town, filters]);
+    if (segment === 'openings') {
+      return <OpeningList key={searchKey} origin={origin} filters={filters} />;
+    }
     return <PlayerList key={searchKey} uid={uid} origin={origin} filters={filters} />;
   }
 

@@ -4,10 +4,9 @@ import { formatRadius, RADIUS_OPTIONS_KM } from '@fresh-sheet/domain/free-agency
 import type { ReactElement } from 'react';
 import { type Control, useController, useFormState } from 'react-hook-form';
 import { MultiSelectChips, SingleSelectChips } from '@/components/ui/ChipGroup';
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
+import { AgeField } from './AgeField';
 import { AvailabilityField } from './AvailabilityField';
 import { ContactMethodsField } from './ContactMethodsField';
 import { ListingTownField } from './ListingTownField';
@@ -71,16 +70,11 @@ export function ListingFields({ control }: ListingFieldsProps): ReactElement {
         onChange={contactMethods.onChange}
         errors={errors.contactMethods}
       />
-      <Field label="Age" errorMessage={errors.isAdult?.message}>
-        <RowGroup>
-          <ChoiceRow
-            role="checkbox"
-            label="I am 18 or older"
-            isChecked={isAdult.value}
-            onPress={() => isAdult.onChange(!isAdult.value)}
-          />
-        </RowGroup>
-      </Field>
+      <AgeField
+        value={isAdult.value}
+        onChange={isAdult.onChange}
+        errorMessage={errors.isAdult?.message}
+      />
     </>
   );
 }

@@ -13,7 +13,6 @@ import {
 import { getListingState } from '@fresh-sheet/domain/free-agency/listingState';
 import { DEFAULT_RADIUS_KM } from '@fresh-sheet/domain/free-agency/radius';
 import type { Town } from '@fresh-sheet/domain/geo/town';
-import { getErrorMessage } from '@fresh-sheet/domain/refusals/refusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type Control, type DefaultValues, useForm } from 'react-hook-form';
@@ -22,6 +21,7 @@ import { useToast } from '@/hooks/core/useToast';
 import { usePushExplanation } from '@/hooks/notifications/usePushExplanation';
 import { saveListing } from '@/lib/api/listings';
 import { playSuccessHaptic } from '@/lib/device/haptics';
+import { getFormErrorMessage } from '@/lib/getFormErrorMessage';
 import { useServices } from '@/lib/providers/ServicesProvider';
 import { useListingMutation } from './useListingMutation';
 import { useOriginTown } from './useOriginTown';
@@ -84,11 +84,6 @@ export function useListingForm(formData: ListingFormData): ListingFormState {
     mutate((firebase) => saveListing(firebase, user, values, !isPaused), { onSuccess: closeForm });
   });
 
-  // The form is longer than the screen, so an invalid field may be out of view.
-  const hasInvalidFields = Object.keys(formState.errors).length > 0;
-  const errorMessage = hasInvalidFields
-    ? 'Check the marked fields above.'
-    : error && getErrorMessage(error);
-
+  const errorMessage = getFormErrorMessage(formState.errors, error);
   return { control, submitForm, isSaving: isPending, errorMessage };
 }

@@ -12,6 +12,7 @@ export function ListingFormScreen(): ReactElement {
   const contactsQuery = useOwnContactMethods();
   const { data: listing } = listingQuery;
   const { data: contactMethods } = contactsQuery;
+  const error = listingQuery.error ?? contactsQuery.error;
 
   function refetchQueries(): void {
     listingQuery.refetch();
@@ -20,12 +21,7 @@ export function ListingFormScreen(): ReactElement {
 
   function renderContent(user: User): ReactElement {
     if (listing === undefined || contactMethods === undefined) {
-      return (
-        <ListingFallback
-          error={listingQuery.error ?? contactsQuery.error}
-          onRetry={refetchQueries}
-        />
-      );
+      return <ListingFallback error={error} onRetry={refetchQueries} />;
     }
     if (listing?.status === 'hidden') return <OwnListing listing={listing} query={listingQuery} />;
     return <ListingForm user={user} listing={listing} contactMethods={contactMethods} />;

@@ -8,11 +8,11 @@ import type { RootScreenProps } from '@/navigation/routeTypes';
 
 export function MyListingScreen({ navigation }: RootScreenProps<'MyListing'>): ReactElement {
   const query = useListing();
+  const { data: listing, error, refetch } = query;
 
   function renderContent(): ReactElement {
-    if (query.data) return <OwnListing listing={query.data} query={query} />;
-    if (query.data === undefined)
-      return <ListingFallback error={query.error} onRetry={query.refetch} />;
+    if (listing) return <OwnListing listing={listing} query={query} />;
+    if (listing === undefined) return <ListingFallback error={error} onRetry={refetch} />;
     return (
       <EmptyState
         title="Want more ice time?"
