@@ -14,6 +14,7 @@ export const APP_PATHS = {
   invitation: 'invite/:referralCode',
   myFavorites: 'my/favorites',
   myRinkRequests: 'my/rinks',
+  myReviews: 'my/reviews',
   myListing: 'my/listing',
 } as const;
 
