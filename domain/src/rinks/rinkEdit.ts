@@ -2,8 +2,11 @@ import { z } from 'zod';
 import { phoneNumberSchema } from '../fields/phoneNumber';
 import { createPublicTextSchema } from '../fields/text';
 import { coordinatesSchema } from '../geo/coordinates';
+import { WEEKDAYS } from '../time/localDate';
+import { WEEKDAY_LABELS } from '../time/timeFormat';
 import { timeZoneSchema } from '../time/zonedTime';
 import { weeklyHoursSchema } from './hours';
+import { hasOverlappingIntervals } from './hoursEditing';
 import { accessSchema, amenitySchema, settingSchema, surfaceSchema } from './rink';
 import { rinkAddressFormSchema } from './rinkContracts';
 
@@ -31,6 +34,11 @@ const websiteSchema = z
   .refine((url) => /^https?:\/\/[^\s/@]+(\/\S*)?$/i.test(url), INVALID_WEBSITE_MESSAGE)
   .pipe(z.httpUrl(INVALID_WEBSITE_MESSAGE));
 
+const hoursSchema = weeklyHoursSchema.superRefine((hours, context) => {
+  const weekday = WEEKDAYS.find((day) => hasOverlappingIntervals(hours[day]));
+  if (weekday) context.addIssue(`Some of ${WEEKDAY_LABELS[weekday].long}'s hours overlap.`);
+});
+
 /** The fields of a rink that its manager or a moderator can set. Forms `pick` theirs from it. */
 export const editableRinkSchema = z.object({
   name: rinkAddressFormSchema.shape.name,
@@ -45,7 +53,7 @@ export const editableRinkSchema = z.object({
     .array(amenitySchema)
     .max(amenitySchema.options.length)
     .transform((amenities) => amenitySchema.options.filter((option) => amenities.includes(option))),
-  hours: weeklyHoursSchema.nullable(),
+  hours: hoursSchema.nullable(),
   hoursNote: createClearableSchema(createPublicTextSchema({ maxLength: HOURS_NOTE_MAX_LENGTH })),
   phone: createClearableSchema(phoneNumberSchema),
   website: createClearableSchema(websiteSchema),
