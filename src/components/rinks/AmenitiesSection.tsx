@@ -1,26 +1,14 @@
-import type { Amenity, Rink } from '@fresh-sheet/domain/rinks/rink';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { AMENITY_LABELS } from '@fresh-sheet/domain/rinks/rinkLabels';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/constants/spacing';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
-
-const AMENITY_ICONS: Record<Amenity, IconName> = {
-  lights: 'bulb-outline',
-  boards: 'tablet-landscape-outline',
-  nets: 'grid-outline',
-  skate_rental: 'pricetag-outline',
-  sharpening: 'construct-outline',
-  locker_rooms: 'shirt-outline',
-  pro_shop: 'storefront-outline',
-  parking: 'car-outline',
-  food: 'cafe-outline',
-  wheelchair_access: 'accessibility-outline',
-};
+import { AMENITY_ICONS } from './amenityIcons';
 
 /** An empty list means unknown rather than none, so the section is then left out. */
 export function AmenitiesSection({ amenities }: Pick<Rink, 'amenities'>): ReactElement | null {

@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
 import { useFavorite } from '@/hooks/favorites/useFavorite';
+import { useIsRinkManager } from '@/hooks/managers/useIsRinkManager';
 import type { RinkDetail } from '@/hooks/rinks/useRinkDetail';
 
 /** The less frequent actions on a rink, at the foot of its screen. */
@@ -13,6 +14,7 @@ export function RinkMenu({ rink }: { rink: RinkDetail }): ReactElement {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const favorite = useFavorite(rink.id);
+  const isManager = useIsRinkManager(rink.id);
 
   function openClaim(): void {
     requireSignIn({
@@ -32,16 +34,18 @@ export function RinkMenu({ rink }: { rink: RinkDetail }): ReactElement {
     <Section title="More">
       <RowGroup>
         {favorite && <FavoriteOptionsRow favorite={favorite} rinkName={rink.name} />}
-        <ListRow
-          icon="shield-checkmark-outline"
-          label="Claim this rink"
-          description={
-            rink.hasManager
-              ? 'Are you its new manager? Let us know.'
-              : 'Work here? Manage its hours, photos and schedule for free.'
-          }
-          onPress={openClaim}
-        />
+        {!isManager && (
+          <ListRow
+            icon="shield-checkmark-outline"
+            label="Claim this rink"
+            description={
+              rink.hasManager
+                ? 'Are you its new manager? Let us know.'
+                : 'Work here? Manage its hours, photos and schedule for free.'
+            }
+            onPress={openClaim}
+          />
+        )}
         <ListRow
           icon="flag-outline"
           label="Report a problem"

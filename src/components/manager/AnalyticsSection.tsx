@@ -1,0 +1,103 @@
+import { type Metric, type MetricKind, metricKindSchema } from '@fresh-sheet/domain/metrics/metric';
+import {
+  formatChange,
+  PERIOD_DAY_COUNT,
+  summarizeMetrics,
+} from '@fresh-sheet/domain/metrics/metricSummary';
+import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { SectionError } from '@/components/ui/SectionError';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { SIZES, SPACING } from '@/constants/spacing';
+import { DailyChart, PLOT_HEIGHT } from './DailyChart';
+import { StatTile, StatTileRow } from './StatTile';
+
+const METRIC_LABELS: Record<MetricKind, string> = {
+  view: 'Views',
+  favorite: 'Favorites',
+  directions: 'Directions',
+};
+
+interface AnalyticsProps {
+  metrics: Metric[];
+  today: LocalDate;
+}
+
+function Analytics({ metrics, today }: AnalyticsProps): ReactElement {
+  const [selectedKind, setSelectedKind] = useState<MetricKind>('view');
+
+  function renderTile(kind: MetricKind): ReactElement {
+    const summary = summarizeMetrics(metrics, kind, today);
+    const changeText = formatChange(summary);
+
+    return (
+      <StatTile
+        key={kind}
+        label={METRIC_LABELS[kind]}
+        count={summary.total}
+        caption={{
+          text: changeText,
+          spokenText: `${changeText} compared with the ${PERIOD_DAY_COUNT} days before`,
+          color: summary.total > summary.previousTotal ? 'positive' : 'foregroundMuted',
+        }}
+        isSelected={kind === selectedKind}
+        onPress={() => setSelectedKind(kind)}
+      />
+    );
+  }
+
+  if (metrics.length === 0) {
+    return (
+      <Banner
+        variant="neutral"
+        icon="stats-chart-outline"
+        title="No visits counted yet"
+        message="Views, favorites and direction taps show up here, day by day. A schedule and photos bring skaters in."
+      />
+    );
+  }
+
+  return (
+    <>
+      <StatTileRow>{metricKindSchema.options.map(renderTile)}</StatTileRow>
+      <DailyChart
+        title={`${METRIC_LABELS[selectedKind]} per day`}
+        dailyCounts={summarizeMetrics(metrics, selectedKind, today).dailyCounts}
+      />
+    </>
+  );
+}
+
+function AnalyticsSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={2 * SIZES.touchTarget} radius="card" />
+      <Card>
+        <SkeletonBlock width="40%" height={SPACING.xl} />
+        <SkeletonBlock height={PLOT_HEIGHT} radius="tag" />
+        <SkeletonBlock height={SPACING.lg} />
+      </Card>
+    </Skeleton>
+  );
+}
+
+interface AnalyticsSectionProps {
+  query: UseQueryResult<Metric[]>;
+  today: LocalDate;
+}
+
+export function AnalyticsSection({ query, today }: AnalyticsSectionProps): ReactElement {
+  const { data: metrics, error, refetch } = query;
+
+  return (
+    <Section title={`Last ${PERIOD_DAY_COUNT} days`}>
+      {metrics && <Analytics metrics={metrics} today={today} />}
+      {!metrics && error && <SectionError subject="your numbers" error={error} onRetry={refetch} />}
+      {!metrics && !error && <AnalyticsSkeleton />}
+    </Section>
+  );
+}

@@ -1,0 +1,68 @@
+import { addRinkPhotoContract } from '@fresh-sheet/domain/managers/managerContracts';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActionRows } from '@/components/ui/ActionRows';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SIZES, SPACING } from '@/constants/spacing';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useToastCallable } from '@/hooks/managers/useToastCallable';
+import { usePickPhoto } from '@/hooks/photos/usePickPhoto';
+import { useTheme } from '@/lib/providers/ThemeProvider';
+import type { PhotoSource } from '@/lib/services/deviceServices';
+
+/** Fills its parent. It uploads a photo from the camera or the library. */
+export function AddPhotoTile({ rinkId }: { rinkId: string }): ReactElement {
+  const { colors } = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
+  const pickPhoto = usePickPhoto();
+  const { mutate: uploadPhoto, isPending } = useToastCallable(addRinkPhotoContract, 'Photo added');
+
+  async function addPhoto(source: PhotoSource): Promise<void> {
+    const photoBase64 = await pickPhoto(source);
+    if (photoBase64) uploadPhoto({ rinkId, photoBase64 });
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-busy={isPending}
+        disabled={isPending}
+        onPress={() => setIsOpen(true)}
+        style={[styles.tile, { borderColor: colors.switchTrackOff }]}
+      >
+        {isPending ? (
+          <ActivityIndicator color={colors.link} aria-hidden />
+        ) : (
+          <Icon name="camera-outline" size="lg" color="link" />
+        )}
+        <AppText variant="secondaryStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {isPending ? 'Uploading' : 'Add photo'}
+        </AppText>
+      </Touchable>
+      <Sheet title="Add a photo" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <ActionRows
+          actions={[
+            { label: 'Take photo', icon: 'camera-outline', onPress: () => addPhoto('camera') },
+            { label: 'Choose photo', icon: 'images-outline', onPress: () => addPhoto('library') },
+          ]}
+          onClose={() => setIsOpen(false)}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADII.control,
+    borderWidth: SIZES.border,
+    borderStyle: 'dashed',
+  },
+});

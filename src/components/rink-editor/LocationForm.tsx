@@ -1,0 +1,49 @@
+import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
+import { updateRinkContract } from '@fresh-sheet/domain/managers/managerContracts';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SaveBar } from '@/components/manager/SaveBar';
+import { PinPlacementMap } from '@/components/map/PinPlacementMap';
+import { AppText } from '@/components/ui/AppText';
+import { GUTTER, RADII, SPACING } from '@/constants/spacing';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useFormCallable } from '@/hooks/core/useFormCallable';
+import { ZOOM_LEVELS } from '@/lib/map/camera';
+
+/** It does not scroll, because the map takes the drag gesture. */
+export function LocationForm({ rink }: { rink: Rink }): ReactElement {
+  const [location, setLocation] = useState<Coordinates | null>(null);
+  const mutation = useFormCallable(updateRinkContract, {
+    hasUnsavedChanges: location !== null,
+    successMessage: 'Pin moved',
+  });
+
+  return (
+    <>
+      <View style={styles.content}>
+        <AppText color="foregroundMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          Move the map until the pin sits on your rink. Directions lead skaters to it.
+        </AppText>
+        <View style={styles.map}>
+          <PinPlacementMap
+            initialCenter={{ lat: rink.lat, lng: rink.lng }}
+            initialZoom={ZOOM_LEVELS.street}
+            onChange={setLocation}
+          />
+        </View>
+      </View>
+      <SaveBar
+        label="Save pin"
+        mutation={mutation}
+        isDisabled={!location}
+        onPress={() => location && mutation.mutate({ rinkId: rink.id, edit: { location } })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.md },
+  map: { flex: 1, borderRadius: RADII.card, overflow: 'hidden' },
+});

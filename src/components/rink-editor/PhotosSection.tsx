@@ -1,0 +1,95 @@
+import { MAX_PHOTOS_PER_RINK } from '@fresh-sheet/domain/managers/managerLimits';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionRows } from '@/components/ui/ActionRows';
+import { AppText } from '@/components/ui/AppText';
+import { Photo } from '@/components/ui/Photo';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Tag } from '@/components/ui/Tag';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SPACING } from '@/constants/spacing';
+import { usePhotoActions } from '@/hooks/managers/usePhotoActions';
+import { useTheme } from '@/lib/providers/ThemeProvider';
+import { AddPhotoTile } from './AddPhotoTile';
+
+const PREVIEW_ASPECT_RATIO = 2;
+
+export function PhotosSection({ rink }: { rink: Rink }): ReactElement {
+  const { colors } = useTheme();
+  const listPhotoActions = usePhotoActions(rink);
+  // Stays set after closing, so that the sheet keeps its content while it slides away.
+  const [selectedUrl, setSelectedUrl] = useState<string | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const photoCount = rink.photoUrls.length;
+  const placeholderStyle = { backgroundColor: colors.control };
+
+  function openSheet(photoUrl: string): void {
+    setSelectedUrl(photoUrl);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <Section
+      title={joinDetails('Photos', photoCount > 0 && `${photoCount} of ${MAX_PHOTOS_PER_RINK}`)}
+    >
+      <View style={styles.grid}>
+        {rink.photoUrls.map((photoUrl, index) => (
+          <Touchable
+            key={photoUrl}
+            aria-label={`Photo ${index + 1} of ${photoCount}`}
+            onPress={() => openSheet(photoUrl)}
+            style={styles.cell}
+          >
+            <Photo
+              photoUrl={photoUrl}
+              size="thumbnail"
+              style={[styles.thumbnail, placeholderStyle]}
+            />
+            {index === 0 && (
+              <View style={styles.coverTag}>
+                <Tag label="Cover" variant="accent" />
+              </View>
+            )}
+          </Touchable>
+        ))}
+        {photoCount < MAX_PHOTOS_PER_RINK && (
+          <View style={[styles.cell, photoCount === 0 && styles.wideCell]}>
+            <AddPhotoTile rinkId={rink.id} />
+          </View>
+        )}
+      </View>
+      <AppText variant="secondary" color="foregroundMuted">
+        {photoCount > 0
+          ? 'Tap a photo to move or remove it.'
+          : 'Your first photo becomes the cover, in lists and on your page.'}
+      </AppText>
+      <Sheet title="Photo" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        {selectedUrl !== null && (
+          <>
+            <Photo
+              photoUrl={selectedUrl}
+              size="thumbnail"
+              style={[styles.preview, placeholderStyle]}
+            />
+            <ActionRows
+              actions={listPhotoActions(selectedUrl)}
+              onClose={() => setIsSheetOpen(false)}
+            />
+          </>
+        )}
+      </Sheet>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { width: '33.33%', aspectRatio: 1, padding: SPACING.xs },
+  wideCell: { width: '100%', aspectRatio: 3 },
+  thumbnail: { flex: 1, borderRadius: RADII.control },
+  coverTag: { position: 'absolute', left: SPACING.md, bottom: SPACING.md },
+  preview: { aspectRatio: PREVIEW_ASPECT_RATIO, borderRadius: RADII.card },
+});

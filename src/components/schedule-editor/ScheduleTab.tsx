@@ -1,0 +1,59 @@
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { SessionListSkeleton } from '@/components/schedules/SessionRowsSkeleton';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useSchedule } from '@/hooks/schedules/useSchedule';
+import { useSelectedDay } from '@/hooks/schedules/useSelectedDay';
+import { EditableWeek } from './EditableWeek';
+
+export function ScheduleTab({ rink }: { rink: Rink }): ReactElement {
+  const { navigate } = useNavigation();
+  const query = useSchedule(rink.id);
+  const [day, selectDate] = useSelectedDay(rink.timeZone);
+  const { data: schedule, error, refetch } = query;
+
+  if (schedule === undefined) {
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <SessionListSkeleton />;
+  }
+
+  return (
+    <>
+      {schedule ? (
+        <EditableWeek
+          rink={rink}
+          schedule={schedule}
+          query={query}
+          day={day}
+          onSelectDate={selectDate}
+        />
+      ) : (
+        <ScrollScreen onRefresh={refetch}>
+          <OfflineBanner subject="details" query={query} />
+          <EmptyState
+            title="Publish your season"
+            message="Import the spreadsheet or calendar you already keep, or add sessions one at a time. Skaters who follow your rink are told."
+          />
+        </ScrollScreen>
+      )}
+      <ActionBar>
+        <Button
+          variant="secondary"
+          label="Import file"
+          onPress={() => navigate('ScheduleImport', { rinkId: rink.id })}
+        />
+        <Button
+          label="Add session"
+          onPress={() =>
+            navigate('SessionForm', { rinkId: rink.id, initialDetails: { date: day.date } })
+          }
+        />
+      </ActionBar>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { getWeekday, type LocalDate, WEEKDAYS } from '@fresh-sheet/domain/time/localDate';
+import { WEEKDAY_LABELS } from '@fresh-sheet/domain/time/timeFormat';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { MultiSelectChips } from '@/components/ui/ChipGroup';
+import { DateField } from '@/components/ui/DateField';
+import { Field } from '@/components/ui/Field';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SPACING } from '@/constants/spacing';
+import type { SessionForm } from '@/hooks/managers/useSessionForm';
+
+interface SessionDateFieldsProps {
+  form: SessionForm;
+  today: LocalDate;
+}
+
+export function SessionDateFields({
+  form: { control },
+  today,
+}: SessionDateFieldsProps): ReactElement {
+  const date = useController({ control, name: 'details.date' });
+  const repeat = useController({ control, name: 'details.repeatWeekly' });
+  const weekdays = useController({ control, name: 'details.weekdays' });
+  const endDate = useController({ control, name: 'details.endDate' });
+  const isWeekly = repeat.field.value;
+  const hasStarted = date.field.value < today;
+
+  function changeRepeat(isOn: boolean): void {
+    if (weekdays.field.value.length === 0) weekdays.field.onChange([getWeekday(date.field.value)]);
+    repeat.field.onChange(isOn);
+  }
+
+  return (
+    <>
+      <DateField
+        label={isWeekly ? 'Start date' : 'Date'}
+        value={date.field.value}
+        minDate={hasStarted ? date.field.value : today}
+        errorMessage={date.fieldState.error?.message}
+        onChange={date.field.onChange}
+      />
+      <RowGroup>
+        <SwitchRow icon="repeat" label="Repeat weekly" isOn={isWeekly} onChange={changeRepeat} />
+      </RowGroup>
+      {isWeekly && (
+        <>
+          <Field label="Repeats on" errorMessage={weekdays.fieldState.error?.message}>
+            <MultiSelectChips
+              options={WEEKDAYS}
+              getLabel={(weekday) => WEEKDAY_LABELS[weekday].short}
+              values={weekdays.field.value}
+              onChange={(values) => weekdays.field.onChange(values)}
+            />
+          </Field>
+          <View>
+            <DateField
+              label="End date"
+              placeholder="No end date"
+              value={endDate.field.value ?? null}
+              minDate={hasStarted ? today : date.field.value}
+              errorMessage={endDate.fieldState.error?.message}
+              onChange={endDate.field.onChange}
+            />
+            {endDate.field.value ? (
+              <LinkButton
+                label="Remove end date"
+                onPress={() => endDate.field.onChange(null)}
+                style={styles.link}
+              />
+            ) : null}
+          </View>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', marginBottom: -SPACING.md },
+});

@@ -1,0 +1,89 @@
+import { getErrorMessage, getRefusal } from '@fresh-sheet/domain/refusals/refusal';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { formatCount } from '@fresh-sheet/domain/text/countFormat';
+import type { ReactElement } from 'react';
+import { SaveBar } from '@/components/manager/SaveBar';
+import { SessionListSkeleton } from '@/components/schedules/SessionRowsSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import type { ImportFile } from '@/hooks/managers/useImportFile';
+import { useScheduleImport } from '@/hooks/managers/useScheduleImport';
+import { useShareImportTemplate } from '@/hooks/managers/useShareImportTemplate';
+import { DateOrderQuestion } from './DateOrderQuestion';
+import { ImportPreview } from './ImportPreview';
+
+interface FileImportProps {
+  rink: Rink;
+  file: ImportFile;
+  onPickFile: () => void;
+}
+
+/** Takes one chosen file from its preview to its commit. */
+export function FileImport({ rink, file, onPickFile }: FileImportProps): ReactElement {
+  const { options, updateOptions, preview, changeCount, commit, publish } = useScheduleImport(
+    rink.id,
+    file,
+  );
+  const shareTemplate = useShareImportTemplate(rink);
+  const refusal = getRefusal(preview.error);
+  const fileRow = (
+    <RowGroup>
+      <ListRow
+        icon="document-text-outline"
+        label={file.fileName}
+        value="Change"
+        onPress={onPickFile}
+      />
+    </RowGroup>
+  );
+
+  if (preview.data) {
+    return (
+      <>
+        <ImportPreview
+          report={preview.data}
+          header={fileRow}
+          options={options}
+          onChangeOptions={updateOptions}
+        />
+        <SaveBar
+          label={
+            changeCount > 0 ? `Publish ${formatCount(changeCount, 'change')}` : 'Nothing to publish'
+          }
+          mutation={commit}
+          isDisabled={changeCount === 0 || preview.isFetching}
+          onPress={publish}
+        />
+      </>
+    );
+  }
+  if (!preview.error) return <SessionListSkeleton />;
+
+  return (
+    <ScrollScreen>
+      {fileRow}
+      {refusal?.errorCode === 'import_date_order_required' ? (
+        <DateOrderQuestion
+          message={getErrorMessage(preview.error)}
+          onAnswer={(dateOrder) => updateOptions({ dateOrder })}
+        />
+      ) : (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={refusal ? "We can't use this file" : "The file didn't upload"}
+          message={getErrorMessage(preview.error)}
+          action={
+            refusal
+              ? { label: 'Choose another file', onPress: onPickFile }
+              : { label: 'Retry', onPress: preview.refetch }
+          }
+          secondaryAction={
+            refusal ? { label: 'Get the template', onPress: shareTemplate } : undefined
+          }
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { splitIntoChunks } from '@fresh-sheet/domain/lists/splitIntoChunks';
+import {
+  IMPORT_CATEGORIES,
+  type ImportCategory,
+  type PreviewItem,
+} from '@fresh-sheet/domain/schedules/importPreview';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StatTile, StatTileRow } from '@/components/manager/StatTile';
+import { SPACING } from '@/constants/spacing';
+import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
+
+const CATEGORY_LABELS: Record<ImportCategory, string> = {
+  added: 'Added',
+  changed: 'Changed',
+  removed: 'Removed',
+  skipped: 'Skipped',
+};
+
+interface ImportCategoryTilesProps {
+  itemsByCategory: Record<ImportCategory, PreviewItem[]>;
+  value: ImportCategory;
+  onChange: (category: ImportCategory) => void;
+}
+
+export function ImportCategoryTiles({
+  itemsByCategory,
+  value,
+  onChange,
+}: ImportCategoryTilesProps): ReactElement {
+  const columnCount = useIsNarrowScreen() ? 2 : IMPORT_CATEGORIES.length;
+
+  return (
+    <View style={styles.rows}>
+      {splitIntoChunks(IMPORT_CATEGORIES, columnCount).map((categories) => (
+        <StatTileRow key={categories.join()}>
+          {categories.map((category) => (
+            <StatTile
+              key={category}
+              label={CATEGORY_LABELS[category]}
+              count={itemsByCategory[category].length}
+              isSelected={category === value}
+              onPress={() => onChange(category)}
+            />
+          ))}
+        </StatTileRow>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: SPACING.sm },
+});

@@ -1,0 +1,58 @@
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import type { ReactElement } from 'react';
+import { StepHeader } from '@/components/auth/StepHeader';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { Section } from '@/components/ui/Section';
+import { useShareImportTemplate } from '@/hooks/managers/useShareImportTemplate';
+
+interface ImportIntroductionProps {
+  rink: Rink;
+  onPickFile: () => void;
+}
+
+export function ImportIntroduction({ rink, onPickFile }: ImportIntroductionProps): ReactElement {
+  const shareTemplate = useShareImportTemplate(rink);
+
+  return (
+    <ScrollScreen
+      footer={
+        <ActionBar>
+          <Button icon="folder-open-outline" label="Choose a file" onPress={onPickFile} />
+        </ActionBar>
+      }
+    >
+      <StepHeader icon="cloud-upload-outline" title="A whole season at once">
+        You'll see what changes before anything is published. Import again any time to update it.
+      </StepHeader>
+      <Section title="What works">
+        <RowGroup>
+          <ListRow
+            icon="grid-outline"
+            label="Spreadsheet (.xlsx or .csv)"
+            description="A row for each session: title, days or date, start and end time. Sheet, ages and price are optional."
+          />
+          <ListRow
+            icon="calendar-outline"
+            label="Calendar (.ics)"
+            description="Exported from Google Calendar, Outlook or your booking system."
+          />
+        </RowGroup>
+      </Section>
+      <Section title="Starting from scratch?">
+        <RowGroup>
+          <ListRow
+            icon="document-text-outline"
+            label="Get the template"
+            description="Four example rows to replace with yours."
+            trailingIcon="share-outline"
+            onPress={shareTemplate}
+          />
+        </RowGroup>
+      </Section>
+    </ScrollScreen>
+  );
+}

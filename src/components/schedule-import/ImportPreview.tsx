@@ -1,0 +1,135 @@
+import {
+  groupPreviewItems,
+  IMPORT_CATEGORIES,
+  type ImportCategory,
+  listUntypedTitles,
+  type PreviewItem,
+} from '@fresh-sheet/domain/schedules/importPreview';
+import type {
+  ImportReport,
+  TitleType,
+} from '@fresh-sheet/domain/schedules/scheduleImportContracts';
+import { formatNumber } from '@fresh-sheet/domain/text/countFormat';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { CardList } from '@/components/ui/CardList';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SPACING } from '@/constants/spacing';
+import type { ImportOptions } from '@/hooks/managers/useScheduleImport';
+import { ImportCategoryTiles } from './ImportCategoryTiles';
+import { PreviewSessionCard } from './PreviewSessionCard';
+import { TypeCorrectionSheet } from './TypeCorrectionSheet';
+
+const TYPE_HINT = 'Tap a session to change its type.';
+const CATEGORY_TEXTS: Record<ImportCategory, { hint: string; empty: string }> = {
+  added: { hint: TYPE_HINT, empty: 'This file adds no sessions.' },
+  changed: { hint: TYPE_HINT, empty: 'This file changes no sessions.' },
+  removed: {
+    hint: "These came from an earlier import and aren't in this file.",
+    empty: 'No sessions will be removed.',
+  },
+  skipped: {
+    hint: 'These rows are left out. You can fix them and import again.',
+    empty: 'Every row could be read.',
+  },
+};
+
+interface ImportPreviewProps {
+  report: ImportReport;
+  header: ReactNode;
+  options: ImportOptions;
+  onChangeOptions: (changes: Partial<ImportOptions>) => void;
+}
+
+export function ImportPreview({
+  report,
+  header,
+  options,
+  onChangeOptions,
+}: ImportPreviewProps): ReactElement {
+  const itemsByCategory = useMemo(() => groupPreviewItems(report), [report]);
+  const [category, setCategory] = useState(
+    IMPORT_CATEGORIES.find((candidate) => itemsByCategory[candidate].length > 0) ?? 'added',
+  );
+  const [editedTitleType, setEditedTitleType] = useState<TitleType | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [untypedTitle] = listUntypedTitles(report, options.typeCorrections);
+  const items = itemsByCategory[category];
+
+  function openTypeSheet(titleType: TitleType): void {
+    setEditedTitleType(titleType);
+    setIsSheetOpen(true);
+  }
+
+  function correctType(correction: TitleType): void {
+    const others = options.typeCorrections.filter(({ title }) => title !== correction.title);
+    setIsSheetOpen(false);
+    onChangeOptions({ typeCorrections: [...others, correction] });
+  }
+
+  function renderItem({ item }: { item: PreviewItem }): ReactElement {
+    if ('rowNumber' in item) {
+      return (
+        <Banner icon="alert-circle-outline" title={`Row ${item.rowNumber}`} message={item.reason} />
+      );
+    }
+    if (category === 'removed') return <PreviewSessionCard {...item} />;
+    return <PreviewSessionCard {...item} onChangeType={() => openTypeSheet(item.session)} />;
+  }
+
+  const listHeader = (
+    <View style={styles.header}>
+      {header}
+      {untypedTitle && (
+        <Banner
+          icon="help-circle-outline"
+          title={`What is “${untypedTitle.title}”?`}
+          message="Skaters filter by type. It's listed as Other unless you choose one."
+          action={{ label: 'Choose a type', onPress: () => openTypeSheet(untypedTitle) }}
+        />
+      )}
+      <ImportCategoryTiles
+        itemsByCategory={itemsByCategory}
+        value={category}
+        onChange={setCategory}
+      />
+      <AppText variant="secondary" color="foregroundMuted">
+        {CATEGORY_TEXTS[category][items.length > 0 ? 'hint' : 'empty']}
+        {report.unchangedCount > 0 &&
+          ` Already up to date: ${formatNumber(report.unchangedCount)}.`}
+        {report.endedCount > 0 && ` Already over: ${formatNumber(report.endedCount)}.`}
+      </AppText>
+      {category === 'removed' && (items.length > 0 || options.shouldKeepAbsent) && (
+        <RowGroup>
+          <SwitchRow
+            label="Keep earlier sessions"
+            description="For a file that holds only part of your schedule"
+            isOn={options.shouldKeepAbsent}
+            onChange={(shouldKeepAbsent) => onChangeOptions({ shouldKeepAbsent })}
+          />
+        </RowGroup>
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <CardList data={items} renderItem={renderItem} ListHeaderComponent={listHeader} />
+      {editedTitleType && (
+        <TypeCorrectionSheet
+          titleType={editedTitleType}
+          isOpen={isSheetOpen}
+          onSelect={correctType}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

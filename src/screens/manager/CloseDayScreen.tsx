@@ -1,0 +1,103 @@
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { getDayClosure } from '@fresh-sheet/domain/schedules/dayClosure';
+import { closeDayContract } from '@fresh-sheet/domain/schedules/scheduleContracts';
+import { closeDayFormSchema } from '@fresh-sheet/domain/schedules/sessionForms';
+import { formatCount } from '@fresh-sheet/domain/text/countFormat';
+import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
+import { formatLocalDate } from '@fresh-sheet/domain/time/timeFormat';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { ManagedRinkLoader } from '@/components/manager/ManagedRinkLoader';
+import { SaveBar } from '@/components/manager/SaveBar';
+import { ReasonField } from '@/components/schedule-editor/ReasonField';
+import { SessionSummary } from '@/components/schedule-editor/SessionSummary';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { DateField } from '@/components/ui/DateField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Section } from '@/components/ui/Section';
+import { useFormCallable } from '@/hooks/core/useFormCallable';
+import { useNow } from '@/hooks/core/useNow';
+import { useRinkToday } from '@/hooks/managers/useRinkToday';
+import { useSchedule } from '@/hooks/schedules/useSchedule';
+import type { RootScreenProps } from '@/navigation/routeTypes';
+
+interface CloseDayFormProps {
+  rink: Rink;
+  initialDate: LocalDate;
+}
+
+function CloseDayForm({ rink, initialDate }: CloseDayFormProps): ReactElement {
+  const now = useNow();
+  const today = useRinkToday(rink);
+  const sessions = useSchedule(rink.id).data?.sessions ?? [];
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(closeDayFormSchema),
+    defaultValues: { date: initialDate, reason: '' },
+  });
+  const { field: dateField } = useController({ control, name: 'date' });
+  const { isClosed, activeOccurrences: occurrences } = getDayClosure(
+    sessions,
+    rink.timeZone,
+    dateField.value,
+    now,
+  );
+  const mutation = useFormCallable(closeDayContract, {
+    hasUnsavedChanges: formState.isDirty,
+    successMessage: 'Day closed',
+  });
+
+  return (
+    <FormScreen
+      footer={
+        <SaveBar
+          variant="danger"
+          label={`Close ${formatLocalDate(dateField.value)}`}
+          mutation={mutation}
+          isDisabled={occurrences.length === 0}
+          onPress={handleSubmit((values) => mutation.mutate({ rinkId: rink.id, ...values }))}
+        />
+      }
+    >
+      <DateField
+        label="Date"
+        value={dateField.value}
+        minDate={today}
+        errorMessage={formState.errors.date?.message}
+        onChange={dateField.onChange}
+      />
+      <ReasonField control={control} name="reason" />
+      {occurrences.length > 0 ? (
+        <Section title={`Cancels ${formatCount(occurrences.length, 'session')}`}>
+          <Card>
+            {occurrences.map((occurrence) => (
+              <SessionSummary
+                key={occurrence.key}
+                session={occurrence.session}
+                occurrence={occurrence}
+              />
+            ))}
+          </Card>
+        </Section>
+      ) : (
+        <Banner
+          variant="neutral"
+          icon="calendar-clear-outline"
+          title={isClosed ? 'That day is already closed' : 'No sessions to cancel that day'}
+          message="Choose another date."
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function CloseDayScreen({ route }: RootScreenProps<'CloseDay'>): ReactElement {
+  const { rinkId, date } = route.params;
+
+  return (
+    <ManagedRinkLoader rinkId={rinkId}>
+      {(rink) => <CloseDayForm rink={rink} initialDate={date} />}
+    </ManagedRinkLoader>
+  );
+}
