@@ -5,6 +5,10 @@ describe('tags', () => {
     [{ building: 'yes', seasonal: 'yes' }, { setting: 'indoor' }],
     [{ building: 'roof' }, { setting: 'outdoor' }],
     [{ seasonal: 'winter' }, { setting: 'outdoor' }],
+    [
+      { seasonal: 'winter', opening_hours: '10:00-22:00' },
+      { hours: null, hoursNote: 'In season: 10:00-22:00' },
+    ],
     [{ name: 'Cedar Arena' }, { setting: 'indoor' }],
     [{ name: 'Cedar Outdoor Arena' }, { setting: 'outdoor' }],
     [{ name: 'Cedar Park Rink' }, { setting: null }],

@@ -57,14 +57,24 @@ function getWeeklyHours(rules: OpeningHours): Rink['hours'] {
   return weeklyHoursSchema.safeParse(hours).data ?? null;
 }
 
+function formatHoursNote(text: string): string | null {
+  if (text.length > MAX_TEXT_LENGTH) return null;
+  return text.replaceAll('"', '').replaceAll(' ||', ';').trim() || null;
+}
+
+/** Keeps a seasonal rink's hours as a note only, since the dates of its season are unknown. */
+export function parseSeasonalHours(text = ''): Pick<Rink, 'hours' | 'hoursNote'> {
+  const note = formatHoursNote(text);
+  return { hours: null, hoursNote: note && `In season: ${note}` };
+}
+
 /**
  * Parses OpenStreetMap's opening_hours syntax and near misses such as "Mon-Fri 9am-5pm". Text that
  * a weekly table cannot fully express is kept as the note.
  */
 export function parseOpeningHours(text = ''): Pick<Rink, 'hours' | 'hoursNote'> {
-  const note = text.replaceAll('"', '').replaceAll(' ||', ';').trim();
-  if (note === '' || text.length > MAX_TEXT_LENGTH) return { hours: null, hoursNote: null };
-  if (!hasClockTimes(text)) return { hours: null, hoursNote: note };
+  const note = formatHoursNote(text);
+  if (!note || !hasClockTimes(text)) return { hours: null, hoursNote: note };
 
   try {
     const rules = new OpeningHours(text, HOLIDAY_LOCATION);

@@ -5,7 +5,7 @@ import { timeZoneSchema } from '@fresh-sheet/domain/time/zonedTime';
 import { findPlace } from '@fresh-sheet/functions/places/findPlace';
 import { parseRegion } from '@fresh-sheet/functions/places/regions';
 import { MAX_ALTERNATE_NAME_COUNT, MAX_NAME_LENGTH, parseName } from '../fields/names';
-import { parseOpeningHours } from '../fields/openingHours';
+import { parseOpeningHours, parseSeasonalHours } from '../fields/openingHours';
 import { parseWebsite } from '../fields/website';
 import type { RowResult, SourceRecord } from '../sourceRecord';
 
@@ -29,6 +29,7 @@ type ParsedField =
 
 interface RecordInput extends Pick<SourceRecord, ParsedField> {
   coordinates: Coordinates;
+  isSeasonal?: boolean;
   /** Values as the source wrote them. Several names, numbers or URLs are separated by ";". */
   text: Partial<Record<TextField, string>>;
 }
@@ -45,7 +46,12 @@ function roundDegrees(degrees: number): number {
 }
 
 /** Validates what every format has in common. An invalid optional value becomes unknown. */
-export function buildRecord({ coordinates, text, ...parsedFields }: RecordInput): RowResult {
+export function buildRecord({
+  coordinates,
+  isSeasonal,
+  text,
+  ...parsedFields
+}: RecordInput): RowResult {
   const position = `latitude ${coordinates.lat}, longitude ${coordinates.lng}`;
   const point = { lat: roundDegrees(coordinates.lat), lng: roundDegrees(coordinates.lng) };
   if (!coordinatesSchema.safeParse(point).success) {
@@ -71,7 +77,7 @@ export function buildRecord({ coordinates, text, ...parsedFields }: RecordInput)
       city: townNameSchema.shape.city.safeParse(text.city).data ?? null,
       region: parseRegion(text.region ?? ''),
       timeZone: timeZoneSchema.safeParse(text.timeZone).data ?? null,
-      ...parseOpeningHours(text.hours),
+      ...(isSeasonal ? parseSeasonalHours(text.hours) : parseOpeningHours(text.hours)),
       phone: parsePhoneNumber(splitList(text.phone)[0] ?? ''),
       website: parseWebsite(splitList(text.website)[0]),
     },

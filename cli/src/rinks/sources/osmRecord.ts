@@ -2,7 +2,13 @@ import { OSM_CREDIT } from '../credits';
 import type { RowResult } from '../sourceRecord';
 import { buildRecord } from './buildRecord';
 import type { MapFeature } from './mapFeature';
-import { classifyOsmTags, getOsmAccess, getOsmSetting, listOsmAmenities } from './osmTags';
+import {
+  classifyOsmTags,
+  getOsmAccess,
+  getOsmSetting,
+  isSeasonalVenue,
+  listOsmAmenities,
+} from './osmTags';
 
 const ALTERNATE_NAME_TAGS = [
   'official_name',
@@ -30,6 +36,7 @@ export function buildOsmRecord(feature: MapFeature, sourceName: string): RowResu
     setting: getOsmSetting(tags),
     access: getOsmAccess(tags),
     amenities: listOsmAmenities(tags),
+    isSeasonal: isSeasonalVenue(tags),
     text: {
       name: tags.name,
       alternateNames: ALTERNATE_NAME_TAGS.map((tagName) => tags[tagName]).join(';'),

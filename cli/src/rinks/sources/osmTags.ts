@@ -93,6 +93,10 @@ export function isEnclosedBuilding({ building }: OsmTags): boolean {
   return building !== undefined && !OPEN_AIR_BUILDING.test(building);
 }
 
+export function isSeasonalVenue({ seasonal }: OsmTags): boolean {
+  return seasonal !== undefined && seasonal !== 'no';
+}
+
 /** Checks the evidence from strongest to weakest. Many arenas are seasonal, so that comes last. */
 export function getOsmSetting(tags: OsmTags): Setting | null {
   if (tags.indoor) return tags.indoor === 'no' ? 'outdoor' : 'indoor';
@@ -100,8 +104,7 @@ export function getOsmSetting(tags: OsmTags): Setting | null {
   if (isEnclosedBuilding(tags) || tags.location === 'indoor') return 'indoor';
   if (tags.building || tags.natural || tags.covered === 'no') return 'outdoor';
   if (tags.leisure === 'sports_hall') return 'indoor';
-  const isSeasonal = tags.seasonal !== undefined && tags.seasonal !== 'no';
-  return inferSetting(tags.name) ?? (isSeasonal ? 'outdoor' : null);
+  return inferSetting(tags.name) ?? (isSeasonalVenue(tags) ? 'outdoor' : null);
 }
 
 export function getOsmAccess({ access }: OsmTags): Access | null {
