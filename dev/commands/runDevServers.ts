@@ -1,3 +1,4 @@
+import { getAdminUrl, startAdminServer } from '../stack/adminServer';
 import { getStackDirectory } from '../stack/directories';
 import { startMetro } from '../stack/metro';
 import { printLine } from '../stack/runCommand';
@@ -14,14 +15,15 @@ function printMetroLog(line: string): void {
   if (!/^$|^Skipping web setup|^Waiting on|^Logs for/.test(line)) printLine(line);
 }
 
-/** Runs the emulators, the mail inbox, the scheduled jobs and Metro until `signal` aborts. */
+/** Runs the emulators, the mail inbox, the jobs, the admin view and Metro until `signal` aborts. */
 export async function runDevServers(
   address: StackAddress,
   options: DevServerOptions,
 ): Promise<void> {
-  printLine('Starting the emulators, the mail inbox and Metro…');
+  printLine('Starting the emulators, the mail inbox, the admin view and Metro…');
   const servers = await Promise.all([
     startMetro(address, { signal: options.signal, onOutputLine: printMetroLog }),
+    startAdminServer(address, { signal: options.signal }),
     startBackend(address, options),
   ]);
 
@@ -29,6 +31,7 @@ export async function runDevServers(
 Fresh Sheet is ready. Ctrl-C saves the data and stops it.
 
   App         ${options.appUrl}
+  Admin view  ${getAdminUrl(address)}
   Mail inbox  ${address.mailInboxUrl}
   Functions   ${address.functionsBaseUrl}
   Firestore   ${address.firestoreUrl}

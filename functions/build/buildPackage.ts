@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
@@ -58,9 +57,7 @@ export async function buildPackage(outputDirectory: string): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   await build(getBundleOptions(ENTRY_PATH, path.join(outputDirectory, 'index.js')));
   await writeManifests(outputDirectory);
-  if (existsSync(path.join(ADMIN_DIRECTORY, 'index.html'))) {
-    execFileSync('npx', ['vite', 'build', `--outDir=${path.join(outputDirectory, 'admin')}`], {
-      cwd: ADMIN_DIRECTORY,
-    });
-  }
+  execFileSync('npx', ['vite', 'build', `--outDir=${path.join(outputDirectory, 'admin')}`], {
+    cwd: ADMIN_DIRECTORY,
+  });
 }

@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import type { Page, ViewportSize } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/stack/directories';
 import { test as previewTest } from '../browser/previewTest';
 import { type Screenshot, writeContactSheet } from './contactSheet';
@@ -13,7 +13,10 @@ const SETTLE_INTERVAL_MS = 150;
 /** A skeleton or spinner never settles. */
 const MAX_SETTLE_ATTEMPT_COUNT = 5;
 
-/** Captures the current screen as `stateName`: light and dark, on a large and a small phone. */
+/** The viewport in which a scene runs, and a smaller one. */
+type Viewports = Record<'large' | 'small', ViewportSize>;
+
+/** Captures the current screen as `stateName`: light and dark, in both viewports. */
 type Capture = (stateName: string) => Promise<void>;
 
 /** Returns a screenshot once two in a row are equal, so that animations have ended. */
@@ -37,29 +40,30 @@ async function waitForImages(page: Page): Promise<void> {
   });
 }
 
-async function captureVariants(page: Page): Promise<Screenshot[]> {
+async function captureVariants(page: Page, { large, small }: Viewports): Promise<Screenshot[]> {
   await waitForImages(page);
   const screenshots: Screenshot[] = [];
-  for (const viewport of [LARGE_PHONE, SMALL_PHONE]) {
+  for (const viewport of [large, small]) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       screenshots.push({ png: await takeSettledScreenshot(page), ...viewport });
     }
   }
-  await page.setViewportSize(LARGE_PHONE);
+  await page.setViewportSize(large);
   return screenshots;
 }
 
-export const test = previewTest.extend<{ capture: Capture }>({
-  capture: async ({ page }, use, { file, title }) => {
+export const test = previewTest.extend<{ viewports: Viewports; capture: Capture }>({
+  viewports: [{ large: LARGE_PHONE, small: SMALL_PHONE }, { option: true }],
+  capture: async ({ page, viewports }, use, { file, title }) => {
     const areaName = path.basename(file, '.scenes.ts');
     const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', areaName);
     await mkdir(outputDirectory, { recursive: true });
 
     await use(async (stateName) => {
       const fileName = `${title}--${stateName}`.toLowerCase().replace(/[^\w-]+/g, '-');
-      const screenshots = await captureVariants(page);
+      const screenshots = await captureVariants(page, viewports);
       await writeContactSheet(screenshots, path.join(outputDirectory, `${fileName}.png`));
     });
   },

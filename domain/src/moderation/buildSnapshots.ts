@@ -33,7 +33,7 @@ export function buildReportSnapshot(report: Report): ContentSnapshot {
     title: joinDetails(`${RATING_LABELS[report.rating]} (${report.rating}/5)`, ...subStatusLabels),
     text: report.note,
     photoUrl: report.photoUrl,
-    postedAt: report.createdAt,
+    postedAt: report.observedAt,
   };
 }
 

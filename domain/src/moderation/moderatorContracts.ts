@@ -2,6 +2,8 @@ import { z } from 'zod';
 import type { CallableContract } from '../callableContract';
 import { documentIdSchema } from '../fields/documentId';
 import { createTextSchema } from '../fields/text';
+import { photoUrlSchema } from '../photos/photoUrl';
+import { rinkEditSchema } from '../rinks/rinkEdit';
 import { contentTargetSchema, flagTargetSchema } from './contentTarget';
 
 export const reasonFormSchema = z.object({
@@ -45,6 +47,12 @@ export const rejectRinkContract = {
   response: z.null(),
 } satisfies CallableContract;
 
+export const correctRinkContract = {
+  name: 'correctRink',
+  request: rinkIdSchema.extend({ edit: rinkEditSchema }),
+  response: z.null(),
+} satisfies CallableContract;
+
 export const hideRinkContract = {
   name: 'hideRink',
   request: rinkIdSchema.extend(reasonFormSchema.shape),
@@ -68,6 +76,13 @@ export const restoreContentContract = {
   request: contentTargetSchema,
   /** `isRestored` is false when the content was deleted while it was hidden. */
   response: z.object({ isRestored: z.boolean() }),
+} satisfies CallableContract;
+
+export const getHiddenPhotoContract = {
+  name: 'getHiddenPhoto',
+  request: z.object({ photoUrl: photoUrlSchema }),
+  /** The thumbnail, or null when the photo is deleted. */
+  response: z.object({ jpegBase64: z.string().nullable() }),
 } satisfies CallableContract;
 
 export const closeFlagsContract = {

@@ -2,7 +2,10 @@ import type { DeletionOptions } from '@fresh-sheet/domain/accounts/accountContra
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { deleteDocuments, updateDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
+import { deleteFreeAgencyData } from '../free-agency/deleteFreeAgencyData';
 import { deleteModerationData } from '../moderation/deleteModerationData';
+import { deleteNotificationData } from '../notifications/deleteNotificationData';
+import { deleteOpeningData } from '../openings/deleteOpeningData';
 import { deleteRewardData } from '../rewards/deleteRewardData';
 import { deleteRinkData } from '../rinks/deleteRinkData';
 import { deleteScheduleData } from '../schedules/deleteScheduleData';
@@ -32,11 +35,14 @@ function deleteRateLimitData({ db }: ServerContext, uid: string): Promise<void> 
 
 /** Run in order. Every area that stores a uid, a name or an address has a step here. */
 export const DELETION_STEPS: DeletionStep[] = [
+  deleteOpeningData,
+  deleteFreeAgencyData,
   deleteSubmissionData,
   deleteRinkData,
   deleteScheduleData,
   deleteRewardData,
   deleteModerationData,
+  deleteNotificationData,
   deleteRoleData,
   deleteRateLimitData,
 ];

@@ -7,7 +7,9 @@ import {
   approveClaimContract,
   approveRinkContract,
   closeFlagsContract,
+  correctRinkContract,
   findUsersContract,
+  getHiddenPhotoContract,
   hideContentContract,
   hideRinkContract,
   reinstateUserContract,
@@ -25,9 +27,11 @@ import type { ServerContext } from '../core/serverContext';
 import { applyAuditEntry } from './applyAuditEntry';
 import { approveClaim, rejectClaim, removeManager } from './claimDecisions';
 import { hideContent, restoreContent } from './contentVisibility';
+import { correctRink } from './correctRink';
 import { findUsers } from './findUsers';
 import { closeFlags } from './flagResolution';
 import { flagContent, flagRink } from './flagSubmission';
+import { getHiddenPhoto } from './getHiddenPhoto';
 import { approveRink, rejectRink } from './rinkDecisions';
 import { hideRink, restoreRink } from './rinkVisibility';
 import { reinstateUser, suspendUser } from './userSuspension';
@@ -42,10 +46,12 @@ export function createModerationFunctions(context: ServerContext): FunctionGroup
     removeManager: createModeratorCallable(context, removeManagerContract, removeManager),
     approveRink: createModeratorCallable(context, approveRinkContract, approveRink),
     rejectRink: createModeratorCallable(context, rejectRinkContract, rejectRink),
+    correctRink: createModeratorCallable(context, correctRinkContract, correctRink),
     hideRink: createModeratorCallable(context, hideRinkContract, hideRink),
     restoreRink: createModeratorCallable(context, restoreRinkContract, restoreRink),
     hideContent: createModeratorCallable(context, hideContentContract, hideContent),
     restoreContent: createModeratorCallable(context, restoreContentContract, restoreContent),
+    getHiddenPhoto: createModeratorCallable(context, getHiddenPhotoContract, getHiddenPhoto),
     findUsers: createModeratorCallable(context, findUsersContract, findUsers),
     suspendUser: createModeratorCallable(context, suspendUserContract, suspendUser),
     reinstateUser: createModeratorCallable(context, reinstateUserContract, reinstateUser),

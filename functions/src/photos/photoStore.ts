@@ -43,3 +43,9 @@ export async function readVisiblePhoto(
   if (!photo || photo.get('isHidden')) return null;
   return photo.get(size) ?? null;
 }
+
+/** Returns the thumbnail even when the photo is hidden, or null when it is deleted. */
+export async function readThumbnail(db: Firestore, photoUrl: string): Promise<Buffer | null> {
+  const [photo] = await db.getAll(getPhotoReference(db, photoUrl), { fieldMask: ['thumbnail'] });
+  return photo?.get('thumbnail') ?? null;
+}

@@ -1,12 +1,15 @@
+import path from 'node:path';
 import { APP_PATHS } from '@fresh-sheet/domain/links/appPaths';
 import * as logger from 'firebase-functions/logger';
 import { Hono } from 'hono';
 import type { ServerContext } from '../core/serverContext';
+import { createAdminRoutes } from './adminRoutes';
 import { createDeletionRoutes, type WebEnvironment } from './deletionRoutes';
 import { renderPage } from './layout';
 import { createPageHeaders } from './pageHeaders';
 import { loadInvitationPage } from './pages/invitationPage';
 import { ERROR_PAGE, HOME_PAGE, NOT_FOUND_PAGE } from './pages/messagePages';
+import { loadOpeningPage } from './pages/openingPage';
 import { buildPrivacyPage } from './pages/privacyPage';
 import { loadRinkPage } from './pages/rinkPage';
 import { buildSupportPage } from './pages/supportPage';
@@ -22,6 +25,9 @@ export function createWebApp(context: ServerContext): Hono<WebEnvironment> {
   const { getConfig } = context;
   const app = new Hono<WebEnvironment>({ getPath: getRoutePath });
 
+  // The admin view runs scripts, so it is routed before the headers that forbid them.
+  app.route('/admin', createAdminRoutes(context, path.join(__dirname, 'admin')));
+
   app.use(createPageHeaders(context));
   app.get('/', ({ html }) => html(renderPage(getConfig(), HOME_PAGE)));
   app.get('/terms', ({ html }) => html(renderPage(getConfig(), buildTermsPage(getConfig()))));
@@ -31,6 +37,10 @@ export function createWebApp(context: ServerContext): Hono<WebEnvironment> {
 
   app.get(`/${APP_PATHS.rink}`, async ({ req, html, notFound }) => {
     const page = await loadRinkPage(context, req.param('rinkId'));
+    return page ? html(renderPage(getConfig(), page)) : notFound();
+  });
+  app.get(`/${APP_PATHS.opening}`, async ({ req, html, notFound }) => {
+    const page = await loadOpeningPage(context, req.param('openingId'));
     return page ? html(renderPage(getConfig(), page)) : notFound();
   });
   app.get(`/${APP_PATHS.invitation}`, async ({ req, html, notFound }) => {

@@ -29,6 +29,11 @@ export function AccountSection(): ReactElement | null {
           onPress={() => navigate('EditProfile')}
         />
         <ListRow
+          icon="notifications-outline"
+          label="Notifications"
+          onPress={() => navigate('NotificationSettings')}
+        />
+        <ListRow
           icon="ban-outline"
           label="Blocked users"
           onPress={() => navigate('BlockedUsers')}

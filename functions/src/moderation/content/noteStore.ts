@@ -1,5 +1,5 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { getConversationId, type Note, noteSchema } from '@fresh-sheet/domain/free-agency/note';
+import { type Note, noteSchema } from '@fresh-sheet/domain/free-agency/note';
 import { buildNoteSnapshot } from '@fresh-sheet/domain/moderation/buildSnapshots';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { readDocument } from '../../core/documents';
@@ -26,20 +26,17 @@ async function prepareTextChange(
   note: Note,
   text: string,
 ): Promise<() => void> {
-  const { senderId } = note;
-  const recipientId = note.participantIds.find((uid) => uid !== senderId) ?? senderId;
-  const conversations = db.collection(COLLECTIONS.conversations);
-  const previews = await transaction.getAll(
-    conversations.doc(getConversationId(senderId, recipientId)),
-    conversations.doc(getConversationId(recipientId, senderId)),
+  const previews = await transaction.get(
+    db
+      .collection(COLLECTIONS.conversations)
+      .where('userId', 'in', note.participantIds)
+      .where('otherUserId', 'in', note.participantIds)
+      .where('updatedAt', '==', note.createdAt),
   );
 
   return () => {
     transaction.update(db.collection(COLLECTIONS.directMessages).doc(note.id), { text });
-    for (const preview of previews) {
-      const isOfNote = preview.get('updatedAt') === note.createdAt;
-      if (isOfNote) transaction.update(preview.ref, { lastText: text });
-    }
+    for (const preview of previews.docs) transaction.update(preview.ref, { lastText: text });
   };
 }
 

@@ -1,9 +1,11 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { MAX_PHOTOS_PER_RINK } from '@fresh-sheet/domain/managers/managerLimits';
 import { buildPhotoSnapshot } from '@fresh-sheet/domain/moderation/buildSnapshots';
 import { buildPhotoUrl } from '@fresh-sheet/domain/photos/photoUrl';
 import { rinkSchema } from '@fresh-sheet/domain/rinks/rink';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readDocument, readDocuments } from '../../core/documents';
+import { RefusalError } from '../../core/refusalError';
 import { setPhotoHidden } from '../../photos/photoStore';
 import type { ContentStore } from './contentStore';
 
@@ -29,6 +31,10 @@ export const rinkPhotoStore: ContentStore = {
     const reference = db.collection(COLLECTIONS.rinks).doc(snapshot.rink.id);
     const rink = await readDocument(reference, rinkSchema, transaction);
     if (!rink) return null;
+    if (rink.photoUrls.length >= MAX_PHOTOS_PER_RINK) {
+      const message = `rinkId "${rink.id}" has ${rink.photoUrls.length} photos`;
+      throw new RefusalError('photo_restore_limit', message);
+    }
     return () => {
       transaction.update(reference, { photoUrls: FieldValue.arrayUnion(photoUrl) });
       setPhotoHidden(db, transaction, photoUrl, rink.status === 'hidden');

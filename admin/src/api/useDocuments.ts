@@ -1,0 +1,40 @@
+import {
+  collection,
+  onSnapshot,
+  type QueryConstraint,
+  query,
+  queryEqual,
+} from 'firebase/firestore';
+import { useCallback, useState } from 'react';
+import type { z } from 'zod';
+import { useServices } from '../services';
+import { LISTEN_OPTIONS, type LiveData, type Subscribe, useSubscription } from './useSubscription';
+
+/** Follows a query, and leaves out malformed documents. `schema` must keep its identity. */
+export function useDocuments<Item>(
+  collectionId: string,
+  schema: z.ZodType<Item>,
+  constraints: QueryConstraint[],
+): LiveData<Item[]> {
+  const { firestore } = useServices();
+  const requestedQuery = query(collection(firestore, collectionId), ...constraints);
+  const [stableQuery, setStableQuery] = useState(requestedQuery);
+  if (!queryEqual(stableQuery, requestedQuery)) setStableQuery(requestedQuery);
+
+  const subscribe = useCallback<Subscribe<Item[]>>(
+    (onData, onError) =>
+      onSnapshot(stableQuery, LISTEN_OPTIONS, {
+        next: ({ docs, metadata }) => {
+          // A cached snapshot may be partial. The SDK emits an empty one only when it is offline.
+          if (!metadata.fromCache) {
+            onData(docs.flatMap((document) => schema.safeParse(document.data()).data ?? []));
+          } else if (docs.length === 0) {
+            onError();
+          }
+        },
+        error: onError,
+      }),
+    [stableQuery, schema],
+  );
+  return useSubscription(subscribe);
+}
