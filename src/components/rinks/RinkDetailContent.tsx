@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ManageShortcut } from '@/components/manager/ManageShortcut';
 import { RinkOpeningsSection } from '@/components/openings/RinkOpeningsSection';
 import { IceNowSection } from '@/components/reports/IceNowSection';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
@@ -47,6 +48,7 @@ export function RinkDetailContent({ rink, rinkQuery }: RinkDetailContentProps): 
       <OfflineBanner subject="details" query={rinkQuery} />
       {isActive ? (
         <>
+          <ManageShortcut rinkId={rink.id} />
           <IceNowSection rink={rink} />
           <NextSessionsSection rink={rink} />
           <RinkOpeningsSection rink={rink} />
