@@ -14,25 +14,25 @@ interface OpeningLoaderProps {
   children: (opening: Opening, query: UseQueryResult<Opening | null>) => ReactElement;
 }
 
-/** Renders `children` once the opening has loaded, and every other state until then. */
-export function OpeningLoader({ openingId, children }: OpeningLoaderProps): ReactElement {
+function SignedInOpeningLoader({ openingId, children }: OpeningLoaderProps): ReactElement {
   const query = useOpening(openingId);
   const browseAction = useBrowseOpenings();
 
-  function renderContent(): ReactElement {
-    if (query.data) return children(query.data, query);
-    if (query.data === undefined) return <OpeningFallback query={query} />;
-    return (
-      <ScrollScreen onRefresh={query.refetch}>
-        <ScreenHeader title="Bench opening" />
-        <EmptyState
-          title="This opening is gone"
-          message="It was taken down. Other teams may still need a player."
-          action={browseAction}
-        />
-      </ScrollScreen>
-    );
-  }
+  if (query.data) return children(query.data, query);
+  if (query.data === undefined) return <OpeningFallback query={query} />;
+  return (
+    <ScrollScreen onRefresh={query.refetch}>
+      <ScreenHeader title="Bench opening" />
+      <EmptyState
+        title="This opening is gone"
+        message="It was taken down. Other teams may still need a player."
+        action={browseAction}
+      />
+    </ScrollScreen>
+  );
+}
 
-  return <FreeAgencyGate>{renderContent}</FreeAgencyGate>;
+/** Renders `children` once the opening has loaded, and every other state until then. */
+export function OpeningLoader(props: OpeningLoaderProps): ReactElement {
+  return <FreeAgencyGate>{() => <SignedInOpeningLoader {...props} />}</FreeAgencyGate>;
 }

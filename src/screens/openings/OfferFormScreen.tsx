@@ -22,6 +22,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCallable } from '@/hooks/core/useCallable';
 import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
 import { useToast } from '@/hooks/core/useToast';
+import { usePushExplanation } from '@/hooks/notifications/usePushExplanation';
 import { playSuccessHaptic } from '@/lib/device/haptics';
 import { getFormErrorMessage } from '@/lib/getFormErrorMessage';
 import type { RootScreenProps } from '@/navigation/routeTypes';
@@ -33,6 +34,7 @@ interface OfferFormProps {
 function OfferForm({ opening }: OfferFormProps): ReactElement {
   const navigation = useNavigation();
   const { showToast } = useToast();
+  const explainPush = usePushExplanation();
   const { mutate, error, isPending } = useCallable(submitOfferContract);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(offerFormSchema),
@@ -55,6 +57,7 @@ function OfferForm({ opening }: OfferFormProps): ReactElement {
     showToast('Offer sent');
     allowLeaving();
     navigation.goBack();
+    explainPush('offer');
   }
 
   const submitForm = handleSubmit((values) =>
