@@ -29,6 +29,11 @@ service cloud.firestore {
       return hasUid(uid) && isActiveUser();
     }
 
+    // For an id of the form `{uid}_{otherId}`. It needs no document, so a delete can be repeated.
+    function isIdOwner(id) {
+      return isOwner(id.split('_')[0]);
+    }
+
     function isManager(rinkId) {
       return isActiveUser() && getData('managers', rinkId).userId == request.auth.uid;
     }
@@ -119,7 +124,8 @@ service cloud.firestore {
           ]);
       }
 
-      allow read, delete: if isOwner(resource.data.userId);
+      allow read: if isOwner(resource.data.userId);
+      allow delete: if isIdOwner(favoriteId);
       allow create: if isValidFavorite(request.resource.data)
         && request.resource.data.createdAt == request.time
         && isActiveRink(request.resource.data.rinkId);
@@ -133,13 +139,15 @@ service cloud.firestore {
         return hasExactKeys(data, ['userId', 'blockedUserId', 'blockedUserName', 'createdAt'])
           && isOwner(data.userId)
           && blockId == data.userId + '_' + data.blockedUserId
+          && data.blockedUserId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
           && data.blockedUserId != data.userId
           && isText(data.blockedUserName, 120)
           && data.createdAt == request.time;
       }
 
-      allow read, delete: if isOwner(resource.data.userId);
-      allow create: if isValidBlock(request.resource.data);
+      allow read: if isOwner(resource.data.userId);
+      allow delete: if isIdOwner(blockId);
+      allow create, update: if isValidBlock(request.resource.data);
     }
 
     match /notifications/{notificationId} {
@@ -150,9 +158,10 @@ service cloud.firestore {
     // Rinks
 
     match /rinks/{rinkId} {
-      allow read: if resource.data.status == 'active'
-        || (resource.data.status == 'pending' && isOwner(resource.data.createdBy))
-        || isModerator();
+      // The app lists rinks from directoryShards. A query could find those that one person added.
+      allow get: if resource.data.status == 'active'
+        || (resource.data.status == 'pending' && isOwner(resource.data.createdBy));
+      allow read: if isModerator();
     }
 
     match /directoryShards/{shardId} {
@@ -265,9 +274,12 @@ service cloud.firestore {
     }
 
     match /benchOpenings/{openingId} {
-      allow read: if (resource.data.isHidden == false && isActiveUser())
-        || isOwner(resource.data.userId)
-        || isModerator();
+      allow get: if resource.data.isHidden == false && isActiveUser();
+      // A query for closed openings would show where and when a poster plays every week.
+      allow list: if resource.data.isHidden == false
+        && resource.data.status == 'open'
+        && isActiveUser();
+      allow read: if isOwner(resource.data.userId) || isModerator();
     }
 
     match /openingContacts/{contactId} {
