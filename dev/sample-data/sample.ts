@@ -21,6 +21,9 @@ export const SAMPLE_RINK_IDS = {
   minneapolisOutdoor: 'sample-mill-city-commons-rink',
 };
 
+/** The second has no schedule, photos or visits, so it shows the dashboard of a new manager. */
+export const MANAGED_RINK_IDS = [SAMPLE_RINK_IDS.managed, SAMPLE_RINK_IDS.stackedOutdoor];
+
 export type SampleCity = 'toronto' | 'minneapolis';
 
 /** The rinks and accounts to which each area attaches its own sample documents. */

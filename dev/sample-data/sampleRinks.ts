@@ -7,7 +7,7 @@ import { TOWNS } from '@fresh-sheet/functions/places/towns';
 import { CITY_CENTERS } from './cityCenters';
 import { CITY_RINK_ROWS } from './cityRinkRows';
 import { RINK_PROFILES, type RinkKind } from './rinkProfiles';
-import { getCyclicItem, SAMPLE_RINK_IDS, type SampleCity } from './sample';
+import { getCyclicItem, MANAGED_RINK_IDS, type SampleCity } from './sample';
 
 const AREA_CODES: Record<SampleCity, string> = { toronto: '416', minneapolis: '612' };
 const TOWN_AREA_CODE = '312';
@@ -61,7 +61,7 @@ function buildRink(
     website: null,
     photoUrls: [],
     status: 'active',
-    hasManager: id === SAMPLE_RINK_IDS.managed,
+    hasManager: MANAGED_RINK_IDS.includes(id),
     hasSchedule: false,
     source: null,
     editedFields: [],

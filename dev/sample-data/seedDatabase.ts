@@ -8,7 +8,7 @@ import { SAMPLE_RINK_IDS, type Sample } from './sample';
 import { buildCityRinks, buildTownRinks } from './sampleRinks';
 import { buildLoginUsers, buildMembers } from './sampleUsers';
 import { seedDirectory } from './seedDirectory';
-import { seedManagerRole, seedUsers } from './seedUsers';
+import { seedManagerRoles, seedUsers } from './seedUsers';
 
 const SAMPLE_AGE_MS = 400 * DAY_MS;
 
@@ -52,7 +52,7 @@ export async function seedDatabase(
   if (isEmpty && shouldAddSamples) {
     const cityRinks = [...Object.values(sample.cityRinks).flat(), sample.rinks.sparse];
     await seedDirectory(db, cityRinks, sample.townRinks);
-    await seedManagerRole(db, createdAt);
+    await seedManagerRoles(db, createdAt);
   }
   await seedUsers(context, Object.values(sample.users));
 

@@ -55,12 +55,11 @@ function buildMetrics(rink: Rink, now: number): Metric[] {
 
 export async function seedMetrics(
   { db }: ServerContext,
-  { cityRinks }: Sample,
+  { rinks }: Sample,
   now: number,
 ): Promise<void> {
-  const managedRinks = cityRinks.toronto.filter((rink) => rink.hasManager);
   const batch = db.batch();
-  for (const metric of managedRinks.flatMap((rink) => buildMetrics(rink, now))) {
+  for (const metric of buildMetrics(rinks.managed, now)) {
     batch.set(db.collection(COLLECTIONS.metrics).doc(getMetricId(metric)), metric);
   }
   await batch.commit();

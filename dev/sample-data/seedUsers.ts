@@ -3,7 +3,7 @@ import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { RinkManager } from '@fresh-sheet/domain/managers/rinkManager';
 import type { ServerContext } from '@fresh-sheet/functions/core/serverContext';
 import type { Firestore } from 'firebase-admin/firestore';
-import { SAMPLE_RINK_IDS } from './sample';
+import { MANAGED_RINK_IDS } from './sample';
 import { TEST_LOGINS } from './testLogins';
 
 function getEmail(uid: string): string {
@@ -32,11 +32,9 @@ export async function seedUsers({ db, auth }: ServerContext, users: User[]): Pro
   await batch.commit();
 }
 
-export async function seedManagerRole(db: Firestore, createdAt: number): Promise<void> {
-  const manager: RinkManager = {
-    rinkId: SAMPLE_RINK_IDS.managed,
-    userId: TEST_LOGINS.manager.uid,
-    createdAt,
-  };
-  await db.collection(COLLECTIONS.managers).doc(manager.rinkId).set(manager);
+export async function seedManagerRoles(db: Firestore, createdAt: number): Promise<void> {
+  for (const rinkId of MANAGED_RINK_IDS) {
+    const manager: RinkManager = { rinkId, userId: TEST_LOGINS.manager.uid, createdAt };
+    await db.collection(COLLECTIONS.managers).doc(rinkId).set(manager);
+  }
 }
