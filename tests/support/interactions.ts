@@ -32,3 +32,7 @@ export function getHeaderTitle(): string | undefined {
   const headers = screen.root.findAll(({ type }) => String(type) === 'RNSScreenStackHeaderConfig');
   return headers.at(-1)?.props.title;
 }
+
+export async function setSwitch(name: AccessibleName, isOn: boolean): Promise<void> {
+  await fireEventAsync(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+}
