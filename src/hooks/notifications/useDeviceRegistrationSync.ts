@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useStore } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
 import { isConnectionError } from '@/lib/api/requestErrors';
 import { syncDeviceRegistration } from '@/lib/offline/syncDeviceRegistration';
@@ -12,6 +12,8 @@ import { usePushPermission } from './usePushPermission';
 export function useDeviceRegistrationSync(): void {
   const services = useServices();
   const store = useStore();
+  const isConnected = useAtomValue(isConnectedAtom);
+  const isForeground = useAtomValue(isForegroundAtom);
   const { permission } = usePushPermission();
   const { mutate: syncRegistration, error } = useMutation({
     // Mutations of one scope run in sequence.
@@ -19,18 +21,12 @@ export function useDeviceRegistrationSync(): void {
     mutationFn: () => syncDeviceRegistration(services, store),
   });
 
-  useEffect(() => {
-    if (permission) syncRegistration();
-  }, [permission, syncRegistration]);
+  // Runs offline too, so that a sign-out stops pushes on the device at once.
+  useEffect(() => store.sub(uidAtom, syncRegistration), [store, syncRegistration]);
 
   useEffect(() => {
-    const unsubscribers = [uidAtom, isConnectedAtom, isForegroundAtom].map((stateAtom) =>
-      store.sub(stateAtom, syncRegistration),
-    );
-    return (): void => {
-      for (const unsubscribe of unsubscribers) unsubscribe();
-    };
-  }, [store, syncRegistration]);
+    if (permission && isConnected && isForeground) syncRegistration();
+  }, [permission, isConnected, isForeground, syncRegistration]);
 
   // A dead connection can recover without any event, so each clock tick retries.
   useEffect(() => {

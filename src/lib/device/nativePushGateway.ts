@@ -21,11 +21,16 @@ async function createAndroidChannels(): Promise<void> {
   );
 }
 
+/** On Android each request pauses the app, even when the permission is already granted. */
+async function ensurePermission(): Promise<boolean> {
+  if ((await Notifications.getPermissionsAsync()).granted) return true;
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
 async function registerDevice(): Promise<PushRegistration | null> {
   // Android 13 shows its permission prompt only once a channel exists.
   if (Platform.OS === 'android') await createAndroidChannels();
-  const { granted } = await Notifications.requestPermissionsAsync();
-  if (!granted) return null;
+  if (!(await ensurePermission())) return null;
 
   const { data: token } = await rejectAfterTimeout(
     Notifications.getDevicePushTokenAsync(),

@@ -7,9 +7,8 @@ import { PushPermissionBanner } from '@/components/notifications/PushPermissionB
 import { ActiveUserBoundary } from '@/components/profile/ActiveUserBoundary';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { useAccountQuery } from '@/hooks/auth/useAccountQuery';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
-import { createManagerRolesSource } from '@/lib/api/managers';
+import { useManagerRoles } from '@/hooks/managers/useManagerRoles';
 
 interface NotificationSettingsProps {
   disabledKinds: NotificationKind[];
@@ -17,7 +16,7 @@ interface NotificationSettingsProps {
 
 function NotificationSettings({ disabledKinds }: NotificationSettingsProps): ReactElement {
   const userQuery = useCurrentUser();
-  const { data: managerRoles = [] } = useAccountQuery(createManagerRolesSource);
+  const { data: managerRoles = [] } = useManagerRoles();
 
   return (
     <ScrollScreen>

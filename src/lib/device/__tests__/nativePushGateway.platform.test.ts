@@ -7,7 +7,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-token' })),
   unregisterForNotificationsAsync: jest.fn(),
@@ -66,6 +66,14 @@ describe('register', () => {
     await createNativePushGateway().register();
 
     expect(channelCountAtPrompt).toBe(Platform.select({ ios: 0, android: 5 }));
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    notificationsMock.getPermissionsAsync.mockResolvedValueOnce({ granted: true });
+
+    await createNativePushGateway().register();
+
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('returns null when permission is refused', async () => {

@@ -1,0 +1,274 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import type { PushMessage } from '@fresh-sheet/domain/notifications/push';
+import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
+import { readDeviceTokens } from '@fresh-sheet/functions/notifications/deviceTokens';
+import type { NotificationRequest } from '@fresh-sheet/functions/notifications/notificationRequest';
+import { sendNotifications } from '@fresh-sheet/functions/notifications/sendNotifications';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import type { PermissionState } from '@/lib/services/deviceServices';
+import { FakePushGateway } from '../../dev/push/FakePushGateway';
+import { db, readData, writeData } from '../support/adminClient';
+import { buildReport, createUniqueId } from '../support/builders';
+import { readPushes } from '../support/inbox';
+import { getHeaderTitle, pressButton } from '../support/interactions';
+import { buildNotification } from '../support/notificationScenario';
+import { renderApp, type TestApp } from '../support/renderApp';
+import { createTestContext } from '../support/serverContext';
+import { createTestFavorite } from '../support/testFavorites';
+import { signInWithUid } from '../support/testFirebase';
+import { createTestBlock, readInbox } from '../support/testNotifications';
+import { createTestRink } from '../support/testRinks';
+import { createTestManager, createTestUser, type TestUser } from '../support/testUsers';
+
+let user: TestUser;
+let push: FakePushGateway;
+
+beforeEach(async () => {
+  user = await createTestUser();
+  push = new FakePushGateway(createUniqueId('token'));
+});
+
+function openApp(path: string, permission: PermissionState): Promise<TestApp> {
+  push.permission = permission;
+  return renderApp({ user, path, services: { push } });
+}
+
+async function notifyUser(overrides: Partial<NotificationRequest> = {}): Promise<void> {
+  await sendNotifications(createTestContext(), [user.id], buildNotification(overrides));
+}
+
+function buildPushData(path: string): PushMessage['data'] {
+  return { notificationId: 'n1', kind: 'ice_report', path };
+}
+
+function waitForTokens({ id }: TestUser, expectedTokens: string[]): Promise<void> {
+  return waitFor(async () => {
+    const devices = await readDeviceTokens(db, [id]);
+    expect(devices.map(({ token }) => token)).toEqual(expectedTokens);
+  });
+}
+
+describe('the explanation before the system prompt', () => {
+  async function addFirstFavorite(): Promise<TestApp> {
+    const rink = await createTestRink();
+    const app = await openApp(`rinks/${rink.id}`, 'undetermined');
+    await pressButton('Add Cedar Park Rink to favorites');
+    return app;
+  }
+
+  it('registers the device when the user accepts', async () => {
+    await addFirstFavorite();
+
+    await pressButton('Turn on notifications');
+
+    await waitForTokens(user, [push.token]);
+  });
+
+  it('leaves the system prompt unused after "Not now"', async () => {
+    await addFirstFavorite();
+
+    await pressButton('Not now');
+
+    expect(push.permission).toBe('undetermined');
+  });
+});
+
+describe('a push', () => {
+  it("opens the rink's reports when the user taps it", async () => {
+    const rink = await createTestRink();
+    await createTestFavorite(user.id, rink.id);
+    await openApp('profile', 'granted');
+    await waitForTokens(user, [push.token]);
+    const report = buildReport({ rinkId: rink.id, note: 'Flooded at noon' });
+    await writeData(COLLECTIONS.reports, report.id, report);
+    await waitFor(async () => expect(await readPushes(push.token)).toHaveLength(1));
+
+    for (const message of await readPushes(push.token)) {
+      await act(async () => push.replay('opened', message));
+    }
+
+    expect(await screen.findByText('Flooded at noon')).toBeOnTheScreen();
+  });
+
+  it("stacks one screen on another rink's open screen when it is tapped twice", async () => {
+    const [openRink, rink] = await Promise.all([
+      createTestRink(),
+      createTestRink({ name: 'Maple Arena' }),
+    ]);
+    await openApp(`rinks/${openRink.id}`, 'granted');
+
+    await act(async () => push.replay('opened', { data: buildPushData(`rinks/${rink.id}`) }));
+    await screen.findByLabelText('Add Maple Arena to favorites');
+    await act(async () => push.replay('opened', { data: buildPushData(`rinks/${rink.id}`) }));
+
+    await pressButton('Back');
+    expect(await screen.findByLabelText('Add Cedar Park Rink to favorites')).toBeOnTheScreen();
+  });
+
+  it('opens its screen once, above the tabs, when its tap launches the app', async () => {
+    jest.spyOn(push, 'onReceive').mockImplementation((handler) => {
+      handler({ type: 'opened', data: buildPushData('my/favorites') });
+      return jest.fn();
+    });
+
+    await openApp('', 'granted');
+
+    await waitFor(() => expect(getHeaderTitle()).toBe('My favorites'));
+    await pressButton('Back');
+    expect(await screen.findByLabelText('Profile')).toBeOnTheScreen();
+  });
+});
+
+describe('the inbox', () => {
+  it('shows its unread count on Profile when push is denied', async () => {
+    await Promise.all([notifyUser(), notifyUser()]);
+
+    await openApp('profile', 'denied');
+
+    expect(await screen.findByRole('button', { name: 'Inbox, 2 unread' })).toBeOnTheScreen();
+  });
+
+  it('opens a tapped entry and marks it read', async () => {
+    await notifyUser({ path: 'my/favorites' });
+    await openApp('inbox', 'denied');
+
+    await pressButton(/^Unread, Cedar Park Rink/);
+
+    expect(getHeaderTitle()).toBe('My favorites');
+    await waitFor(async () => expect(await readInbox(user.id)).toMatchObject([{ isRead: true }]));
+  });
+
+  it('marks all entries read, including those beyond the first page', async () => {
+    await Promise.all(Array.from({ length: 25 }, () => notifyUser()));
+    await openApp('inbox', 'denied');
+
+    await pressButton('Mark all read');
+
+    await waitFor(async () => {
+      expect((await readInbox(user.id)).filter(({ isRead }) => isRead)).toHaveLength(25);
+    });
+  });
+
+  it('asks for an update when an entry has an unknown path', async () => {
+    await notifyUser({ path: 'tournaments/t1' });
+    await openApp('inbox', 'denied');
+
+    await pressButton(/^Unread, Cedar Park Rink/);
+
+    expect(
+      await screen.findByText('Update Fresh Sheet to open this notification.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('hides the earlier entries of a user who is now blocked', async () => {
+    const actorId = createUniqueId('user');
+    await notifyUser({ actorId });
+    await createTestBlock(user.id, actorId);
+
+    await openApp('inbox', 'denied');
+
+    expect(await screen.findByText('No updates yet')).toBeOnTheScreen();
+  });
+});
+
+describe('notification settings', () => {
+  it('offers Open Settings when push is denied', async () => {
+    const app = await openApp('settings/notifications', 'denied');
+
+    await pressButton('Open Settings');
+
+    expect(app.services.links.openSettings).toHaveBeenCalled();
+  });
+
+  it('registers the device after the user allows push in the system settings', async () => {
+    const app = await openApp('settings/notifications', 'denied');
+    await app.setAppState('background');
+
+    push.permission = 'granted';
+    await app.setAppState('active');
+
+    await waitForTokens(user, [push.token]);
+    expect(screen.queryByText('Push is off for Fresh Sheet')).not.toBeOnTheScreen();
+  });
+
+  it('saves a kind that is switched off', async () => {
+    await openApp('settings/notifications', 'denied');
+
+    await fireEventAsync(await screen.findByLabelText('Upcoming sessions'), 'valueChange', false);
+
+    await waitFor(async () => {
+      expect(await readData(COLLECTIONS.users, user.id)).toMatchObject({
+        disabledNotificationKinds: ['event_reminder'],
+      });
+    });
+  });
+
+  it('shows a manager a switch for each of the twelve kinds', async () => {
+    user = await createTestManager((await createTestRink()).id);
+
+    await openApp('settings/notifications', 'denied');
+
+    await waitFor(() => expect(screen.getAllByRole('switch')).toHaveLength(12));
+  });
+});
+
+describe('signing out', () => {
+  let app: TestApp;
+
+  beforeEach(async () => {
+    app = await openApp('profile', 'granted');
+    await pressButton('Settings');
+    await waitForTokens(user, [push.token]);
+  });
+
+  it('removes the device from the server', async () => {
+    await pressButton(/^Sign out/);
+
+    await waitForTokens(user, []);
+  });
+
+  it('unregisters from the push service while offline', async () => {
+    await app.setNetwork('offline');
+
+    await pressButton(/^Sign out/);
+
+    await waitFor(() => expect(push.registrations).toEqual([]));
+  });
+
+  it('offline removes the device after a restart, once the phone is online', async () => {
+    await app.setNetwork('offline');
+    await pressButton(/^Sign out/);
+    await screen.findByLabelText('Profile');
+    await app.restart();
+
+    await app.setNetwork('online');
+
+    await waitForTokens(user, []);
+  });
+
+  it('on a dead connection removes the device at a later clock tick', async () => {
+    await app.setNetwork('dead');
+    await pressButton(/^Sign out/);
+    await screen.findByLabelText('Profile');
+
+    await app.setNetwork('online');
+
+    await waitFor(async () => {
+      await app.advanceClock(MINUTE_MS);
+      expect(await readDeviceTokens(db, [user.id])).toEqual([]);
+    });
+  });
+
+  it("leaves the next user of the phone none of the last user's pushes", async () => {
+    const nextUser = await createTestUser();
+    await app.setNetwork('dead');
+    await pressButton(/^Sign out/);
+    await screen.findByLabelText('Profile');
+    await app.setNetwork('online');
+
+    await act(() => signInWithUid(app.firebase, nextUser.id));
+
+    await waitForTokens(nextUser, [push.token]);
+    await waitForTokens(user, []);
+  });
+});
