@@ -1,5 +1,6 @@
 import { printLine, runCommand } from '../../dev/stack/runCommand';
 import { checkIndexes } from './checkIndexes';
+import { checkRuleCoverage } from './checkRuleCoverage';
 import { sumTestCounts, type TestCounts } from './testCounts';
 import { runWithTestStack } from './testStack';
 import { runBrowserSuite, runJestSuites } from './testSuites';
@@ -14,6 +15,7 @@ async function runSuites(args: string[], signal: AbortSignal): Promise<TestCount
 
   return sumTestCounts([
     await runJestSuites(FULL_RUN_JEST_ARGS, signal),
+    await checkRuleCoverage(),
     await checkIndexes(),
     // The browser suite resets the emulator, and with it the record of used indexes.
     await runBrowserSuite([], signal),
