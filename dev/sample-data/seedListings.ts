@@ -14,6 +14,7 @@ import { buildListing, type ListingFormValues } from '@fresh-sheet/domain/free-a
 import type { Position } from '@fresh-sheet/domain/free-agency/position';
 import type { Skill } from '@fresh-sheet/domain/free-agency/skill';
 import type { Town } from '@fresh-sheet/domain/geo/town';
+import { foldText } from '@fresh-sheet/domain/text/foldText';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import type { ServerContext } from '@fresh-sheet/functions/core/serverContext';
 import { getCyclicItem, type Sample } from './sample';
@@ -28,10 +29,10 @@ const WEEKNIGHTS = { mon: EVENING, tue: EVENING, wed: EVENING, thu: EVENING, fri
 // The lists differ in length, so that cycling through them gives varied combinations.
 const AVAILABILITIES: Availability[] = [
   { ...NO_AVAILABILITY, tue: EVENING, thu: EVENING },
-  { ...WEEKENDS, ...WEEKNIGHTS },
+  { ...NO_AVAILABILITY, ...WEEKNIGHTS },
   { ...NO_AVAILABILITY, mon: MORNING, wed: MORNING, fri: MORNING },
   WEEKENDS,
-  { ...NO_AVAILABILITY, ...WEEKNIGHTS },
+  { ...WEEKENDS, ...WEEKNIGHTS },
   { ...NO_AVAILABILITY, fri: EVENING, sat: ALL_DAY, sun: MORNING },
 ];
 const POSITION_LISTS: Position[][] = [
@@ -63,7 +64,7 @@ function buildFormValues(owner: User, town: Town, index: number): ListingFormVal
       kinds: getCyclicItem(CONTACT_KIND_LISTS, index),
       // 555-0100 to 555-0199 are reserved for fiction.
       phone: `+1${town.region === 'ON' ? 416 : 612}5550${100 + index}`,
-      email: `${owner.id}@example.com`,
+      email: `${foldText(owner.displayName).replaceAll(' ', '.')}@example.com`,
     }),
     isAdult: true,
   };

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { sendNoteContract } from '@fresh-sheet/domain/free-agency/freeAgencyContracts';
 import type { ListingFormValues } from '@fresh-sheet/domain/free-agency/listing';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
@@ -7,6 +9,7 @@ import { db, readData } from '../support/adminClient';
 import { fillField, pressButton, pressByRole } from '../support/interactions';
 import { buildTown } from '../support/listingBuilders';
 import { renderApp } from '../support/renderApp';
+import { createSignedInClient } from '../support/testClients';
 import { createTestListing } from '../support/testListings';
 import { reserveLocation } from '../support/testRinks';
 import { createTestUser, type TestUser } from '../support/testUsers';
@@ -147,6 +150,19 @@ describe('List me', () => {
     ]);
   });
 
+  it('clears the phone error once the number is valid', async () => {
+    await createTestListing(user);
+    await renderApp({ user, path: 'my/listing' });
+    await pressButton('Edit');
+    await pressByRole('checkbox', 'Call');
+    await pressButton('Save listing');
+    await screen.findByText('Enter a phone number with its area code.');
+
+    await fillField('Phone number', '416 555 0123');
+
+    await waitFor(() => expect(screen.queryAllByRole('alert')).toHaveLength(0));
+  });
+
   it('keeps the form open with an error when saving offline', async () => {
     await createTestListing(user);
     const app = await renderApp({ user, path: 'my/listing' });
@@ -210,6 +226,28 @@ describe('My listing', () => {
 });
 
 describe('notes', () => {
+  it('marks a thread read when it is opened from the list', async () => {
+    await createTestListing(user);
+    const sender = await createSignedInClient();
+    await sender.call(sendNoteContract, {
+      noteId: randomUUID(),
+      recipientId: user.id,
+      text: 'Free on Friday?',
+    });
+    await renderApp({ user, path: 'notes' });
+    await screen.findByText('New');
+
+    await pressButton(/Free on Friday/);
+
+    await waitFor(async () => {
+      const conversation = await readData(
+        COLLECTIONS.conversations,
+        `${user.id}_${sender.user.id}`,
+      );
+      expect(conversation).toMatchObject({ isRead: true });
+    });
+  });
+
   it('shows a note once when it is sent again after a lost reply', async () => {
     const player = await createPlayer('Ana Roy');
     const app = await renderApp({ user, path: `players/${player.id}` });

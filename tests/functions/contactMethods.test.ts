@@ -6,6 +6,7 @@ import { getContactMethods } from '@fresh-sheet/functions/free-agency/getContact
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { createTestListing } from '../support/testListings';
 import { createTestBlock } from '../support/testNotifications';
+import { createTestOpening } from '../support/testOpenings';
 import { createTestUser } from '../support/testUsers';
 
 const UNAVAILABLE = { details: { errorCode: 'contact_unavailable' } };
@@ -45,6 +46,22 @@ describe('getContactMethods', () => {
     await createTestListing(player, {}, overrides);
 
     await expect(getPlayerMethods()).rejects.toMatchObject(UNAVAILABLE);
+  });
+
+  it('adds notes to the methods of a confirmed player', async () => {
+    await createTestListing(player, {
+      contactMethods: { kinds: ['text'], phone: '+14165550123', email: null },
+    });
+    const opening = await createTestOpening({ userId: caller.id }, [
+      { playerId: player.id, status: 'confirmed' },
+    ]);
+
+    const methods = await getContactMethods(context, caller, {
+      userId: player.id,
+      openingId: opening.id,
+    });
+
+    expect(methods.kinds).toEqual(['text', 'note']);
   });
 
   it('refuses a caller whom the player blocked', async () => {

@@ -142,11 +142,11 @@ describe('reads', () => {
     await expect(read).rejects.toMatchObject(PERMISSION_DENIED);
   });
 
-  it('pages through listings that share a cell and an update time', async () => {
+  it('pages through a dense area whose listings share a cell and an update time', async () => {
     const origin = await reserveLocation();
     const updatedAt = Date.now();
     await Promise.all(
-      Array.from({ length: 35 }, () =>
+      Array.from({ length: 81 }, () =>
         createTestListing(buildUser(), { town: buildTown(origin) }, { updatedAt }),
       ),
     );
@@ -154,10 +154,10 @@ describe('reads', () => {
     const search = { origin, filters: DEFAULT_BOARD_FILTERS, excludedUserIds: [] };
 
     const firstPage = await fetchPlayerPage(firebase, search, null);
-    const secondPage = await fetchPlayerPage(firebase, search, firstPage.at(-1) ?? null);
+    const secondPage = await fetchPlayerPage(firebase, search, firstPage.nextCursor);
 
-    expect(secondPage).toHaveLength(15);
-    expect(new Set([...firstPage, ...secondPage].map(({ id }) => id)).size).toBe(35);
+    const listings = [...firstPage.listings, ...secondPage.listings];
+    expect(new Set(listings.map(({ id }) => id)).size).toBe(40);
   });
 });
 

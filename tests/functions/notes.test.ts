@@ -9,6 +9,7 @@ import { createTestContext } from '../support/serverContext';
 import { createSignedInClient } from '../support/testClients';
 import { createTestListing } from '../support/testListings';
 import { createTestBlock, readInbox } from '../support/testNotifications';
+import { createTestOpening } from '../support/testOpenings';
 import { createTestUser } from '../support/testUsers';
 
 const UNAVAILABLE = { details: { errorCode: 'notes_unavailable' } };
@@ -73,6 +74,14 @@ describe('sendNote', () => {
 
   it('allows a reply to someone without a listing who wrote first', async () => {
     await sendTestNote(captain, player);
+
+    await sendTestNote(player, captain);
+
+    expect(await readInbox(captain.id)).toHaveLength(1);
+  });
+
+  it('allows a note to the poster of a confirmed game', async () => {
+    await createTestOpening({ userId: captain.id }, [{ playerId: player.id, status: 'confirmed' }]);
 
     await sendTestNote(player, captain);
 

@@ -1,3 +1,4 @@
+import type { Bounds } from '../geo/bounds';
 import type { Coordinates } from '../geo/coordinates';
 import { filterWithinRadius, sortByDistance } from '../geo/nearest';
 
@@ -20,19 +21,25 @@ export function getCellId({ lat, lng }: Coordinates): string {
   return `${getCellIndex(lat)}_${getCellIndex(lng)}`;
 }
 
-function listGridLines(centerDegrees: number, spanDegrees: number): number[] {
-  const firstIndex = getCellIndex(centerDegrees - spanDegrees);
-  const lineCount = getCellIndex(centerDegrees + spanDegrees) - firstIndex + 1;
+/** Returns bounds that contain every point within `radiusKm` of the given one. */
+export function getRadiusBounds({ lat, lng }: Coordinates, radiusKm: number): Bounds {
+  const latSpan = radiusKm / KM_PER_LATITUDE_DEGREE;
+  const highestLatitude = Math.min(Math.abs(lat) + latSpan, MAX_LATITUDE);
+  const lngSpan = latSpan / Math.cos((highestLatitude * Math.PI) / 180);
+  return { south: lat - latSpan, north: lat + latSpan, west: lng - lngSpan, east: lng + lngSpan };
+}
+
+function listGridLines(minDegrees: number, maxDegrees: number): number[] {
+  const firstIndex = getCellIndex(minDegrees);
+  const lineCount = getCellIndex(maxDegrees) - firstIndex + 1;
   return Array.from({ length: lineCount }, (_, offset) => (firstIndex + offset) / CELLS_PER_DEGREE);
 }
 
 /** Lists the cells whose center is within `radiusKm` of `origin`, nearest first. */
 export function listCellIds(origin: Coordinates, radiusKm: number): string[] {
-  const latSpan = radiusKm / KM_PER_LATITUDE_DEGREE;
-  const highestLatitude = Math.min(Math.abs(origin.lat) + latSpan, MAX_LATITUDE);
-  const lngSpan = latSpan / Math.cos((highestLatitude * Math.PI) / 180);
-  const centers = listGridLines(origin.lat, latSpan).flatMap((lat) =>
-    listGridLines(origin.lng, lngSpan).map((lng) => ({ lat, lng })),
+  const { south, north, west, east } = getRadiusBounds(origin, radiusKm);
+  const centers = listGridLines(south, north).flatMap((lat) =>
+    listGridLines(west, east).map((lng) => ({ lat, lng })),
   );
   return sortByDistance(filterWithinRadius(centers, origin, radiusKm), origin).map(getCellId);
 }

@@ -1,12 +1,18 @@
+import type { Bounds } from '../geo/bounds';
 import type { Coordinates } from '../geo/coordinates';
+import { filterWithinRadius, sortByDistance } from '../geo/nearest';
 import { splitIntoChunks } from '../lists/splitIntoChunks';
-import { listCellIds } from './grid';
+import { getRadiusBounds, listCellIds } from './grid';
 import type { Listing } from './listing';
 
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_CELLS_PER_QUERY = 30;
-const MAX_CELLS_PER_RING = 8 * MAX_CELLS_PER_QUERY;
-const RING_GROWTH_FACTOR = 5;
+/**
+ * Firestore allows a query 100 filters and sort orders once its `in` filter is expanded. A listing
+ * query has up to 5 filters per cell and 2 sort orders.
+ */
+const MAX_CELLS_PER_QUERY = 19;
+/** The queries of one ring run in parallel. */
+const MAX_CELLS_PER_RING = 12 * MAX_CELLS_PER_QUERY;
+const RING_GROWTH_FACTOR = 4;
 
 export type ListingCursor = Pick<Listing, 'cellId' | 'updatedAt' | 'id'>;
 
@@ -16,10 +22,18 @@ export interface ListingBatch {
   isTruncated: boolean;
 }
 
+export interface ListingPage {
+  listings: Listing[];
+  /** Null on the last page. */
+  nextCursor: ListingCursor | null;
+}
+
 export interface ListingSearch {
   origin: Coordinates;
   radiusKm: number;
   isMatch(listing: Listing): boolean;
+  /** Fetches every listing within `bounds`. Resolves to null when there are too many. */
+  fetchSparseArea(bounds: Bounds): Promise<Listing[] | null>;
   /** Runs one limited query on `cellIds`, ordered by `updatedAt` and then id, both descending. */
   fetchBatch(cellIds: string[], cursor: ListingCursor | null): Promise<ListingBatch>;
 }
@@ -61,15 +75,11 @@ async function searchCells(
   return nearMatches.concat(await searchCells(search, cellIds.slice(middleIndex), remainingCount));
 }
 
-/**
- * Returns the `maxCount` nearest matches after `cursor`, and fewer only when no more exist. It
- * searches outward in growing rings of cells: a city fills a page from its first few cells, and
- * an empty region costs one read for every 30 cells.
- */
-export async function findNearestListings(
+/** Searches outward in growing rings of cells, so that a city fills a page from its first few. */
+async function searchRings(
   search: ListingSearch,
   maxCount: number,
-  cursor: ListingCursor | null = null,
+  cursor: ListingCursor | null,
 ): Promise<Listing[]> {
   const cellIds = listCellIds(search.origin, search.radiusKm);
   const matches = cursor ? await searchCell(search, cursor.cellId, maxCount, cursor) : [];
@@ -89,4 +99,31 @@ export async function findNearestListings(
     ringSize = Math.min(ringSize * RING_GROWTH_FACTOR, MAX_CELLS_PER_RING);
   }
   return matches.slice(0, maxCount);
+}
+
+/** Returns every match, or null when the area holds too many listings to read at once. */
+async function searchSparseArea(search: ListingSearch): Promise<Listing[] | null> {
+  const { origin, radiusKm, isMatch } = search;
+  const listings = await search.fetchSparseArea(getRadiusBounds(origin, radiusKm));
+  if (!listings) return null;
+  const matches = filterWithinRadius(listings, origin, radiusKm)
+    .filter(isMatch)
+    .sort((first, second) => second.updatedAt - first.updatedAt);
+  return sortByDistance(matches, origin);
+}
+
+/**
+ * Returns the matches after `cursor`, nearest first and most recently updated first within a cell.
+ * A page has fewer than `pageSize` only when no more exist. A sparse area comes as a single page.
+ */
+export async function findNearestListings(
+  search: ListingSearch,
+  pageSize: number,
+  cursor: ListingCursor | null = null,
+): Promise<ListingPage> {
+  const allMatches = cursor ? null : await searchSparseArea(search);
+  if (allMatches) return { listings: allMatches, nextCursor: null };
+
+  const listings = await searchRings(search, pageSize, cursor);
+  return { listings, nextCursor: listings[pageSize - 1] ?? null };
 }

@@ -10,21 +10,31 @@ import {
 } from '@fresh-sheet/domain/free-agency/nearestListings';
 import type { Position } from '@fresh-sheet/domain/free-agency/position';
 import { MAX_RADIUS_KM } from '@fresh-sheet/domain/free-agency/radius';
+import type { Bounds } from '@fresh-sheet/domain/geo/bounds';
 import { FieldPath, type Firestore, type Query, Timestamp } from 'firebase-admin/firestore';
 import { parseValidDocuments } from '../core/parseValidDocuments';
 
+const SPARSE_AREA_MAX_COUNT = 1_000;
 const BATCH_SIZE = 200;
 
 function buildListingQuery(db: Firestore, position: Position): Query {
   const query = db
     .collection(COLLECTIONS.freeAgents)
     .where('active', '==', true)
-    .where('status', '==', 'visible')
-    .orderBy('updatedAt', 'desc')
-    .orderBy(FieldPath.documentId(), 'desc')
-    .limit(BATCH_SIZE);
+    .where('status', '==', 'visible');
   // Any other position matches several values, which would multiply the query's disjunctions.
   return position === 'goalie' ? query.where('positions', 'array-contains', position) : query;
+}
+
+async function fetchSparseArea(listingQuery: Query, bounds: Bounds): Promise<Listing[] | null> {
+  const { docs } = await listingQuery
+    .where('lat', '>=', bounds.south)
+    .where('lat', '<=', bounds.north)
+    .where('lng', '>=', bounds.west)
+    .where('lng', '<=', bounds.east)
+    .limit(SPARSE_AREA_MAX_COUNT + 1)
+    .get();
+  return docs.length > SPARSE_AREA_MAX_COUNT ? null : parseValidDocuments(docs, listingSchema);
 }
 
 async function fetchBatch(
@@ -32,7 +42,11 @@ async function fetchBatch(
   cellIds: string[],
   cursor: ListingCursor | null,
 ): Promise<ListingBatch> {
-  let query = listingQuery.where('cellId', 'in', cellIds);
+  let query = listingQuery
+    .where('cellId', 'in', cellIds)
+    .orderBy('updatedAt', 'desc')
+    .orderBy(FieldPath.documentId(), 'desc')
+    .limit(BATCH_SIZE);
   if (cursor) query = query.startAfter(Timestamp.fromMillis(cursor.updatedAt), cursor.id);
   const { docs } = await query.get();
   return {
@@ -42,7 +56,7 @@ async function fetchBatch(
 }
 
 /** Returns the `maxCount` listings nearest to `game` that fit it, except that of `game.userId`. */
-export function findFittingListings(
+export async function findFittingListings(
   db: Firestore,
   game: GameRequirements & { userId: string },
   maxCount: number,
@@ -54,7 +68,9 @@ export function findFittingListings(
     radiusKm: MAX_RADIUS_KM,
     isMatch: (listing) =>
       listing.userId !== game.userId && isListed(listing, now) && isListingFit(listing, game),
+    fetchSparseArea: (bounds) => fetchSparseArea(listingQuery, bounds),
     fetchBatch: (cellIds, cursor) => fetchBatch(listingQuery, cellIds, cursor),
   };
-  return findNearestListings(search, maxCount);
+  const { listings } = await findNearestListings(search, maxCount);
+  return listings.slice(0, maxCount);
 }

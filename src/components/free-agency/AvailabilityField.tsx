@@ -38,11 +38,7 @@ export function AvailabilityField({
   errorMessage,
 }: AvailabilityFieldProps): ReactElement {
   return (
-    <Field
-      label="When you can play"
-      hint="Afternoon starts at noon, and evening at 5 PM."
-      errorMessage={errorMessage}
-    >
+    <Field label="When you can play" hint="Evening starts at 5 PM." errorMessage={errorMessage}>
       <Card style={styles.grid}>
         <View style={[styles.row, styles.headings]}>
           {DAY_PARTS.map((dayPart) => (

@@ -72,9 +72,7 @@ export function Board({ uid }: BoardProps): ReactElement {
           onChange={setSegment}
         />
       </View>
-      {(origin || isLoading) && (
-        <BoardFilterChips originLabel={town?.city ?? 'Near me'} onChooseTown={openTownPicker} />
-      )}
+      {(origin || isLoading) && <BoardFilterChips town={town} onChooseTown={openTownPicker} />}
       {renderResults()}
       <TownPickerModal
         isOpen={isTownPickerOpen}

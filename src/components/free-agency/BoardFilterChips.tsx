@@ -1,6 +1,7 @@
 import { POSITION_LABELS, POSITIONS } from '@fresh-sheet/domain/free-agency/position';
 import { formatRadius, RADIUS_OPTIONS_KM } from '@fresh-sheet/domain/free-agency/radius';
 import { SKILL_DESCRIPTIONS, SKILL_LABELS, SKILLS } from '@fresh-sheet/domain/free-agency/skill';
+import { formatTownName, type Town } from '@fresh-sheet/domain/geo/town';
 import { WEEKDAYS } from '@fresh-sheet/domain/time/localDate';
 import { WEEKDAY_LABELS } from '@fresh-sheet/domain/time/timeFormat';
 import { useAtom } from 'jotai';
@@ -12,19 +13,27 @@ import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
 import { boardFiltersAtom } from '@/lib/stores/freeAgency';
 
 interface BoardFilterChipsProps {
-  originLabel: string;
+  /** Null when the search is around the device. */
+  town: Town | null;
   onChooseTown: () => void;
 }
 
-export function BoardFilterChips({
-  originLabel,
-  onChooseTown,
-}: BoardFilterChipsProps): ReactElement {
+export function BoardFilterChips({ town, onChooseTown }: BoardFilterChipsProps): ReactElement {
   const [filters, setFilters] = useAtom(boardFiltersAtom);
   const unit = useDistanceUnit();
 
   return (
     <ChipRow>
+      {town && (
+        <Chip
+          role="button"
+          aria-label={`Search near: ${town.city}`}
+          label={town.city}
+          icon="location"
+          iconColor="link"
+          onPress={onChooseTown}
+        />
+      )}
       <FilterChip
         name="Position"
         options={[null, ...POSITIONS]}
@@ -54,15 +63,12 @@ export function BoardFilterChips({
         getLabel={(radiusKm) => formatRadius(radiusKm, unit)}
         value={filters.radiusKm}
         onChange={(radiusKm) => setFilters({ ...filters, radiusKm })}
-      />
-      <Chip
-        role="button"
-        aria-label={`Location: ${originLabel}`}
-        label={originLabel}
-        icon="location"
-        iconColor="link"
-        hasChevron
-        onPress={onChooseTown}
+        relatedSetting={{
+          icon: 'map-outline',
+          label: 'Search near',
+          value: town ? formatTownName(town) : 'Your location',
+          onPress: onChooseTown,
+        }}
       />
     </ChipRow>
   );

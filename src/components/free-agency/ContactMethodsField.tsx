@@ -42,7 +42,7 @@ export function ContactMethodsField({
               key={kind}
               role="checkbox"
               {...CONTACT_KIND_LABELS[kind]}
-              description={kind === 'note' ? 'In the app. Shares no number or address.' : null}
+              description={kind === 'note' ? 'In the app. Shares no details.' : null}
               isChecked={kinds.includes(kind)}
               onPress={() => toggleKind(kind)}
             />

@@ -9,12 +9,12 @@ const BENEFITS = [
   {
     icon: 'flash-outline',
     label: 'Get called up',
-    description: 'List yourself and hear when a game near you fits.',
+    description: 'Hear about nearby games that fit you.',
   },
   {
     icon: 'people-outline',
     label: 'Fill your bench',
-    description: 'Post an opening and the right players hear in seconds.',
+    description: 'The right players hear in seconds.',
   },
   {
     icon: 'lock-closed-outline',

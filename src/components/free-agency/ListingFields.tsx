@@ -31,7 +31,7 @@ export function ListingFields({ control }: ListingFieldsProps): ReactElement {
     <>
       <Field
         label="Positions"
-        hint="Choose all that you play. Skater means forward or defense."
+        hint="Skater means forward or defense."
         errorMessage={errors.positions?.message}
       >
         <MultiSelectChips
@@ -65,7 +65,7 @@ export function ListingFields({ control }: ListingFieldsProps): ReactElement {
         />
       </Field>
       <ContactMethodsField
-        hint="Signed-in members can use only the ways you choose."
+        hint="Any signed-in member can use the ways you choose."
         value={contactMethods.value}
         onChange={contactMethods.onChange}
         errors={errors.contactMethods}

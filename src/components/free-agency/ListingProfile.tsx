@@ -14,6 +14,8 @@ import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
 import { AvailabilityGrid } from './AvailabilityGrid';
 import { ListingTags } from './ListingTags';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface ListingProfileProps {
   listing: Listing;
   /** Where the viewer is. Without it no distance is shown. */
@@ -25,7 +27,7 @@ export function ListingProfile({ listing, origin }: ListingProfileProps): ReactE
   const locationText = joinDetails(
     formatTownName(listing.town),
     origin && formatListingDistance(listing, origin, unit),
-    `travels ${formatRadius(listing.radiusKm, unit)}`,
+    `travels ${formatRadius(listing.radiusKm, unit)}`.replaceAll(' ', NO_BREAK_SPACE),
   );
 
   return (

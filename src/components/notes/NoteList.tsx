@@ -45,7 +45,7 @@ export function NoteList({ uid, query, loadNextPage }: NoteListProps): ReactElem
         <EmptyState
           icon="paper-plane-outline"
           title="Break the ice"
-          message="Say where and when you're playing. They'll see your name, but not your number or e-mail."
+          message="Say where and when you're playing. They'll see only your name."
         />
       </ScrollScreen>
     );
@@ -67,7 +67,7 @@ export function NoteList({ uid, query, loadNextPage }: NoteListProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: GUTTER },
+  banner: { marginHorizontal: GUTTER, marginBottom: SPACING.sm },
   content: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
   skeleton: { flex: 1, justifyContent: 'flex-end' },
   ownSkeleton: { alignItems: 'flex-end' },

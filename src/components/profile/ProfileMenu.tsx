@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useFavorites } from '@/hooks/favorites/useFavorites';
+import { useManagerRoles } from '@/hooks/managers/useManagerRoles';
 
 interface ProfileMenuProps {
   user: User;
@@ -19,10 +20,18 @@ function formatRowCount(count: number | undefined): string | undefined {
 export function ProfileMenu({ user }: ProfileMenuProps): ReactElement {
   const { navigate } = useNavigation();
   const { data: favorites } = useFavorites();
+  const managerRole = useManagerRoles().data?.[0];
 
   return (
     <>
       <RowGroup>
+        {managerRole && (
+          <ListRow
+            icon="stats-chart-outline"
+            label="Manager dashboard"
+            onPress={() => navigate('ManagerDashboard', { rinkId: managerRole.rinkId })}
+          />
+        )}
         <ListRow
           icon="heart-outline"
           label="My favorites"

@@ -1,8 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { Chip } from '@/components/ui/Chip';
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
+import { Chip } from './Chip';
+import { ChoiceRow } from './ChoiceRow';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import type { LabelledAction } from './labelledAction';
+import { RowGroup } from './RowGroup';
+import { Sheet } from './Sheet';
 
 interface FilterChipProps<Value> {
   name: string;
@@ -13,6 +16,8 @@ interface FilterChipProps<Value> {
   getDescription?: (option: Value) => string | null;
   value: Value;
   onChange: (value: Value) => void;
+  /** A row below the options that closes the sheet and opens a related setting. */
+  relatedSetting?: LabelledAction & { icon: IconName; value: string };
 }
 
 /** A chip that opens a sheet with one choice. */
@@ -24,12 +29,18 @@ export function FilterChip<Value extends string | number | null>({
   getDescription,
   value,
   onChange,
+  relatedSetting,
 }: FilterChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   function selectOption(option: Value): void {
     setIsOpen(false);
     onChange(option);
+  }
+
+  function openRelatedSetting(): void {
+    setIsOpen(false);
+    relatedSetting?.onPress();
   }
 
   return (
@@ -55,6 +66,11 @@ export function FilterChip<Value extends string | number | null>({
             />
           ))}
         </RowGroup>
+        {relatedSetting && (
+          <RowGroup>
+            <ListRow {...relatedSetting} onPress={openRelatedSetting} />
+          </RowGroup>
+        )}
       </Sheet>
     </>
   );

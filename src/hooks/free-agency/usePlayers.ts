@@ -1,7 +1,7 @@
 import type { BoardFilters } from '@fresh-sheet/domain/free-agency/boardFilters';
 import { roundToGrid } from '@fresh-sheet/domain/free-agency/grid';
 import type { Listing } from '@fresh-sheet/domain/free-agency/listing';
-import type { ListingCursor } from '@fresh-sheet/domain/free-agency/nearestListings';
+import type { ListingCursor, ListingPage } from '@fresh-sheet/domain/free-agency/nearestListings';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import {
   type InfiniteData,
@@ -10,17 +10,14 @@ import {
 } from '@tanstack/react-query';
 import { useIsScreenVisible } from '@/hooks/core/useIsScreenVisible';
 import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
-import { fetchPlayerPage, PLAYER_PAGE_SIZE, type PlayerSearch } from '@/lib/api/players';
+import { fetchPlayerPage, type PlayerSearch } from '@/lib/api/players';
 import { buildPrivateKey } from '@/lib/offline/queryKeys';
 import { useServices } from '@/lib/providers/ServicesProvider';
 
-function getNextCursor(page: Listing[]): ListingCursor | undefined {
-  return page.length === PLAYER_PAGE_SIZE ? page.at(-1) : undefined;
-}
-
 /** A player who changes town between two fetches can be on two pages. */
-function mergePages({ pages }: InfiniteData<Listing[]>): Listing[] {
-  return [...new Map(pages.flat().map((listing) => [listing.id, listing])).values()];
+function mergePages({ pages }: InfiniteData<ListingPage>): Listing[] {
+  const listings = pages.flatMap((page) => page.listings);
+  return [...new Map(listings.map((listing) => [listing.id, listing])).values()];
 }
 
 /** Pages through the listings near `origin`, without `uid` and the people whom they blocked. */
@@ -43,7 +40,7 @@ export function usePlayers(
     queryKey: buildPrivateKey(uid, 'players', search),
     queryFn: ({ pageParam }) => fetchPlayerPage(firebase, search, pageParam),
     initialPageParam: null as ListingCursor | null,
-    getNextPageParam: getNextCursor,
+    getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
     enabled: isScreenVisible,
   });

@@ -8,12 +8,15 @@ import {
   findNearestListings,
   type ListingBatch,
   type ListingCursor,
+  type ListingPage,
   type ListingSearch,
 } from '@fresh-sheet/domain/free-agency/nearestListings';
+import type { Bounds } from '@fresh-sheet/domain/geo/bounds';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import {
   collection,
   documentId,
+  getCountFromServer,
   getDocsFromServer,
   limit,
   orderBy,
@@ -25,7 +28,8 @@ import {
 } from 'firebase/firestore';
 import type { FirebaseClient } from './firebaseClient';
 
-export const PLAYER_PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
+const SPARSE_AREA_MAX_COUNT = 80;
 const BATCH_SIZE = 30;
 
 export interface PlayerSearch {
@@ -42,43 +46,64 @@ function buildListingQuery(
   // Any other position matches several values, which would multiply the query's disjunctions.
   if (position === 'goalie') conditions.push(where('positions', 'array-contains', position));
   if (skill) conditions.push(where('skill', '==', skill));
-  return query(
-    collection(firestore, COLLECTIONS.freeAgents),
-    ...conditions,
-    orderBy('updatedAt', 'desc'),
-    orderBy(documentId(), 'desc'),
-    limit(BATCH_SIZE),
-  );
+  return query(collection(firestore, COLLECTIONS.freeAgents), ...conditions);
 }
 
-async function fetchBatch(
+async function fetchListings(listingQuery: Query, maxCount: number): Promise<ListingBatch> {
+  const { docs } = await getDocsFromServer(query(listingQuery, limit(maxCount)));
+  return {
+    listings: docs.flatMap((document) => listingSchema.safeParse(document.data()).data ?? []),
+    isTruncated: docs.length === maxCount,
+  };
+}
+
+async function fetchSparseArea(listingQuery: Query, bounds: Bounds): Promise<Listing[] | null> {
+  const areaQuery = query(
+    listingQuery,
+    where('lat', '>=', bounds.south),
+    where('lat', '<=', bounds.north),
+    where('lng', '>=', bounds.west),
+    where('lng', '<=', bounds.east),
+  );
+  // A count this small costs one read, so a city does not pay for listings that it would discard.
+  const countSnapshot = await getCountFromServer(
+    query(areaQuery, limit(SPARSE_AREA_MAX_COUNT + 1)),
+  );
+  if (countSnapshot.data().count > SPARSE_AREA_MAX_COUNT) return null;
+  const { listings } = await fetchListings(areaQuery, SPARSE_AREA_MAX_COUNT);
+  return listings;
+}
+
+function fetchBatch(
   listingQuery: Query,
   cellIds: string[],
   cursor: ListingCursor | null,
 ): Promise<ListingBatch> {
   const start = cursor ? [startAfter(Timestamp.fromMillis(cursor.updatedAt), cursor.id)] : [];
-  const { docs } = await getDocsFromServer(
-    query(listingQuery, where('cellId', 'in', cellIds), ...start),
+  const batchQuery = query(
+    listingQuery,
+    where('cellId', 'in', cellIds),
+    orderBy('updatedAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+    ...start,
   );
-  return {
-    listings: docs.flatMap((document) => listingSchema.safeParse(document.data()).data ?? []),
-    isTruncated: docs.length === BATCH_SIZE,
-  };
+  return fetchListings(batchQuery, BATCH_SIZE);
 }
 
-/** Returns the next page of players, nearest first. Only the last page is short. */
+/** Returns the next page of players, nearest first. */
 export function fetchPlayerPage(
   firebase: FirebaseClient,
   { origin, filters, excludedUserIds }: PlayerSearch,
   cursor: ListingCursor | null,
-): Promise<Listing[]> {
+): Promise<ListingPage> {
   const listingQuery = buildListingQuery(firebase, filters);
   const search: ListingSearch = {
     origin,
     radiusKm: filters.radiusKm,
     isMatch: (listing) =>
       !excludedUserIds.includes(listing.userId) && isListingFilterMatch(listing, filters),
+    fetchSparseArea: (bounds) => fetchSparseArea(listingQuery, bounds),
     fetchBatch: (cellIds, batchCursor) => fetchBatch(listingQuery, cellIds, batchCursor),
   };
-  return findNearestListings(search, PLAYER_PAGE_SIZE, cursor);
+  return findNearestListings(search, PAGE_SIZE, cursor);
 }

@@ -1,7 +1,12 @@
 import { buildTestListing } from '../../../../tests/support/listingBuilders';
 import { getCellId } from '../grid';
 import type { Listing } from '../listing';
-import { findNearestListings, type ListingBatch, type ListingSearch } from '../nearestListings';
+import {
+  findNearestListings,
+  type ListingBatch,
+  type ListingPage,
+  type ListingSearch,
+} from '../nearestListings';
 
 const ORIGIN = { lat: 45, lng: -80 };
 const BATCH_SIZE = 3;
@@ -24,6 +29,7 @@ function createSearch(listings: Listing[], overrides: Partial<ListingSearch> = {
     origin: ORIGIN,
     radiusKm: 100,
     isMatch: () => true,
+    fetchSparseArea: async () => null,
     fetchBatch: jest.fn(async (cellIds, cursor): Promise<ListingBatch> => {
       const batch = listings
         .slice(listings.findIndex(({ id }) => id === cursor?.id) + 1)
@@ -35,7 +41,7 @@ function createSearch(listings: Listing[], overrides: Partial<ListingSearch> = {
   };
 }
 
-function listIds(listings: Listing[]): string[] {
+function listIds({ listings }: ListingPage): string[] {
   return listings.map(({ id }) => id);
 }
 
@@ -49,9 +55,9 @@ describe('findNearestListings', () => {
   it('leaves out a listing beyond the radius', async () => {
     const listings = [buildListingNorth('outside', 5), buildListingNorth('inside', 4)];
 
-    const matches = await findNearestListings(createSearch(listings, { radiusKm: 25 }), 10);
+    const page = await findNearestListings(createSearch(listings, { radiusKm: 25 }), 10);
 
-    expect(listIds(matches)).toEqual(['inside']);
+    expect(listIds(page)).toEqual(['inside']);
   });
 
   it('finds the only match behind many listings that do not match', async () => {
@@ -73,12 +79,25 @@ describe('findNearestListings', () => {
     ]);
     const firstPage = await findNearestListings(search, 4);
 
-    const secondPage = await findNearestListings(search, 4, firstPage.at(-1));
+    const secondPage = await findNearestListings(search, 4, firstPage.nextCursor);
 
     expect(listIds(secondPage)).toEqual(['3-3', '3-4', '9-0']);
   });
 
-  it('runs one query when the first cell fills the page', async () => {
+  it('returns a sparse area as one page, nearest first', async () => {
+    const listings = [
+      buildListingNorth('far', 9),
+      buildListingNorth('outside', 19),
+      buildListingNorth('near', 1),
+    ];
+    const search = createSearch([], { fetchSparseArea: async () => listings });
+
+    const page = await findNearestListings(search, 1);
+
+    expect(page).toMatchObject({ listings: [{ id: 'near' }, { id: 'far' }], nextCursor: null });
+  });
+
+  it('fetches one batch when the first cell fills the page', async () => {
     const search = createSearch(buildListingsNorth(100, 0));
 
     await findNearestListings(search, BATCH_SIZE);

@@ -1,0 +1,166 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { TEST_LOGINS } from '../../dev/sample-data/testLogins';
+import { db } from '../support/adminClient';
+import { test } from './sceneTest';
+
+test('players', async ({ app, page, capture }) => {
+  await app.open('free-agency', { login: 'captain' });
+  await page
+    .getByText(/km away/)
+    .first()
+    .waitFor();
+  await capture('content');
+
+  await page.getByRole('button', { name: 'Skill: Any level' }).click();
+  await capture('skill sheet');
+
+  await page.getByRole('radio', { name: /Elite/ }).click();
+  await page.getByRole('button', { name: 'Position: Any position' }).click();
+  await page.getByRole('radio', { name: 'Goalie' }).click();
+  await page.getByRole('button', { name: 'Distance: 25 km' }).click();
+  await capture('distance sheet');
+
+  await page.getByRole('radio', { name: '10 km' }).click();
+  await page.getByText('No players match').waitFor();
+  await capture('no match');
+
+  await app.setNetwork('stalled');
+  await page.getByRole('button', { name: 'Clear filters' }).click();
+  await capture('loading');
+});
+
+test('players near a town', async ({ app, page, capture }) => {
+  await app.open('free-agency', { login: 'captain' });
+  await page.getByRole('button', { name: 'Distance: 25 km' }).click();
+  await page.getByRole('button', { name: /Search near/ }).click();
+  await page.getByLabel('Search towns').fill('Minneapolis');
+  await page
+    .getByRole('button', { name: /^Minneapolis/ })
+    .first()
+    .click();
+  await page
+    .getByText(/mi away/)
+    .first()
+    .waitFor();
+  await capture('content');
+});
+
+test('players offline', async ({ app, page, capture }) => {
+  await app.open('free-agency', { login: 'skater' });
+  await page
+    .getByText(/km away/)
+    .first()
+    .waitFor();
+  await app.setNetwork('offline');
+  await capture('saved');
+
+  await page.getByRole('button', { name: 'Day: Any day' }).click();
+  await page.getByRole('radio', { name: 'Monday' }).click();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('error');
+});
+
+test('board without access', async ({ app, page, capture }) => {
+  await app.open('free-agency');
+  await page.getByText('Find a game, or a goalie').waitFor();
+  await capture('guest');
+
+  const user = await db.collection(COLLECTIONS.users).doc(TEST_LOGINS.moderator.uid).get();
+  await user.ref.update({ homeTown: null });
+  await app.open('free-agency', { login: 'moderator', location: 'denied' });
+  await page.getByText('Where do you play?').waitFor();
+  await capture('location denied');
+  await user.ref.update({ homeTown: user.get('homeTown') });
+});
+
+test('free agent', async ({ app, page, capture }) => {
+  await app.open(`players/${TEST_LOGINS.goalie.uid}`, { login: 'captain' });
+  await page.getByText(/Listing updated/).waitFor();
+  await capture('content');
+
+  await page.getByRole('button', { name: /Note to/ }).click();
+  await page.getByText('Break the ice').waitFor();
+  await capture('first note');
+
+  await app.openLink(`players/${TEST_LOGINS.skater.uid}`);
+  await page.getByRole('button', { name: 'Call Maya Chen' }).waitFor();
+  await capture('every method');
+
+  await app.openLink(`players/${TEST_LOGINS.moderator.uid}`);
+  await page.getByText('Not on the board').waitFor();
+  await capture('unlisted');
+
+  await app.setNetwork('stalled');
+  await app.openLink(`players/${TEST_LOGINS.manager.uid}`);
+  await capture('loading');
+});
+
+test('list me', async ({ app, page, capture }) => {
+  await app.open('my/listing', { login: 'moderator' });
+  await page.getByText('Want more ice time?').waitFor();
+  await capture('no listing');
+
+  await page.getByRole('button', { name: 'List me' }).click();
+  await page.getByRole('checkbox', { name: 'Goalie' }).click();
+  await page.getByRole('radio', { name: /Intermediate/ }).click();
+  await capture('top');
+
+  await page.getByRole('checkbox', { name: 'Tuesday evening' }).click();
+  await page.getByRole('checkbox', { name: 'Sunday morning' }).click();
+  await capture('availability');
+
+  await page.getByRole('checkbox', { name: 'Text' }).click();
+  await page.getByRole('button', { name: 'Publish listing' }).click();
+  await page.getByText('ages 18 and over').scrollIntoViewIfNeeded();
+  await capture('invalid');
+});
+
+test('my listing', async ({ app, page, capture }) => {
+  const listing = db.collection(COLLECTIONS.freeAgents).doc(TEST_LOGINS.skater.uid);
+  await app.open('my/listing', { login: 'skater' });
+  await page.getByText(/Expires in/).waitFor();
+  await capture('expiring');
+
+  await listing.update({ active: false });
+  await page.getByText('Your listing is paused').waitFor();
+  await capture('paused');
+
+  await listing.update({ status: 'hidden' });
+  await page.getByText('Hidden by a moderator').waitFor();
+  await capture('hidden');
+
+  const updatedAt = (await listing.get()).get('updatedAt');
+  await listing.update({ status: 'visible', updatedAt: new Date(0) });
+  await page.getByText('Your listing has expired').waitFor();
+  await capture('expired');
+
+  await page.getByRole('button', { name: 'Renew' }).click();
+  await page.getByText('Teams can find you').waitFor();
+  await capture('renewed');
+
+  await listing.update({ updatedAt });
+  await page.getByText('Remove listing').scrollIntoViewIfNeeded();
+  await capture('actions');
+});
+
+test('notes', async ({ app, page, capture }) => {
+  await app.open('notes', { login: 'skater' });
+  await page.getByText('Luc Bergeron').waitFor();
+  await capture('list');
+
+  await page.getByText('Luc Bergeron').click();
+  await page.getByText('Light or dark jersey?').waitFor();
+  await capture('thread');
+
+  await app.setNetwork('offline');
+  await page.getByLabel('Your note').fill('Perfect, see you Thursday.');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await page.getByText('Check your connection').waitFor();
+  await capture('offline');
+});
+
+test('no notes', async ({ app, page, capture }) => {
+  await app.open('notes', { login: 'moderator' });
+  await page.getByText('No notes yet').waitFor();
+  await capture('empty');
+});
