@@ -1,6 +1,5 @@
 import { createDevContext } from '../../dev/functions/devContext';
 import { seedDatabase } from '../../dev/sample-data/seedDatabase';
-import { startAdminServer } from '../../dev/stack/adminServer';
 import { getPackageBinaryPath } from '../../dev/stack/directories';
 import { warmUpFunctions } from '../../dev/stack/functionsEmulator';
 import { getPreviewUrl, isPreviewRunning, startMetro } from '../../dev/stack/metro';
@@ -28,7 +27,6 @@ export async function runPlaywright(
   const context = createDevContext(address);
   const [previewUrl] = await Promise.all([
     preparePreview(address, signal),
-    startAdminServer(address, { signal }),
     shouldKeepData
       ? null
       : resetStack(address, () => seedDatabase(context, { shouldAddSamples: true })),
