@@ -33,6 +33,7 @@ export const browserServices = {
   photoPicker,
   push: createPushGateway(),
   sharing: sharingService,
+  focusScreenReader: (element) => element.focus(),
   setNativeTheme(theme): void {
     document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
   },

@@ -36,5 +36,8 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** Android's largest setting. iOS goes on to 3.6, where single words no longer fit on a line. */
+export const MAX_FONT_SCALE = 2;
+
 /** The largest font scale for text inside a shape of fixed size, such as a day tile. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

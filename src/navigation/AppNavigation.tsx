@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { AppEffects } from '@/components/app/AppEffects';
 import { AppErrorBoundary } from '@/components/app/AppErrorBoundary';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { LINKING } from './linking';
@@ -22,10 +22,10 @@ export function AppNavigation(): ReactElement {
     <AppErrorBoundary>
       <NavigationContainer theme={NAVIGATION_THEMES[colorScheme]} linking={LINKING}>
         <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RootNavigator />
           <AppEffects />
-        </BottomSheetModalProvider>
+        </SheetProvider>
         <ToastHost />
       </NavigationContainer>
     </AppErrorBoundary>

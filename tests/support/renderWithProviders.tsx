@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { renderAsync, screen, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { AppProviders } from '@/lib/providers/AppProviders';
 import type { AppServices } from '@/lib/services/appServices';
 import { TestSafeArea } from './TestSafeArea';
@@ -28,7 +28,7 @@ export async function renderWithProviders(
       <TestSafeArea>
         <AppProviders services={services}>
           <NavigationContainer>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetProvider>{children}</SheetProvider>
           </NavigationContainer>
         </AppProviders>
       </TestSafeArea>

@@ -143,6 +143,7 @@ export function createTestServices({
       shareTextFile: jest.fn().mockResolvedValue(undefined),
       shareViewImage: jest.fn().mockResolvedValue(undefined),
     },
+    focusScreenReader: jest.fn(),
     setNativeTheme: jest.fn(),
   };
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
-import { type TextVariant, TYPOGRAPHY } from '@/constants/typography';
+import { MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorToken;
   align?: 'center' | 'right';
@@ -21,6 +22,7 @@ export function AppText({
 
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { ActionRows } from './ActionRows';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { ListRow } from './ListRow';
 import type { LabelledAction } from './labelledAction';
-import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 
 export interface MenuAction extends LabelledAction {
@@ -25,11 +24,6 @@ export function MenuButton({ title, actions, style }: MenuButtonProps): ReactEle
 
   if (actions.length === 0) return null;
 
-  function runAction(action: MenuAction): void {
-    setIsOpen(false);
-    action.onPress();
-  }
-
   return (
     <>
       <IconButton
@@ -40,16 +34,7 @@ export function MenuButton({ title, actions, style }: MenuButtonProps): ReactEle
         style={style}
       />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <RowGroup>
-          {actions.map((action) => (
-            <ListRow
-              key={action.label}
-              {...action}
-              trailingIcon={null}
-              onPress={() => runAction(action)}
-            />
-          ))}
-        </RowGroup>
+        <ActionRows actions={actions} onClose={() => setIsOpen(false)} />
       </Sheet>
     </>
   );

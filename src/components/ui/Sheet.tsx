@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import {
   type PropsWithChildren,
   type ReactElement,
@@ -11,15 +6,18 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, type Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, RADII, SIZES, SPACING } from '@/constants/spacing';
+import { GUTTER, SPACING } from '@/constants/spacing';
 import { useBackButton } from '@/hooks/core/useBackButton';
-import { useTheme } from '@/lib/providers/ThemeProvider';
+import { useCloseOnBlur } from '@/hooks/core/useCloseOnBlur';
+import { useServices } from '@/lib/providers/ServicesProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { LinkButton } from './LinkButton';
 import type { LabelledAction } from './labelledAction';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { SheetContainer } from './SheetProvider';
 
 const TALL_SNAP_POINTS = ['82%'];
 
@@ -35,17 +33,6 @@ interface SheetProps extends PropsWithChildren {
   canDragContent?: boolean;
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessibilityLabel="Dismiss"
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-    />
-  );
-}
-
 export function Sheet({
   title,
   isOpen,
@@ -55,12 +42,14 @@ export function Sheet({
   canDragContent = true,
   children,
 }: SheetProps): ReactElement {
-  const { colors } = useTheme();
+  const { focusScreenReader } = useServices();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<Text>(null);
   const isPresented = useRef(false);
 
   useBackButton(isOpen, onClose);
+  useCloseOnBlur(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen === isPresented.current) return;
@@ -72,6 +61,10 @@ export function Sheet({
       sheetRef.current?.dismiss();
     }
   }, [isOpen]);
+
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex === 0 && titleRef.current) focusScreenReader(titleRef.current);
+  }
 
   function handleDismiss(): void {
     if (!isPresented.current) return;
@@ -89,20 +82,21 @@ export function Sheet({
       snapPoints={footer ? TALL_SNAP_POINTS : undefined}
       stackBehavior="push"
       backdropComponent={SheetBackdrop}
-      backgroundStyle={[
-        styles.background,
-        { backgroundColor: colors.background, borderColor: colors.divider },
-      ]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.switchTrackOff }]}
+      backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
+      handleComponent={SheetHandle}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
         <View
+          // A collapsed view would never receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom) }]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
+            <AppText ref={titleRef} role="heading" variant="heading" style={styles.title}>
               {title}
             </AppText>
             {action ? (
@@ -120,8 +114,6 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: RADII.sheet, borderTopWidth: SIZES.border },
-  handle: { width: SIZES.chip },
   content: { gap: SPACING.lg, paddingHorizontal: GUTTER },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },

@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import type { AppServices } from '@/lib/services/appServices';
 import { calendarService } from './calendarService';
 import { dialogService } from './dialogService';
@@ -27,5 +27,6 @@ export const deviceAdapters: DeviceAdapters = {
   network: networkMonitor,
   photoPicker,
   sharing: sharingService,
+  focusScreenReader: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
   setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 import type { ColorScheme } from '@/constants/colors';
 import type { FirebaseClient } from '@/lib/api/firebaseClient';
 import type {
@@ -36,6 +37,8 @@ export interface AppServices {
   photoPicker: PhotoPicker;
   push: PushGateway;
   sharing: SharingService;
+  /** Moves the screen reader's focus to `element`. */
+  focusScreenReader(element: HostInstance): void;
   /** Makes keyboards, alerts and pickers follow the app's theme. */
   setNativeTheme(theme: ColorScheme | 'system'): void;
 }
