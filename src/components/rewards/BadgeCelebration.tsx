@@ -2,13 +2,14 @@ import { BADGES, type UserBadge } from '@fresh-sheet/domain/rewards/badge';
 import { findBadgeToCelebrate } from '@fresh-sheet/domain/rewards/badgeProgress';
 import { useAtom } from 'jotai';
 import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
 import { useBadges } from '@/hooks/rewards/useBadges';
+import { announceMessage } from '@/lib/device/announceMessage';
 import { playSuccessHaptic } from '@/lib/device/haptics';
 import { lastCelebratedAtAtom } from '@/lib/stores/rewards';
 import { BadgeBurst } from './BadgeBurst';
@@ -29,7 +30,7 @@ export function BadgeCelebration(): ReactElement | null {
     setIsOpen(true);
     setLastCelebratedAt(nextBadge.earnedAt);
     playSuccessHaptic();
-    AccessibilityInfo.announceForAccessibility(`Badge earned: ${BADGES[nextBadge.code].name}`);
+    announceMessage(`Badge earned: ${BADGES[nextBadge.code].name}`);
   }, [nextBadge, setLastCelebratedAt]);
 
   if (!shownBadge) return null;

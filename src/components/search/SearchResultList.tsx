@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { LabelledAction } from '@/components/ui/labelledAction';
 import { Section } from '@/components/ui/Section';
 import { GUTTER, SPACING } from '@/constants/spacing';
+import { announceMessage } from '@/lib/device/announceMessage';
 
 interface SearchResultListProps extends PropsWithChildren {
   isReady: boolean;
@@ -54,8 +55,10 @@ interface NoSearchResultsProps {
 
 /** Short enough to stay above the keyboard on a small phone, unlike `EmptyState`. */
 export function NoSearchResults({ title, message }: NoSearchResultsProps): ReactElement {
+  useEffect(() => announceMessage('No results'), []);
+
   return (
-    <View aria-live="polite" style={styles.noResults}>
+    <View style={styles.noResults}>
       <AppText role="heading" variant="subheading">
         {title}
       </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER, RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
@@ -30,7 +30,12 @@ export function EmptyState({
   const { colors } = useTheme();
 
   return (
-    <View style={styles.container}>
+    // It scrolls when large text overflows it. Otherwise an enclosing list gets the drag.
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={[styles.art, { backgroundColor: colors.card }]}>
         {icon ? (
           <Icon name={icon} size="xxl" color="link" />
@@ -46,7 +51,7 @@ export function EmptyState({
       </AppText>
       {action && <Button {...action} style={styles.action} />}
       {secondaryAction && <LinkButton {...secondaryAction} />}
-    </View>
+    </ScrollView>
   );
 }
 

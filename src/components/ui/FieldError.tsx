@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/spacing';
+import { announceMessage } from '@/lib/device/announceMessage';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -10,7 +11,7 @@ interface FieldErrorProps {
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 
   if (!message) return null;

@@ -1,11 +1,21 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/spacing';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
-const { fontFamily, fontSize } = TYPOGRAPHY.controlStrong;
+/** The largest scale at which four labels fit a screen 360 points wide. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
+// The iOS control finds a font only by its PostScript name, and drops the color along with a miss.
+const fontFamily = Platform.OS === 'ios' ? 'Inter-SemiBold' : TYPOGRAPHY.controlStrong.fontFamily;
+
+/** The control has no limit on text scaling. iOS never scales its text, and Android always does. */
+function getFontSize(fontScale: number): number {
+  const shownSize = TYPOGRAPHY.controlStrong.fontSize * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
+  return Platform.OS === 'ios' ? shownSize : shownSize / fontScale;
+}
 
 interface SegmentedTabsProps<Value extends string> {
   options: readonly Value[];
@@ -21,6 +31,7 @@ export function SegmentedTabs<Value extends string>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
   const { colors, colorScheme } = useTheme();
+  const fontSize = getFontSize(useWindowDimensions().fontScale);
   const labels = options.map(getLabel);
 
   return (

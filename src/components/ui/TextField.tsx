@@ -2,7 +2,7 @@ import { countCharacters } from '@fresh-sheet/domain/fields/text';
 import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/spacing';
-import { TYPOGRAPHY } from '@/constants/typography';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
@@ -44,6 +44,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.foregroundMuted}
           cursorColor={colors.link}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[

@@ -1,11 +1,12 @@
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import { useAtom } from 'jotai';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, THEME_COLORS } from '@/constants/colors';
 import { GUTTER, RADII, SPACING } from '@/constants/spacing';
+import { announceMessage } from '@/lib/device/announceMessage';
 import { ColorSchemeProvider } from '@/lib/providers/ThemeProvider';
 import { toastAtom } from '@/lib/stores/toast';
 import { AppText } from './AppText';
@@ -23,7 +24,7 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_VARIANTS[toast.variant].durationMs);
     return (): void => clearTimeout(timer);
   }, [toast, setToast]);
