@@ -26,5 +26,7 @@ export const DEFAULT_SCREEN_OPTIONS: NativeStackNavigationOptions = {
 export const FORM_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 300,
+  // iOS 26 would go back on any sideways drag, including one on a form's map.
+  fullScreenGestureEnabled: false,
   headerLeft: () => <CloseButton />,
 };

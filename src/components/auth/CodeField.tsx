@@ -55,7 +55,6 @@ export function CodeField({ code, onChange, isInvalid }: CodeFieldProps): ReactE
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
-        caretHidden
         autoComplete="one-time-code"
         inputMode="numeric"
         style={[StyleSheet.absoluteFill, styles.input]}
@@ -74,6 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     borderWidth: SIZES.border,
   },
-  // iOS delivers no touches to a view whose opacity is 0.01 or less.
+  // iOS delivers no touches to a view whose opacity is 0.01 or less. The opacity also hides the
+  // caret, because `caretHidden` would remove Android's paste menu.
   input: { opacity: 0.02, color: 'transparent' },
 });

@@ -43,7 +43,12 @@ export function RinkMap({
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <View aria-hidden={isCovered} style={[StyleSheet.absoluteFill, styles.frame]}>
+    // A collapsable view would reattach the native map whenever `aria-hidden` changes.
+    <View
+      aria-hidden={isCovered}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, styles.frame]}
+    >
       <MapView
         ref={mapCamera.mapRef}
         colorScheme={colorScheme}

@@ -13,14 +13,21 @@ export function HighlightCard({ style, children }: HighlightCardProps): ReactEle
 
   return (
     <View style={styles.card}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      {/* The view box stretches with the card. Android caches the size of a percentage `Rect`. */}
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+        style={StyleSheet.absoluteFill}
+      >
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
             <Stop offset="0" stopColor={HIGHLIGHT_GRADIENT[0]} />
             <Stop offset="1" stopColor={HIGHLIGHT_GRADIENT[1]} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
       <ColorSchemeProvider value="dark">
         <View style={[styles.content, style]}>{children}</View>

@@ -24,6 +24,8 @@ export const locationService: LocationService = {
   },
 
   async requestPermission(): Promise<PermissionState> {
+    // On Android a request sends the app to the background, even when it shows no prompt.
+    if ((await Location.getForegroundPermissionsAsync()).granted) return 'granted';
     const { granted } = await Location.requestForegroundPermissionsAsync();
     return granted ? 'granted' : 'denied';
   },

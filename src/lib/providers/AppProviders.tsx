@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
@@ -31,6 +32,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
     store.set(nowAtom, clock.now());
     Promise.allSettled([
       loadFonts({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold }),
+      loadFonts(Ionicons.font),
       restoreStoredAtoms(store),
       startQueryPersistence(queryClient),
     ]).then(() => setIsReady(true));

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { FLOATING_SHADOW } from '@/constants/colors';
 import { GUTTER, SPACING } from '@/constants/spacing';
+import { useBackButton } from '@/hooks/core/useBackButton';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useMapRinks } from '@/hooks/map/useMapRinks';
@@ -28,9 +29,11 @@ export function MapScreen(): ReactElement {
   const [isListShown, setIsListShown] = useState(MapView === null);
   const [isSearching, setIsSearching] = useState(false);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const isFocused = useIsFocused();
   const isMapCovered = isListShown || isSearching;
 
   useOpeningCamera(mapCamera);
+  useBackButton(isFocused && isListShown && MapView !== null, () => setIsListShown(false));
   useFocusEffect(
     useCallback(() => {
       refetch({ cancelRefetch: false });

@@ -1,17 +1,23 @@
+import NetInfo from '@react-native-community/netinfo';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import * as Location from 'expo-location';
 import { Alert, Platform } from 'react-native';
 import type { CalendarEvent } from '@/lib/services/deviceServices';
+import { emitAppState } from '../../../../tests/support/nativeEvents';
 import { calendarService } from '../calendarService';
 import { dialogService } from '../dialogService';
 import { buildDirectionsUrl } from '../directionsUrl';
 import { locationService } from '../locationService';
+import { networkMonitor } from '../networkMonitor';
 
 jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(async () => ({ action: 'saved' })),
   requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: false })),
 }));
 jest.mock('expo-location');
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -93,6 +99,17 @@ describe('dialogService', () => {
   });
 });
 
+describe('networkMonitor', () => {
+  it('reads the connection again when the app returns to the foreground', () => {
+    const unsubscribe = networkMonitor.subscribe(jest.fn());
+
+    emitAppState('active');
+    unsubscribe();
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('locationService', () => {
   afterEach(() => jest.useRealTimers());
 
@@ -105,6 +122,18 @@ describe('locationService', () => {
     });
 
     expect(await locationService.getPermissionState()).toBe('undetermined');
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({
+      status: Location.PermissionStatus.GRANTED,
+      granted: true,
+      canAskAgain: true,
+      expires: 'never',
+    });
+
+    expect(await locationService.requestPermission()).toBe('granted');
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('resolves to null when no position fix arrives in 8 seconds', async () => {

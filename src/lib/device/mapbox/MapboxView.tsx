@@ -75,6 +75,8 @@ export function MapboxView({
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      // Android's default `SurfaceView` ignores rounded corners and screen transitions.
+      surfaceView={false}
       requestDisallowInterceptTouchEvent
       logoPosition={{ left: GUTTER, bottom: ornamentBottom }}
       attributionPosition={{ left: GUTTER + LOGO_WIDTH, bottom: ornamentBottom }}
