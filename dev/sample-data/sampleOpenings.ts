@@ -96,7 +96,7 @@ function listLoginOpenings({ users, members, rinks }: Sample): SampleOpening[] {
       ...captainGame,
       openingId: SAMPLE_OPENING_IDS.goalieNeeded,
       dayOffset: 0,
-      offers: [buildMemberOffer(2, 'pending'), buildMemberOffer(7, 'pending')],
+      offers: [buildMemberOffer(1, 'pending'), buildMemberOffer(8, 'pending')],
     },
     {
       ...skaterGame,
@@ -110,7 +110,7 @@ function listLoginOpenings({ users, members, rinks }: Sample): SampleOpening[] {
       openingId: SAMPLE_OPENING_IDS.filled,
       rink: rinks.unclaimed,
       dayOffset: 5,
-      offers: [{ player: users.goalie, status: 'confirmed' }, buildMemberOffer(2, 'pending')],
+      offers: [{ player: users.goalie, status: 'confirmed' }, buildMemberOffer(5, 'pending')],
     },
     {
       ...skaterGame,

@@ -1,7 +1,5 @@
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { CallableRequest } from '@fresh-sheet/domain/callableContract';
-import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { listingSchema } from '@fresh-sheet/domain/free-agency/listing';
 import { isListed } from '@fresh-sheet/domain/free-agency/listingState';
 import {
   applyConfirmation,
@@ -15,10 +13,10 @@ import type {
 } from '@fresh-sheet/domain/openings/openingContracts';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import { requireActiveUser } from '../core/authorization';
-import { readDocument } from '../core/documents';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { readListing, readReachableUser } from '../free-agency/contactAccess';
 import { isBlockedBetween } from '../notifications/blocks';
 import { writeGameContactMethods } from './openingContacts';
 import { requireOpeningState, requirePoster, writeTransition } from './openingStore';
@@ -37,8 +35,7 @@ export async function submitOffer(
 ): Promise<null> {
   const { db, clock } = context;
   const now = clock.now();
-  const listingReference = db.collection(COLLECTIONS.freeAgents).doc(user.id);
-  const listing = await readDocument(listingReference, listingSchema);
+  const listing = await readListing(db, user.id);
   if (!listing && !contactMethods) {
     throw new RefusalError(
       'offer_contact_required',
@@ -70,6 +67,7 @@ export async function answerOffer(
   { openingId, playerId, status }: CallableRequest<typeof answerOfferContract>,
 ): Promise<null> {
   const now = clock.now();
+  const reachablePlayer = await readReachableUser(db, user.id, playerId);
   await db.runTransaction(async (transaction) => {
     const state = await requireOpeningState(db, transaction, openingId);
     requirePoster(state, user.id);
@@ -79,7 +77,7 @@ export async function answerOffer(
       writeGameContactMethods(db, transaction, { openingId, userId: playerId }, null);
       return;
     }
-    if (await isBlockedBetween(db, user.id, playerId, transaction)) {
+    if (!reachablePlayer) {
       throw new RefusalError('offer_unavailable', `playerId "${playerId}" is unavailable`);
     }
     writeTransition(db, transaction, state, applyConfirmation(state, playerId, now));

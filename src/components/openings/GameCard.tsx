@@ -10,6 +10,8 @@ import { Tag, TagRow } from '@/components/ui/Tag';
 import { SPACING } from '@/constants/spacing';
 import { GameTimeTile } from './GameTimeTile';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface GameCardProps extends PropsWithChildren {
   openingId: string;
   game: Game;
@@ -38,7 +40,7 @@ export function GameCard({
             {game.teamName}
           </AppText>
           <AppText variant="secondary" color="foregroundMuted">
-            {joinDetails(game.rinkName, distanceText)}
+            {joinDetails(game.rinkName, distanceText?.replace(' ', NO_BREAK_SPACE))}
           </AppText>
         </View>
       </View>

@@ -1,5 +1,4 @@
-import type { Game } from '@fresh-sheet/domain/openings/opening';
-import { isUpcoming } from '@fresh-sheet/domain/openings/opening';
+import { type Game, isUpcoming } from '@fresh-sheet/domain/openings/opening';
 import { formatGameDay } from '@fresh-sheet/domain/openings/openingFormat';
 import { formatClockTime } from '@fresh-sheet/domain/time/timeFormat';
 import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
@@ -16,10 +15,9 @@ const TEXT_PROPS = { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
 
 interface GameTimeTileProps {
   game: Game;
-  backgroundColor?: string;
 }
 
-export function GameTimeTile({ game, backgroundColor }: GameTimeTileProps): ReactElement {
+export function GameTimeTile({ game }: GameTimeTileProps): ReactElement {
   const { colors } = useTheme();
   const now = useNow();
   const { minuteOfDay } = getZonedTime(game.startsAt, game.timeZone);
@@ -27,7 +25,7 @@ export function GameTimeTile({ game, backgroundColor }: GameTimeTileProps): Reac
   const dayColor = isUpcoming(game, now) ? 'link' : 'foregroundMuted';
 
   return (
-    <View style={[styles.tile, { backgroundColor: backgroundColor ?? colors.control }]}>
+    <View style={[styles.tile, { backgroundColor: colors.control }]}>
       <AppText variant="tabLabel" color={dayColor} style={styles.day} {...TEXT_PROPS}>
         {formatGameDay(game, now)}
       </AppText>

@@ -14,8 +14,10 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { LinkButton } from '@/components/ui/LinkButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { SPACING } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
+import { useBlockMenuAction } from '@/hooks/moderation/useBlockMenuAction';
 import { useOpeningCommand } from '@/hooks/openings/useOpeningCommand';
 import { PersonSummary } from './PersonSummary';
 
@@ -29,6 +31,7 @@ export function OfferCard({ offer }: OfferCardProps): ReactElement {
   const now = useNow();
   const { sendRequest, pendingRequest } = useOpeningCommand(answerOfferContract);
   const { openingId, playerId, playerName, game } = offer;
+  const blockAction = useBlockMenuAction({ userId: playerId, authorName: playerName });
   const outcome = getOfferOutcome(offer, now);
   const details = joinDetails(
     POSITION_LABELS[offer.position],
@@ -59,6 +62,11 @@ export function OfferCard({ offer }: OfferCardProps): ReactElement {
         name={playerName}
         details={details}
         onPress={offer.hasListing ? openListing : undefined}
+        accessory={
+          blockAction && (
+            <MenuButton title={playerName} actions={[blockAction]} style={styles.menuButton} />
+          )
+        }
       />
       {outcome === 'pending' && !game.isHidden && (
         <ButtonRow>
@@ -97,5 +105,6 @@ export function OfferCard({ offer }: OfferCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  menuButton: { marginRight: -SPACING.md },
   removeButton: { alignSelf: 'center', marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

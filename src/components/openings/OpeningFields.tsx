@@ -33,6 +33,7 @@ export function OpeningFields({ control }: OpeningFieldsProps): ReactElement {
         control={control}
         name="teamName"
         label="Team name"
+        placeholder="Your team or pickup group"
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"

@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { HighlightCard } from '@/components/ui/HighlightCard';
-import { HIGHLIGHT_CONTROL_COLOR } from '@/constants/highlightColors';
 import { SPACING } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
 import { GameButtons } from './GameButtons';
@@ -25,13 +24,14 @@ export function OpeningHero({ opening, viewer }: OpeningHeroProps): ReactElement
   const status = getOpeningStatus(opening, now);
   const isOver = status === 'cancelled' || now >= opening.startsAt + GAME_DURATION_MS;
   const isPlaying = viewer === 'confirmedPlayer' && !isOver;
+  const statusColor = isOver ? 'foreground' : 'link';
 
   return (
     <HighlightCard style={styles.card}>
       <View style={styles.summary}>
-        <GameTimeTile game={opening} backgroundColor={HIGHLIGHT_CONTROL_COLOR} />
+        <GameTimeTile game={opening} />
         <View style={styles.text}>
-          <AppText variant="label" color={isPlaying ? 'positive' : 'link'}>
+          <AppText variant="label" color={isPlaying ? 'positive' : statusColor}>
             {isPlaying ? "You're confirmed" : getOpeningStatusTag(opening, now).label}
           </AppText>
           <AppText role="heading" variant="heading">

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -10,9 +10,16 @@ interface PersonSummaryProps {
   name: string;
   details: string;
   onPress?: () => void;
+  /** A control at the end of the row. A pressable row shows a chevron instead. */
+  accessory?: ReactNode;
 }
 
-export function PersonSummary({ name, details, onPress }: PersonSummaryProps): ReactElement {
+export function PersonSummary({
+  name,
+  details,
+  onPress,
+  accessory,
+}: PersonSummaryProps): ReactElement {
   const content = (
     <>
       <Avatar name={name} size="small" />
@@ -25,7 +32,13 @@ export function PersonSummary({ name, details, onPress }: PersonSummaryProps): R
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View style={styles.row}>
+        {content}
+        {accessory}
+      </View>
+    );
   return (
     <Touchable aria-label={`${name}, ${details}`} onPress={onPress} style={styles.row}>
       {content}

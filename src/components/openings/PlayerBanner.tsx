@@ -44,7 +44,7 @@ const BANNERS = {
     variant: 'neutral',
     icon: 'flash',
     title: 'Fits your listing',
-    message: 'Your position, level, times and distance all match.',
+    message: 'Position, level, time and distance match.',
   },
 } satisfies Record<string, ComponentProps<typeof Banner>>;
 

@@ -1,7 +1,7 @@
 import { canExchangeContacts, isActiveOffer } from '@fresh-sheet/domain/openings/offer';
 import { getOpeningStatus, isUpcoming } from '@fresh-sheet/domain/openings/opening';
 import { formatRelativeTime } from '@fresh-sheet/domain/time/timeFormat';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { GameContactButtons } from '@/components/free-agency/GameContactButtons';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
@@ -12,6 +12,7 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/hooks/core/useNow';
 import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
+import { usePushExplanation } from '@/hooks/notifications/usePushExplanation';
 import { useBrowseOpenings } from '@/hooks/openings/useBrowseOpenings';
 import { GameDetailsSection } from './GameDetailsSection';
 import { OfferButton } from './OfferButton';
@@ -30,10 +31,16 @@ export function PlayerView({
 }: OpeningViewProps): ReactElement {
   const now = useNow();
   const browseAction = useBrowseOpenings();
+  const explainPush = usePushExplanation();
   const isPosterBlocked = useBlockedUserIds().has(opening.userId);
   const canWithdraw = offer !== undefined && isActiveOffer(offer) && isUpcoming(opening, now);
   const canContactPoster = offer !== undefined && canExchangeContacts(offer, now);
   const isAvailable = getOpeningStatus(opening, now) === 'open' && offer?.status !== 'declined';
+  const isAwaitingAnswer = canWithdraw && offer.status === 'pending';
+
+  useEffect(() => {
+    if (isAwaitingAnswer) explainPush('offer');
+  }, [isAwaitingAnswer, explainPush]);
 
   function renderAction(): ReactElement {
     if (canWithdraw) return <WithdrawButton offer={offer} />;

@@ -1,10 +1,9 @@
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
 import { CardSkeleton } from '@/components/ui/ListSkeleton';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SectionError } from '@/components/ui/SectionError';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -41,13 +40,12 @@ export function RinkOpeningsSection({ rink }: RinkOpeningsSectionProps): ReactEl
     }
     if (data) {
       return (
-        <RowGroup>
-          <ListRow
-            icon="people-outline"
-            label="No openings right now"
-            description="Short a player for a game here? Post one."
-          />
-        </RowGroup>
+        <Banner
+          variant="neutral"
+          icon="people-outline"
+          title="No openings right now"
+          message="Teams that are short a player post here."
+        />
       );
     }
     if (error) return <SectionError subject="openings" error={error} onRetry={refetch} />;

@@ -6,7 +6,6 @@ import {
 } from '@fresh-sheet/domain/openings/openingContracts';
 import { formatGameStart } from '@fresh-sheet/domain/openings/openingFormat';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { AgeField } from '@/components/free-agency/AgeField';
@@ -19,11 +18,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCallable } from '@/hooks/core/useCallable';
-import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
-import { useToast } from '@/hooks/core/useToast';
-import { usePushExplanation } from '@/hooks/notifications/usePushExplanation';
-import { playSuccessHaptic } from '@/lib/device/haptics';
+import { useFormCallable } from '@/hooks/core/useFormCallable';
 import { getFormErrorMessage } from '@/lib/getFormErrorMessage';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
@@ -32,10 +27,6 @@ interface OfferFormProps {
 }
 
 function OfferForm({ opening }: OfferFormProps): ReactElement {
-  const navigation = useNavigation();
-  const { showToast } = useToast();
-  const explainPush = usePushExplanation();
-  const { mutate, error, isPending } = useCallable(submitOfferContract);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(offerFormSchema),
     defaultValues: {
@@ -46,23 +37,16 @@ function OfferForm({ opening }: OfferFormProps): ReactElement {
     },
   });
   const { errors, isDirty } = formState;
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { mutate, error, isPending } = useFormCallable(submitOfferContract, {
+    hasUnsavedChanges: isDirty,
+    successMessage: 'Offer sent',
+  });
   const { field: position } = useController({ control, name: 'position' });
   const { field: skill } = useController({ control, name: 'skill' });
   const { field: contactMethods } = useController({ control, name: 'contactMethods' });
   const { field: isAdult } = useController({ control, name: 'isAdult' });
 
-  function closeForm(): void {
-    playSuccessHaptic();
-    showToast('Offer sent');
-    allowLeaving();
-    navigation.goBack();
-    explainPush('offer');
-  }
-
-  const submitForm = handleSubmit((values) =>
-    mutate({ ...values, openingId: opening.id }, { onSuccess: closeForm }),
-  );
+  const submitForm = handleSubmit((values) => mutate({ ...values, openingId: opening.id }));
 
   return (
     <FormScreen
