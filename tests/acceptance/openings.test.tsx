@@ -1,0 +1,264 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
+import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
+import { type Opening, openingSchema } from '@fresh-sheet/domain/openings/opening';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fresh-sheet/domain/time/durations';
+import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
+import { readDocuments } from '@fresh-sheet/functions/core/documents';
+import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
+import { expireOpenings } from '@fresh-sheet/functions/openings/openingJobs';
+import { screen, waitFor } from '@testing-library/react-native';
+import { parseISO } from 'date-fns/parseISO';
+import { db } from '../support/adminClient';
+import { readPushes } from '../support/inbox';
+import {
+  fillField,
+  pickDateTime,
+  pressButton,
+  pressByRole,
+  selectSegment,
+} from '../support/interactions';
+import { buildTown } from '../support/listingBuilders';
+import { renderApp, type TestApp } from '../support/renderApp';
+import { createTestContext } from '../support/serverContext';
+import { createTestListing } from '../support/testListings';
+import { createTestDevice, readInbox } from '../support/testNotifications';
+import { createTestOpening } from '../support/testOpenings';
+import { createTestRink, reserveLocation } from '../support/testRinks';
+import { createTestUser, type TestUser } from '../support/testUsers';
+
+/** Has no clock changes, so that "in one hour" is always one wall-clock time. */
+const RINK_TIME_ZONE = 'America/Phoenix';
+
+let captain: TestUser;
+let goalie: TestUser;
+
+async function createSearchableRink(name: string): Promise<Coordinates> {
+  const location = await reserveLocation();
+  await createTestRink({ ...location, name, timeZone: RINK_TIME_ZONE });
+  await rebuildDirectoryShards(db, Date.now());
+  return location;
+}
+
+async function openBoard(user: TestUser, location: Coordinates): Promise<TestApp> {
+  const app = await renderApp({ user, location, path: 'free-agency' });
+  await selectSegment('Bench openings');
+  return app;
+}
+
+function openOpening(user: TestUser, { id }: Opening): Promise<TestApp> {
+  return renderApp({ user, path: buildAppPath('opening', id) });
+}
+
+async function fillOpeningForm(rinkName: string, startsAt: number): Promise<void> {
+  const { date, minuteOfDay } = getZonedTime(startsAt, RINK_TIME_ZONE);
+  await pressButton('Post opening');
+  await pressButton(/^Rink: /);
+  await fillField(/^Search/, rinkName);
+  await pressButton(new RegExp(`^${rinkName}`));
+  await pickDateTime('Date', parseISO(date));
+  await pickDateTime('Start time', new Date(2027, 0, 15, 0, minuteOfDay));
+  await fillField('Team name', 'Harbour Owls');
+  await pressByRole('radio', 'Goalie');
+  await pressByRole('radio', /^Intermediate/);
+  await pressByRole('checkbox', /18 or older/);
+}
+
+function readPostedOpenings(): Promise<Opening[]> {
+  const openings = db.collection(COLLECTIONS.benchOpenings).where('userId', '==', captain.id);
+  return readDocuments(openings.orderBy('startsAt', 'desc'), openingSchema);
+}
+
+function waitForNotification(user: TestUser, expectedTitle: string): Promise<void> {
+  return waitFor(async () => {
+    const entries = await readInbox(user.id);
+    expect(entries.map(({ title }) => title)).toContain(expectedTitle);
+  });
+}
+
+beforeEach(async () => {
+  captain = await createTestUser({ displayName: 'Luc Bergeron' });
+  goalie = await createTestUser({ displayName: 'Jordan Okafor' });
+});
+
+describe('posting', () => {
+  it('check 9: an opening leaves the board at its start time and becomes expired', async () => {
+    const app = await openBoard(captain, await createSearchableRink('Saguaro Icehouse'));
+    await fillOpeningForm('Saguaro Icehouse', Date.now() + HOUR_MS);
+    await pressButton('Post and notify players');
+    await screen.findByText('No listed players fit');
+    await pressButton('Back');
+    await screen.findByRole('button', { name: /Goalie needed/ });
+
+    await app.advanceClock(HOUR_MS + MINUTE_MS);
+    expect(screen.getByRole('heading', { name: /^No openings/ })).toBeOnTheScreen();
+
+    await expireOpenings(createTestContext(), Date.now() + HOUR_MS + MINUTE_MS);
+    expect(await readPostedOpenings()).toMatchObject([{ status: 'expired' }]);
+  });
+
+  it('takes a captain and a goalie from the post to a confirmed game', async () => {
+    const location = await createSearchableRink('Ocotillo Arena');
+    await createTestListing(goalie, {
+      town: buildTown(location),
+      contactMethods: { kinds: ['call'], phone: '+14165550177', email: null },
+    });
+    const goalieToken = await createTestDevice(goalie);
+
+    await openBoard(captain, location);
+    await fillOpeningForm('Ocotillo Arena', Date.now() + 3 * HOUR_MS);
+    await pressByRole('checkbox', 'Text');
+    await fillField('Phone number', '(416) 555-0142');
+    await pressButton('Post and notify players');
+    await screen.findByText('1 player notified');
+    expect(await readPushes(goalieToken)).toMatchObject([{ title: 'Goalie needed' }]);
+
+    await openBoard(goalie, location);
+    await pressButton(/Fits your listing/);
+    await pressButton('I can play');
+    await screen.findByText('Waiting for an answer');
+    expect(screen.queryByRole('button', { name: 'Text Luc Bergeron' })).toBeNull();
+    await waitForNotification(captain, 'Jordan Okafor can play');
+
+    await renderApp({ user: captain, path: 'my/openings' });
+    await pressButton(/1 offer to answer/);
+    await pressButton('Confirm Jordan Okafor');
+    await screen.findByRole('button', { name: 'Call Jordan Okafor' });
+    await waitForNotification(goalie, "You're confirmed");
+
+    const { services } = await renderApp({ user: goalie, path: 'my/games' });
+    await pressButton(/Confirmed/);
+    await pressButton('Text Luc Bergeron');
+    await waitFor(() => expect(services.links.openUrl).toHaveBeenCalledWith('sms:+14165550142'));
+  });
+
+  it('posts again once when the first reply is lost', async () => {
+    const rink = await createTestRink();
+    const opening = await createTestOpening({
+      userId: captain.id,
+      rinkId: rink.id,
+      status: 'cancelled',
+      cost: '$20',
+    });
+    const app = await openOpening(captain, opening);
+    await pressButton('Post again');
+    await screen.findByLabelText('Team name');
+
+    app.dropNextReply();
+    await pressButton('Post and notify players');
+    await screen.findByText(/couldn't reach Fresh Sheet/);
+    await pressButton('Post and notify players');
+    await screen.findByText('Opening posted');
+
+    expect(await readPostedOpenings()).toMatchObject([
+      { status: 'open', cost: '$20' },
+      { status: 'cancelled' },
+    ]);
+  });
+});
+
+describe('browsing', () => {
+  it('finds a filtered opening that lies beyond the first page', async () => {
+    const location = await reserveLocation();
+    await Promise.all(
+      Array.from({ length: 26 }, () => createTestOpening({ ...location, position: 'forward' })),
+    );
+    await createTestOpening({ ...location, startsAt: Date.now() + 9 * DAY_MS });
+    await openBoard(goalie, location);
+
+    await pressButton(/^Position/);
+    await pressByRole('radio', 'Goalie');
+
+    expect(await screen.findByRole('button', { name: /Goalie needed/ })).toBeOnTheScreen();
+  });
+
+  it("shows a rink's openings on Rink detail", async () => {
+    const rink = await createTestRink();
+    await createTestOpening({ rinkId: rink.id });
+
+    await renderApp({ user: goalie, path: buildAppPath('rink', rink.id) });
+
+    expect(await screen.findByRole('button', { name: /Goalie needed/ })).toBeOnTheScreen();
+  });
+
+  it('invites a guest who follows a shared link to sign in', async () => {
+    const { id } = await createTestOpening();
+
+    await renderApp({ path: buildAppPath('opening', id) });
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('takes the skill level and age confirmation of a player without a listing', async () => {
+    await openOpening(goalie, await createTestOpening({ userId: captain.id }));
+    await pressButton('I can play');
+    await pressByRole('radio', /^Advanced/);
+    await pressButton('Send offer');
+    await screen.findByText('Free Agency is for ages 18 and over.');
+
+    await pressByRole('checkbox', /18 or older/);
+    await pressButton('Send offer');
+
+    expect(await screen.findByText('Waiting for an answer')).toBeOnTheScreen();
+  });
+});
+
+describe('a confirmed game', () => {
+  let opening: Opening;
+
+  beforeEach(async () => {
+    const rink = await createTestRink();
+    opening = await createTestOpening(
+      { userId: captain.id, rinkId: rink.id, status: 'filled', filledCount: 1 },
+      [{ playerId: goalie.id, status: 'confirmed' }],
+    );
+  });
+
+  it('goes into the calendar', async () => {
+    const { services } = await openOpening(goalie, opening);
+
+    await pressButton('Add to calendar');
+
+    expect(services.calendar.addEvent).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Hockey with Harbour Owls', startsAt: opening.startsAt }),
+    );
+  });
+
+  it('reopens and tells the captain when the player withdraws', async () => {
+    await openOpening(goalie, opening);
+
+    await pressButton("I can't make it");
+
+    expect(await screen.findByRole('button', { name: 'I can play' })).toBeOnTheScreen();
+    await waitForNotification(captain, 'Jordan Okafor can no longer play');
+  });
+
+  it('tells the player about an edit', async () => {
+    await openOpening(captain, opening);
+
+    await pressButton('Edit opening');
+    await pickDateTime('Start time', new Date(2027, 0, 15, 22, 30));
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('10:30')).toBeOnTheScreen();
+    await waitForNotification(goalie, 'Game updated: new time');
+  });
+
+  it('tells the player about a cancellation', async () => {
+    await openOpening(captain, opening);
+
+    await pressButton('Cancel opening');
+
+    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+    await waitForNotification(goalie, 'Game cancelled');
+  });
+
+  it('leaves My games when a moderator hides it', async () => {
+    await renderApp({ user: goalie, path: 'my/games' });
+    await screen.findByText('Harbour Owls');
+
+    await db.collection(COLLECTIONS.benchOpenings).doc(opening.id).update({ isHidden: true });
+
+    expect(await screen.findByRole('heading', { name: 'No games yet' })).toBeOnTheScreen();
+  });
+});
