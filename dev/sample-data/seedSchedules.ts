@@ -27,10 +27,11 @@ const UNSCHEDULED_RINK_INTERVAL = 6;
 const ARENA_IDS = [SAMPLE_RINK_IDS.managed, SAMPLE_RINK_IDS.minneapolisIndoor];
 const PARK_IDS = [SAMPLE_RINK_IDS.outdoor, SAMPLE_RINK_IDS.minneapolisOutdoor];
 const SCHEDULED_RINK_IDS = [...ARENA_IDS, ...PARK_IDS, SAMPLE_RINK_IDS.longName];
+const UNSCHEDULED_RINK_IDS = [SAMPLE_RINK_IDS.unclaimed, SAMPLE_RINK_IDS.stackedOutdoor];
 
 function hasSampleSchedule(rink: Rink, rinkIndex: number): boolean {
   if (SCHEDULED_RINK_IDS.includes(rink.id)) return true;
-  if (rink.id === SAMPLE_RINK_IDS.unclaimed || rink.access === 'private') return false;
+  if (UNSCHEDULED_RINK_IDS.includes(rink.id) || rink.access === 'private') return false;
   return (rinkIndex + 1) % UNSCHEDULED_RINK_INTERVAL !== 0;
 }
 

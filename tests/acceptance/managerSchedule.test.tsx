@@ -98,6 +98,17 @@ describe('editing', () => {
     expect(await readSessions()).toHaveLength(1);
   });
 
+  it('asks for a weekday when a weekly session has none', async () => {
+    await openEditor();
+    await pressButton('Add session');
+    await setSwitch('Repeat weekly', true);
+
+    await pressByRole('checkbox', 'Mon');
+    await pressButton('Publish session');
+
+    expect(await screen.findByText('Choose at least one day.')).toBeVisible();
+  });
+
   it('changes every date of a series', async () => {
     await openEditor([SHINNY]);
 

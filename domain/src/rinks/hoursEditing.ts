@@ -35,9 +35,13 @@ export function buildInterval(openMinute: number, closeMinute: number): OpenInte
   return { openMinute, closeMinute: openMinute + countMinutesUntil(openMinute, closeMinute) };
 }
 
-/** Adds a one-hour interval that opens an hour after the last one closes. */
+/** Adds a one-hour interval that opens an hour after the last one closes, or at 23:00 at most. */
 export function appendInterval(intervals: OpenInterval[]): OpenInterval[] {
-  const openMinute = ((intervals.at(-1)?.closeMinute ?? 0) + MINUTES_PER_HOUR) % MINUTES_PER_DAY;
+  const lastCloseMinute = intervals.at(-1)?.closeMinute ?? 0;
+  const openMinute = Math.min(
+    lastCloseMinute + MINUTES_PER_HOUR,
+    MINUTES_PER_DAY - MINUTES_PER_HOUR,
+  );
   return [...intervals, { openMinute, closeMinute: openMinute + MINUTES_PER_HOUR }];
 }
 

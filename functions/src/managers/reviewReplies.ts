@@ -1,7 +1,7 @@
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { CallableRequest } from '@fresh-sheet/domain/callableContract';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
+import { APP_PATHS } from '@fresh-sheet/domain/links/appPaths';
 import type {
   removeReplyContract,
   saveReplyContract,
@@ -51,7 +51,7 @@ export async function saveReply(
     kind: 'review_reply',
     title: rink.name,
     body: 'The rink replied to your review.',
-    path: buildAppPath('reviews', rink.id),
+    path: APP_PATHS.myReviews,
     actorId: null,
   });
   return null;

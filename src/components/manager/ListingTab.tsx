@@ -25,6 +25,10 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { useRink } from '@/hooks/rinks/useRink';
 
+function joinLines(...lines: (string | null)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
 function formatOpenDays({ hours }: Rink): string {
   if (!hours) return '';
 
@@ -60,12 +64,12 @@ export function ListingTab({ rink }: { rink: Rink }): ReactElement {
       <PhotosSection rink={rink} />
       <Section title="Details">
         <RowGroup>
-          {renderRow('details', joinDetails(name, address))}
+          {renderRow('details', joinLines(name, address))}
           {renderRow('hours', formatOpenDays(rink))}
           {renderRow('amenities', amenities.map((amenity) => AMENITY_LABELS[amenity]).join(', '))}
           {renderRow(
             'contact',
-            joinDetails(phone && formatPhoneNumber(phone), website && getWebsiteHost(website)),
+            joinLines(phone && formatPhoneNumber(phone), website && getWebsiteHost(website)),
           )}
           {renderRow('type', joinDetails(formatRinkType(rink), ACCESS_LABELS[access]))}
           {renderRow('location', formatTownName(rink))}

@@ -35,9 +35,11 @@ function RoleGate({ rinkId, children }: ManagedRinkLoaderProps): ReactElement {
   const rolesQuery = useManagerRoles();
   const rinkQuery = useRink(rinkId);
   const hasRole = rolesQuery.data?.some((role) => role.rinkId === rinkId);
+  // The cached roles of a manager who was just approved do not hold the rink yet.
+  const areRolesCurrent = rolesQuery.isFetchedAfterMount && rolesQuery.isSuccess;
 
   if (rinkQuery.data === null) return <RinkNotListed />;
-  if (hasRole === false) return <RoleRequiredState rinkId={rinkId} />;
+  if (!hasRole && areRolesCurrent) return <RoleRequiredState rinkId={rinkId} />;
   if (hasRole && rinkQuery.data) return children(rinkQuery.data);
 
   const { error, refetch } = hasRole ? rinkQuery : rolesQuery;

@@ -81,10 +81,12 @@ export function OverviewTab({ rink, onOpenReviews }: OverviewTabProps): ReactEle
       >
         {renderWaitingReviews()}
       </Section>
-      <AppText variant="caption" color="foregroundMuted" align="center">
-        Changes compare with the {PERIOD_DAY_COUNT} days before. A phone counts once a day, signed
-        in or not.
-      </AppText>
+      {Boolean(metricsQuery.data?.length) && (
+        <AppText variant="caption" color="foregroundMuted" align="center">
+          Changes compare with the {PERIOD_DAY_COUNT} days before. A phone counts once a day, signed
+          in or not.
+        </AppText>
+      )}
     </ScrollScreen>
   );
 }

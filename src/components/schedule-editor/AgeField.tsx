@@ -12,7 +12,11 @@ interface AgeFieldProps {
 }
 
 export function AgeField({ form, name, label }: AgeFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: { deps: 'details.maxAge' },
+  });
 
   function changeAge(text: string): void {
     const digits = text.replace(/\D/g, '');

@@ -12,6 +12,9 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/spacing';
 import type { SessionForm } from '@/hooks/managers/useSessionForm';
 
+/** The errors of these two fields also depend on the start date and on the repeat switch. */
+const REPEAT_RULES = { deps: ['details.weekdays' as const, 'details.endDate' as const] };
+
 interface SessionDateFieldsProps {
   form: SessionForm;
   today: LocalDate;
@@ -21,9 +24,9 @@ export function SessionDateFields({
   form: { control },
   today,
 }: SessionDateFieldsProps): ReactElement {
-  const date = useController({ control, name: 'details.date' });
-  const repeat = useController({ control, name: 'details.repeatWeekly' });
-  const weekdays = useController({ control, name: 'details.weekdays' });
+  const date = useController({ control, name: 'details.date', rules: REPEAT_RULES });
+  const repeat = useController({ control, name: 'details.repeatWeekly', rules: REPEAT_RULES });
+  const weekdays = useController({ control, name: 'details.weekdays', rules: REPEAT_RULES });
   const endDate = useController({ control, name: 'details.endDate' });
   const isWeekly = repeat.field.value;
   const hasStarted = date.field.value < today;

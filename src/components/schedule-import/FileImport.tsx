@@ -4,14 +4,14 @@ import { formatCount } from '@fresh-sheet/domain/text/countFormat';
 import type { ReactElement } from 'react';
 import { SaveBar } from '@/components/manager/SaveBar';
 import { SessionListSkeleton } from '@/components/schedules/SessionRowsSkeleton';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import type { ImportFile } from '@/hooks/managers/useImportFile';
+import { useRinkToday } from '@/hooks/managers/useRinkToday';
 import { useScheduleImport } from '@/hooks/managers/useScheduleImport';
-import { useShareImportTemplate } from '@/hooks/managers/useShareImportTemplate';
 import { DateOrderQuestion } from './DateOrderQuestion';
+import { ImportFailure } from './ImportFailure';
 import { ImportPreview } from './ImportPreview';
 
 interface FileImportProps {
@@ -26,8 +26,7 @@ export function FileImport({ rink, file, onPickFile }: FileImportProps): ReactEl
     rink.id,
     file,
   );
-  const shareTemplate = useShareImportTemplate(rink);
-  const refusal = getRefusal(preview.error);
+  const today = useRinkToday(rink);
   const fileRow = (
     <RowGroup>
       <ListRow
@@ -44,6 +43,7 @@ export function FileImport({ rink, file, onPickFile }: FileImportProps): ReactEl
       <>
         <ImportPreview
           report={preview.data}
+          today={today}
           header={fileRow}
           options={options}
           onChangeOptions={updateOptions}
@@ -61,29 +61,24 @@ export function FileImport({ rink, file, onPickFile }: FileImportProps): ReactEl
   }
   if (!preview.error) return <SessionListSkeleton />;
 
-  return (
-    <ScrollScreen>
-      {fileRow}
-      {refusal?.errorCode === 'import_date_order_required' ? (
+  if (getRefusal(preview.error)?.errorCode === 'import_date_order_required') {
+    return (
+      <ScrollScreen>
+        {fileRow}
         <DateOrderQuestion
           message={getErrorMessage(preview.error)}
           onAnswer={(dateOrder) => updateOptions({ dateOrder })}
         />
-      ) : (
-        <EmptyState
-          icon="alert-circle-outline"
-          title={refusal ? "We can't use this file" : "The file didn't upload"}
-          message={getErrorMessage(preview.error)}
-          action={
-            refusal
-              ? { label: 'Choose another file', onPress: onPickFile }
-              : { label: 'Retry', onPress: preview.refetch }
-          }
-          secondaryAction={
-            refusal ? { label: 'Get the template', onPress: shareTemplate } : undefined
-          }
-        />
-      )}
-    </ScrollScreen>
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ImportFailure
+      rink={rink}
+      header={fileRow}
+      error={preview.error}
+      onRetry={preview.refetch}
+      onPickFile={onPickFile}
+    />
   );
 }

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
-import { useShareImportTemplate } from '@/hooks/managers/useShareImportTemplate';
+import { TemplateRow } from './TemplateRow';
 
 interface ImportIntroductionProps {
   rink: Rink;
@@ -15,8 +15,6 @@ interface ImportIntroductionProps {
 }
 
 export function ImportIntroduction({ rink, onPickFile }: ImportIntroductionProps): ReactElement {
-  const shareTemplate = useShareImportTemplate(rink);
-
   return (
     <ScrollScreen
       footer={
@@ -43,15 +41,7 @@ export function ImportIntroduction({ rink, onPickFile }: ImportIntroductionProps
         </RowGroup>
       </Section>
       <Section title="Starting from scratch?">
-        <RowGroup>
-          <ListRow
-            icon="document-text-outline"
-            label="Get the template"
-            description="Four example rows to replace with yours."
-            trailingIcon="share-outline"
-            onPress={shareTemplate}
-          />
-        </RowGroup>
+        <TemplateRow rink={rink} />
       </Section>
     </ScrollScreen>
   );

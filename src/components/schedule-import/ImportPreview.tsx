@@ -10,6 +10,7 @@ import type {
   TitleType,
 } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
 import { formatNumber } from '@fresh-sheet/domain/text/countFormat';
+import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -39,6 +40,7 @@ const CATEGORY_TEXTS: Record<ImportCategory, { hint: string; empty: string }> = 
 
 interface ImportPreviewProps {
   report: ImportReport;
+  today: LocalDate;
   header: ReactNode;
   options: ImportOptions;
   onChangeOptions: (changes: Partial<ImportOptions>) => void;
@@ -46,6 +48,7 @@ interface ImportPreviewProps {
 
 export function ImportPreview({
   report,
+  today,
   header,
   options,
   onChangeOptions,
@@ -76,8 +79,14 @@ export function ImportPreview({
         <Banner icon="alert-circle-outline" title={`Row ${item.rowNumber}`} message={item.reason} />
       );
     }
-    if (category === 'removed') return <PreviewSessionCard {...item} />;
-    return <PreviewSessionCard {...item} onChangeType={() => openTypeSheet(item.session)} />;
+    if (category === 'removed') return <PreviewSessionCard {...item} today={today} />;
+    return (
+      <PreviewSessionCard
+        {...item}
+        today={today}
+        onChangeType={() => openTypeSheet(item.session)}
+      />
+    );
   }
 
   const listHeader = (

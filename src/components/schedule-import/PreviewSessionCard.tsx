@@ -2,6 +2,7 @@ import { formatAgeRange } from '@fresh-sheet/domain/schedules/ageRange';
 import type { PreviewSession } from '@fresh-sheet/domain/schedules/importPreview';
 import type { Session } from '@fresh-sheet/domain/schedules/session';
 import { SESSION_TYPE_LABELS } from '@fresh-sheet/domain/schedules/sessionType';
+import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
 import { formatLocalDate } from '@fresh-sheet/domain/time/timeFormat';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,20 +11,24 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/spacing';
 
-function formatSeason({ repeatWeekly, date, endDate }: Session): string | null {
+function formatSeason({ repeatWeekly, date, endDate }: Session, today: LocalDate): string | null {
   if (!repeatWeekly) return null;
 
   const startText = formatLocalDate(date, 'MMM d');
-  return endDate ? `${startText} – ${formatLocalDate(endDate, 'MMM d')}` : `From ${startText}`;
+  const endText = endDate && formatLocalDate(endDate, 'MMM d');
+  if (date <= today) return endText && `Until ${endText}`;
+  return endText ? `${startText} – ${endText}` : `From ${startText}`;
 }
 
 interface PreviewSessionCardProps extends PreviewSession {
+  today: LocalDate;
   onChangeType?: () => void;
 }
 
 export function PreviewSessionCard({
   session,
   differences,
+  today,
   onChangeType,
 }: PreviewSessionCardProps): ReactElement {
   return (
@@ -33,7 +38,7 @@ export function PreviewSessionCard({
           <AppText variant="secondaryStrong" color={onChangeType ? 'link' : 'foregroundMuted'}>
             {SESSION_TYPE_LABELS[session.type]}
           </AppText>
-          {[formatSeason(session), formatAgeRange(session), session.priceNote].map(
+          {[formatSeason(session, today), formatAgeRange(session), session.priceNote].map(
             (detail) => detail && ` · ${detail}`,
           )}
         </AppText>

@@ -16,7 +16,7 @@ export type ReviewRouteParams = {
 
 export const REVIEW_ROUTE_PATHS: PathConfigMap<ReviewRouteParams> = {
   Reviews: APP_PATHS.reviews,
-  MyReviews: 'my/reviews',
+  MyReviews: APP_PATHS.myReviews,
 };
 
 export function renderReviewRoutes(): ReactElement {

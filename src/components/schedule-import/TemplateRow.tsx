@@ -1,15 +1,18 @@
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { buildImportTemplate } from '@fresh-sheet/domain/schedules/importTemplate';
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { useToast } from '@/hooks/core/useToast';
+import { useRinkToday } from '@/hooks/managers/useRinkToday';
 import { useServices } from '@/lib/providers/ServicesProvider';
-import { useRinkToday } from './useRinkToday';
 
-export function useShareImportTemplate(rink: Rink): () => Promise<void> {
+export function TemplateRow({ rink }: { rink: Rink }): ReactElement {
   const { sharing } = useServices();
   const { showToast } = useToast();
   const today = useRinkToday(rink);
 
-  return () =>
+  function shareTemplate(): void {
     sharing
       .shareTextFile({
         fileName: 'schedule-template.csv',
@@ -17,4 +20,17 @@ export function useShareImportTemplate(rink: Rink): () => Promise<void> {
         text: buildImportTemplate(today),
       })
       .catch(() => showToast("The template couldn't be shared. Try again.", 'error'));
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="document-text-outline"
+        label="Get the template"
+        description="Example rows to replace with yours."
+        trailingIcon="share-outline"
+        onPress={shareTemplate}
+      />
+    </RowGroup>
+  );
 }
