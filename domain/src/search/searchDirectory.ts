@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 import type { DirectoryRink } from '../directory/directoryRink';
 import type { DirectoryTown } from '../directory/directoryTowns';
 import { REGION_NAMES } from '../geo/regionNames';

@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 import { getCanonicalWord } from './searchWords';
 
 const TRIGRAM_LENGTH = 3;
