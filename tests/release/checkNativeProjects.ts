@@ -7,7 +7,7 @@ import { printLine } from '../../dev/stack/runCommand';
 import appPackage from '../../package.json';
 import { runExpo } from './runExpo';
 
-const PROJECT_FILE_NAMES = ['app.config.ts', 'app.json', 'assets', 'package.json'];
+const PROJECT_FILE_NAMES = ['app.config.ts', 'app.json', 'assets', 'package.json', 'plugins'];
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -59,7 +59,16 @@ function readIosPurposeTexts(projectDirectory: string) {
     .filter(({ permission }) => permission !== DEBUG_ONLY_IOS_PERMISSION);
 }
 
-/** Runs the config plugins on a copy of the project and checks the permissions that result. */
+/** The bundles check measures bytecode compiled with a source map, so Xcode must write one too. */
+function assertXcodeWritesSourceMap(projectDirectory: string): void {
+  const xcodeProjectPath = path.join(projectDirectory, 'ios/FreshSheet.xcodeproj/project.pbxproj');
+  assert(
+    readFileSync(xcodeProjectPath, 'utf8').includes('SOURCEMAP_FILE = '),
+    'the Xcode project has no SOURCEMAP_FILE build setting',
+  );
+}
+
+/** Runs the config plugins on a copy of the project and checks the native projects that result. */
 export async function checkNativeProjects(
   projectDirectory: string,
   signal: AbortSignal,
@@ -74,6 +83,7 @@ export async function checkNativeProjects(
     path.join(projectDirectory, 'node_modules'),
   );
   await runExpo(['prebuild', projectDirectory, '--no-install'], projectDirectory, signal);
+  assertXcodeWritesSourceMap(projectDirectory);
 
   const purposeTexts = readIosPurposeTexts(projectDirectory);
   assert.deepEqual(
