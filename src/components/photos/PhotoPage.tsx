@@ -1,24 +1,26 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Photo } from '@/components/ui/Photo';
 import { OVERLAY_COLORS } from '@/constants/colors';
+import { ZoomableView, type ZoomProps } from './ZoomableView';
+import type { Size } from './zoomTransform';
 
-const MAX_ZOOM_SCALE = 3;
-
-interface PhotoPageProps {
+interface PhotoPageProps extends ZoomProps {
   photoUrl: string;
   description: string;
 }
 
 /** One window-sized page of `PhotoViewer`. */
-export function PhotoPage({ photoUrl, description }: PhotoPageProps): ReactElement {
+export function PhotoPage({ photoUrl, description, ...zoomProps }: PhotoPageProps): ReactElement {
   const { width, height } = useWindowDimensions();
+  const frameSize = { width, height };
+  const [photoSize, setPhotoSize] = useState<Size>(frameSize);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
     return (
-      <View style={{ width, height }}>
+      <View style={frameSize}>
         <EmptyState
           icon="image-outline"
           title="This photo didn't load"
@@ -30,22 +32,24 @@ export function PhotoPage({ photoUrl, description }: PhotoPageProps): ReactEleme
   }
 
   return (
-    <View style={{ width, height }}>
+    <View style={frameSize}>
       <ActivityIndicator
         aria-hidden
         color={OVERLAY_COLORS.foreground}
         style={StyleSheet.absoluteFill}
       />
-      <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} alwaysBounceVertical={false}>
+      <ZoomableView frameSize={frameSize} photoSize={photoSize} {...zoomProps}>
         <Photo
+          accessible
           photoUrl={photoUrl}
           size="full"
           alt={description}
           contentFit="contain"
+          onLoad={({ source }) => setPhotoSize(source)}
           onError={() => setHasFailed(true)}
-          style={{ width, height }}
+          style={frameSize}
         />
-      </ScrollView>
+      </ZoomableView>
     </View>
   );
 }

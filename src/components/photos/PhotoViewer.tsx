@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { FlatList, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { type MenuAction, MenuButton } from '@/components/ui/MenuButton';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { OVERLAY_COLORS } from '@/constants/colors';
 import { SIZES, SPACING } from '@/constants/spacing';
+import { useCloseOnBlur } from '@/hooks/core/useCloseOnBlur';
 import { ColorSchemeProvider } from '@/lib/providers/ThemeProvider';
 import { PhotoPage } from './PhotoPage';
 
@@ -32,8 +33,11 @@ export function PhotoViewer({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [photoIndex, setPhotoIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
   const photoUrl = photoUrls[photoIndex];
   const menuActions = photoUrl && getMenuActions ? getMenuActions(photoUrl) : [];
+
+  useCloseOnBlur(true, onClose);
 
   // The native modal would cover any screen or toast that the action opens.
   function closeBeforeAction(action: MenuAction): MenuAction {
@@ -54,17 +58,29 @@ export function PhotoViewer({
       onRequestClose={onClose}
     >
       <ColorSchemeProvider value="dark">
-        <GestureHandlerRootView style={styles.backdrop}>
-          <BottomSheetModalProvider>
+        <GestureHandlerRootView
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={styles.backdrop}
+        >
+          <SheetProvider>
             <StatusBar style="light" />
             <FlatList
               horizontal
               pagingEnabled
+              scrollEnabled={!isZoomed}
               showsHorizontalScrollIndicator={false}
               data={photoUrls}
               initialScrollIndex={initialIndex}
               getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
-              renderItem={({ item }) => <PhotoPage photoUrl={item} description={title} />}
+              renderItem={({ item }) => (
+                <PhotoPage
+                  photoUrl={item}
+                  description={title}
+                  isZoomed={isZoomed}
+                  onZoomChange={setIsZoomed}
+                />
+              )}
               onScroll={({ nativeEvent }) =>
                 setPhotoIndex(Math.round(nativeEvent.contentOffset.x / width))
               }
@@ -85,7 +101,7 @@ export function PhotoViewer({
                 <MenuButton title="Photo" actions={menuActions.map(closeBeforeAction)} />
               </View>
             </View>
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </GestureHandlerRootView>
       </ColorSchemeProvider>
     </Modal>

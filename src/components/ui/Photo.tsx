@@ -5,7 +5,8 @@ import { useServices } from '@/lib/providers/ServicesProvider';
 
 const FADE_IN_MS = 150;
 
-interface PhotoProps extends Pick<ImageProps, 'alt' | 'contentFit' | 'onError' | 'style'> {
+interface PhotoProps
+  extends Pick<ImageProps, 'accessible' | 'alt' | 'contentFit' | 'onError' | 'onLoad' | 'style'> {
   photoUrl: string;
   size: PhotoSize;
 }
