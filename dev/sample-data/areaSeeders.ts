@@ -4,6 +4,7 @@ import { seedClaims } from './seedClaims';
 import { seedFavorites } from './seedFavorites';
 import { seedListings } from './seedListings';
 import { seedMetrics } from './seedMetrics';
+import { seedModeration } from './seedModeration';
 import { seedNotes } from './seedNotes';
 import { seedNotifications } from './seedNotifications';
 import { seedOpenings } from './seedOpenings';
@@ -29,4 +30,5 @@ export const AREA_SEEDERS: AreaSeeder[] = [
   seedListings,
   seedNotes,
   seedOpenings,
+  seedModeration,
 ];
