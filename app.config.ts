@@ -14,6 +14,7 @@ export default function createAppConfig({ config }: ConfigContext): ConfigContex
       ...config.android,
       googleServicesFile: readRequiredVariable('GOOGLE_SERVICES_FILE'),
     },
+    plugins: [...(config.plugins ?? []), './plugins/withIosSourceMap'],
     extra: {
       firebaseOptions: {
         apiKey: readRequiredVariable('FIREBASE_API_KEY'),
