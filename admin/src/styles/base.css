@@ -20,10 +20,6 @@
   margin: 0;
 }
 
-html {
-  scrollbar-gutter: stable;
-}
-
 body {
   background: var(--background);
   color: var(--foreground);

@@ -158,7 +158,7 @@ textarea {
   justify-content: space-between;
   column-gap: var(--space-sm);
   & > strong {
-    width: 5.5rem;
+    width: 6rem;
     line-height: var(--touch-target);
   }
   & > .stack {
@@ -202,5 +202,8 @@ textarea {
   .day-hours > .stack {
     flex-basis: 100%;
     order: 1;
+  }
+  .interval input::-webkit-calendar-picker-indicator {
+    display: none;
   }
 }

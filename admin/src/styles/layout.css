@@ -163,17 +163,22 @@ nav {
   }
   nav {
     grid-area: 2 / 1 / 3 / 3;
-    flex-direction: row;
-    margin: 0 calc(-1 * var(--space-md));
-    padding: var(--space-md) var(--space-xl);
-    overflow-x: auto;
+    flex-flow: row wrap;
+    padding: var(--space-md) 0;
+    font-size: 0.875rem;
     & .label,
     & svg {
       display: none;
     }
     & a {
+      flex-grow: 1;
+      justify-content: center;
       gap: var(--space-sm);
+      padding: 0 var(--space-sm);
     }
+  }
+  .count {
+    margin-left: 0;
   }
   .account span {
     display: none;

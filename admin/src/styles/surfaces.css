@@ -264,7 +264,7 @@ dialog {
     flex-basis: 100%;
   }
   .chevron,
-  .card :is(.card, .rows) .icon-tile {
+  .icon-tile {
     display: none;
   }
 }
