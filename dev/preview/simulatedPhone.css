@@ -23,6 +23,32 @@ textarea {
   border-radius: 3px;
 }
 
+/* Draws react-native-web's switch like the iOS one. It sets its sizes inline. */
+div:has(> input[role="switch"]) {
+  min-width: 51px;
+  min-height: 31px;
+
+  & > div:first-child {
+    height: 100%;
+    clip-path: inset(0 round 16px);
+  }
+  & > div:nth-child(2) {
+    visibility: hidden;
+  }
+  &::after {
+    content: "";
+    position: absolute;
+    inset: 2px 22px 2px 2px;
+    background: #fff;
+    border-radius: 50%;
+    pointer-events: none;
+    transition: translate 0.15s;
+  }
+  &:has(:checked)::after {
+    translate: 20px;
+  }
+}
+
 .system-picker {
   padding: 12px 20px;
   margin: 24px 0;
