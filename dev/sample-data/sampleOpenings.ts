@@ -10,7 +10,7 @@ import { getCyclicItem, type Sample, type SampleCity } from './sample';
 export const SAMPLE_OPENING_IDS = {
   /** The captain's next game. It fits the goalie's listing, and two members have offered. */
   goalieNeeded: 'sample-opening-goalie-needed',
-  /** The captain's. The skater is confirmed and a member is waiting. */
+  /** The captain's. The skater is confirmed, and the manager, who has no listing, is waiting. */
   partlyFilled: 'sample-opening-partly-filled',
   /** The captain's. The goalie is confirmed and a member is waiting. */
   filled: 'sample-opening-filled',
@@ -103,7 +103,10 @@ function listLoginOpenings({ users, members, rinks }: Sample): SampleOpening[] {
       openingId: SAMPLE_OPENING_IDS.partlyFilled,
       spots: 3,
       dayOffset: 2,
-      offers: [{ player: users.skater, status: 'confirmed' }, buildMemberOffer(0, 'pending')],
+      offers: [
+        { player: users.skater, status: 'confirmed' },
+        { player: users.manager, status: 'pending' },
+      ],
     },
     {
       ...captainGame,

@@ -9,12 +9,15 @@ import { findUidByEmail } from '@fresh-sheet/functions/accounts/findAccount';
 import { signUp } from '@fresh-sheet/functions/accounts/signUp';
 import { createSignUpTicket } from '@fresh-sheet/functions/accounts/signUpTicket';
 import { requireActiveUser } from '@fresh-sheet/functions/core/authorization';
+import { saveOpening } from '@fresh-sheet/functions/openings/saveOpening';
 import { submitReport } from '@fresh-sheet/functions/reports/submitReport';
 import { submitReview } from '@fresh-sheet/functions/reviews/submitReview';
 import { createIsolatedDb } from '../support/adminClient';
 import { buildRink } from '../support/builders';
 import { createUniqueEmail } from '../support/emailCodes';
+import { buildOpeningRequest } from '../support/openingBuilders';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
+import { createTestOpening } from '../support/testOpenings';
 import type { TestUser } from '../support/testUsers';
 
 const GUEST = { uid: null, ipAddress: '192.0.2.8' };
@@ -60,6 +63,9 @@ async function createUserData() {
     body: 'Fast ice all winter.',
   });
   await signUpUser('Referee', user.referralCode);
+  await saveOpening(context, user, buildOpeningRequest({ rinkId: RINK_ID }));
+  await createTestOpening({ userId }, [{ status: 'pending' }], context.db);
+  await createTestOpening({}, [{ playerId: userId }], context.db);
   await writeDocument(COLLECTIONS.favorites, getFavoriteId(userId, RINK_ID), ownership);
   await writeDocument(COLLECTIONS.managers, RINK_ID, ownership);
   await writeDocument(COLLECTIONS.moderators, userId, { userId, createdAt: now });

@@ -17,6 +17,14 @@ test('board', async ({ app, page, capture }) => {
 
   await app.setNetwork('offline');
   await capture('offline');
+
+  await app.setNetwork('online');
+  await page.getByRole('button', { name: /^Position/ }).click();
+  await page.getByRole('radio', { name: 'Goalie' }).click();
+  await page.getByRole('button', { name: /^Skill/ }).click();
+  await page.getByRole('radio', { name: /^Elite/ }).click();
+  await page.getByText('No openings match').waitFor();
+  await capture('empty');
 });
 
 test('player', async ({ app, page, capture }) => {
@@ -41,7 +49,7 @@ test('player', async ({ app, page, capture }) => {
 });
 
 test('my games', async ({ app, page, capture }) => {
-  await app.open('my/games', { login: 'skater' });
+  await app.open('my/games', { login: 'skater', pushPermission: 'granted' });
   await page.getByText('Upcoming').waitFor();
   await capture('content');
 
@@ -65,6 +73,10 @@ test('poster', async ({ app, page, capture }) => {
 
   await page.getByRole('button', { name: 'Cancel opening' }).scrollIntoViewIfNeeded();
   await capture('manage');
+
+  await app.openLink(buildOpeningPath('partlyFilled'));
+  await page.getByRole('button', { name: 'Call Maya Chen' }).waitFor();
+  await capture('partly filled');
 
   await app.openLink(buildOpeningPath('filled'));
   await page.getByRole('button', { name: 'Text Jordan Okafor' }).waitFor();

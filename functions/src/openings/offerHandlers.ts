@@ -67,7 +67,6 @@ export async function answerOffer(
   { openingId, playerId, status }: CallableRequest<typeof answerOfferContract>,
 ): Promise<null> {
   const now = clock.now();
-  const reachablePlayer = await readReachableUser(db, user.id, playerId);
   await db.runTransaction(async (transaction) => {
     const state = await requireOpeningState(db, transaction, openingId);
     requirePoster(state, user.id);
@@ -77,7 +76,7 @@ export async function answerOffer(
       writeGameContactMethods(db, transaction, { openingId, userId: playerId }, null);
       return;
     }
-    if (!reachablePlayer) {
+    if (!(await readReachableUser(db, user.id, playerId, transaction))) {
       throw new RefusalError('offer_unavailable', `playerId "${playerId}" is unavailable`);
     }
     writeTransition(db, transaction, state, applyConfirmation(state, playerId, now));

@@ -12,6 +12,7 @@ import {
   formatGameStart,
   formatOpeningTitle,
   formatOpenSpots,
+  formatSpotTitle,
   OPENING_STATUS_LABELS,
 } from '@fresh-sheet/domain/openings/openingFormat';
 import { getRefusalMessage } from '@fresh-sheet/domain/refusals/refusal';
@@ -37,7 +38,7 @@ function renderDetail(title: Markup | string, description: string): Markup {
 function buildOpeningPage({ clock, getConfig }: ServerContext, opening: Opening): Page {
   const status = getOpeningStatus(opening, clock.now());
   const isOpen = status === 'open';
-  const title = formatOpeningTitle(opening);
+  const title = isOpen ? formatOpeningTitle(opening) : formatSpotTitle(opening);
   const availability = isOpen ? formatOpenSpots(opening) : OPENING_STATUS_LABELS[status];
   const rinkPath = buildAppPath('rink', opening.rinkId);
   const rinkLink = renderPageLink(getConfig(), rinkPath, opening.rinkName);

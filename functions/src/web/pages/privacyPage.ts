@@ -28,7 +28,8 @@ export function buildPrivacyPage(config: ServerConfig): Page {
         </li>
         <li>
           <b>Your listing and bench openings.</b> Signed-in members see these. A listing shows your
-          town and a point rounded to about 5 km, never your address.
+          town and a point rounded to about 5 km, never your address. Anyone with the link to an
+          opening sees its rink, time, position and skill level, but not who posted it.
         </li>
         <li>
           <b>Contact details.</b> Signed-in members can get the phone number or e-mail address that
