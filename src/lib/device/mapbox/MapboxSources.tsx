@@ -1,6 +1,7 @@
 import { CircleLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { Feature, Point } from 'geojson';
 import { type ComponentProps, memo, type ReactElement, useRef } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { SIZES } from '@/constants/spacing';
 import {
   type ClusterSource,
@@ -16,7 +17,9 @@ import {
 } from '@/lib/map/layers';
 import type { PinCollection } from '@/lib/map/pins';
 
-const HITBOX = { width: SIZES.touchTarget, height: SIZES.touchTarget };
+// Android reads a hitbox in pixels, and iOS in points.
+const HITBOX_SIZE = SIZES.touchTarget * (Platform.OS === 'android' ? PixelRatio.get() : 1);
+const HITBOX = { width: HITBOX_SIZE, height: HITBOX_SIZE };
 /** For a mark that is large enough already, so that it takes no press from its neighbors. */
 const EXACT_HITBOX = { width: 1, height: 1 };
 

@@ -2,7 +2,7 @@ import '@rnmapbox/maps/setup-jest';
 import { MapView, ShapeSource } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { buildFeatureCollection, buildPointFeature } from '@/lib/map/geoJson';
 import type { Pin } from '@/lib/map/pins';
 import type { MapViewHandle, MapViewProps } from '@/lib/services/mapView';
@@ -123,6 +123,12 @@ describe('MapboxView', () => {
     await pressFeatures(WEST_PIN, EAST_PIN);
 
     expect(onPinPress.mock.calls).toEqual([['east']]);
+  });
+
+  it('gives pins a 44-point hitbox at a pixel ratio of 2', () => {
+    renderMap();
+
+    expect(getPinSource().props.hitbox.width).toBe(Platform.select({ ios: 44, android: 88 }));
   });
 
   it('asks for the expansion zoom with the pressed feature, not its id', async () => {
