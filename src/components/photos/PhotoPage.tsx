@@ -41,6 +41,7 @@ export function PhotoPage({ photoUrl, description, ...zoomProps }: PhotoPageProp
       <ZoomableView frameSize={frameSize} photoSize={photoSize} {...zoomProps}>
         <Photo
           accessible
+          allowDownscaling={false}
           photoUrl={photoUrl}
           size="full"
           alt={description}

@@ -5,8 +5,7 @@ import { useServices } from '@/lib/providers/ServicesProvider';
 
 const FADE_IN_MS = 150;
 
-interface PhotoProps
-  extends Pick<ImageProps, 'accessible' | 'alt' | 'contentFit' | 'onError' | 'onLoad' | 'style'> {
+interface PhotoProps extends Omit<ImageProps, 'source'> {
   photoUrl: string;
   size: PhotoSize;
 }
