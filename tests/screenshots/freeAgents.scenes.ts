@@ -39,7 +39,7 @@ test('players near a town', async ({ app, page, capture }) => {
     .first()
     .click();
   await page
-    .getByText(/mi away/)
+    .getByText(/Minneapolis · about/)
     .first()
     .waitFor();
   await capture('content');

@@ -5,7 +5,7 @@ export const LISTING_LIFETIME_DAYS = 60;
 export const LISTING_LIFETIME_MS = LISTING_LIFETIME_DAYS * DAY_MS;
 export const LISTING_REMINDER_AGE_MS = 53 * DAY_MS;
 
-export type ListingState = 'active' | 'expiring' | 'paused' | 'expired' | 'hidden';
+type ListingState = 'active' | 'expiring' | 'paused' | 'expired' | 'hidden';
 
 export const LISTING_STATE_LABELS: Record<ListingState, string> = {
   active: 'Active',

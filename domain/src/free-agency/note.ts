@@ -30,7 +30,7 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
-export function getConversationId(userId: string, otherUserId: string): string {
+function getConversationId(userId: string, otherUserId: string): string {
   return `${userId}_${otherUserId}`;
 }
 

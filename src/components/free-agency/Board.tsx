@@ -5,7 +5,6 @@ import { OpeningList } from '@/components/openings/OpeningList';
 import { TownPickerModal } from '@/components/search/TownPickerModal';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useRequestPosition } from '@/hooks/location/useRequestPosition';
@@ -43,15 +42,13 @@ export function Board({ uid }: BoardProps): ReactElement {
     if (isLoading) return <ListSkeleton />;
     if (!origin) {
       return (
-        <ScrollScreen>
-          <EmptyState
-            icon="location-outline"
-            title="Where do you play?"
-            message="Pick a town to see the players and bench openings around it."
-            action={{ label: 'Choose a town', onPress: openTownPicker }}
-            secondaryAction={{ label: 'Use my location', onPress: requestPosition }}
-          />
-        </ScrollScreen>
+        <EmptyState
+          icon="location-outline"
+          title="Where do you play?"
+          message="Pick a town to see the players and bench openings around it."
+          action={{ label: 'Choose a town', onPress: openTownPicker }}
+          secondaryAction={{ label: 'Use my location', onPress: requestPosition }}
+        />
       );
     }
     // A new search starts at the top of its list.

@@ -46,11 +46,7 @@ export function PlayerList({ uid, origin, filters }: PlayerListProps): ReactElem
 
   if (!listings && !error) return <ListSkeleton />;
   if (!listings) {
-    return (
-      <ScrollScreen>
-        <ErrorState error={error} onRetry={refetch} />
-      </ScrollScreen>
-    );
+    return <ErrorState error={error} onRetry={refetch} />;
   }
   if (listings.length === 0) {
     return (

@@ -4,7 +4,7 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SIZES, SPACING } from '@/constants/spacing';
-import { TYPOGRAPHY } from '@/constants/typography';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/constants/typography';
 import { useNoteDraft } from '@/hooks/notes/useNoteDraft';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
@@ -26,6 +26,7 @@ export function NoteComposer({ recipientId }: NoteComposerProps): ReactElement {
           aria-label="Your note"
           placeholder="Write a note"
           multiline
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={text}
           onChangeText={changeText}
           placeholderTextColor={colors.foregroundMuted}

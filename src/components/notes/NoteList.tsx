@@ -4,7 +4,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { GUTTER, SIZES, SPACING } from '@/constants/spacing';
 import type { PagedQuery } from '@/hooks/core/usePagedLiveQuery';
@@ -33,21 +32,15 @@ export function NoteList({ uid, query, loadNextPage }: NoteListProps): ReactElem
 
   if (!notes && !error) return <NoteListSkeleton />;
   if (!notes) {
-    return (
-      <ScrollScreen>
-        <ErrorState error={error} onRetry={refetch} />
-      </ScrollScreen>
-    );
+    return <ErrorState error={error} onRetry={refetch} />;
   }
   if (notes.length === 0) {
     return (
-      <ScrollScreen>
-        <EmptyState
-          icon="paper-plane-outline"
-          title="Break the ice"
-          message="Say where and when you're playing. They'll see only your name."
-        />
-      </ScrollScreen>
+      <EmptyState
+        icon="paper-plane-outline"
+        title="Break the ice"
+        message="Say where and when you're playing. They'll see only your name."
+      />
     );
   }
   return (
