@@ -64,8 +64,9 @@ service cloud.firestore {
         && values.size() == values.toSet().size();
     }
 
-    function isText(value, maxLength) {
-      return value is string && value.size() > 0 && value.size() <= maxLength;
+    // A limit in bytes keeps a string within the same limit of a schema, which counts UTF-16 units.
+    function isText(value, maxByteCount) {
+      return value is string && value.size() > 0 && value.toUtf8().size() <= maxByteCount;
     }
 
     function isTownName(data) {
@@ -141,7 +142,7 @@ service cloud.firestore {
           && blockId == data.userId + '_' + data.blockedUserId
           && data.blockedUserId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
           && data.blockedUserId != data.userId
-          && isText(data.blockedUserName, 120)
+          && isText(data.blockedUserName, 240)
           && data.createdAt == request.time;
       }
 

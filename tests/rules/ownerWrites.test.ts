@@ -57,7 +57,7 @@ describe('users', () => {
     ['a town that is not a map', { homeTown: 'Toronto' }],
     ['an unknown town field', { homeTown: { ...homeTown, street: '12 Cedar Street' } }],
     ['an empty city', { homeTown: { ...homeTown, city: '' } }],
-    ['a city of 81 characters', { homeTown: { ...homeTown, city: 'a'.repeat(81) } }],
+    ['a city of 81 bytes', { homeTown: { ...homeTown, city: `a${'🏒'.repeat(20)}` } }],
     ['a city that is not a string', { homeTown: { ...homeTown, city: ['Toronto'] } }],
     ['a region of three letters', { homeTown: { ...homeTown, region: 'ONT' } }],
     ['a latitude above 90', { homeLat: 90.1 }],
@@ -157,7 +157,7 @@ describe('userBlocks', () => {
     ['an unknown field', { reason: 'Spam' }],
     ['a missing field', { blockedUserName: undefined }],
     ['a blockedUserId that differs from the document id', { blockedUserId: 'manager' }],
-    ['a name of 121 characters', { blockedUserName: 'a'.repeat(121) }],
+    ['a name of 241 bytes', { blockedUserName: 'a'.repeat(241) }],
     ["a createdAt from the client's clock", { createdAt: new Date(0) }],
   ])('rejects %s', async (_, fields) => {
     await expect(setBlock(fields)).rejects.toMatchObject(PERMISSION_DENIED);
