@@ -13,8 +13,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StepHeader } from '@/components/auth/StepHeader';
 import { ActionBar } from '@/components/ui/ActionBar';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
@@ -22,6 +22,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { IconName } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCallable } from '@/hooks/core/useCallable';
 import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
 import { useToast } from '@/hooks/core/useToast';
@@ -71,9 +72,10 @@ export function RinkProblemForm({ rink }: { rink: Pick<Rink, 'id' | 'name'> }): 
         </ActionBar>
       }
     >
-      <StepHeader icon="flag-outline" title={rink.name}>
+      <ScreenHeader title="Report a problem" subtitle={rink.name} />
+      <AppText color="foregroundMuted">
         Spotted a mistake? A moderator will check it and fix the listing.
-      </StepHeader>
+      </AppText>
       <Field label="What's wrong?" errorMessage={fieldState.error?.message}>
         <RowGroup>
           {rinkFlagReasonSchema.options.map((reason) => (
