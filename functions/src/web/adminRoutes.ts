@@ -8,6 +8,8 @@ import { secureHeaders } from 'hono/secure-headers';
 import { getMimeType } from 'hono/utils/mime';
 import type { ServerContext } from '../core/serverContext';
 
+type ConfigContext = Pick<ServerContext, 'getConfig'>;
+
 const FIREBASE_API_ORIGINS = [
   'https://firestore.googleapis.com',
   'https://identitytoolkit.googleapis.com',
@@ -17,7 +19,7 @@ const FIREBASE_API_ORIGINS = [
 /** Vite puts a hash of its content in the name of each asset. */
 const ASSET_CACHE_CONTROL = 'public, max-age=31536000, immutable';
 
-function createAdminHeaders({ getConfig }: ServerContext): MiddlewareHandler {
+function createAdminHeaders({ getConfig }: ConfigContext): MiddlewareHandler {
   function getFunctionsOrigin(): string {
     return new URL(getConfig().functionsBaseUrl).origin;
   }
@@ -50,7 +52,7 @@ async function serveFile(
 }
 
 /** Serves the admin view's build from `buildDirectory`, and its configuration. */
-export function createAdminRoutes(context: ServerContext, buildDirectory: string): Hono {
+export function createAdminRoutes(context: ConfigContext, buildDirectory: string): Hono {
   const { getConfig } = context;
   const routes = new Hono();
 
