@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { getPackageBinaryPath, getStackDirectory, ROOT_DIRECTORY } from './directories';
 import { assertPortsFree } from './prerequisites';
@@ -5,9 +6,24 @@ import { type ServerControls, type ServerProcess, startServerProcess } from './s
 import { LOOPBACK_HOST, type StackAddress } from './stackAddress';
 
 const BASE_PORT = 9421;
+const PROJECT_ARGS = [
+  path.join(ROOT_DIRECTORY, 'dev/admin'),
+  `--config=${path.join(ROOT_DIRECTORY, 'admin/vite.config.ts')}`,
+];
 
 export function getAdminUrl({ portOffset }: StackAddress): string {
   return `http://${LOOPBACK_HOST}:${BASE_PORT + portOffset}`;
+}
+
+/** Builds the admin view for the stack at `address`, and returns the output directory. */
+export function buildAdminView(address: StackAddress): string {
+  const outputDirectory = path.join(getStackDirectory(address), 'admin');
+  execFileSync(
+    getPackageBinaryPath('vite'),
+    ['build', ...PROJECT_ARGS, `--outDir=${outputDirectory}`, '--emptyOutDir', '--logLevel=error'],
+    { env: { ...process.env, VITE_PORT_OFFSET: String(address.portOffset) } },
+  );
+  return outputDirectory;
 }
 
 /** Serves the admin view from its source, connected to the stack at `address`. */
@@ -20,13 +36,7 @@ export async function startAdminServer(
 
   return startServerProcess({
     command: getPackageBinaryPath('vite'),
-    args: [
-      path.join(ROOT_DIRECTORY, 'dev/admin'),
-      `--config=${path.join(ROOT_DIRECTORY, 'admin/vite.config.ts')}`,
-      `--host=${LOOPBACK_HOST}`,
-      `--port=${port}`,
-      '--strictPort',
-    ],
+    args: [...PROJECT_ARGS, `--host=${LOOPBACK_HOST}`, `--port=${port}`, '--strictPort'],
     workingDirectory: getStackDirectory(address),
     environment: { VITE_PORT_OFFSET: String(address.portOffset) },
     readyPattern: /Local:/,
