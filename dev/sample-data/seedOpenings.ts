@@ -40,7 +40,12 @@ function buildSampleOpening(row: SampleOpening, listings: Listing[], now: number
     rinkTime.date,
     row.dayOffset + (startMinute > rinkTime.minuteOfDay ? 0 : 1),
   );
-  const draft = buildOpening(row.poster, row.rink, { ...row, date, startMinute }, now);
+  const draft = buildOpening(
+    row.poster,
+    row.rink,
+    { ...row, date, startMinute, contactMethods: POSTER_CONTACT_METHODS },
+    now,
+  );
   const opening = setFilledCount(
     draft,
     row.offers.filter(({ status }) => status === 'confirmed').length,

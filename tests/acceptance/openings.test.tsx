@@ -117,7 +117,6 @@ describe('posting', () => {
     await pressButton(/Fits your listing/);
     await pressButton('I can play');
     await screen.findByText('Waiting for an answer');
-    expect(screen.queryByRole('button', { name: 'Text Luc Bergeron' })).toBeNull();
     await waitForNotification(captain, 'Jordan Okafor can play');
 
     await renderApp({ user: captain, path: 'my/openings' });
@@ -179,6 +178,13 @@ describe('browsing', () => {
     await renderApp({ user: goalie, path: buildAppPath('rink', rink.id) });
 
     expect(await screen.findByRole('button', { name: /Goalie needed/ })).toBeOnTheScreen();
+  });
+
+  it('shows only the contact buttons that the poster enabled', async () => {
+    await openOpening(goalie, await createTestOpening({ contactKinds: ['email'] }));
+
+    expect(await screen.findByRole('button', { name: 'E-mail Luc Bergeron' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(Call|Text|Note to) Luc/ })).toBeNull();
   });
 
   it('invites a guest who follows a shared link to sign in', async () => {

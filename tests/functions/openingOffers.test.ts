@@ -2,6 +2,8 @@ import type { User } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { ContactMethods } from '@fresh-sheet/domain/free-agency/contactMethods';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
+import { canSendNote } from '@fresh-sheet/functions/free-agency/canSendNote';
+import { getContactMethods } from '@fresh-sheet/functions/free-agency/getContactMethods';
 import { deleteOpeningData } from '@fresh-sheet/functions/openings/deleteOpeningData';
 import {
   answerOffer,
@@ -124,14 +126,50 @@ describe('answerOffer', () => {
   });
 });
 
-describe('readGameContactMethods', () => {
-  it('gives neither party anything before the confirmation', async () => {
-    await sendOffer(player);
+describe('contact before a confirmation', () => {
+  const UNAVAILABLE = { details: { errorCode: 'contact_unavailable' } };
 
-    expect(await readContactMethods(poster, player)).toBeNull();
-    expect(await readContactMethods(player, poster)).toBeNull();
+  async function updateOpening(fields: DocumentData): Promise<void> {
+    await context.db.collection(COLLECTIONS.benchOpenings).doc(openingId).update(fields);
+  }
+
+  it('gives any member the methods that the poster enabled', async () => {
+    const methods = await getContactMethods(context, player, { openingId, userId: poster.id });
+
+    expect(methods).toEqual({ kinds: ['text'], phone: '+14165550142', email: null });
   });
 
+  it.each([{ status: 'filled' }, { isHidden: true }, { startsAt: 0 }])(
+    "refuses the poster's methods once the opening has %j",
+    async (fields) => {
+      await updateOpening(fields);
+
+      const request = getContactMethods(context, player, { openingId, userId: poster.id });
+
+      await expect(request).rejects.toMatchObject(UNAVAILABLE);
+    },
+  );
+
+  it("refuses the poster a waiting player's methods", async () => {
+    await sendOffer(player);
+
+    const request = getContactMethods(context, poster, { openingId, userId: player.id });
+
+    await expect(request).rejects.toMatchObject(UNAVAILABLE);
+  });
+
+  it('allows a note to a poster who enabled notes', async () => {
+    await updateOpening({ contactKinds: ['note'] });
+
+    expect(await canSendNote(context, player.id, poster.id)).toBe(true);
+  });
+
+  it('refuses a note to a poster who enabled only texts', async () => {
+    expect(await canSendNote(context, player.id, poster.id)).toBe(false);
+  });
+});
+
+describe('readGameContactMethods', () => {
   it("uses the listing's methods for a player who gave none", async () => {
     await createTestListing(player, { contactMethods: EMAIL_ONLY }, {}, context.db);
     await sendOffer(player, null);

@@ -32,6 +32,9 @@ test('player', async ({ app, page, capture }) => {
   await page.getByText('Fits your listing').waitFor();
   await capture('open');
 
+  await page.getByRole('button', { name: 'Note to Luc Bergeron' }).scrollIntoViewIfNeeded();
+  await capture('team contact');
+
   await page.getByRole('button', { name: /^More options/ }).click();
   await capture('menu');
 

@@ -6,7 +6,7 @@ import { noteTextSchema } from './note';
 
 const contactTargetSchema = z.object({
   userId: documentIdSchema,
-  /** A confirmed game that the caller shares with `userId`. Without one, their listing is meant. */
+  /** An opening that `userId` posted or is confirmed for. Without one, their listing is meant. */
   openingId: documentIdSchema.nullish(),
 });
 export type ContactTarget = z.infer<typeof contactTargetSchema>;

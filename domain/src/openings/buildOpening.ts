@@ -9,7 +9,7 @@ import type { OpeningDetails } from './openingContracts';
 export function buildOpening(
   poster: Pick<User, 'id' | 'displayName'>,
   rink: Rink,
-  details: Omit<OpeningDetails, 'contactMethods' | 'isAdult'> & { openingId: string },
+  details: Omit<OpeningDetails, 'isAdult'> & { openingId: string },
   now: number,
 ): Opening {
   return {
@@ -31,6 +31,7 @@ export function buildOpening(
     startsAt: getInstant(details.date, details.startMinute, rink.timeZone),
     cost: details.cost || null,
     note: details.note || null,
+    contactKinds: details.contactMethods.kinds,
     spots: details.spots,
     filledCount: 0,
     status: 'open',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { documentIdSchema } from '../fields/documentId';
 import { epochMsSchema } from '../fields/timestamps';
+import { contactKindsSchema } from '../free-agency/contactMethods';
 import { positionSchema } from '../free-agency/position';
 import { skillSchema } from '../free-agency/skill';
 import { coordinatesSchema } from '../geo/coordinates';
@@ -39,6 +40,7 @@ export const openingSchema = gameSchema.extend({
   ...townNameSchema.shape,
   ...coordinatesSchema.shape,
   cellId: z.string(),
+  contactKinds: contactKindsSchema,
   spots: z.number().int(),
   /** Confirmed players, plus the spots that the poster filled outside the app. */
   filledCount: z.number().int(),
@@ -51,6 +53,10 @@ export type Opening = z.infer<typeof openingSchema>;
 /** Decides by the clock, so that an opening expires on time even when the expiry job runs late. */
 export function getOpeningStatus({ status, startsAt }: Game, now: number): OpeningStatus {
   return status === 'open' && startsAt <= now ? 'expired' : status;
+}
+
+export function isOnBoard(game: Game, now: number): boolean {
+  return !game.isHidden && getOpeningStatus(game, now) === 'open';
 }
 
 /** Returns true until the game starts or is cancelled. After that, nothing about it can change. */

@@ -1,7 +1,9 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { isListed } from '@fresh-sheet/domain/free-agency/listingState';
 import { getThreadId } from '@fresh-sheet/domain/free-agency/note';
+import { isOnBoard, openingSchema } from '@fresh-sheet/domain/openings/opening';
 import type { Query } from 'firebase-admin/firestore';
+import { readDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 import { readListing } from './contactAccess';
 
@@ -11,8 +13,8 @@ async function hasMatch(query: Query): Promise<boolean> {
 }
 
 /**
- * Returns true when the recipient has written to the sender, has enabled notes on their listing,
- * or shares a confirmed game with the sender.
+ * Returns true when the recipient has written to the sender, has enabled notes on their listing
+ * or on an open opening, or shares a confirmed game with the sender.
  */
 export async function canSendNote(
   { db, clock }: ServerContext,
@@ -29,6 +31,14 @@ export async function canSendNote(
 
   const listing = await readListing(db, recipientId);
   if (listing?.contactKinds.includes('note') && isListed(listing, clock.now())) return true;
+
+  const postedOpenings = db
+    .collection(COLLECTIONS.benchOpenings)
+    .where('userId', '==', recipientId)
+    .where('status', '==', 'open');
+  for (const opening of await readDocuments(postedOpenings, openingSchema)) {
+    if (opening.contactKinds.includes('note') && isOnBoard(opening, clock.now())) return true;
+  }
 
   // Nobody can offer to play in their own opening, so the two fields never hold the same uid.
   const sharedGames = db

@@ -10,7 +10,7 @@ import { isListed } from '@fresh-sheet/domain/free-agency/listingState';
 import { readDocument } from '../core/documents';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
-import { readGameContactMethods } from '../openings/openingContacts';
+import { readGameContactMethods, readPosterContactMethods } from '../openings/openingContacts';
 import { readListing, readReachableUser } from './contactAccess';
 import { consumeContactLimit } from './contactLimit';
 
@@ -23,7 +23,7 @@ async function readListingMethods(
   return readDocument(db.collection(COLLECTIONS.freeAgentContacts).doc(uid), contactMethodsSchema);
 }
 
-/** Returns null when neither a listing nor a confirmed game entitles the caller to them. */
+/** Returns null unless a listing, an open opening or a confirmed game entitles the caller. */
 async function readPermittedMethods(
   context: ServerContext,
   callerUid: string,
@@ -33,8 +33,9 @@ async function readPermittedMethods(
 
   const { db, clock } = context;
   const methods = await readGameContactMethods(db, callerUid, { openingId, userId }, clock.now());
+  if (!methods) return readPosterContactMethods(db, { openingId, userId }, clock.now());
   // The two parties of a game can always write to each other.
-  if (!methods || methods.kinds.includes('note')) return methods;
+  if (methods.kinds.includes('note')) return methods;
   return { ...methods, kinds: [...methods.kinds, 'note'] };
 }
 

@@ -1,5 +1,5 @@
 import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
-import { getOpeningStatus, openingSchema } from '@fresh-sheet/domain/openings/opening';
+import { isOnBoard, openingSchema } from '@fresh-sheet/domain/openings/opening';
 import { formatGameSummary, formatOpeningTitle } from '@fresh-sheet/domain/openings/openingFormat';
 import { hasSameRequirements } from '@fresh-sheet/domain/openings/openingTransitions';
 import { readDocument } from '../core/documents';
@@ -18,7 +18,7 @@ export async function notifyFittingPlayers(
   const { db, clock } = context;
   const now = clock.now();
   const opening = await readDocument(getOpeningReference(db, openingId), openingSchema);
-  if (!opening || opening.isHidden || getOpeningStatus(opening, now) !== 'open') return;
+  if (!opening || !isOnBoard(opening, now)) return;
 
   const listings = await findFittingListings(db, opening, MAX_NOTIFIED_COUNT, now);
   const playerIds = listings.map(({ userId }) => userId);

@@ -9,7 +9,7 @@ import {
   getParticipantId,
   offerSchema,
 } from '@fresh-sheet/domain/openings/offer';
-import { openingSchema } from '@fresh-sheet/domain/openings/opening';
+import { isOnBoard, openingSchema } from '@fresh-sheet/domain/openings/opening';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { readDocument } from '../core/documents';
 import { getOfferReference, getOpeningReference } from './openingStore';
@@ -34,6 +34,17 @@ export function writeGameContactMethods(
   const reference = getContactReference(db, participant);
   if (contactMethods) transaction.set(reference, { ...participant, ...contactMethods });
   else transaction.delete(reference);
+}
+
+/** Returns null unless `target` posted the opening and it is on the board. */
+export async function readPosterContactMethods(
+  db: Firestore,
+  target: Participant,
+  now: number,
+): Promise<ContactMethods | null> {
+  const opening = await readDocument(getOpeningReference(db, target.openingId), openingSchema);
+  if (opening?.userId !== target.userId || !isOnBoard(opening, now)) return null;
+  return readDocument(getContactReference(db, target), contactMethodsSchema);
 }
 
 /** Returns null unless the caller and `target` are the poster and a confirmed player of the game. */

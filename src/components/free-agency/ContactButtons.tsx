@@ -10,7 +10,7 @@ import { CONTACT_KIND_LABELS } from './contactKindLabels';
 export interface ContactButtonsProps {
   userId: string;
   userName: string;
-  /** A confirmed game that the user shares with the person. Without one, their listing is used. */
+  /** An opening that the person posted or is confirmed for. Without one, their listing is used. */
   openingId?: string;
   kinds: readonly ContactKind[];
   /** True when contacting is the screen's main action: the buttons are large and one is primary. */

@@ -72,7 +72,7 @@ export function OpeningFields({ control }: OpeningFieldsProps): ReactElement {
         characterLimit={OPENING_NOTE_MAX_LENGTH}
       />
       <ContactMethodsField
-        hint="Only the players you confirm can use these."
+        hint="Any signed-in member can use these while the opening is on the board."
         value={contactMethods.value}
         onChange={contactMethods.onChange}
         errors={errors.contactMethods}

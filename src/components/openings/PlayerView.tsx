@@ -1,15 +1,10 @@
 import { canExchangeContacts, isActiveOffer } from '@fresh-sheet/domain/openings/offer';
 import { getOpeningStatus, isUpcoming } from '@fresh-sheet/domain/openings/opening';
-import { formatRelativeTime } from '@fresh-sheet/domain/time/timeFormat';
 import { type ReactElement, useEffect } from 'react';
-import { GameContactButtons } from '@/components/free-agency/GameContactButtons';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Section } from '@/components/ui/Section';
 import { useNow } from '@/hooks/core/useNow';
 import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
 import { usePushExplanation } from '@/hooks/notifications/usePushExplanation';
@@ -18,9 +13,9 @@ import { GameDetailsSection } from './GameDetailsSection';
 import { OfferButton } from './OfferButton';
 import { OpeningHero } from './OpeningHero';
 import type { OpeningViewProps } from './openingViewProps';
-import { PersonSummary } from './PersonSummary';
 import { PlayerBanner } from './PlayerBanner';
 import { PlayerHeader } from './PlayerHeader';
+import { PosterSection } from './PosterSection';
 import { WithdrawButton } from './WithdrawButton';
 
 export function PlayerView({
@@ -34,7 +29,7 @@ export function PlayerView({
   const explainPush = usePushExplanation();
   const isPosterBlocked = useBlockedUserIds().has(opening.userId);
   const canWithdraw = offer !== undefined && isActiveOffer(offer) && isUpcoming(opening, now);
-  const canContactPoster = offer !== undefined && canExchangeContacts(offer, now);
+  const isConfirmed = offer !== undefined && canExchangeContacts(offer, now);
   const isAvailable = getOpeningStatus(opening, now) === 'open' && offer?.status !== 'declined';
   const isAwaitingAnswer = canWithdraw && offer.status === 'pending';
 
@@ -61,28 +56,7 @@ export function PlayerView({
     );
   }
 
-  const posterSection = (
-    <Section title="Team contact">
-      <Card>
-        <PersonSummary
-          name={opening.posterName}
-          details={`Posted ${formatRelativeTime(opening.createdAt, now)}`}
-        />
-        {canContactPoster && (
-          <GameContactButtons
-            userId={opening.userId}
-            userName={opening.posterName}
-            openingId={opening.id}
-          />
-        )}
-        {isAvailable && !canContactPoster && (
-          <AppText variant="secondary" color="foregroundMuted">
-            You can reach each other once you're confirmed.
-          </AppText>
-        )}
-      </Card>
-    </Section>
-  );
+  const posterSection = <PosterSection opening={opening} isConfirmed={isConfirmed} />;
 
   return (
     <ScrollScreen footer={<ActionBar>{renderAction()}</ActionBar>} onRefresh={onRefresh}>
@@ -93,9 +67,9 @@ export function PlayerView({
         viewer={offer?.status === 'confirmed' ? 'confirmedPlayer' : 'other'}
       />
       <PlayerBanner opening={opening} offer={offer} />
-      {canContactPoster && posterSection}
+      {isConfirmed && posterSection}
       <GameDetailsSection opening={opening} />
-      {!canContactPoster && posterSection}
+      {!isConfirmed && posterSection}
     </ScrollScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { getOpeningStatus } from '@fresh-sheet/domain/openings/opening';
+import { isOnBoard } from '@fresh-sheet/domain/openings/opening';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -24,7 +24,7 @@ export function PosterView({
   const navigation = useNavigation();
   const now = useNow();
   const shareOpening = useShareOpening(opening);
-  const isOnBoard = getOpeningStatus(opening, now) === 'open' && !opening.isHidden;
+  const isOpen = isOnBoard(opening, now);
 
   function postAgain(): void {
     navigation.navigate('RepostOpening', { openingId: opening.id });
@@ -32,7 +32,7 @@ export function PosterView({
 
   const actionBar = (
     <ActionBar>
-      {isOnBoard ? (
+      {isOpen ? (
         <Button icon="share-outline" label="Share to team chat" onPress={shareOpening} />
       ) : (
         <Button variant="secondary" icon="copy-outline" label="Post again" onPress={postAgain} />
@@ -53,7 +53,7 @@ export function PosterView({
           message="Only you can see this opening. Contact support if you think that's a mistake."
         />
       )}
-      {isOnBoard && <MatchingBanner notifiedCount={opening.notifiedCount} />}
+      {isOpen && <MatchingBanner notifiedCount={opening.notifiedCount} />}
       <OfferSections opening={opening} offers={offers} />
       <GameDetailsSection opening={opening} />
       <ManageSection opening={opening} offers={offers} onPostAgain={postAgain} />

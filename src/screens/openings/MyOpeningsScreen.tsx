@@ -1,4 +1,4 @@
-import { getOpeningStatus, type Opening } from '@fresh-sheet/domain/openings/opening';
+import { isOnBoard, type Opening } from '@fresh-sheet/domain/openings/opening';
 import { formatOpeningTitle, formatSpotTitle } from '@fresh-sheet/domain/openings/openingFormat';
 import { formatCount } from '@fresh-sheet/domain/text/countFormat';
 import { useNavigation } from '@react-navigation/native';
@@ -24,7 +24,7 @@ function MyOpenings(): ReactElement {
   };
 
   function renderCard(opening: Opening): ReactElement {
-    const isOpen = getOpeningStatus(opening, now) === 'open' && !opening.isHidden;
+    const isOpen = isOnBoard(opening, now);
     const offerCount = isOpen ? countUnansweredOffers(opening.id) : 0;
     const title = isOpen ? formatOpeningTitle(opening) : formatSpotTitle(opening);
     return (
