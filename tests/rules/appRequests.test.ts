@@ -19,7 +19,11 @@ import {
   createConversationsSource,
   createNotesSource,
 } from '@/lib/api/notes';
-import { createInboxSource, createUnreadEntriesSource } from '@/lib/api/notifications';
+import {
+  createInboxSource,
+  createUnreadEntriesSource,
+  createUnreadNoteEntriesSource,
+} from '@/lib/api/notifications';
 import {
   createOpeningOffersSource,
   createSentOffersSource,
@@ -90,6 +94,7 @@ describe("the app's queries", () => {
     ['favorites', createFavoritesSource(firebase, uid)],
     ['inbox entries', createInboxSource(firebase, uid, PAGE_SIZE)],
     ['unread inbox entries', createUnreadEntriesSource(firebase, uid)],
+    ['unread note entries', createUnreadNoteEntriesSource(firebase, uid, 'other')],
     ['manager roles', createManagerRolesSource(firebase, uid)],
     ['metrics', createMetricsSource(firebase, uid, MANAGED_RINK_ID, '2027-01-09')],
     ['sent offers', createSentOffersSource(firebase, uid, PAGE_SIZE)],

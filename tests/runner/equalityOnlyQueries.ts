@@ -12,6 +12,7 @@ export const EQUALITY_ONLY_QUERIES = [
   'favorites: notify, rinkId',
   'hiddenContent: content.authorId, content.kind',
   'hiddenContent: content.authorId, isFromSuspension',
+  'notifications: actorId, isRead, kind, userId',
   'openingOffers: game.status, posterId, status',
   'openingOffers: openingId, playerId',
   'openingOffers: openingId, posterId',
