@@ -79,7 +79,8 @@ describe('a push', () => {
     await createTestFavorite(user.id, rink.id);
     await openApp('profile', 'granted');
     await waitForTokens(user, [push.token]);
-    const report = buildReport({ rinkId: rink.id, note: 'Flooded at noon' });
+    const author = await createTestUser();
+    const report = buildReport({ rinkId: rink.id, userId: author.id, note: 'Flooded at noon' });
     await writeData(COLLECTIONS.reports, report.id, report);
     await waitFor(async () => expect(await readPushes(push.token)).toHaveLength(1));
 
@@ -161,7 +162,7 @@ describe('the inbox', () => {
   });
 
   it('hides the earlier entries of a user who is now blocked', async () => {
-    const actorId = createUniqueId('user');
+    const { id: actorId } = await createTestUser();
     await notifyUser({ actorId });
     await createTestBlock(user.id, actorId);
 

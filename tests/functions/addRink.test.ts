@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { CallableRequest } from '@fresh-sheet/domain/callableContract';
 import { rinkSchema } from '@fresh-sheet/domain/rinks/rink';
 import type { addRinkContract } from '@fresh-sheet/domain/rinks/rinkContracts';
@@ -6,12 +7,13 @@ import { addRink } from '@fresh-sheet/functions/rinks/addRink';
 import { deleteRinkData } from '@fresh-sheet/functions/rinks/deleteRinkData';
 import type { DocumentData } from 'firebase-admin/firestore';
 import { createIsolatedDb } from '../support/adminClient';
-import { buildRink, buildUser } from '../support/builders';
+import { buildRink } from '../support/builders';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
+import { createUserDocument } from '../support/userDocuments';
 
 type AddRinkRequest = CallableRequest<typeof addRinkContract>;
 
-const user = buildUser();
+let user: User;
 let context: TestServerContext;
 
 function buildRequest(overrides: Partial<AddRinkRequest> = {}): AddRinkRequest {
@@ -33,8 +35,9 @@ async function readCollection(collectionId: string): Promise<DocumentData[]> {
   return snapshot.docs.map((document) => document.data());
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   context = createTestContext({ db: createIsolatedDb() });
+  user = await createUserDocument(context.db);
 });
 
 describe('addRink', () => {
@@ -59,6 +62,14 @@ describe('addRink', () => {
     expect(await readCollection('rinkRequests')).toMatchObject([
       { rinkName: 'Hillside Rink', userId: user.id, status: 'pending', decidedAt: null },
     ]);
+  });
+
+  it('refuses a user whose account was deleted after the request arrived', async () => {
+    await context.db.doc(`users/${user.id}`).delete();
+
+    await expect(addRink(context, user, buildRequest())).rejects.toMatchObject({
+      details: { errorCode: 'account_deleted' },
+    });
   });
 
   it('refuses a pin outside the US and Canada', async () => {

@@ -4,10 +4,10 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { startClaim } from '@fresh-sheet/functions/claims/startClaim';
 import { verifyClaim } from '@fresh-sheet/functions/claims/verifyClaim';
 import { db, readData, writeData } from '../support/adminClient';
-import { buildUser } from '../support/builders';
 import { getLastSentCode } from '../support/emailCodes';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { createTestRink } from '../support/testRinks';
+import { createUserDocument } from '../support/userDocuments';
 
 let context: TestServerContext;
 let rink: Rink;
@@ -44,7 +44,7 @@ function setManager(userId: string): Promise<void> {
 beforeEach(async () => {
   context = createTestContext();
   rink = await createTestRink();
-  user = buildUser();
+  user = await createUserDocument(db);
 });
 
 describe('startClaim', () => {
@@ -71,6 +71,17 @@ describe('startClaim', () => {
 
     await expect(requestCode()).rejects.toMatchObject({
       details: { errorCode: 'mail_unavailable' },
+    });
+    expect(await readClaim()).toBeUndefined();
+  });
+
+  it('stores no claim when the account is deleted while the e-mail is being sent', async () => {
+    jest.spyOn(context.mailer, 'send').mockImplementation(async () => {
+      await db.doc(`users/${user.id}`).delete();
+    });
+
+    await expect(requestCode()).rejects.toMatchObject({
+      details: { errorCode: 'account_deleted' },
     });
     expect(await readClaim()).toBeUndefined();
   });
@@ -133,7 +144,7 @@ describe('verifyClaim', () => {
   });
 
   it("refuses the code of another user's claim", async () => {
-    const code = await requestCode(buildUser());
+    const code = await requestCode(await createUserDocument(db));
 
     await expect(submitCode(code)).rejects.toMatchObject({
       details: { errorCode: 'claim_not_started' },

@@ -152,7 +152,7 @@ describe('isDirectoryChange', () => {
   });
 });
 
-describe('syncDirectoryOnRinkWrite', () => {
+describe('the deployed trigger', () => {
   it('adds a new rink to the directory', async () => {
     const rink = buildRink();
 

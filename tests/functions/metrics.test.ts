@@ -76,6 +76,14 @@ describe('recordRinkEvent', () => {
     await expect(recordGuestEvent('view', randomUUID(), '192.0.2.2')).resolves.toBeNull();
   });
 
+  it('counts the addresses of one IPv6 network against one limit', async () => {
+    await recordGuestEvent('view', randomUUID(), '2001:db8::1');
+    await recordGuestEvent('view', randomUUID(), '2001:db8::2');
+
+    const { docs: limits } = await context.db.collection('rateLimits').get();
+    expect(limits.map((limit) => limit.get('useTimes'))).toEqual([[NOW, NOW]]);
+  });
+
   it('stores nothing about the device in the event', async () => {
     await recordGuestEvent('view', DEVICE_ID);
 

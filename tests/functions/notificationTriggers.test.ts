@@ -17,19 +17,22 @@ import { createTestFavorite } from '../support/testFavorites';
 import { readInbox } from '../support/testNotifications';
 import { createTestRink } from '../support/testRinks';
 import { createTestManager, createTestUser } from '../support/testUsers';
+import { createUserDocument } from '../support/userDocuments';
 import { waitUntil } from '../support/waitUntil';
 
 let scenario: NotificationScenario;
 let context: TestServerContext;
+let actor: User;
 
 beforeEach(async () => {
   scenario = await NotificationScenario.create();
   context = scenario.context;
+  actor = await createUserDocument(context.db);
 });
 
 describe('a new report', () => {
   async function createReport(overrides: Partial<Report> = {}): Promise<string> {
-    const report = buildReport({ rinkId: scenario.rink.id, ...overrides });
+    const report = buildReport({ rinkId: scenario.rink.id, userId: actor.id, ...overrides });
     await scenario.writeData(COLLECTIONS.reports, report.id, report);
     return report.id;
   }
@@ -101,7 +104,7 @@ describe('a schedule change', () => {
       id: createUniqueId('change'),
       rinkId: scenario.rink.id,
       rinkName: scenario.rink.name,
-      actorId: 'manager',
+      actorId: actor.id,
       summary,
       sessionTypes: ['open_skate'],
       isCancellation: false,
@@ -218,7 +221,8 @@ describe('the deployed triggers', () => {
 
   it('tell a follower about a report', async () => {
     const { rinkId, follower } = await createFollowedRink();
-    const report = buildReport({ rinkId, rating: 2, subStatus: ['slushy'] });
+    const author = await createTestUser();
+    const report = buildReport({ rinkId, userId: author.id, rating: 2, subStatus: ['slushy'] });
 
     await writeData(COLLECTIONS.reports, report.id, report);
 
@@ -227,7 +231,8 @@ describe('the deployed triggers', () => {
 
   it('tell the manager about a favorite and a review', async () => {
     const { rinkId, manager } = await createFollowedRink();
-    const review = buildReview({ rinkId, stars: 4 });
+    const author = await createTestUser();
+    const review = buildReview({ rinkId, userId: author.id, stars: 4 });
 
     await writeData(COLLECTIONS.reviews, review.id, review);
 

@@ -13,16 +13,19 @@ import { buildNotification, NotificationScenario } from '../support/notification
 import type { TestServerContext } from '../support/serverContext';
 import { silenceFunctionLogs } from '../support/silenceFunctionLogs';
 import { createTestBlock, createTestDevice, readInbox } from '../support/testNotifications';
+import { createUserDocument } from '../support/userDocuments';
 
 let scenario: NotificationScenario;
 let context: TestServerContext;
 let user: User;
+let actor: User;
 
 beforeEach(async () => {
   silenceFunctionLogs();
   scenario = await NotificationScenario.create();
   context = scenario.context;
   user = await scenario.createUser();
+  actor = await createUserDocument(context.db);
 });
 
 describe('sendNotifications', () => {
@@ -72,18 +75,32 @@ describe('sendNotifications', () => {
     expect(await scenario.readInboxBodies(user)).toEqual([]);
   });
 
-  it('skips a user who has blocked the actor', async () => {
-    await createTestBlock(user.id, 'actor', context.db);
+  it('stores nothing about an actor whose account is being deleted', async () => {
+    await scenario.writeData(COLLECTIONS.users, actor.id, { ...actor, status: 'deleting' });
 
-    await sendNotifications(context, [user.id], buildNotification({ actorId: 'actor' }));
+    await sendNotifications(context, [user.id], buildNotification({ actorId: actor.id }));
+
+    expect(await scenario.readInboxBodies(user)).toEqual([]);
+  });
+
+  it('stores nothing about an actor whose account is deleted', async () => {
+    await sendNotifications(context, [user.id], buildNotification({ actorId: 'deleted-user' }));
+
+    expect(await scenario.readInboxBodies(user)).toEqual([]);
+  });
+
+  it('skips a user who has blocked the actor', async () => {
+    await createTestBlock(user.id, actor.id, context.db);
+
+    await sendNotifications(context, [user.id], buildNotification({ actorId: actor.id }));
 
     expect(await scenario.readInboxBodies(user)).toEqual([]);
   });
 
   it('skips a user whom the actor has blocked', async () => {
-    await createTestBlock('actor', user.id, context.db);
+    await createTestBlock(actor.id, user.id, context.db);
 
-    await sendNotifications(context, [user.id], buildNotification({ actorId: 'actor' }));
+    await sendNotifications(context, [user.id], buildNotification({ actorId: actor.id }));
 
     expect(await scenario.readInboxBodies(user)).toEqual([]);
   });
@@ -106,7 +123,7 @@ describe('sendNotifications', () => {
 describe('retryPushes', () => {
   async function sendWithOneFailure(): Promise<void> {
     jest.spyOn(context.pushSender, 'send').mockRejectedValueOnce(new Error('service unavailable'));
-    await sendNotifications(context, [user.id], buildNotification({ actorId: 'actor' }));
+    await sendNotifications(context, [user.id], buildNotification({ actorId: actor.id }));
   }
 
   function runJobAfter(delayMs: number): Promise<void> {
@@ -143,7 +160,7 @@ describe('retryPushes', () => {
 
   it('stops when the user has blocked the actor since', async () => {
     await sendWithOneFailure();
-    await createTestBlock(user.id, 'actor', context.db);
+    await createTestBlock(user.id, actor.id, context.db);
 
     await runJobAfter(2 * MINUTE_MS);
 

@@ -1,6 +1,7 @@
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { SkippedRow } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
 import { requireActiveRink } from '@fresh-sheet/functions/core/authorization';
+import { readActiveRinks } from '@fresh-sheet/functions/rinks/activeRinks';
 import {
   type FileSession,
   type ReadOptions,
@@ -10,7 +11,7 @@ import { getImportRange } from '@fresh-sheet/functions/schedule-import/readSched
 import { selectRinkSessions } from '@fresh-sheet/functions/schedule-import/selectRinkSessions';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readSessionFile } from './readSessionFile';
-import { createRinkFinder, type RinkFinder, readActiveRinks } from './rinkFinder';
+import { createRinkFinder, type RinkFinder } from './rinkFinder';
 import type { SessionOptions } from './sessionOptions';
 
 interface SessionsByRink {

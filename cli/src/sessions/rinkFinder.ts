@@ -1,21 +1,11 @@
-import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import { sortByDistance } from '@fresh-sheet/domain/geo/nearest';
 import { formatTownName } from '@fresh-sheet/domain/geo/town';
-import { type Rink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { foldText } from '@fresh-sheet/domain/text/foldText';
-import { readDocuments } from '@fresh-sheet/functions/core/documents';
-import type { Firestore } from 'firebase-admin/firestore';
 
 /** Returns null for an unknown name. Throws for one that several rinks share and `near` is unset. */
 export type RinkFinder = (rinkName: string) => Rink | null;
-
-export function readActiveRinks(db: Firestore): Promise<Rink[]> {
-  return readDocuments(
-    db.collection(COLLECTIONS.rinks).where('status', '==', 'active'),
-    rinkSchema,
-  );
-}
 
 /**
  * Returns the candidate nearest to `near`. Two with one name in one town are usually one rink that

@@ -6,6 +6,8 @@ export const distanceUnitSchema = z.enum(['km', 'mi']);
 export type DistanceUnit = z.infer<typeof distanceUnitSchema>;
 
 export const KM_PER_MILE = 1.609344;
+/** Rounded down, so that a span of degrees derived from it always covers its distance. */
+export const KM_PER_LATITUDE_DEGREE = 111;
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

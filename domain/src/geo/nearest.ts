@@ -1,8 +1,5 @@
 import type { Coordinates } from './coordinates';
-import { getDistanceKm } from './distance';
-
-/** Rounded down, so that skipping a point by its latitude alone never drops a match. */
-const KM_PER_LATITUDE_DEGREE = 111;
+import { getDistanceKm, KM_PER_LATITUDE_DEGREE } from './distance';
 
 /** Returns a copy of `points`, nearest to `origin` first. */
 export function sortByDistance<Point extends Coordinates>(

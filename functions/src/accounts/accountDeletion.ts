@@ -1,10 +1,10 @@
 import type { DeletionOptions } from '@fresh-sheet/domain/accounts/accountContracts';
 import { userSchema } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import type { PublicCaller } from '../core/callables';
-import { iteratePages, readDocument } from '../core/documents';
+import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
 import { DELETION_STEPS } from './deletionSteps';
@@ -68,12 +68,5 @@ export async function deleteAccount(
 
 export async function finishInterruptedDeletions(context: ServerContext): Promise<void> {
   const query = context.db.collection(COLLECTIONS.users).where('status', '==', 'deleting');
-  for await (const page of iteratePages(query)) {
-    for (const { id: uid } of page) {
-      // One account that keeps failing must not hold up the others.
-      await finishAccountDeletion(context, uid).catch((error) =>
-        logger.error(`finishAccountDeletion failed for uid "${uid}"`, error),
-      );
-    }
-  }
+  await processDocuments(query, ({ id: uid }) => finishAccountDeletion(context, uid));
 }

@@ -1,7 +1,6 @@
-import { type User, userSchema } from '@fresh-sheet/domain/accounts/user';
-import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { Auth } from 'firebase-admin/auth';
-import { readDocument } from '../core/documents';
+import { readUser } from '../core/documentReaders';
 import type { ServerContext } from '../core/serverContext';
 
 /** Returns the uid of the Auth user with `email`, whether or not it has a user document. */
@@ -15,5 +14,5 @@ export async function findUserByEmail(
   email: string,
 ): Promise<User | null> {
   const uid = await findUidByEmail(auth, email);
-  return uid ? readDocument(db.collection(COLLECTIONS.users).doc(uid), userSchema) : null;
+  return uid ? readUser(db, uid) : null;
 }

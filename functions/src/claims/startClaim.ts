@@ -4,7 +4,7 @@ import { type Claim, claimSchema, getClaimId } from '@fresh-sheet/domain/claims/
 import type { startClaimContract } from '@fresh-sheet/domain/claims/claimContracts';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { getManagerUid, requireActiveRink } from '../core/authorization';
+import { getManagerUid, requireActiveRink, requireActiveUser } from '../core/authorization';
 import { readDocument } from '../core/documents';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
@@ -51,8 +51,9 @@ export async function startClaim(
     { requesterId: user.id, rinkName: rink.name },
   );
 
-  // Checked again, because an earlier code may have been verified while the e-mail was being sent.
+  // While the e-mail was being sent, an earlier code may have been verified or the account deleted.
   await db.runTransaction(async (transaction) => {
+    await requireActiveUser(db, user.id, transaction);
     await requireClaimable(db, claim, transaction);
     transaction.set(db.collection(COLLECTIONS.claims).doc(claim.id), claim);
   });

@@ -1,8 +1,9 @@
-import { type User, userSchema } from '@fresh-sheet/domain/accounts/user';
+import type { User } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { rinkManagerSchema } from '@fresh-sheet/domain/managers/rinkManager';
-import { type Rink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { readRink, readUser } from './documentReaders';
 import { readDocument } from './documents';
 import { RefusalError } from './refusalError';
 
@@ -12,8 +13,7 @@ export async function requireActiveUser(
   uid: string,
   transaction?: Transaction,
 ): Promise<User> {
-  const userReference = db.collection(COLLECTIONS.users).doc(uid);
-  const user = await readDocument(userReference, userSchema, transaction);
+  const user = await readUser(db, uid, transaction);
   if (user?.status === 'active') return user;
   if (user?.status === 'suspended') {
     throw new RefusalError('account_suspended', `uid "${uid}" has status "suspended"`);
@@ -26,8 +26,7 @@ export async function requireActiveRink(
   rinkId: string,
   transaction?: Transaction,
 ): Promise<Rink> {
-  const rinkReference = db.collection(COLLECTIONS.rinks).doc(rinkId);
-  const rink = await readDocument(rinkReference, rinkSchema, transaction);
+  const rink = await readRink(db, rinkId, transaction);
   if (rink?.status === 'active') return rink;
   throw new RefusalError('rink_not_found', `rinkId "${rinkId}" has no active document in rinks`);
 }

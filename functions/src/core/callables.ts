@@ -4,9 +4,10 @@ import type {
   CallableRequest,
   CallableResponse,
 } from '@fresh-sheet/domain/callableContract';
-import { type CallableFunction, onCall, type Request } from 'firebase-functions/https';
+import { type CallableFunction, onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 import { requireActiveUser, requireManager, requireModerator } from './authorization';
+import { getIpAddress } from './ipAddress';
 import { RefusalError } from './refusalError';
 import type { ServerContext } from './serverContext';
 
@@ -35,12 +36,6 @@ function parseRequest<Schema extends z.ZodType>(schema: Schema, data: unknown): 
   // Only the messages of custom checks are written for users.
   const reason = result.error.issues.find((issue) => issue.code === 'custom')?.message;
   throw new RefusalError('invalid_request', z.prettifyError(result.error), { reason });
-}
-
-/** Google's front end appends the peer's address; earlier entries come from the client. */
-export function getIpAddress(request: Request): string {
-  const forwardedAddress = request.get('x-forwarded-for')?.split(',').at(-1)?.trim();
-  return forwardedAddress ?? request.ip ?? 'unknown';
 }
 
 /** Creates a callable that anyone may call. */

@@ -42,6 +42,18 @@ export async function* iteratePages(
   }
 }
 
+/** Returns the distinct values that the matches of `query` hold in the string field `field`. */
+export async function readDistinctValues(query: Query, field: string): Promise<Set<string>> {
+  const values = new Set<string>();
+  for await (const page of iteratePages(query.select(field))) {
+    for (const document of page) {
+      const value = document.get(field);
+      if (typeof value === 'string') values.add(value);
+    }
+  }
+  return values;
+}
+
 /** Deletes every match of `query`. Safe to run again after an interruption. */
 export async function deleteDocuments(query: Query): Promise<void> {
   for await (const page of iteratePages(query)) {

@@ -4,8 +4,8 @@ import {
   type DirectoryRink,
 } from '@fresh-sheet/domain/directory/directoryRink';
 import type { Firestore } from 'firebase-admin/firestore';
+import { readActiveRinks } from '../rinks/activeRinks';
 import { buildShards } from './buildShards';
-import { parseActiveRink } from './parseActiveRink';
 import { parseAverageRating } from './parseAverageRating';
 import { replaceShards } from './replaceShards';
 
@@ -21,13 +21,8 @@ async function readAverageRatings(db: Firestore): Promise<Map<string, number | n
 }
 
 async function readDirectoryRinks(db: Firestore): Promise<DirectoryRink[]> {
-  const [rinks, averageRatings] = await Promise.all([
-    db.collection(COLLECTIONS.rinks).where('status', '==', 'active').get(),
-    readAverageRatings(db),
-  ]);
-  return rinks.docs
-    .flatMap((snapshot) => parseActiveRink(snapshot) ?? [])
-    .map((rink) => buildDirectoryRink(rink, averageRatings.get(rink.id) ?? null));
+  const [rinks, averageRatings] = await Promise.all([readActiveRinks(db), readAverageRatings(db)]);
+  return rinks.map((rink) => buildDirectoryRink(rink, averageRatings.get(rink.id) ?? null));
 }
 
 /** Derives every shard from the rinks and their summaries. Unchanged shards are not written. */

@@ -4,9 +4,9 @@ import { buildDirectoryRink } from '@fresh-sheet/domain/directory/directoryRink'
 import { directoryShardSchema } from '@fresh-sheet/domain/directory/directoryShard';
 import { decodeShardPayload } from '@fresh-sheet/domain/directory/shardPayload';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { parseActiveRink } from '../rinks/activeRinks';
 import { buildShards, getShardPath, ROOT_SHARD_ID } from './buildShards';
 import { isBulkWrite } from './bulkWrite';
-import { parseActiveRink } from './parseActiveRink';
 import { parseAverageRating } from './parseAverageRating';
 import { replaceShards, type ShardReplacement } from './replaceShards';
 

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fresh-sheet/domain/time/durations';
-import ipaddr from 'ipaddr.js';
+import { normalizeIpAddress } from '../core/ipAddress';
 import { createKeyedHash } from '../core/keyedHash';
 import { checkRateLimit, type RateLimit, refundRateLimit } from '../core/rateLimit';
 import type { ServerContext } from '../core/serverContext';
@@ -14,14 +14,6 @@ const SEND_LIMITS: (RateLimit & { scope: 'address' | 'requester' | 'service' })[
   { name: 'serviceCodes', scope: 'service', maxCount: 120, windowMs: MINUTE_MS, errorCode },
 ];
 
-/** One IPv6 subscriber controls a whole /64 network, so its addresses share a limit. */
-function normalizeRequesterId(requesterId: string): string {
-  if (!ipaddr.IPv6.isValid(requesterId)) return requesterId;
-  const address = ipaddr.IPv6.parse(requesterId);
-  if (address.isIPv4MappedAddress()) return address.toIPv4Address().toString();
-  return ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString();
-}
-
 /** Counts one e-mail against every send limit, or refuses. Returns the function that refunds it. */
 export async function reserveSend(
   context: ServerContext,
@@ -30,7 +22,7 @@ export async function reserveSend(
 ): Promise<() => Promise<void>> {
   const subjects = {
     address: createKeyedHash(context, 'email', email),
-    requester: createKeyedHash(context, 'requester', normalizeRequesterId(requesterId)),
+    requester: createKeyedHash(context, 'requester', normalizeIpAddress(requesterId)),
     service: 'all',
   };
 

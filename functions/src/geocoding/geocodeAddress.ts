@@ -6,7 +6,7 @@ import { epochMsSchema } from '@fresh-sheet/domain/fields/timestamps';
 import { type Coordinates, coordinatesSchema } from '@fresh-sheet/domain/geo/coordinates';
 import type { geocodeAddressContract } from '@fresh-sheet/domain/rinks/rinkContracts';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@fresh-sheet/domain/time/durations';
-import { warn } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { createKeyedHash } from '../core/keyedHash';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
@@ -51,7 +51,7 @@ async function fetchCoordinates(
   try {
     return await context.geocoder.geocode(fullAddress);
   } catch (error) {
-    warn('geocoder request failed', error);
+    logger.warn('geocoder request failed', error);
     throw new RefusalError('geocoder_unavailable', 'the geocoder failed or timed out');
   }
 }

@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
-import { createTransport } from 'nodemailer';
 import type { Mailer } from './mailer';
 
 // nodemailer's default timeouts are longer than a function's lifetime.
@@ -19,7 +18,8 @@ export function createSmtpMailer(getSettings: () => SmtpSettings): Mailer {
   return {
     async send(message): Promise<void> {
       const { host, port, from, credentials } = getSettings();
-      const transport = createTransport({
+      const { default: nodemailer } = await import('nodemailer');
+      const transport = nodemailer.createTransport({
         host,
         port,
         auth: credentials,

@@ -4,6 +4,7 @@ import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
 import { requireActiveRink } from '../core/authorization';
 import type { PublicCaller } from '../core/callables';
+import { normalizeIpAddress } from '../core/ipAddress';
 import { createKeyedHash } from '../core/keyedHash';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import type { ServerContext } from '../core/serverContext';
@@ -22,7 +23,12 @@ export async function recordRinkEvent(
 ): Promise<null> {
   const rink = await requireActiveRink(context.db, rinkId);
   const day = getZonedTime(context.clock.now(), rink.timeZone).date;
-  const subject = createKeyedHash(context, 'rinkEventSource', ipAddress, rinkId);
+  const subject = createKeyedHash(
+    context,
+    'rinkEventSource',
+    normalizeIpAddress(ipAddress),
+    rinkId,
+  );
 
   await context.db
     .runTransaction(async (transaction) => {

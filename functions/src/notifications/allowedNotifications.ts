@@ -1,11 +1,11 @@
 import { userSchema } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { InboxEntry } from '@fresh-sheet/domain/notifications/notification';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseValidDocuments } from '../core/parseValidDocuments';
 import { readBlockedUids } from './blocks';
 
-const recipientSchema = userSchema.pick({
+const participantSchema = userSchema.pick({
   id: true,
   status: true,
   disabledNotificationKinds: true,
@@ -13,30 +13,35 @@ const recipientSchema = userSchema.pick({
 
 /**
  * Keeps the notifications whose recipient is active, has their kind switched on, is not their
- * actor and has no block with their actor.
+ * actor and has no block with their actor, and whose actor's account is not deleted.
  */
 export async function filterAllowedNotifications<
   Item extends Pick<InboxEntry, 'userId' | 'kind' | 'actorId'>,
->(db: Firestore, notifications: Item[]): Promise<Item[]> {
+>(db: Firestore, notifications: Item[], transaction?: Transaction): Promise<Item[]> {
   if (notifications.length === 0) return [];
 
-  const userSnapshots = await db.getAll(
-    ...notifications.map(({ userId }) => db.collection(COLLECTIONS.users).doc(userId)),
+  const actorIds = new Set(notifications.flatMap(({ actorId }) => actorId ?? []));
+  const uids = [...notifications.map(({ userId }) => userId), ...actorIds];
+  const userSnapshots = await (transaction ?? db).getAll(
+    ...uids.map((uid) => db.collection(COLLECTIONS.users).doc(uid)),
   );
-  const recipientsById = new Map(
-    parseValidDocuments(userSnapshots, recipientSchema).map((user) => [user.id, user]),
+  const usersById = new Map(
+    parseValidDocuments(userSnapshots, participantSchema)
+      .filter(({ status }) => status !== 'deleting')
+      .map((user) => [user.id, user]),
   );
   const blockedUidsByActor = new Map<string | null, Set<string>>();
-  for (const actorId of new Set(notifications.flatMap(({ actorId }) => actorId ?? []))) {
+  for (const actorId of actorIds) {
     blockedUidsByActor.set(actorId, await readBlockedUids(db, actorId));
   }
 
   return notifications.filter(({ userId, kind, actorId }) => {
-    const recipient = recipientsById.get(userId);
+    const recipient = usersById.get(userId);
     return (
       recipient?.status === 'active' &&
       !recipient.disabledNotificationKinds.includes(kind) &&
       userId !== actorId &&
+      (actorId === null || usersById.has(actorId)) &&
       !blockedUidsByActor.get(actorId)?.has(userId)
     );
   });

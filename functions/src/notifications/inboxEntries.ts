@@ -3,6 +3,7 @@ import { epochMsSchema } from '@fresh-sheet/domain/fields/timestamps';
 import { getTargetKey } from '@fresh-sheet/domain/moderation/contentTarget';
 import { inboxEntrySchema } from '@fresh-sheet/domain/notifications/notification';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
+import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { createKeyedHash } from '../core/keyedHash';
 import type { ServerContext } from '../core/serverContext';
@@ -47,6 +48,7 @@ function buildEntry(context: ServerContext, notification: AddressedNotification)
 /** Creates or revises the inbox entry of each notification. Returns the entries that it created. */
 export async function writeInboxEntries(
   context: ServerContext,
+  transaction: Transaction,
   notifications: AddressedNotification[],
 ): Promise<StoredEntry[]> {
   if (notifications.length === 0) return [];
@@ -54,24 +56,22 @@ export async function writeInboxEntries(
   const inbox = context.db.collection(COLLECTIONS.notifications);
   const entries = notifications.map((notification) => buildEntry(context, notification));
 
-  return context.db.runTransaction(async (transaction) => {
-    const snapshots = await transaction.getAll(...entries.map(({ id }) => inbox.doc(id)));
-    const storedRevisions = new Map<string, number | undefined>(
-      snapshots.map((snapshot) => [snapshot.id, snapshot.get('revision')]),
-    );
-    const createdEntries: StoredEntry[] = [];
+  const snapshots = await transaction.getAll(...entries.map(({ id }) => inbox.doc(id)));
+  const storedRevisions = new Map<string, number | undefined>(
+    snapshots.map((snapshot) => [snapshot.id, snapshot.get('revision')]),
+  );
+  const createdEntries: StoredEntry[] = [];
 
-    for (const entry of entries) {
-      const { id, title, body, revision, createdAt } = entry;
-      const storedRevision = storedRevisions.get(id);
-      if (storedRevision === undefined) {
-        const deleteAt = new Date(createdAt + INBOX_RETENTION_MS);
-        transaction.set(inbox.doc(id), { ...entry, deleteAt });
-        createdEntries.push(entry);
-      } else if (revision > storedRevision) {
-        transaction.update(inbox.doc(id), { title, body, revision, createdAt, isRead: false });
-      }
+  for (const entry of entries) {
+    const { id, title, body, revision, createdAt } = entry;
+    const storedRevision = storedRevisions.get(id);
+    if (storedRevision === undefined) {
+      const deleteAt = new Date(createdAt + INBOX_RETENTION_MS);
+      transaction.set(inbox.doc(id), { ...entry, deleteAt });
+      createdEntries.push(entry);
+    } else if (revision > storedRevision) {
+      transaction.update(inbox.doc(id), { title, body, revision, createdAt, isRead: false });
     }
-    return createdEntries;
-  });
+  }
+  return createdEntries;
 }

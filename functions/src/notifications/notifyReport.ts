@@ -3,8 +3,8 @@ import { buildReportContent } from '@fresh-sheet/domain/notifications/notificati
 import { AGING_MAX_AGE_MS, getReportFreshness } from '@fresh-sheet/domain/reports/freshness';
 import { reportSchema } from '@fresh-sheet/domain/reports/report';
 import type { ServerContext } from '../core/serverContext';
+import { readActiveRink } from '../rinks/activeRinks';
 import { iterateFollowers } from './followers';
-import { readActiveRink } from './readActiveRink';
 import { sendNotifications } from './sendNotifications';
 
 /** Tells a rink's followers about a new report, unless it is stale, hidden or deleted by now. */

@@ -3,9 +3,9 @@ import { isFollowingSessionType } from '@fresh-sheet/domain/notifications/follow
 import { buildScheduleChangeContent } from '@fresh-sheet/domain/notifications/notificationContent';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { ServerContext } from '../core/serverContext';
+import { readActiveRink } from '../rinks/activeRinks';
 import { iterateFollowers } from './followers';
 import type { AddressedNotification } from './notificationRequest';
-import { readActiveRink } from './readActiveRink';
 import { type ChangeGroup, joinChangeGroup } from './scheduleChangeGroups';
 import { deliverNotifications } from './sendNotifications';
 

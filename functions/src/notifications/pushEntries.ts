@@ -1,7 +1,7 @@
 import { setTimeout as resolveAfter } from 'node:timers/promises';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { PushMessage } from '@fresh-sheet/domain/notifications/push';
-import { warn as logWarning } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../core/serverContext';
 import type { PushResult, PushSender } from '../push/pushSender';
 import { type DeviceToken, readDeviceTokens } from './deviceTokens';
@@ -46,7 +46,7 @@ async function attemptPush(
     const response = pushSender.send({ platform, token, isSandbox }, message);
     return { deviceId, result: await Promise.race([response, rejectAfter(timeoutMs)]) };
   } catch (error) {
-    logWarning(`push to deviceId "${deviceId}" failed and will be retried: ${error}`);
+    logger.warn(`push to deviceId "${deviceId}" failed and will be retried: ${error}`);
     return { deviceId, result: 'failed' };
   }
 }

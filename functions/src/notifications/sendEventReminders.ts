@@ -10,16 +10,15 @@ import {
 } from '@fresh-sheet/domain/notifications/reminders';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { Occurrence } from '@fresh-sheet/domain/schedules/expandSessions';
-import { scheduleSchema } from '@fresh-sheet/domain/schedules/schedule';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { error as logError } from 'firebase-functions/logger';
-import { iteratePages, readDocument } from '../core/documents';
 import { parseValidDocuments } from '../core/parseValidDocuments';
+import { processDocuments } from '../core/processDocuments';
 import type { ServerContext } from '../core/serverContext';
+import { readActiveRink } from '../rinks/activeRinks';
+import { readSchedule } from '../schedules/scheduleStore';
 import { iterateFollowers } from './followers';
 import { INBOX_RETENTION_MS } from './inboxEntries';
 import type { AddressedNotification } from './notificationRequest';
-import { readActiveRink } from './readActiveRink';
 import { deliverNotifications } from './sendNotifications';
 
 /** A state outlives its inbox entries, because without one the keys start again at 0. */
@@ -69,12 +68,12 @@ async function remindFollowers(
 
 async function sendRinkReminders(
   context: ServerContext,
-  scheduleReference: DocumentReference,
+  rinkId: string,
   now: number,
 ): Promise<void> {
-  const rink = await readActiveRink(context.db, scheduleReference.id);
+  const rink = await readActiveRink(context.db, rinkId);
   if (!rink || isInQuietHours(now, rink.timeZone)) return;
-  const schedule = await readDocument(scheduleReference, scheduleSchema);
+  const schedule = await readSchedule(context.db, rinkId);
   const dueOccurrences = listDueOccurrences(schedule?.sessions ?? [], rink.timeZone, now);
   if (dueOccurrences.length === 0) return;
 
@@ -83,14 +82,7 @@ async function sendRinkReminders(
   }
 }
 
-/** A rink that fails does not hold up the others. The next run sends what it missed. */
 export async function sendEventReminders(context: ServerContext, now: number): Promise<void> {
   const scheduleIds = context.db.collection(COLLECTIONS.schedules).select();
-  for await (const page of iteratePages(scheduleIds)) {
-    for (const { ref: scheduleReference } of page) {
-      await sendRinkReminders(context, scheduleReference, now).catch((error) =>
-        logError(`reminders for rinkId "${scheduleReference.id}" failed: ${error}`),
-      );
-    }
-  }
+  await processDocuments(scheduleIds, ({ id: rinkId }) => sendRinkReminders(context, rinkId, now));
 }

@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@fresh-sheet/domain/lists/splitIntoChunks';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
-import { warn as logWarning } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../core/serverContext';
 import { filterAllowedNotifications } from './allowedNotifications';
 import { writeInboxEntries } from './inboxEntries';
@@ -20,13 +20,22 @@ export async function deliverNotifications(
   context: ServerContext,
   notifications: AddressedNotification[],
 ): Promise<number> {
-  const allowedNotifications = await filterAllowedNotifications(context.db, notifications);
-  const createdEntries = await writeInboxEntries(context, allowedNotifications);
+  const { db } = context;
+  if (notifications.length === 0) return 0;
+
+  // One transaction, so that a concurrent account deletion leaves no entry for or about its user.
+  const { recipientCount, createdEntries } = await db.runTransaction(async (transaction) => {
+    const allowed = await filterAllowedNotifications(db, notifications, transaction);
+    return {
+      recipientCount: allowed.length,
+      createdEntries: await writeInboxEntries(context, transaction, allowed),
+    };
+  });
   // Only the call that created an entry pushes it, so concurrent duplicates push once.
   await pushEntries(context, createdEntries, FIRST_PUSH_TIMEOUT_MS).catch((error) =>
-    logWarning(`pushing ${createdEntries.length} entries failed and will be retried: ${error}`),
+    logger.warn(`pushing ${createdEntries.length} entries failed and will be retried: ${error}`),
   );
-  return allowedNotifications.length;
+  return recipientCount;
 }
 
 /**

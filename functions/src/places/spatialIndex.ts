@@ -1,9 +1,6 @@
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
-import { getDistanceKm } from '@fresh-sheet/domain/geo/distance';
+import { getDistanceKm, KM_PER_LATITUDE_DEGREE } from '@fresh-sheet/domain/geo/distance';
 import KDBush from 'kdbush';
-
-/** Rounded down, so that a search box always contains its circle. */
-const KM_PER_DEGREE = 111;
 
 export interface SpatialIndex<Point> {
   /** Returns the points within `radiusKm` of `center`, nearest first. */
@@ -20,7 +17,7 @@ export function createSpatialIndex<Point extends Coordinates>(
   return {
     findWithin(center, radiusKm): Point[] {
       const { lat, lng } = center;
-      const latSpan = radiusKm / KM_PER_DEGREE;
+      const latSpan = radiusKm / KM_PER_LATITUDE_DEGREE;
       const polewardLat = Math.min(90, Math.abs(lat) + latSpan);
       const lngSpan = latSpan / Math.cos((polewardLat * Math.PI) / 180);
       return tree

@@ -1,7 +1,7 @@
 import type { PushMessage } from '@fresh-sheet/domain/notifications/push';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import type { Notification, Provider, ProviderOptions, ResponseFailure } from '@parse/node-apn';
-import { error as logError } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import type { PushResult, PushSender } from './pushSender';
 
 const UNREGISTERED_REASONS = ['Unregistered', 'ExpiredToken'];
@@ -37,7 +37,7 @@ function classifyFailure({ status = 0, response, error }: ResponseFailure): Push
 
   const description = `APNs request failed with status ${status} and reason "${reason}"`;
   if (!REJECTED_STATUS_CODES.includes(status)) throw new Error(description);
-  logError(description);
+  logger.error(description);
   return 'rejected';
 }
 

@@ -5,7 +5,7 @@ import {
   type Messaging,
   type TokenMessage,
 } from 'firebase-admin/messaging';
-import { error as logError } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../core/serverContext';
 import type { PushResult, PushSender } from './pushSender';
 
@@ -39,7 +39,7 @@ export function createFcmSender(messaging: Messaging, clock: ServerContext['cloc
         if (!(error instanceof FirebaseMessagingError)) throw error;
         if (error.code === UNREGISTERED_ERROR_CODE) return 'unregistered';
         if (!REJECTED_ERROR_CODES.includes(error.code)) throw error;
-        logError(`FCM rejected a push with code "${error.code}": ${error.message}`);
+        logger.error(`FCM rejected a push with code "${error.code}": ${error.message}`);
         return 'rejected';
       }
     },

@@ -1,4 +1,4 @@
-import { type User, userSchema } from '@fresh-sheet/domain/accounts/user';
+import type { User } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import {
   getUserBadgeId,
@@ -9,6 +9,7 @@ import { REWARDS, type RewardKind } from '@fresh-sheet/domain/rewards/points';
 import { referralSchema } from '@fresh-sheet/domain/rewards/referral';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { requireActiveUser } from '../core/authorization';
+import { readUser } from '../core/documentReaders';
 import { readDocument } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 
@@ -50,8 +51,7 @@ async function prepareReferralReward(
   const referral = await readDocument(referralReference, referralSchema, transaction);
   if (referral?.status !== 'pending') return null;
 
-  const referrerReference = context.db.collection(COLLECTIONS.users).doc(referral.referrerId);
-  const referrer = await readDocument(referrerReference, userSchema, transaction);
+  const referrer = await readUser(context.db, referral.referrerId, transaction);
   if (referrer?.status !== 'active') return null;
 
   const rewardReferrer = await prepareUserReward(context, transaction, referrer, 'referral');

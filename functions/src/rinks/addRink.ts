@@ -5,11 +5,12 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { addRinkContract } from '@fresh-sheet/domain/rinks/rinkContracts';
 import { type RinkRequest, rinkRequestSchema } from '@fresh-sheet/domain/rinks/rinkRequest';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
+import { requireActiveUser } from '../core/authorization';
 import { readDocument } from '../core/documents';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
-import { resolvePlace } from '../places/resolvePlace';
+import { requirePlace } from '../places/resolvePlace';
 
 const RINK_REQUEST_LIMIT: RateLimit = {
   name: 'addRink',
@@ -25,11 +26,7 @@ async function buildPendingRink(
   uid: string,
   now: number,
 ): Promise<Rink> {
-  const place = await resolvePlace(fields);
-  if (!place) {
-    const message = `lat ${fields.lat}, lng ${fields.lng} is outside the US and Canada`;
-    throw new RefusalError('outside_service_area', message);
-  }
+  const place = await requirePlace(fields);
 
   return {
     id: rinkId,
@@ -77,6 +74,8 @@ export async function addRink(
   const requestReference = db.collection(COLLECTIONS.rinkRequests).doc(rink.id);
 
   await db.runTransaction(async (transaction) => {
+    // Read again, so that a concurrent account deletion leaves no rink behind.
+    await requireActiveUser(db, user.id, transaction);
     const storedRequest = await readDocument(requestReference, rinkRequestSchema, transaction);
     if (storedRequest?.userId === user.id) return;
     if (storedRequest || (await transaction.get(rinkReference)).exists) {

@@ -2,8 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { RinkEdit } from '@fresh-sheet/domain/rinks/rinkEdit';
-import { RefusalError } from '../core/refusalError';
-import { resolvePlace } from '../places/resolvePlace';
+import { requirePlace, resolvePlace } from '../places/resolvePlace';
 
 /** Fields that must agree with each other, so editing one shields the others from imports too. */
 const DEPENDENT_FIELDS: Record<string, (keyof Rink)[]> = {
@@ -25,11 +24,7 @@ function omitUnchangedFields(fields: Partial<Rink>, previous: Partial<Rink>): Pa
 async function resolveMovedFields(rink: Rink, location?: Coordinates): Promise<Partial<Rink>> {
   if (!location || (location.lat === rink.lat && location.lng === rink.lng)) return {};
 
-  const place = await resolvePlace(location);
-  if (!place) {
-    const message = `lat ${location.lat}, lng ${location.lng} is outside the US and Canada`;
-    throw new RefusalError('outside_service_area', message);
-  }
+  const place = await requirePlace(location);
   return { ...location, ...omitUnchangedFields(place, (await resolvePlace(rink)) ?? {}) };
 }
 

@@ -1,12 +1,10 @@
-import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { documentIdSchema } from '@fresh-sheet/domain/fields/documentId';
-import { rinkSchema } from '@fresh-sheet/domain/rinks/rink';
-import { scheduleSchema } from '@fresh-sheet/domain/schedules/schedule';
 import { sessionTypeSchema } from '@fresh-sheet/domain/schedules/sessionType';
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
 import { z } from 'zod';
-import { readDocument } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
+import { readActiveRink } from '../rinks/activeRinks';
+import { readSchedule } from './scheduleStore';
 
 const FEED_PATH_PATTERN = /\/([^/]+)\.ics$/;
 const CACHE_MAX_AGE_SECONDS = 900;
@@ -28,16 +26,13 @@ export function createCalendarFunction({ db, clock }: ServerContext): HttpsFunct
     }
 
     const rinkId = documentIdSchema.safeParse(FEED_PATH_PATTERN.exec(request.path)?.[1]).data;
-    const rink = rinkId
-      ? await readDocument(db.collection(COLLECTIONS.rinks).doc(rinkId), rinkSchema)
-      : null;
-    if (rink?.status !== 'active') {
+    const rink = rinkId ? await readActiveRink(db, rinkId) : null;
+    if (!rink) {
       response.status(404).type('text').send('This rink is not listed.');
       return;
     }
 
-    const scheduleReference = db.collection(COLLECTIONS.schedules).doc(rink.id);
-    const schedule = await readDocument(scheduleReference, scheduleSchema);
+    const schedule = await readSchedule(db, rink.id);
     const { buildCalendarFeed } = await import('./buildCalendarFeed');
     response
       .type('text/calendar')

@@ -1,12 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { type Rink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { ScheduleDocument } from '@fresh-sheet/domain/schedules/schedule';
+import { type Schedule, scheduleSchema } from '@fresh-sheet/domain/schedules/schedule';
 import type { ScheduleChange } from '@fresh-sheet/domain/schedules/scheduleChange';
 import { type Session, sessionSchema } from '@fresh-sheet/domain/schedules/session';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { requireActiveRink } from '../core/authorization';
+import { readRink } from '../core/documentReaders';
 import { readDocument, readDocuments } from '../core/documents';
 import { pruneSessions } from './pruneSessions';
 import type { EditResult, ScheduleState } from './scheduleEdit';
@@ -27,6 +29,10 @@ interface ScheduleWrite {
   storedSessions: Session[];
   sessions: Session[];
   updatedAt: number;
+}
+
+export function readSchedule(db: Firestore, rinkId: string): Promise<Schedule | null> {
+  return readDocument(db.collection(COLLECTIONS.schedules).doc(rinkId), scheduleSchema);
 }
 
 export function readSessions(
@@ -117,8 +123,7 @@ export function editSchedule<Result extends EditResult>(
 /** Deletes a rink's ended sessions and derives its read model again. Followers hear nothing. */
 export function refreshSchedule(db: Firestore, rinkId: string, now: number): Promise<void> {
   return db.runTransaction(async (transaction) => {
-    const rinkReference = db.collection(COLLECTIONS.rinks).doc(rinkId);
-    const rink = await readDocument(rinkReference, rinkSchema, transaction);
+    const rink = await readRink(db, rinkId, transaction);
     if (!rink) return;
 
     const storedSessions = await readSessions(db, rinkId, transaction);

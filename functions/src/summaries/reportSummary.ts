@@ -8,8 +8,9 @@ import { type Rink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
 import { addLocalDays, type LocalDate } from '@fresh-sheet/domain/time/localDate';
 import { getInstant } from '@fresh-sheet/domain/time/zonedTime';
 import { AggregateField, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { parseValidDocuments } from '../core/parseValidDocuments';
 import { writeCellEntry } from './conditionCells';
-import { parseValidDocuments, queryVisibleContent } from './visibleContent';
+import { queryVisibleContent } from './visibleContent';
 
 async function readLatestReport(
   db: Firestore,
@@ -19,7 +20,7 @@ async function readLatestReport(
   const snapshot = await transaction.get(
     queryVisibleContent(db, COLLECTIONS.reports, rinkId).orderBy('observedAt', 'desc').limit(1),
   );
-  return parseValidDocuments(snapshot, reportSchema)[0] ?? null;
+  return parseValidDocuments(snapshot.docs, reportSchema)[0] ?? null;
 }
 
 async function readDailyRating(

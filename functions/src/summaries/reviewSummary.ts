@@ -2,7 +2,8 @@ import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { reviewSchema, STAR_VALUES } from '@fresh-sheet/domain/reviews/review';
 import { type StarCounts, starCountsSchema } from '@fresh-sheet/domain/reviews/starCounts';
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
-import { parseValidDocuments, queryVisibleContent } from './visibleContent';
+import { parseValidDocuments } from '../core/parseValidDocuments';
+import { queryVisibleContent } from './visibleContent';
 
 const NEWEST_REVIEW_COUNT = 3;
 
@@ -30,7 +31,11 @@ export async function refreshReviewSummary(db: Firestore, rinkId: string): Promi
     ]);
     transaction.set(
       db.collection(COLLECTIONS.rinkSummaries).doc(rinkId),
-      { id: rinkId, starCounts, newestReviews: parseValidDocuments(newestSnapshot, reviewSchema) },
+      {
+        id: rinkId,
+        starCounts,
+        newestReviews: parseValidDocuments(newestSnapshot.docs, reviewSchema),
+      },
       { merge: true },
     );
   });

@@ -1,15 +1,15 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { getConditionCellId } from '@fresh-sheet/domain/reports/conditionCell';
 import { rinkSchema } from '@fresh-sheet/domain/rinks/rink';
-import type { Change, DocumentSnapshot } from 'firebase-functions/firestore';
 import type { ServerContext } from '../core/serverContext';
+import type { DocumentChange } from '../core/triggers';
 import { writeCellEntry } from './conditionCells';
 import { refreshReportSummary } from './reportSummary';
 
 /** Corrects a rink's pin condition after the rink is hidden, restored or moved to another cell. */
 export async function syncRinkCondition(
   { db, clock }: ServerContext,
-  change: Change<DocumentSnapshot>,
+  change: DocumentChange,
 ): Promise<void> {
   const previousRink = rinkSchema.safeParse(change.before.data()).data;
   const rink = rinkSchema.safeParse(change.after.data()).data;

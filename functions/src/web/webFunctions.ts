@@ -1,23 +1,17 @@
-import { getRequestListener } from '@hono/node-server';
 import { onRequest } from 'firebase-functions/https';
-import { getIpAddress } from '../core/callables';
 import type { FunctionGroup } from '../core/functionGroup';
 import type { ServerContext } from '../core/serverContext';
-import { createWebApp } from './createWebApp';
+import type { WebRequestHandler } from './createRequestHandler';
 
 export function createWebFunctions(context: ServerContext): FunctionGroup {
-  const app = createWebApp(context);
+  let handleRequest: WebRequestHandler | undefined;
 
   return {
-    web: onRequest((request, response) => {
-      const bindings = { ipAddress: getIpAddress(request) };
-      const handleRequest = getRequestListener(
-        (fetchRequest) => app.fetch(fetchRequest, bindings),
-        {
-          overrideGlobalObjects: false,
-        },
-      );
-      return handleRequest(request, response);
+    web: onRequest(async (request, response) => {
+      // Loaded on first use, to keep the site out of every other function's cold start.
+      const { createRequestHandler } = await import('./createRequestHandler');
+      handleRequest ??= createRequestHandler(context);
+      await handleRequest(request, response);
     }),
   };
 }

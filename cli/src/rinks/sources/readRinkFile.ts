@@ -16,7 +16,7 @@ import { buildTableRecord, type SourceDetails } from './tableRecord';
 const MAX_ROW_COUNT = 100_000;
 
 /** Without this check, an unrecognized name property would import every rink as unnamed. */
-function assertNameProperty(features: (MapFeature | null)[]): void {
+function checkNameProperty(features: (MapFeature | null)[]): void {
   const propertyNames = new Set(
     features.flatMap((feature) =>
       feature && !feature.osmId ? Object.keys(feature.properties) : [],
@@ -43,7 +43,7 @@ export function buildFeatureRows(
   if (features.length > MAX_ROW_COUNT) {
     throw new InputFileError(`This file has more than ${formatNumber(MAX_ROW_COUNT)} features.`);
   }
-  assertNameProperty(features);
+  checkNameProperty(features);
   return features.map((feature, index) => ({
     rowNumber: index + 1,
     ...buildFeatureRecord(feature, source),

@@ -5,9 +5,9 @@ import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
 import { buildGoogleDirectionsUrl } from '@fresh-sheet/domain/links/googleDirectionsUrl';
 import { resolvePhotoUrl } from '@fresh-sheet/domain/photos/photoUrl';
 import { getAverageRating } from '@fresh-sheet/domain/reviews/starCounts';
-import { type Rink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { formatRinkType, SURFACE_NOUNS } from '@fresh-sheet/domain/rinks/rinkLabels';
-import { type Schedule, scheduleSchema } from '@fresh-sheet/domain/schedules/schedule';
+import type { Schedule } from '@fresh-sheet/domain/schedules/schedule';
 import { listNextOccurrences } from '@fresh-sheet/domain/schedules/upcomingOccurrences';
 import { type RinkSummary, rinkSummarySchema } from '@fresh-sheet/domain/summaries/rinkSummary';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
@@ -15,6 +15,8 @@ import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
 import { html } from 'hono/html';
 import { readDocument } from '../../core/documents';
 import type { ServerContext } from '../../core/serverContext';
+import { readActiveRink } from '../../rinks/activeRinks';
+import { readSchedule } from '../../schedules/scheduleStore';
 import { RINK_ART } from '../artwork';
 import { INSTALL_HINT, type Page, renderOpenAppButton } from '../layout';
 import {
@@ -79,9 +81,9 @@ export async function loadRinkPage(context: ServerContext, rinkId: string): Prom
 
   const { db } = context;
   const [rink, summary, schedule] = await Promise.all([
-    readDocument(db.collection(COLLECTIONS.rinks).doc(rinkId), rinkSchema),
+    readActiveRink(db, rinkId),
     readDocument(db.collection(COLLECTIONS.rinkSummaries).doc(rinkId), rinkSummarySchema),
-    readDocument(db.collection(COLLECTIONS.schedules).doc(rinkId), scheduleSchema),
+    readSchedule(db, rinkId),
   ]);
-  return rink?.status === 'active' ? buildRinkPage(context, rink, summary, schedule) : null;
+  return rink && buildRinkPage(context, rink, summary, schedule);
 }
