@@ -1,5 +1,8 @@
+import type { NotificationKind } from '@fresh-sheet/domain/notifications/notification';
 import type { ConditionLevel } from '@fresh-sheet/domain/reports/condition';
+import type { BadgeCode } from '@fresh-sheet/domain/rewards/badge';
 import type { SessionType } from '@fresh-sheet/domain/schedules/sessionType';
+import { type ColorScheme, THEME_COLORS } from '@fresh-sheet/domain/theme/themeColors';
 
 // The theme is in domain, because the admin view and the public pages share it.
 export {
@@ -51,4 +54,37 @@ export const RINK_MARKING_COLORS = {
   red: '#E5484D',
   blue: '#2F7BE0',
   crease: '#9FD4F5',
+};
+
+/** Each of these carries an `onAccent` icon, in both themes. */
+export const BADGE_COLORS: Record<BadgeCode, string> = {
+  first_report: '#5FE3FF',
+  ice_scout: '#35D07F',
+  reviewer: '#FFC23D',
+  recruiter: '#B99AFF',
+};
+
+/** Colors of marks on the map that are the same in both themes. */
+export const MAP_MARK_COLORS = { outline: '#FFFFFF', userPosition: '#2F7BE0' };
+
+/** The tile behind each kind's icon. Each carries `onAccent` at a contrast above 4.5:1. */
+export const NOTIFICATION_COLORS: Record<NotificationKind, string> = {
+  ice_report: '#5FE3FF',
+  schedule_change: '#FF9D5C',
+  event_reminder: '#3FD6C5',
+  opening_match: '#B99AFF',
+  opening_offer: '#B99AFF',
+  game_update: '#B99AFF',
+  direct_message: '#6EA8FF',
+  listing_expiry: '#FFC23D',
+  review_reply: '#6EA8FF',
+  request_decision: '#FFC23D',
+  manager_review: '#FFC23D',
+  manager_favorite: '#FF8FC7',
+};
+
+/** The condition hues as text on a card. The pin hues lack the contrast on a light one. */
+export const CONDITION_TEXT_COLORS: Record<ColorScheme, Record<ConditionLevel, string>> = {
+  dark: CONDITION_COLORS,
+  light: { good: THEME_COLORS.light.positive, fair: '#946200', poor: '#C4362A' },
 };

@@ -1,5 +1,6 @@
 import { APP_SCHEME } from '@fresh-sheet/domain/links/webUrl';
 import type { LinkingOptions } from '@react-navigation/native';
+import { parseLinkPath } from './parseLinkPath';
 import { ACCOUNT_ROUTE_PATHS } from './routes/accountRoutes';
 import { FREE_AGENCY_ROUTE_PATHS } from './routes/freeAgencyRoutes';
 import { MANAGER_ROUTE_PATHS } from './routes/managerRoutes';
@@ -14,6 +15,7 @@ import type { RootStackParams } from './routeTypes';
 
 export const LINKING: LinkingOptions<RootStackParams> = {
   prefixes: [`${APP_SCHEME}://`],
+  getStateFromPath: parseLinkPath,
   config: {
     initialRouteName: 'Tabs',
     screens: {

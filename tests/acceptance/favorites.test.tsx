@@ -1,7 +1,8 @@
 import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import * as toggleModule from '@/hooks/favorites/useFavoriteToggle';
 import * as favoritesApi from '@/lib/api/favorites';
 import * as haptics from '@/lib/device/haptics';
@@ -90,6 +91,26 @@ describe('the favorite heart', () => {
 
     expect(await screen.findByText(/We couldn't update your favorites/)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: REMOVE_LABEL })).toBeOnTheScreen();
+  });
+
+  it('stores nothing on the phone when the write ends after a sign-out', async () => {
+    let finishWrite = () => {};
+    const write = new Promise<void>((resolve) => {
+      finishWrite = resolve;
+    });
+    const createFavorite = jest
+      .spyOn(favoritesApi, 'createFavorite')
+      .mockClear()
+      .mockReturnValueOnce(write);
+    const app = await renderApp({ path: `rinks/${rink.id}`, user });
+    await pressButton(ADD_LABEL);
+    await waitFor(() => expect(createFavorite).toHaveBeenCalled());
+    await act(() => app.firebase.auth.signOut());
+
+    finishWrite();
+
+    await screen.findByLabelText(ADD_LABEL, { includeHiddenElements: true });
+    expect(String(await AsyncStorage.getAllKeys())).not.toContain(user.id);
   });
 
   it('fills, with a haptic, while the write is still pending', async () => {

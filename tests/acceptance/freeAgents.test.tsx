@@ -11,6 +11,7 @@ import { buildTown } from '../support/listingBuilders';
 import { renderApp } from '../support/renderApp';
 import { createSignedInClient } from '../support/testClients';
 import { createTestListing } from '../support/testListings';
+import { readInbox } from '../support/testNotifications';
 import { reserveLocation } from '../support/testRinks';
 import { createTestUser, type TestUser } from '../support/testUsers';
 
@@ -226,7 +227,7 @@ describe('My listing', () => {
 });
 
 describe('notes', () => {
-  it('marks a thread read when it is opened from the list', async () => {
+  async function receiveNote() {
     await createTestListing(user);
     const sender = await createSignedInClient();
     await sender.call(sendNoteContract, {
@@ -234,6 +235,27 @@ describe('notes', () => {
       recipientId: user.id,
       text: 'Free on Friday?',
     });
+    return sender;
+  }
+
+  it('marks only the inbox entries of the opened thread read', async () => {
+    const otherSender = await receiveNote();
+    const sender = await receiveNote();
+
+    await renderApp({ user, path: `notes/${sender.user.id}` });
+
+    await waitFor(async () =>
+      expect(
+        (await readInbox(user.id)).filter(({ kind }) => kind === 'direct_message'),
+      ).toMatchObject([
+        { actorId: sender.user.id, isRead: true },
+        { actorId: otherSender.user.id, isRead: false },
+      ]),
+    );
+  });
+
+  it('marks a thread read when it is opened from the list', async () => {
+    const sender = await receiveNote();
     await renderApp({ user, path: 'notes' });
     await screen.findByText('New');
 

@@ -109,6 +109,16 @@ describe('a live query', () => {
     expect(await screen.findByText('Missing')).toBeOnTheScreen();
   });
 
+  it('follows a hidden document again once it is restored', async () => {
+    const { rink } = await renderLoadedRink();
+    await writeData(COLLECTIONS.rinks, rink.id, { ...rink, status: 'hidden' });
+    await screen.findByText('Missing');
+
+    await writeData(COLLECTIONS.rinks, rink.id, rink);
+
+    expect(await screen.findByText('Cedar Park Rink')).toBeOnTheScreen();
+  });
+
   it('keeps its data and fails when the document becomes malformed', async () => {
     const { user } = await renderSignedIn();
 

@@ -3,6 +3,7 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { HOUR_MS, MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as artTintModule from '@/components/directory/rinkArtTint';
 import { db, writeData } from '../support/adminClient';
 import { buildReport } from '../support/builders';
 import { pressButton, pressByRole } from '../support/interactions';
@@ -115,15 +116,40 @@ describe('pins', () => {
     expect(screen.getByRole('button', { name: 'Willow Pond' })).toHaveTextContent(/Perfect/);
   });
 
-  it('keeps the same pin data through typing and a clock tick', async () => {
+  it('keeps the same pin data through a clock tick', async () => {
     const MapView = jest.fn(TestMapView);
     const app = await openMap({ services: { MapView } });
     const pins = MapView.mock.lastCall?.[0].pins;
 
-    typeSearch('willow');
     await app.advanceClock(MINUTE_MS);
 
     expect(MapView.mock.lastCall?.[0].pins).toBe(pins);
+  });
+
+  it('does not render the map while the user types', async () => {
+    const MapView = jest.fn(TestMapView);
+    await openMap({ services: { MapView } });
+    typeSearch('');
+    await screen.findByRole('heading', { name: 'Nearby' });
+    MapView.mockClear();
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'zephyr');
+
+    await screen.findByRole('button', { name: /^Zephyr Falls, ON/ });
+    expect(MapView).not.toHaveBeenCalled();
+  });
+
+  it('does not render the map when a heart is toggled', async () => {
+    const MapView = jest.fn(TestMapView);
+    await openMap({ user: await createTestUser(), services: { MapView } });
+    await pressButton(`Pin ${rinks.pond.id}`);
+    await screen.findByText('No reviews yet');
+    MapView.mockClear();
+
+    await pressButton('Add Willow Pond to favorites');
+
+    await screen.findByRole('heading', { name: 'Know before you go' });
+    expect(MapView).not.toHaveBeenCalled();
   });
 });
 
@@ -206,6 +232,33 @@ describe('search', () => {
     typeSearch('');
 
     expect(await screen.findByRole('button', { name: /^Zephyr Falls, ON/ })).toBeVisible();
+  });
+
+  it('forgets recent searches at sign-out', async () => {
+    const app = await openMap({ user: await createTestUser() });
+    typeSearch('zephyr');
+    await pressButton(/^Zephyr Falls, ON/);
+
+    await app.firebase.auth.signOut();
+    typeSearch('');
+
+    await screen.findByRole('heading', { name: 'Nearby' });
+    expect(screen.queryByRole('heading', { name: 'Recent' })).toBeNull();
+  });
+
+  it('does not render a result again while it keeps matching', async () => {
+    await openMap();
+    typeSearch('quarry');
+    await screen.findByRole('heading', { name: 'Rinks' });
+    // Each render of a rink's row calls this function for its thumbnail.
+    const getRinkArtTint = jest.spyOn(artTintModule, 'getRinkArtTint');
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'quarry annex');
+
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /^Quarry Roller/ })).toBeNull(),
+    );
+    expect(getRinkArtTint).not.toHaveBeenCalled();
   });
 
   it('leads from an empty result to Add rink, with the name filled in', async () => {

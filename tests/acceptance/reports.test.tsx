@@ -3,14 +3,16 @@ import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as submissionsApi from '@/lib/api/submissions';
 import { db, writeData } from '../support/adminClient';
 import { buildReport } from '../support/builders';
 import { fillField, getHeaderTitle, pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { TEST_JPEG_BASE64 } from '../support/testFiles';
 import { createTestRink, reserveLocation } from '../support/testRinks';
-import { createTestUser } from '../support/testUsers';
+import { createTestUser, deleteTestUser } from '../support/testUsers';
 
 const POSTED_MESSAGE = 'Your report for Cedar Park Rink is posted.';
 
@@ -19,7 +21,7 @@ async function openReports(rinkOverrides: Partial<Rink> = {}) {
   const path = buildAppPath('reports', rink.id);
   const app = await renderApp({ user, path });
   await screen.findByText('No reports yet');
-  return { app, rink, path };
+  return { app, rink, user, path };
 }
 
 async function startReport() {
@@ -123,6 +125,17 @@ it('takes three taps from Rink detail and shows as pending on a dead connection'
   await pressButton(/^Send report/);
 
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});
+
+it('removes a queued report from the phone when its account is deleted elsewhere', async () => {
+  const { user } = await openReports();
+  jest.spyOn(submissionsApi, 'sendSubmission').mockReturnValueOnce(new Promise(() => {}));
+  await fileReport();
+  await screen.findByText('Pending');
+
+  await deleteTestUser(user);
+
+  await waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).not.toContain(user.id));
 });
 
 it('stores one report when the first reply is lost', async () => {

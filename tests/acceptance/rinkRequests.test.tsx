@@ -1,8 +1,9 @@
 import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { DocumentData } from 'firebase-admin/firestore';
+import * as functionsApi from '@/lib/api/callFunction';
 import { db, readData } from '../support/adminClient';
 import { createWrongCode } from '../support/emailCodes';
 import { waitForMail } from '../support/inbox';
@@ -56,6 +57,21 @@ describe('Claim', () => {
 
     expect(await screen.findByText('Use your work address.')).toBeOnTheScreen();
   });
+});
+
+it("sends one claim code when the keyboard's Send key is pressed during the request", async () => {
+  await renderApp({ path: `rinks/${(await createTestRink()).id}/claim`, user });
+  await fillField('Your role', 'General manager');
+  await fillField('Business e-mail', `office.${user.email}`);
+  const callFunction = jest
+    .spyOn(functionsApi, 'callFunction')
+    .mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Send code');
+  await screen.findByRole('button', { name: 'Send code', busy: true });
+
+  await fireEventAsync(screen.getByLabelText('Business e-mail'), 'submitEditing');
+
+  expect(callFunction).toHaveBeenCalledTimes(1);
 });
 
 describe('Add rink', () => {

@@ -5,6 +5,7 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import type { ComponentType } from 'react';
 import type { AppStateStatus } from 'react-native';
 import { App } from '@/App';
+import * as clockOffsetApi from '@/lib/api/clockOffset';
 import type { FirebaseClient } from '@/lib/api/firebaseClient';
 import type { AppServices } from '@/lib/services/appServices';
 import { TEST_PORTS } from './emulatorAddresses';
@@ -24,6 +25,8 @@ export interface RenderAppOptions extends DeviceOptions {
   /** A deep link without its scheme. */
   path?: string;
   network?: NetworkState;
+  /** Lets the app correct its clock. Otherwise the phone's time stands for the true time. */
+  isClockWrong?: boolean;
   services?: Partial<AppServices>;
   /** The port of a proxy in front of the Firestore emulator. */
   firestorePort?: number;
@@ -128,6 +131,8 @@ afterEach(uninstallApp);
 /** Renders a new installation of the app. It replaces any that the test rendered earlier. */
 export async function renderApp(options: RenderAppOptions = {}): Promise<TestApp> {
   await uninstallApp();
+  const clockOffsetSpy = jest.spyOn(clockOffsetApi, 'fetchClockOffsetMs').mockResolvedValue(0);
+  if (options.isClockWrong) clockOffsetSpy.mockRestore();
   const proxy = new NetworkProxy();
   const app = new TestApp(options, proxy, await proxy.start());
   installedApp = app;

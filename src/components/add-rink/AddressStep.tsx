@@ -22,9 +22,9 @@ interface AddressStepProps {
 export function AddressStep({ form, onContinue }: AddressStepProps): ReactElement {
   const { control, handleSubmit, setFocus } = form;
   const geocoding = useCallable(geocodeAddressContract);
-  const findAddress = handleSubmit(({ address, town }) =>
-    geocoding.mutate({ address, town }, { onSuccess: onContinue }),
-  );
+  const findAddress = handleSubmit(({ address, town }) => {
+    if (!geocoding.isPending) geocoding.mutate({ address, town }, { onSuccess: onContinue });
+  });
   const fieldProps = { control, autoCapitalize: 'words', autoCorrect: false } as const;
 
   return (

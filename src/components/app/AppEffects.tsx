@@ -4,6 +4,7 @@ import { PushExplanationSheet } from '@/components/notifications/PushExplanation
 import { BadgeCelebration } from '@/components/rewards/BadgeCelebration';
 import { useAuthStateSync } from '@/hooks/auth/useAuthStateSync';
 import { useDeletedAccountSignOut } from '@/hooks/auth/useDeletedAccountSignOut';
+import { useClockOffsetSync } from '@/hooks/core/useClockOffsetSync';
 import { useDeviceStateSync } from '@/hooks/core/useDeviceStateSync';
 import { useFavorites } from '@/hooks/favorites/useFavorites';
 import { useBlocks } from '@/hooks/moderation/useBlocks';
@@ -15,6 +16,7 @@ import { useSubmissionQueueSync } from '@/hooks/submissions/useSubmissionQueueSy
 /** Runs the work that belongs to no screen. It is a leaf, so its updates re-render nothing else. */
 export function AppEffects(): ReactElement {
   useDeviceStateSync();
+  useClockOffsetSync();
   useAuthStateSync();
   useDeletedAccountSignOut();
   useSubmissionQueueSync();

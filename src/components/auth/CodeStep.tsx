@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { StepHeader } from '@/components/ui/StepHeader';
 import { CodeEntry, type CodeEntryProps } from './CodeEntry';
-import { StepHeader } from './StepHeader';
 
 interface CodeStepProps extends CodeEntryProps {
   email: string;

@@ -1,15 +1,13 @@
 import { requestSignInCodeContract } from '@fresh-sheet/domain/accounts/accountContracts';
-import { getErrorMessage } from '@fresh-sheet/domain/refusals/refusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { StepHeader } from './StepHeader';
+import { StepHeader } from '@/components/ui/StepHeader';
+import { SubmitBar } from '@/components/ui/SubmitBar';
 
 interface EmailStepProps {
   initialEmail: string;
@@ -37,13 +35,11 @@ export function EmailStep({
   return (
     <FormScreen
       footer={
-        <ActionBar errorMessage={codeRequest.error && getErrorMessage(codeRequest.error)}>
-          <Button
-            label={codeRequest.isError ? 'Retry' : 'Send code'}
-            isLoading={codeRequest.isPending}
-            onPress={submitForm}
-          />
-        </ActionBar>
+        <SubmitBar
+          label={codeRequest.isError ? 'Retry' : 'Send code'}
+          mutation={codeRequest}
+          onPress={submitForm}
+        />
       }
     >
       <StepHeader icon="snow-outline" title="Sign in or join">

@@ -10,7 +10,7 @@ import { RinkArt } from '@/components/ui/RinkArt';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SPACING } from '@/constants/spacing';
 
-interface GuestInvitationProps {
+export interface GuestInvitationProps {
   title: string;
   message: string;
   benefits?: readonly { icon: IconName; label: string; description: string }[];

@@ -1,15 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useUid } from '@/hooks/auth/useUid';
-import { GuestInvitation } from './GuestInvitation';
-
-interface SignInGateProps extends PropsWithChildren {
-  title: string;
-  message: string;
-}
+import { GuestInvitation, type GuestInvitationProps } from './GuestInvitation';
 
 /** Shows a screen's content to a signed-in user, and an invitation to sign in to a guest. */
-export function SignInGate({ children, ...invitationProps }: SignInGateProps): ReactNode {
+export function SignInGate({
+  children,
+  ...invitationProps
+}: PropsWithChildren<GuestInvitationProps>): ReactNode {
   const uid = useUid();
 
   if (uid) return children;

@@ -7,8 +7,8 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { StepHeader } from '@/components/ui/StepHeader';
 import { useSignUp } from '@/hooks/auth/useSignUp';
-import { StepHeader } from './StepHeader';
 import { TermsAgreement } from './TermsAgreement';
 
 interface SignUpStepProps {

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useMyClaims } from '@/hooks/claims/useMyClaims';
 import type { RinkDetail } from '@/hooks/rinks/useRinkDetail';
 import { ClaimCodeStep } from './ClaimCodeStep';
@@ -9,12 +8,12 @@ import { ClaimStatusStep } from './ClaimStatusStep';
 
 /** The step comes from the stored claim, so a user who leaves to fetch the code returns to it. */
 export function ClaimFlow({ rink }: { rink: RinkDetail }): ReactElement {
-  const { data: claims, error, refetch } = useMyClaims();
+  const claimsQuery = useMyClaims();
   const [isEditing, setIsEditing] = useState(false);
 
-  if (!claims) return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
+  if (!claimsQuery.data) return <QueryFallback query={claimsQuery} />;
 
-  const claim = claims.find(({ rinkId }) => rinkId === rink.id);
+  const claim = claimsQuery.data.find(({ rinkId }) => rinkId === rink.id);
   if (!claim || isEditing) {
     return (
       <ClaimFormStep rink={rink} initialValues={claim} onCodeSent={() => setIsEditing(false)} />

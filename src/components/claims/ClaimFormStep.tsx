@@ -3,18 +3,16 @@ import {
   claimFormSchema,
   ROLE_STATEMENT_MAX_LENGTH,
 } from '@fresh-sheet/domain/claims/claimContracts';
-import { getErrorMessage } from '@fresh-sheet/domain/refusals/refusal';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { getWebsiteHost } from '@fresh-sheet/domain/rinks/website';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StepHeader } from '@/components/auth/StepHeader';
-import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { StepHeader } from '@/components/ui/StepHeader';
+import { SubmitBar } from '@/components/ui/SubmitBar';
 import { useClaimMutations } from '@/hooks/claims/useClaimMutations';
 import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
 
@@ -37,19 +35,14 @@ export function ClaimFormStep({
     defaultValues: { roleStatement, businessEmail },
   });
   useDiscardGuard(formState.isDirty);
-  const sendCode = handleSubmit((values) =>
-    start.mutate({ ...values, rinkId: rink.id }, { onSuccess: onCodeSent }),
-  );
+  const sendCode = handleSubmit((values) => {
+    // The keyboard's Send key stays active, and a second code would invalidate the first.
+    if (!start.isPending) start.mutate({ ...values, rinkId: rink.id }, { onSuccess: onCodeSent });
+  });
   const domainName = rink.website ? getWebsiteHost(rink.website) : "the rink's own domain";
 
   return (
-    <FormScreen
-      footer={
-        <ActionBar errorMessage={start.error && getErrorMessage(start.error)}>
-          <Button label="Send code" isLoading={start.isPending} onPress={sendCode} />
-        </ActionBar>
-      }
-    >
+    <FormScreen footer={<SubmitBar label="Send code" mutation={start} onPress={sendCode} />}>
       <StepHeader icon="shield-checkmark-outline" title="Do you run this rink?">
         Post its hours and schedule, answer reviews and see how often it's viewed. It's free.
       </StepHeader>

@@ -1,7 +1,6 @@
 import type { Claim } from '@fresh-sheet/domain/claims/claim';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StepHeader } from '@/components/auth/StepHeader';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -9,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
+import { StepHeader } from '@/components/ui/StepHeader';
 import { ClaimProgress } from './ClaimProgress';
 
 function StatusHeader({ status }: Pick<Claim, 'status'>): ReactElement {

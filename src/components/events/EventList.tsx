@@ -11,11 +11,11 @@ import { StyleSheet, View } from 'react-native';
 import { SessionList } from '@/components/schedules/SessionList';
 import { SessionSheet } from '@/components/schedules/SessionSheet';
 import { SPACING } from '@/constants/spacing';
+import { useItemSheet } from '@/hooks/core/useItemSheet';
 import type { Conditions } from '@/hooks/directory/useConditions';
 import type { EventSchedules } from '@/hooks/events/useEventSchedules';
 import { useDistanceText } from '@/hooks/location/useDistanceText';
 import { useSearchOrigin } from '@/hooks/location/useSearchOrigin';
-import { useSessionSheet } from '@/hooks/schedules/useSessionSheet';
 import { type EventProps, EventRow } from './EventRow';
 import { MoreRinksButton } from './MoreRinksButton';
 import { UpNextCard } from './UpNextCard';
@@ -36,7 +36,7 @@ export function EventList({
   scrollKey,
 }: EventListProps): ReactElement {
   const navigation = useNavigation();
-  const sheet = useSessionSheet();
+  const sheet = useItemSheet<RinkEvent>();
   const getDistanceText = useDistanceText(useSearchOrigin().origin);
 
   const upNextEvent = findUpNextEvent(events, day);

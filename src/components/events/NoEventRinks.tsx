@@ -1,8 +1,8 @@
 import type { DirectoryRink } from '@fresh-sheet/domain/directory/directoryRink';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useOpenTab } from '@/hooks/core/useOpenTab';
 import { useRequestPosition } from '@/hooks/location/useRequestPosition';
 import { useSearchOrigin } from '@/hooks/location/useSearchOrigin';
 import { UnscheduledRinks } from './UnscheduledRinks';
@@ -16,7 +16,7 @@ export function NoFavoriteSchedules({
   rinks,
   onShowNearby,
 }: NoFavoriteSchedulesProps): ReactElement {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const action = { label: 'Show nearby sessions', onPress: onShowNearby };
 
   if (rinks.length > 0)
@@ -31,7 +31,7 @@ export function NoFavoriteSchedules({
         action={action}
         secondaryAction={{
           label: 'Find rinks on the map',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Map' }),
+          onPress: () => openTab('Map'),
         }}
       />
     </ScrollScreen>

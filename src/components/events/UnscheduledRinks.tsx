@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RinkThumbnail } from '@/components/directory/RinkThumbnail';
-import { RinkContactButtons } from '@/components/schedules/RinkContactButtons';
+import { RinkContactButtons } from '@/components/rinks/RinkContactButtons';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';

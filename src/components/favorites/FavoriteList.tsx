@@ -1,10 +1,10 @@
 import type { Directory } from '@fresh-sheet/domain/directory/directory';
 import type { Favorite } from '@fresh-sheet/domain/favorites/favorite';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useOpenTab } from '@/hooks/core/useOpenTab';
 import { useConditions } from '@/hooks/directory/useConditions';
 import { useDistanceText } from '@/hooks/location/useDistanceText';
 import { FavoriteCard } from './FavoriteCard';
@@ -32,7 +32,7 @@ export function FavoriteList({
   header,
   onRefresh,
 }: FavoriteListProps): ReactElement {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const rinkIds = useRetainedRinkIds(favorites);
   const { getCondition } = useConditions(rinkIds.flatMap((rinkId) => rinksById.get(rinkId) ?? []));
   const getDistanceText = useDistanceText();
@@ -58,7 +58,7 @@ export function FavoriteList({
           message="Tap the heart on a rink to keep it here and hear about its ice and sessions."
           action={{
             label: 'Find a rink',
-            onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map' })),
+            onPress: () => openTab('Map'),
           }}
         />
       </ScrollScreen>

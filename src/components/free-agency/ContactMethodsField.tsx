@@ -1,9 +1,9 @@
 import {
   CONTACT_KINDS,
-  type ContactKind,
   type ContactMethods,
   isPhoneEnabled,
 } from '@fresh-sheet/domain/free-agency/contactMethods';
+import { toggleItem } from '@fresh-sheet/domain/lists/toggleItem';
 import type { ReactElement } from 'react';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
@@ -28,11 +28,6 @@ export function ContactMethodsField({
 }: ContactMethodsFieldProps): ReactElement {
   const { kinds, phone, email } = value;
 
-  function toggleKind(kind: ContactKind): void {
-    const otherKinds = kinds.filter((otherKind) => otherKind !== kind);
-    onChange({ ...value, kinds: kinds.includes(kind) ? otherKinds : [...kinds, kind] });
-  }
-
   return (
     <>
       <Field label="How to reach you" hint={hint} errorMessage={errors?.kinds?.message}>
@@ -44,7 +39,7 @@ export function ContactMethodsField({
               {...CONTACT_KIND_LABELS[kind]}
               description={kind === 'note' ? 'In the app. Shares no details.' : null}
               isChecked={kinds.includes(kind)}
-              onPress={() => toggleKind(kind)}
+              onPress={() => onChange({ ...value, kinds: toggleItem(kinds, kind) })}
             />
           ))}
         </RowGroup>

@@ -10,11 +10,11 @@ import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { SectionError } from '@/components/ui/SectionError';
+import { SectionFallback } from '@/components/ui/SectionFallback';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { StatTile, StatTileRow } from '@/components/ui/StatTile';
 import { SIZES, SPACING } from '@/constants/spacing';
 import { DailyChart, PLOT_HEIGHT } from './DailyChart';
-import { StatTile, StatTileRow } from './StatTile';
 
 const METRIC_LABELS: Record<MetricKind, string> = {
   view: 'Views',
@@ -91,13 +91,13 @@ interface AnalyticsSectionProps {
 }
 
 export function AnalyticsSection({ query, today }: AnalyticsSectionProps): ReactElement {
-  const { data: metrics, error, refetch } = query;
-
   return (
     <Section title={`Last ${PERIOD_DAY_COUNT} days`}>
-      {metrics && <Analytics metrics={metrics} today={today} />}
-      {!metrics && error && <SectionError subject="your numbers" error={error} onRetry={refetch} />}
-      {!metrics && !error && <AnalyticsSkeleton />}
+      {query.data ? (
+        <Analytics metrics={query.data} today={today} />
+      ) : (
+        <SectionFallback subject="your numbers" query={query} skeleton={<AnalyticsSkeleton />} />
+      )}
     </Section>
   );
 }

@@ -6,26 +6,23 @@ import type { ReactElement } from 'react';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { useToastCallable } from '@/hooks/managers/useToastCallable';
-import { useServices } from '@/lib/providers/ServicesProvider';
+import { useCallableAction } from '@/hooks/core/useCallableAction';
 
 /** A review with the buttons that write, edit and remove the rink's reply. */
 export function InboxReviewCard({ review }: { review: Review }): ReactElement {
   const { navigate } = useNavigation();
-  const { dialogs } = useServices();
-  const removal = useToastCallable(removeReplyContract, 'Reply removed');
+  const { sendRequest, pendingRequest } = useCallableAction(removeReplyContract);
   const authorLabel = getAuthorLabel(review);
   const hasReply = review.managerReply !== null;
   const formLabel = hasReply ? 'Edit reply' : 'Reply';
 
-  async function removeReply(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+  function removeReply(): void {
+    sendRequest({ rinkId: review.rinkId, reviewId: review.id }, 'Reply removed', {
       title: 'Remove your reply?',
       message: 'The review stays, and goes back to those waiting for a reply.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) removal.mutate({ rinkId: review.rinkId, reviewId: review.id });
   }
 
   return (
@@ -45,7 +42,7 @@ export function InboxReviewCard({ review }: { review: Review }): ReactElement {
             size="medium"
             label="Remove"
             aria-label={`Remove reply to ${authorLabel}`}
-            isLoading={removal.isPending && removal.variables.reviewId === review.id}
+            isLoading={pendingRequest?.reviewId === review.id}
             onPress={removeReply}
           />
         )}

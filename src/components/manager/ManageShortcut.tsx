@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useIsRinkManager } from '@/hooks/managers/useIsRinkManager';
+import { useIsRinkManager } from '@/hooks/manager/useIsRinkManager';
 
 /** Leads from a rink's screen to its dashboard. Only the rink's manager sees it. */
 export function ManageShortcut({ rinkId }: { rinkId: string }): ReactElement | null {

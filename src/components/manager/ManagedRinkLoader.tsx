@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { SignInGate } from '@/components/auth/SignInGate';
 import { RinkNotListed } from '@/components/rinks/RinkNotListed';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { useManagerRoles } from '@/hooks/managers/useManagerRoles';
+import { useManagerRoles } from '@/hooks/manager/useManagerRoles';
 import { useRink } from '@/hooks/rinks/useRink';
 
 interface ManagedRinkLoaderProps {
@@ -42,11 +42,11 @@ function RoleGate({ rinkId, children }: ManagedRinkLoaderProps): ReactElement {
   if (!hasRole && areRolesCurrent) return <RoleRequiredState rinkId={rinkId} />;
   if (hasRole && rinkQuery.data) return children(rinkQuery.data);
 
-  const { error, refetch } = hasRole ? rinkQuery : rolesQuery;
-  return error ? (
-    <ErrorState error={error} onRetry={refetch} />
-  ) : (
-    <ListSkeleton leadingShape="control" />
+  return (
+    <QueryFallback
+      query={hasRole ? rinkQuery : rolesQuery}
+      skeleton={<ListSkeleton leadingShape="control" />}
+    />
   );
 }
 

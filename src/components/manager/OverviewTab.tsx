@@ -6,15 +6,13 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { CardSkeleton } from '@/components/ui/ListSkeleton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
-import { SectionError } from '@/components/ui/SectionError';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { useMetrics } from '@/hooks/managers/useMetrics';
-import { useReviewInbox } from '@/hooks/managers/useReviewInbox';
-import { useRinkToday } from '@/hooks/managers/useRinkToday';
+import { SectionFallback } from '@/components/ui/SectionFallback';
+import { useToday } from '@/hooks/core/useToday';
+import { useMetrics } from '@/hooks/manager/useMetrics';
+import { useReviewInbox } from '@/hooks/manager/useReviewInbox';
 import { AnalyticsSection } from './AnalyticsSection';
 import { InboxReviewCard } from './InboxReviewCard';
 
@@ -27,20 +25,12 @@ interface OverviewTabProps {
 
 export function OverviewTab({ rink, onOpenReviews }: OverviewTabProps): ReactElement {
   const { navigate } = useNavigation();
-  const today = useRinkToday(rink);
+  const today = useToday(rink.timeZone);
   const metricsQuery = useMetrics(rink.id, today);
   const { query: reviewsQuery, reviews } = useReviewInbox(rink.id, 'unanswered');
 
   function renderWaitingReviews(): ReactNode {
-    const { data, error, refetch } = reviewsQuery;
-    if (!data && error) return <SectionError subject="reviews" error={error} onRetry={refetch} />;
-    if (!data) {
-      return (
-        <Skeleton>
-          <CardSkeleton />
-        </Skeleton>
-      );
-    }
+    if (!reviewsQuery.data) return <SectionFallback subject="reviews" query={reviewsQuery} />;
     if (reviews.length === 0) {
       return <Banner variant="neutral" icon="checkmark-done" title="No reviews are waiting" />;
     }

@@ -4,7 +4,7 @@ import { ContributionList } from '@/components/submissions/ContributionList';
 import { SingleSelectChips } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GUTTER } from '@/constants/spacing';
-import { useReviewInbox } from '@/hooks/managers/useReviewInbox';
+import { useReviewInbox } from '@/hooks/manager/useReviewInbox';
 import type { ReplyStatus } from '@/lib/api/managerDashboard';
 import { InboxReviewCard } from './InboxReviewCard';
 

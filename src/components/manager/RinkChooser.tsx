@@ -8,7 +8,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { SIZES } from '@/constants/spacing';
 import { useDirectory } from '@/hooks/directory/useDirectory';
-import { useManagerRoles } from '@/hooks/managers/useManagerRoles';
+import { useManagerRoles } from '@/hooks/manager/useManagerRoles';
 import { useRink } from '@/hooks/rinks/useRink';
 
 interface RinkChooserProps {

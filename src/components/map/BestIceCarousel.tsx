@@ -11,7 +11,7 @@ import { RinkCard } from '@/components/directory/RinkCard';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useDistanceText } from '@/hooks/location/useDistanceText';
 import type { BestIce } from '@/hooks/map/useBestIce';
-import { useOpenRink } from '@/hooks/map/useOpenRink';
+import { useOpenRink } from '@/hooks/rinks/useOpenRink';
 
 /** Less than the gutter, so that the next card shows at the edge. */
 const CARD_GAP = SPACING.sm;

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { Conditions } from '@/hooks/directory/useConditions';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useDistanceText } from '@/hooks/location/useDistanceText';
-import { useOpenRink } from '@/hooks/map/useOpenRink';
+import { useOpenRink } from '@/hooks/rinks/useOpenRink';
 
 interface ClusterSheetProps {
   rinkIds: string[];

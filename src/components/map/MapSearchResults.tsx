@@ -10,13 +10,13 @@ import { RinkResultRow, TownResultRow } from '@/components/search/SearchResultRo
 import { useDirectorySearch } from '@/hooks/directory/useDirectorySearch';
 import { useDistanceText } from '@/hooks/location/useDistanceText';
 import { useSearchOrigin } from '@/hooks/location/useSearchOrigin';
-import { useOpenRink } from '@/hooks/map/useOpenRink';
 import {
   getResultKey,
   isTownResult,
   type SearchResult,
   useRecentSearches,
 } from '@/hooks/map/useRecentSearches';
+import { useOpenRink } from '@/hooks/rinks/useOpenRink';
 import { AddRinkRow } from './AddRinkRow';
 
 const MAX_TOWN_COUNT = 3;

@@ -1,4 +1,5 @@
 import { countActiveFilters, type RinkFilters } from '@fresh-sheet/domain/directory/rinkFilters';
+import { toggleItem } from '@fresh-sheet/domain/lists/toggleItem';
 import { SETTING_LABELS, SURFACE_LABELS } from '@fresh-sheet/domain/rinks/rinkLabels';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { useAtom } from 'jotai';
@@ -6,10 +7,6 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { rinkFiltersAtom } from '@/lib/stores/map';
-
-function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-}
 
 function isRollerOnly({ surfaces }: RinkFilters): boolean {
   return surfaces.includes('roller') && !surfaces.includes('ice');
@@ -62,13 +59,13 @@ export function RinkFilterChips({ isFloating, onOpenSheet }: RinkFilterChipsProp
         label={SETTING_LABELS.outdoor}
         isSelected={settings.includes('outdoor')}
         isFloating={isFloating}
-        onPress={() => setFilters({ ...filters, settings: toggleValue(settings, 'outdoor') })}
+        onPress={() => setFilters({ ...filters, settings: toggleItem(settings, 'outdoor') })}
       />
       <Chip
         label={SURFACE_LABELS.roller}
         isSelected={surfaces.includes('roller')}
         isFloating={isFloating}
-        onPress={() => setFilters({ ...filters, surfaces: toggleValue(surfaces, 'roller') })}
+        onPress={() => setFilters({ ...filters, surfaces: toggleItem(surfaces, 'roller') })}
       />
     </ChipRow>
   );

@@ -19,7 +19,7 @@ import { useDistanceText } from '@/hooks/location/useDistanceText';
 import { useUserLocation } from '@/hooks/location/useUserLocation';
 import type { MapRinks } from '@/hooks/map/useMapRinks';
 import { useNoRinksNotice } from '@/hooks/map/useNoRinksNotice';
-import { useOpenRink } from '@/hooks/map/useOpenRink';
+import { useOpenRink } from '@/hooks/rinks/useOpenRink';
 import { rinkFiltersAtom } from '@/lib/stores/map';
 import { AddRinkRow } from './AddRinkRow';
 

@@ -7,15 +7,11 @@ import {
   FLAG_DETAILS_MAX_LENGTH,
   flagRinkContract,
 } from '@fresh-sheet/domain/moderation/flagContracts';
-import { getErrorMessage } from '@fresh-sheet/domain/refusals/refusal';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -23,10 +19,8 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import type { IconName } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCallable } from '@/hooks/core/useCallable';
-import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
-import { useToast } from '@/hooks/core/useToast';
-import { playSuccessHaptic } from '@/lib/device/haptics';
+import { SubmitBar } from '@/components/ui/SubmitBar';
+import { useFormCallable } from '@/hooks/core/useFormCallable';
 
 const REASON_ROWS: Record<RinkFlagReason, { icon: IconName; description: string }> = {
   wrong_details: { icon: 'create-outline', description: 'Name, pin, hours or amenities' },
@@ -41,36 +35,20 @@ const DETAILS_LABELS: Record<RinkFlagReason, string> = {
 };
 
 export function RinkProblemForm({ rink }: { rink: Pick<Rink, 'id' | 'name'> }): ReactElement {
-  const navigation = useNavigation();
-  const { showToast } = useToast();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(flagRinkContract.request),
     defaultValues: { rinkId: rink.id, details: '' },
   });
   const { field: reasonField, fieldState } = useController({ control, name: 'reason' });
-  const { allowLeaving } = useDiscardGuard(formState.dirtyFields.details === true);
-  const submission = useCallable(flagRinkContract);
-
-  function closeForm(): void {
-    playSuccessHaptic();
-    showToast('Thanks. A moderator will check this listing.');
-    allowLeaving();
-    navigation.goBack();
-  }
+  const submission = useFormCallable(flagRinkContract, {
+    hasUnsavedChanges: formState.dirtyFields.details === true,
+    successMessage: 'Thanks. A moderator will check this listing.',
+  });
+  const submitForm = handleSubmit((request) => submission.mutate(request));
 
   return (
     <FormScreen
-      footer={
-        <ActionBar errorMessage={submission.error && getErrorMessage(submission.error)}>
-          <Button
-            label="Send to moderators"
-            isLoading={submission.isPending}
-            onPress={handleSubmit((request) =>
-              submission.mutate(request, { onSuccess: closeForm }),
-            )}
-          />
-        </ActionBar>
-      }
+      footer={<SubmitBar label="Send to moderators" mutation={submission} onPress={submitForm} />}
     >
       <ScreenHeader title="Report a problem" subtitle={rink.name} />
       <AppText color="foregroundMuted">

@@ -2,8 +2,8 @@ import type { Note } from '@fresh-sheet/domain/free-agency/note';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { GUTTER, SIZES, SPACING } from '@/constants/spacing';
 import type { PagedQuery } from '@/hooks/core/usePagedLiveQuery';
@@ -28,12 +28,9 @@ interface NoteListProps extends PagedQuery<Note> {
 }
 
 export function NoteList({ uid, query, loadNextPage }: NoteListProps): ReactElement {
-  const { data: notes, error, refetch } = query;
+  const { data: notes } = query;
 
-  if (!notes && !error) return <NoteListSkeleton />;
-  if (!notes) {
-    return <ErrorState error={error} onRetry={refetch} />;
-  }
+  if (!notes) return <QueryFallback query={query} skeleton={<NoteListSkeleton />} />;
   if (notes.length === 0) {
     return (
       <EmptyState

@@ -7,6 +7,7 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
 import { useBlockMenuAction } from '@/hooks/moderation/useBlockMenuAction';
+import { useMarkNoteEntriesRead } from '@/hooks/notes/useMarkNoteEntriesRead';
 import { useNotes } from '@/hooks/notes/useNotes';
 import { useOpenedConversation } from '@/hooks/notes/useOpenedConversation';
 import { NoteComposer } from './NoteComposer';
@@ -26,6 +27,7 @@ export function NoteThread({ uid, otherUserId, initialName }: NoteThreadProps): 
   const blockAction = useBlockMenuAction({ userId: otherUserId, authorName: otherUserName });
   const isBlocked = useBlockedUserIds().has(otherUserId);
   const title = otherUserName ?? 'Notes';
+  useMarkNoteEntriesRead(otherUserId);
 
   function renderContent(): ReactElement {
     if (isBlocked) {

@@ -1,3 +1,4 @@
+import { toggleItem } from '@fresh-sheet/domain/lists/toggleItem';
 import type { NotificationKind } from '@fresh-sheet/domain/notifications/notification';
 import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -33,11 +34,6 @@ export function KindSwitchSection({
 }: KindSwitchSectionProps): ReactElement {
   const { mutate: saveSettings } = useUpdateUserSettings();
 
-  function switchKind(kind: NotificationKind, isOn: boolean): void {
-    const otherKinds = disabledKinds.filter((disabledKind) => disabledKind !== kind);
-    saveSettings({ disabledNotificationKinds: isOn ? otherKinds : [...otherKinds, kind] });
-  }
-
   return (
     <Section title={title}>
       <RowGroup>
@@ -46,7 +42,9 @@ export function KindSwitchSection({
             key={kind}
             label={KIND_LABELS[kind]}
             isOn={!disabledKinds.includes(kind)}
-            onChange={(isOn) => switchKind(kind, isOn)}
+            onChange={() =>
+              saveSettings({ disabledNotificationKinds: toggleItem(disabledKinds, kind) })
+            }
           />
         ))}
       </RowGroup>

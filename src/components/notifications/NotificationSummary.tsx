@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { NOTIFICATION_COLORS } from '@/constants/notificationColors';
+import { NOTIFICATION_COLORS } from '@/constants/colors';
 import { RADII, SIZES, SPACING } from '@/constants/spacing';
 
 const KIND_ICONS: Record<NotificationKind, IconName> = {

@@ -1,20 +1,15 @@
 import { profileFormSchema } from '@fresh-sheet/domain/accounts/accountContracts';
 import type { User } from '@fresh-sheet/domain/accounts/user';
-import { getErrorMessage } from '@fresh-sheet/domain/refusals/refusal';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { ActionBar } from '@/components/ui/ActionBar';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SubmitBar } from '@/components/ui/SubmitBar';
 import { useSaveProfile } from '@/hooks/auth/useSaveProfile';
-import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
-import { useToast } from '@/hooks/core/useToast';
-import { playSuccessHaptic } from '@/lib/device/haptics';
+import { useCloseForm } from '@/hooks/core/useCloseForm';
 import { HomeTownField } from './HomeTownField';
 
 interface ProfileFormProps {
@@ -22,34 +17,21 @@ interface ProfileFormProps {
 }
 
 export function ProfileForm({ user }: ProfileFormProps): ReactElement {
-  const navigation = useNavigation();
-  const { showToast } = useToast();
   const { displayName, homeTown, homeLat, homeLng } = user;
   const { control, formState, handleSubmit, watch } = useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: { displayName, home: { homeTown, homeLat, homeLng } },
   });
   const { field: homeField } = useController({ control, name: 'home' });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
-  const { mutate: saveProfile, error, isPending } = useSaveProfile(user);
+  const closeForm = useCloseForm(formState.isDirty);
+  const mutation = useSaveProfile(user);
 
-  function closeForm(): void {
-    playSuccessHaptic();
-    showToast('Profile saved');
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  const submitForm = handleSubmit((fields) => saveProfile(fields, { onSuccess: closeForm }));
+  const submitForm = handleSubmit((fields) =>
+    mutation.mutate(fields, { onSuccess: () => closeForm('Profile saved') }),
+  );
 
   return (
-    <FormScreen
-      footer={
-        <ActionBar errorMessage={error && getErrorMessage(error)}>
-          <Button label="Save" isLoading={isPending} onPress={submitForm} />
-        </ActionBar>
-      }
-    >
+    <FormScreen footer={<SubmitBar label="Save" mutation={mutation} onPress={submitForm} />}>
       <View style={styles.avatar}>
         <Avatar name={watch('displayName')} size="large" />
       </View>

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useFavorites } from '@/hooks/favorites/useFavorites';
-import { useManagerRoles } from '@/hooks/managers/useManagerRoles';
+import { useManagerRoles } from '@/hooks/manager/useManagerRoles';
 
 interface ProfileMenuProps {
   user: User;

@@ -3,9 +3,9 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { SURFACE_NOUNS } from '@fresh-sheet/domain/rinks/rinkLabels';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
-import { UnloadedCard } from '@/components/submissions/UnloadedCard';
 import { Banner } from '@/components/ui/Banner';
 import { Section } from '@/components/ui/Section';
+import { SectionFallback } from '@/components/ui/SectionFallback';
 import { useNow } from '@/hooks/core/useNow';
 import { useListedReports } from '@/hooks/reports/useListedReports';
 import { useOpenReportForm } from '@/hooks/reports/useOpenReportForm';
@@ -63,7 +63,7 @@ export function IceNowSection({ rink }: IceNowSectionProps): ReactElement {
   return (
     <Section title={title}>
       {summaryQuery.data === undefined ? (
-        <UnloadedCard subject="reports" query={summaryQuery} />
+        <SectionFallback subject="reports" query={summaryQuery} />
       ) : (
         <Banner
           variant="neutral"

@@ -23,7 +23,7 @@ interface ReviewFormProps {
 }
 
 export function ReviewForm({ rink, initialValues }: ReviewFormProps): ReactElement {
-  const { form, submit, errorMessage, mode } = useReviewForm(rink, initialValues);
+  const { form, submitForm, errorMessage, mode } = useReviewForm(rink, initialValues);
   const isEditing = mode === 'edit';
 
   return (
@@ -33,7 +33,7 @@ export function ReviewForm({ rink, initialValues }: ReviewFormProps): ReactEleme
           <Button
             label={isEditing ? 'Save review' : `Post review · +${REWARDS.review.points} points`}
             isLoading={form.formState.isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
           />
         </ActionBar>
       }

@@ -1,10 +1,10 @@
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { UnloadedCard } from '@/components/submissions/UnloadedCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
+import { SectionFallback } from '@/components/ui/SectionFallback';
 import { useListedReviews } from '@/hooks/reviews/useListedReviews';
 import { useReviewFormAction } from '@/hooks/reviews/useReviewFormAction';
 import { useRinkSummary } from '@/hooks/summaries/useRinkSummary';
@@ -34,7 +34,7 @@ export function ReviewsSection({ rink }: { rink: Pick<Rink, 'id' | 'name'> }): R
       {reviews.map((review) => (
         <ReviewCard key={review.id} review={review} />
       ))}
-      {summary === undefined && <UnloadedCard subject="reviews" query={summaryQuery} />}
+      {summary === undefined && <SectionFallback subject="reviews" query={summaryQuery} />}
       {summary !== undefined && !hasReviews && (
         <Banner
           variant="neutral"

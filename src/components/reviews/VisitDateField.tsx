@@ -1,11 +1,10 @@
 import type { ReviewFormValues } from '@fresh-sheet/domain/reviews/reviewContracts';
-import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/ui/DateField';
 import { LinkButton } from '@/components/ui/LinkButton';
-import { useNow } from '@/hooks/core/useNow';
+import { useToday } from '@/hooks/core/useToday';
 
 interface VisitDateFieldProps {
   control: Control<ReviewFormValues>;
@@ -14,7 +13,7 @@ interface VisitDateFieldProps {
 
 export function VisitDateField({ control, timeZone }: VisitDateFieldProps): ReactElement {
   const { field } = useController({ control, name: 'visitedOn' });
-  const today = getZonedTime(useNow(), timeZone).date;
+  const today = useToday(timeZone);
 
   return (
     <View>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
-import { BADGE_COLORS } from '@/constants/badgeColors';
+import { BADGE_COLORS } from '@/constants/colors';
 import { BadgeMedal } from './BadgeMedal';
 
 const BURST_SIZE = 200;

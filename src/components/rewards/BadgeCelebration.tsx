@@ -1,12 +1,13 @@
 import { BADGES, type UserBadge } from '@fresh-sheet/domain/rewards/badge';
 import { findBadgeToCelebrate } from '@fresh-sheet/domain/rewards/badgeProgress';
 import { useAtom } from 'jotai';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/spacing';
+import { useItemSheet } from '@/hooks/core/useItemSheet';
 import { useNow } from '@/hooks/core/useNow';
 import { useBadges } from '@/hooks/rewards/useBadges';
 import { announceMessage } from '@/lib/device/announceMessage';
@@ -19,25 +20,22 @@ export function BadgeCelebration(): ReactElement | null {
   const { data: earnedBadges = [] } = useBadges();
   const now = useNow();
   const [lastCelebratedAt, setLastCelebratedAt] = useAtom(lastCelebratedAtAtom);
-  // Outlives `isOpen`, so that the sheet keeps its content while it slides away.
-  const [shownBadge, setShownBadge] = useState<UserBadge | null>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const { item: shownBadge, isOpen, open, close } = useItemSheet<UserBadge>();
   const nextBadge = findBadgeToCelebrate(earnedBadges, lastCelebratedAt, now);
 
   useEffect(() => {
     if (!nextBadge) return;
-    setShownBadge(nextBadge);
-    setIsOpen(true);
+    open(nextBadge);
     setLastCelebratedAt(nextBadge.earnedAt);
     playSuccessHaptic();
     announceMessage(`Badge earned: ${BADGES[nextBadge.code].name}`);
-  }, [nextBadge, setLastCelebratedAt]);
+  }, [nextBadge, open, setLastCelebratedAt]);
 
   if (!shownBadge) return null;
 
   const { name, congratulation } = BADGES[shownBadge.code];
   return (
-    <Sheet title="Badge earned" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+    <Sheet title="Badge earned" isOpen={isOpen} onClose={close}>
       <View style={styles.content}>
         <BadgeBurst code={shownBadge.code} />
         <AppText variant="title" align="center">
@@ -47,7 +45,7 @@ export function BadgeCelebration(): ReactElement | null {
           {congratulation}
         </AppText>
       </View>
-      <Button label="Keep skating" onPress={() => setIsOpen(false)} />
+      <Button label="Keep skating" onPress={close} />
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { BADGE_COLORS } from '@/constants/badgeColors';
+import { BADGE_COLORS } from '@/constants/colors';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
 const BADGE_ICONS: Record<BadgeCode, IconName> = {

@@ -24,7 +24,7 @@ interface ReferralOverviewProps {
 
 /** The user's invitation, the friends who have used it, and the buttons that share it. */
 export function ReferralOverview({ user }: ReferralOverviewProps): ReactElement {
-  const { query, loadNextPage } = useReferrals(user.id);
+  const { query, loadNextPage } = useReferrals();
   const { shareLink, shareImage } = useShareInvitation(user.referralCode);
   const inviteCardRef = useRef<View>(null);
 

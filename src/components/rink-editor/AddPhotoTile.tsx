@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SIZES, SPACING } from '@/constants/spacing';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
-import { useToastCallable } from '@/hooks/managers/useToastCallable';
+import { useCallableAction } from '@/hooks/core/useCallableAction';
 import { usePickPhoto } from '@/hooks/photos/usePickPhoto';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import type { PhotoSource } from '@/lib/services/deviceServices';
@@ -18,11 +18,12 @@ export function AddPhotoTile({ rinkId }: { rinkId: string }): ReactElement {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const pickPhoto = usePickPhoto();
-  const { mutate: uploadPhoto, isPending } = useToastCallable(addRinkPhotoContract, 'Photo added');
+  const { sendRequest, pendingRequest } = useCallableAction(addRinkPhotoContract);
+  const isPending = pendingRequest !== null;
 
   async function addPhoto(source: PhotoSource): Promise<void> {
     const photoBase64 = await pickPhoto(source);
-    if (photoBase64) uploadPhoto({ rinkId, photoBase64 });
+    if (photoBase64) sendRequest({ rinkId, photoBase64 }, 'Photo added');
   }
 
   return (

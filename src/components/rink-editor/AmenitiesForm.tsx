@@ -1,4 +1,5 @@
-import { type Amenity, amenitySchema, type Rink } from '@fresh-sheet/domain/rinks/rink';
+import { toggleItem } from '@fresh-sheet/domain/lists/toggleItem';
+import { amenitySchema, type Rink } from '@fresh-sheet/domain/rinks/rink';
 import { editableRinkSchema } from '@fresh-sheet/domain/rinks/rinkEdit';
 import { AMENITY_LABELS } from '@fresh-sheet/domain/rinks/rinkLabels';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -19,11 +20,6 @@ export function AmenitiesForm({ rink }: { rink: Rink }): ReactElement {
   });
   const { field } = useController({ control: form.control, name: 'amenities' });
 
-  function setAmenity(amenity: Amenity, isOffered: boolean): void {
-    const otherAmenities = field.value.filter((value) => value !== amenity);
-    field.onChange(isOffered ? [...otherAmenities, amenity] : otherAmenities);
-  }
-
   return (
     <RinkEditForm rinkId={rink.id} form={form}>
       <AppText color="foregroundMuted">
@@ -36,7 +32,7 @@ export function AmenitiesForm({ rink }: { rink: Rink }): ReactElement {
             icon={AMENITY_ICONS[amenity]}
             label={AMENITY_LABELS[amenity]}
             isOn={field.value.includes(amenity)}
-            onChange={(isOffered) => setAmenity(amenity, isOffered)}
+            onChange={() => field.onChange(toggleItem(field.value, amenity))}
           />
         ))}
       </RowGroup>

@@ -3,9 +3,9 @@ import { updateRinkContract } from '@fresh-sheet/domain/managers/managerContract
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SaveBar } from '@/components/manager/SaveBar';
 import { PinPlacementMap } from '@/components/map/PinPlacementMap';
 import { AppText } from '@/components/ui/AppText';
+import { SubmitBar } from '@/components/ui/SubmitBar';
 import { GUTTER, RADII, SPACING } from '@/constants/spacing';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useFormCallable } from '@/hooks/core/useFormCallable';
@@ -33,7 +33,7 @@ export function LocationForm({ rink }: { rink: Rink }): ReactElement {
           />
         </View>
       </View>
-      <SaveBar
+      <SubmitBar
         label="Save pin"
         mutation={mutation}
         isDisabled={!location}

@@ -1,7 +1,7 @@
 import { MAX_PHOTOS_PER_RINK } from '@fresh-sheet/domain/managers/managerLimits';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionRows } from '@/components/ui/ActionRows';
 import { AppText } from '@/components/ui/AppText';
@@ -11,7 +11,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/spacing';
-import { usePhotoActions } from '@/hooks/managers/usePhotoActions';
+import { useItemSheet } from '@/hooks/core/useItemSheet';
+import { usePhotoActions } from '@/hooks/manager/usePhotoActions';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AddPhotoTile } from './AddPhotoTile';
 
@@ -20,16 +21,9 @@ const PREVIEW_ASPECT_RATIO = 2;
 export function PhotosSection({ rink }: { rink: Rink }): ReactElement {
   const { colors } = useTheme();
   const listPhotoActions = usePhotoActions(rink);
-  // Stays set after closing, so that the sheet keeps its content while it slides away.
-  const [selectedUrl, setSelectedUrl] = useState<string | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useItemSheet<string>();
   const photoCount = rink.photoUrls.length;
   const placeholderStyle = { backgroundColor: colors.control };
-
-  function openSheet(photoUrl: string): void {
-    setSelectedUrl(photoUrl);
-    setIsSheetOpen(true);
-  }
 
   return (
     <Section
@@ -40,7 +34,7 @@ export function PhotosSection({ rink }: { rink: Rink }): ReactElement {
           <Touchable
             key={photoUrl}
             aria-label={`Photo ${index + 1} of ${photoCount}`}
-            onPress={() => openSheet(photoUrl)}
+            onPress={() => sheet.open(photoUrl)}
             style={styles.cell}
           >
             <Photo
@@ -66,18 +60,15 @@ export function PhotosSection({ rink }: { rink: Rink }): ReactElement {
           ? 'Tap a photo to move or remove it.'
           : 'Your first photo becomes the cover, in lists and on your page.'}
       </AppText>
-      <Sheet title="Photo" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        {selectedUrl !== null && (
+      <Sheet title="Photo" isOpen={sheet.isOpen} onClose={sheet.close}>
+        {sheet.item !== null && (
           <>
             <Photo
-              photoUrl={selectedUrl}
+              photoUrl={sheet.item}
               size="thumbnail"
               style={[styles.preview, placeholderStyle]}
             />
-            <ActionRows
-              actions={listPhotoActions(selectedUrl)}
-              onClose={() => setIsSheetOpen(false)}
-            />
+            <ActionRows actions={listPhotoActions(sheet.item)} onClose={sheet.close} />
           </>
         )}
       </Sheet>

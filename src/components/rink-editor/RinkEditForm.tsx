@@ -2,8 +2,8 @@ import { updateRinkContract } from '@fresh-sheet/domain/managers/managerContract
 import type { RinkEdit } from '@fresh-sheet/domain/rinks/rinkEdit';
 import type { PropsWithChildren, ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { SaveBar } from '@/components/manager/SaveBar';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { SubmitBar } from '@/components/ui/SubmitBar';
 import { useFormCallable } from '@/hooks/core/useFormCallable';
 
 interface RinkEditFormProps<Values extends FieldValues, Edit> extends PropsWithChildren {
@@ -24,16 +24,16 @@ export function RinkEditForm<Values extends FieldValues, Edit extends RinkEdit>(
     hasUnsavedChanges: form.formState.isDirty,
     successMessage: 'Listing updated',
   });
-  const submit = form.handleSubmit((edit) => mutation.mutate({ rinkId, edit }));
+  const submitForm = form.handleSubmit((edit) => mutation.mutate({ rinkId, edit }));
 
   return (
     <FormScreen
       footer={
-        <SaveBar
+        <SubmitBar
           label="Save"
           mutation={mutation}
           validationMessage={validationMessage}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
 import { useFavorite } from '@/hooks/favorites/useFavorite';
-import { useIsRinkManager } from '@/hooks/managers/useIsRinkManager';
+import { useIsRinkManager } from '@/hooks/manager/useIsRinkManager';
 import type { RinkDetail } from '@/hooks/rinks/useRinkDetail';
 
 /** The less frequent actions on a rink, at the foot of its screen. */

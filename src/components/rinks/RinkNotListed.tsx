@@ -1,9 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useOpenTab } from '@/hooks/core/useOpenTab';
 
 export function RinkNotListed(): ReactElement {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
 
   return (
     <EmptyState
@@ -11,7 +11,7 @@ export function RinkNotListed(): ReactElement {
       message="It may have closed, or been merged with another listing."
       action={{
         label: 'Find another rink',
-        onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map' })),
+        onPress: () => openTab('Map'),
       }}
     />
   );

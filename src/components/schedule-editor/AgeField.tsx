@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { TextField } from '@/components/ui/TextField';
-import type { SessionForm } from '@/hooks/managers/useSessionForm';
+import type { SessionForm } from '@/hooks/manager/useSessionForm';
 
 const AGE_MAX_DIGIT_COUNT = 3;
 

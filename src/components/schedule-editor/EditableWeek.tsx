@@ -24,8 +24,8 @@ import { Banner } from '@/components/ui/Banner';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { SPACING } from '@/constants/spacing';
-import { useToastCallable } from '@/hooks/managers/useToastCallable';
-import { useSessionSheet } from '@/hooks/schedules/useSessionSheet';
+import { useCallableAction } from '@/hooks/core/useCallableAction';
+import { useItemSheet } from '@/hooks/core/useItemSheet';
 import { OccurrenceSheet } from './OccurrenceSheet';
 
 interface EditableWeekProps {
@@ -45,8 +45,8 @@ export function EditableWeek({
   onSelectDate,
 }: EditableWeekProps): ReactElement {
   const { navigate } = useNavigation();
-  const sheet = useSessionSheet();
-  const reopening = useToastCallable(reopenDayContract, 'Day reopened');
+  const sheet = useItemSheet<RinkEvent>();
+  const reopening = useCallableAction(reopenDayContract);
   const dayTarget = { rinkId: rink.id, date: day.date };
   const { sessions } = schedule;
   const sections = useMemo(
@@ -87,7 +87,10 @@ export function EditableWeek({
           {formatCount(sessions.length, 'session')} published
         </AppText>
         {isClosed ? (
-          <LinkButton label="Reopen this day" onPress={() => reopening.mutate(dayTarget)} />
+          <LinkButton
+            label="Reopen this day"
+            onPress={() => reopening.sendRequest(dayTarget, 'Day reopened')}
+          />
         ) : (
           <LinkButton label="Close a day" onPress={() => navigate('CloseDay', dayTarget)} />
         )}

@@ -1,3 +1,4 @@
+import type { RinkEvent } from '@fresh-sheet/domain/schedules/events';
 import type { Occurrence } from '@fresh-sheet/domain/schedules/expandSessions';
 import { formatRepeat, formatTimeRange } from '@fresh-sheet/domain/schedules/sessionFormat';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
@@ -9,16 +10,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/spacing';
-import { useOccurrenceActions } from '@/hooks/managers/useOccurrenceActions';
-import type { SessionSheetState } from '@/hooks/schedules/useSessionSheet';
+import type { ItemSheetState } from '@/hooks/core/useItemSheet';
+import { useOccurrenceActions } from '@/hooks/manager/useOccurrenceActions';
 
 interface OccurrenceSheetProps {
   rinkId: string;
-  state: SessionSheetState;
+  state: ItemSheetState<RinkEvent>;
 }
 
 export function OccurrenceSheet({ rinkId, state }: OccurrenceSheetProps): ReactElement {
-  const { event, isOpen, close } = state;
+  const { item: event, isOpen, close } = state;
   const { listDateActions, listSessionActions } = useOccurrenceActions(rinkId);
 
   function renderActions(occurrence: Occurrence): ReactElement {

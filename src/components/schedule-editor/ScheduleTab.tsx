@@ -5,8 +5,8 @@ import { SessionListSkeleton } from '@/components/schedules/SessionRowsSkeleton'
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useSchedule } from '@/hooks/schedules/useSchedule';
 import { useSelectedDay } from '@/hooks/schedules/useSelectedDay';
@@ -16,10 +16,10 @@ export function ScheduleTab({ rink }: { rink: Rink }): ReactElement {
   const { navigate } = useNavigation();
   const query = useSchedule(rink.id);
   const [day, selectDate] = useSelectedDay(rink.timeZone);
-  const { data: schedule, error, refetch } = query;
+  const { data: schedule, refetch } = query;
 
   if (schedule === undefined) {
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <SessionListSkeleton />;
+    return <QueryFallback query={query} skeleton={<SessionListSkeleton />} />;
   }
 
   return (

@@ -10,7 +10,7 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/spacing';
-import type { SessionForm } from '@/hooks/managers/useSessionForm';
+import type { SessionForm } from '@/hooks/manager/useSessionForm';
 
 /** The errors of these two fields also depend on the start date and on the repeat switch. */
 const REPEAT_RULES = { deps: ['details.weekdays' as const, 'details.endDate' as const] };

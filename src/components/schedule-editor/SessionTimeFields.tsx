@@ -1,7 +1,7 @@
 import type { SessionTime } from '@fresh-sheet/domain/schedules/session';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import type { SessionForm } from '@/hooks/managers/useSessionForm';
+import type { SessionForm } from '@/hooks/manager/useSessionForm';
 import { TimeRangeFields } from './TimeRangeFields';
 
 export function SessionTimeFields({ form: { control } }: { form: SessionForm }): ReactElement {

@@ -8,7 +8,7 @@ import { useController } from 'react-hook-form';
 import { SingleSelectChips } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
-import type { SessionForm } from '@/hooks/managers/useSessionForm';
+import type { SessionForm } from '@/hooks/manager/useSessionForm';
 
 export function SessionTitleFields({ form }: { form: SessionForm }): ReactElement {
   const { field: typeField } = useController({ control: form.control, name: 'details.type' });

@@ -1,8 +1,8 @@
 import type { DateOrder } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
 import type { ReactElement } from 'react';
-import { StepHeader } from '@/components/auth/StepHeader';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { StepHeader } from '@/components/ui/StepHeader';
 
 interface DateOrderQuestionProps {
   /** Names the date in the file that can be read either way. */

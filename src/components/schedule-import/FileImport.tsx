@@ -2,14 +2,14 @@ import { getErrorMessage, getRefusal } from '@fresh-sheet/domain/refusals/refusa
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { formatCount } from '@fresh-sheet/domain/text/countFormat';
 import type { ReactElement } from 'react';
-import { SaveBar } from '@/components/manager/SaveBar';
 import { SessionListSkeleton } from '@/components/schedules/SessionRowsSkeleton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import type { ImportFile } from '@/hooks/managers/useImportFile';
-import { useRinkToday } from '@/hooks/managers/useRinkToday';
-import { useScheduleImport } from '@/hooks/managers/useScheduleImport';
+import { SubmitBar } from '@/components/ui/SubmitBar';
+import { useToday } from '@/hooks/core/useToday';
+import type { ImportFile } from '@/hooks/manager/useImportFile';
+import { useScheduleImport } from '@/hooks/manager/useScheduleImport';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportFailure } from './ImportFailure';
 import { ImportPreview } from './ImportPreview';
@@ -26,7 +26,7 @@ export function FileImport({ rink, file, onPickFile }: FileImportProps): ReactEl
     rink.id,
     file,
   );
-  const today = useRinkToday(rink);
+  const today = useToday(rink.timeZone);
   const fileRow = (
     <RowGroup>
       <ListRow
@@ -48,7 +48,7 @@ export function FileImport({ rink, file, onPickFile }: FileImportProps): ReactEl
           options={options}
           onChangeOptions={updateOptions}
         />
-        <SaveBar
+        <SubmitBar
           label={
             changeCount > 0 ? `Publish ${formatCount(changeCount, 'change')}` : 'Nothing to publish'
           }

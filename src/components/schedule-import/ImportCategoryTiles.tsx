@@ -6,7 +6,7 @@ import {
 } from '@fresh-sheet/domain/schedules/importPreview';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StatTile, StatTileRow } from '@/components/manager/StatTile';
+import { StatTile, StatTileRow } from '@/components/ui/StatTile';
 import { SPACING } from '@/constants/spacing';
 import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 

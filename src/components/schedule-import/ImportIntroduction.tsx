@@ -1,12 +1,12 @@
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { ReactElement } from 'react';
-import { StepHeader } from '@/components/auth/StepHeader';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
+import { StepHeader } from '@/components/ui/StepHeader';
 import { TemplateRow } from './TemplateRow';
 
 interface ImportIntroductionProps {

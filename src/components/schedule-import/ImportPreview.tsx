@@ -19,7 +19,8 @@ import { CardList } from '@/components/ui/CardList';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/spacing';
-import type { ImportOptions } from '@/hooks/managers/useScheduleImport';
+import { useItemSheet } from '@/hooks/core/useItemSheet';
+import type { ImportOptions } from '@/hooks/manager/useScheduleImport';
 import { ImportCategoryTiles } from './ImportCategoryTiles';
 import { PreviewSessionCard } from './PreviewSessionCard';
 import { TypeCorrectionSheet } from './TypeCorrectionSheet';
@@ -57,19 +58,13 @@ export function ImportPreview({
   const [category, setCategory] = useState(
     IMPORT_CATEGORIES.find((candidate) => itemsByCategory[candidate].length > 0) ?? 'added',
   );
-  const [editedTitleType, setEditedTitleType] = useState<TitleType | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const typeSheet = useItemSheet<TitleType>();
   const [untypedTitle] = listUntypedTitles(report, options.typeCorrections);
   const items = itemsByCategory[category];
 
-  function openTypeSheet(titleType: TitleType): void {
-    setEditedTitleType(titleType);
-    setIsSheetOpen(true);
-  }
-
   function correctType(correction: TitleType): void {
     const others = options.typeCorrections.filter(({ title }) => title !== correction.title);
-    setIsSheetOpen(false);
+    typeSheet.close();
     onChangeOptions({ typeCorrections: [...others, correction] });
   }
 
@@ -84,7 +79,7 @@ export function ImportPreview({
       <PreviewSessionCard
         {...item}
         today={today}
-        onChangeType={() => openTypeSheet(item.session)}
+        onChangeType={() => typeSheet.open(item.session)}
       />
     );
   }
@@ -97,7 +92,7 @@ export function ImportPreview({
           icon="help-circle-outline"
           title={`What is “${untypedTitle.title}”?`}
           message="Skaters filter by type. It's listed as Other unless you choose one."
-          action={{ label: 'Choose a type', onPress: () => openTypeSheet(untypedTitle) }}
+          action={{ label: 'Choose a type', onPress: () => typeSheet.open(untypedTitle) }}
         />
       )}
       <ImportCategoryTiles
@@ -127,12 +122,12 @@ export function ImportPreview({
   return (
     <>
       <CardList data={items} renderItem={renderItem} ListHeaderComponent={listHeader} />
-      {editedTitleType && (
+      {typeSheet.item && (
         <TypeCorrectionSheet
-          titleType={editedTitleType}
-          isOpen={isSheetOpen}
+          titleType={typeSheet.item}
+          isOpen={typeSheet.isOpen}
           onSelect={correctType}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={typeSheet.close}
         />
       )}
     </>

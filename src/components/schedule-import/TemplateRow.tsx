@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useToast } from '@/hooks/core/useToast';
-import { useRinkToday } from '@/hooks/managers/useRinkToday';
+import { useToday } from '@/hooks/core/useToday';
 import { useServices } from '@/lib/providers/ServicesProvider';
 
 export function TemplateRow({ rink }: { rink: Rink }): ReactElement {
   const { sharing } = useServices();
   const { showToast } = useToast();
-  const today = useRinkToday(rink);
+  const today = useToday(rink.timeZone);
 
   function shareTemplate(): void {
     sharing

@@ -10,7 +10,6 @@ import { SESSION_TYPE_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
 
 interface TypeCorrectionSheetProps {
-  /** Stays set after closing, so that the sheet keeps its content while it slides away. */
   titleType: TitleType;
   isOpen: boolean;
   onSelect: (correction: TitleType) => void;

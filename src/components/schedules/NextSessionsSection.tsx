@@ -1,4 +1,5 @@
 import { formatAgeRange } from '@fresh-sheet/domain/schedules/ageRange';
+import type { RinkEvent } from '@fresh-sheet/domain/schedules/events';
 import type { Occurrence } from '@fresh-sheet/domain/schedules/expandSessions';
 import { formatShortDay } from '@fresh-sheet/domain/schedules/sessionFormat';
 import type { SessionRink } from '@fresh-sheet/domain/schedules/sessionRink';
@@ -10,10 +11,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { SectionError } from '@/components/ui/SectionError';
+import { SectionFallback } from '@/components/ui/SectionFallback';
+import { useItemSheet } from '@/hooks/core/useItemSheet';
 import { useNow } from '@/hooks/core/useNow';
 import { useSchedule } from '@/hooks/schedules/useSchedule';
-import { useSessionSheet } from '@/hooks/schedules/useSessionSheet';
 import { NoScheduleCard } from './NoSchedule';
 import { getStatusTag } from './occurrenceTags';
 import { RinkTimeNote } from './RinkTimeNote';
@@ -39,8 +40,9 @@ interface NextSessionsSectionProps {
 export function NextSessionsSection({ rink }: NextSessionsSectionProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const sheet = useSessionSheet();
-  const { data: schedule, error, refetch } = useSchedule(rink.id);
+  const sheet = useItemSheet<RinkEvent>();
+  const query = useSchedule(rink.id);
+  const schedule = query.data;
   const occurrences = useMemo(
     () =>
       schedule ? listNextOccurrences(schedule.sessions, rink.timeZone, now, SESSION_COUNT) : [],
@@ -50,11 +52,7 @@ export function NextSessionsSection({ rink }: NextSessionsSectionProps): ReactEl
   if (schedule === undefined && rink.hasSchedule) {
     return (
       <Section title={TITLE}>
-        {error ? (
-          <SectionError subject="sessions" error={error} onRetry={refetch} />
-        ) : (
-          <SessionRowsSkeleton />
-        )}
+        <SectionFallback subject="sessions" query={query} skeleton={<SessionRowsSkeleton />} />
       </Section>
     );
   }

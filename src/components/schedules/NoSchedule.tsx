@@ -1,12 +1,12 @@
 import type { SessionRink } from '@fresh-sheet/domain/schedules/sessionRink';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RinkContactButtons } from '@/components/rinks/RinkContactButtons';
 import { RinkContactRows } from '@/components/rinks/RinkContactRows';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SPACING } from '@/constants/spacing';
-import { RinkContactButtons } from './RinkContactButtons';
 
 const TITLE = 'No schedule published';
 

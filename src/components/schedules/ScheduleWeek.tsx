@@ -22,8 +22,8 @@ import { AppText } from '@/components/ui/AppText';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { GUTTER, SPACING } from '@/constants/spacing';
+import { useItemSheet } from '@/hooks/core/useItemSheet';
 import { useSelectedDay } from '@/hooks/schedules/useSelectedDay';
-import { useSessionSheet } from '@/hooks/schedules/useSessionSheet';
 import { NoMatchingSessions } from './NoMatchingSessions';
 import { getStatusTag } from './occurrenceTags';
 import { RinkTimeNote } from './RinkTimeNote';
@@ -50,7 +50,7 @@ export function ScheduleWeek({
   onChangeTypes,
 }: ScheduleWeekProps): ReactElement {
   const [day, selectDate] = useSelectedDay(rink.timeZone);
-  const sheet = useSessionSheet();
+  const sheet = useItemSheet<RinkEvent>();
 
   const subject = describeSessionFilters({ sessionTypes });
   const matches = useMemo(

@@ -17,9 +17,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { SPACING } from '@/constants/spacing';
+import type { ItemSheetState } from '@/hooks/core/useItemSheet';
 import { useNow } from '@/hooks/core/useNow';
 import { useSessionActions } from '@/hooks/schedules/useSessionActions';
-import type { SessionSheetState } from '@/hooks/schedules/useSessionSheet';
 import { getTimingTag } from './occurrenceTags';
 
 interface OccurrenceProps {
@@ -106,13 +106,13 @@ function SessionDetails({ rink, occurrence, onOpenRink }: SessionDetailsProps): 
 }
 
 interface SessionSheetProps {
-  state: SessionSheetState;
+  state: ItemSheetState<RinkEvent>;
   /** Makes the rink's row a link, for a screen that is not already about that rink. */
   onOpenRink?: (rinkId: string) => void;
 }
 
 export function SessionSheet({ state, onOpenRink }: SessionSheetProps): ReactElement {
-  const { event, isOpen, close } = state;
+  const { item: event, isOpen, close } = state;
 
   function openRink(rinkId: string): void {
     close();

@@ -1,3 +1,4 @@
+import { toggleItem } from '@fresh-sheet/domain/lists/toggleItem';
 import { FILTER_SESSION_TYPES } from '@fresh-sheet/domain/schedules/sessionFilters';
 import { SESSION_TYPE_LABELS, type SessionType } from '@fresh-sheet/domain/schedules/sessionType';
 import type { ReactElement } from 'react';
@@ -24,10 +25,6 @@ export function SessionTypeChips({
 }: SessionTypeChipsProps): ReactElement {
   const { colors } = useTheme();
 
-  function toggleType(type: SessionType): void {
-    onChange(values.includes(type) ? values.filter((value) => value !== type) : [...values, type]);
-  }
-
   return (
     <View style={styles.chips}>
       <ChipRow>
@@ -39,7 +36,7 @@ export function SessionTypeChips({
             key={type}
             label={SESSION_TYPE_LABELS[type]}
             isSelected={values.includes(type)}
-            onPress={() => toggleType(type)}
+            onPress={() => onChange(toggleItem(values, type))}
           />
         ))}
       </ChipRow>

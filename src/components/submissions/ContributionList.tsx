@@ -1,13 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardList } from '@/components/ui/CardList';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { QueryList } from '@/components/ui/QueryList';
+import { SectionFallback } from '@/components/ui/SectionFallback';
 import { SPACING } from '@/constants/spacing';
 import type { PagedQuery } from '@/hooks/core/usePagedLiveQuery';
-import { UnloadedCard } from './UnloadedCard';
 
 export interface ContributionListProps<Item extends { id: string }> {
   subject: 'reports' | 'reviews';
@@ -30,38 +26,19 @@ export function ContributionList<Item extends { id: string }>({
   footer,
   emptyState,
 }: ContributionListProps<Item>): ReactElement {
-  const hasItems = items.length > 0;
-
-  if (!hasItems && !query.data) {
-    if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
-    return <ListSkeleton />;
-  }
-
-  if (!hasItems) {
-    return (
-      <ScrollScreen onRefresh={query.refetch}>
-        <OfflineBanner subject={subject} query={query} />
-        {emptyState}
-      </ScrollScreen>
-    );
-  }
-
   return (
-    <CardList
+    <QueryList
+      subject={subject}
+      query={query}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderItem(item)}
       onEndReached={loadNextPage}
-      onRefresh={query.refetch}
-      ListHeaderComponent={
-        <>
-          <OfflineBanner subject={subject} query={query} style={styles.header} />
-          {header && <View style={styles.header}>{header}</View>}
-        </>
-      }
+      header={header}
+      emptyState={emptyState}
       ListFooterComponent={
         <View style={styles.footer}>
-          {query.data ? footer : <UnloadedCard subject={subject} query={query} />}
+          {query.data ? footer : <SectionFallback subject={subject} query={query} />}
         </View>
       }
     />
@@ -69,6 +46,5 @@ export function ContributionList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: SPACING.md },
   footer: { marginTop: SPACING.md },
 });

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SignInGate } from '@/components/auth/SignInGate';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useOpenTab } from '@/hooks/core/useOpenTab';
 import { ContributionList, type ContributionListProps } from './ContributionList';
 
 interface MyContributionListProps<Item extends { id: string }>
@@ -15,11 +15,7 @@ export function MyContributionList<Item extends { id: string }>({
   invitation,
   ...listProps
 }: MyContributionListProps<Item>): ReactElement {
-  const navigation = useNavigation();
-
-  function openMap(): void {
-    navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
-  }
+  const openTab = useOpenTab();
 
   return (
     <SignInGate title={`Sign in to see your ${listProps.subject}`} message={invitation}>
@@ -29,7 +25,7 @@ export function MyContributionList<Item extends { id: string }>({
           <EmptyState
             title={`No ${listProps.subject} yet`}
             message={invitation}
-            action={{ label: 'Find a rink', onPress: openMap }}
+            action={{ label: 'Find a rink', onPress: () => openTab('Map') }}
           />
         }
       />

@@ -1,3 +1,4 @@
+import { toggleItem } from '@fresh-sheet/domain/lists/toggleItem';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/spacing';
@@ -22,11 +23,6 @@ export function MultiSelectChips<Value extends string | number>({
   values,
   onChange,
 }: MultiSelectChipsProps<Value>): ReactElement {
-  function toggleOption(option: Value): void {
-    const otherValues = values.filter((value) => value !== option);
-    onChange(values.includes(option) ? otherValues : [...values, option]);
-  }
-
   return (
     <View style={styles.group}>
       {options.map((option) => (
@@ -35,7 +31,7 @@ export function MultiSelectChips<Value extends string | number>({
           label={getLabel(option)}
           icon={values.includes(option) ? 'checkmark' : icons?.[option]}
           isSelected={values.includes(option)}
-          onPress={() => toggleOption(option)}
+          onPress={() => onChange(toggleItem(values, option))}
         />
       ))}
     </View>

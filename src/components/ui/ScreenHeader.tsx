@@ -60,6 +60,8 @@ export function ScreenHeader({ title, subtitle, onPress, action }: ScreenHeaderP
       headerTitle: () => <HeaderTitle title={title} subtitle={subtitle} onPress={onPress} />,
       headerRight: action ? (): ReactNode => action : undefined,
     });
+    // The screen may go on to show an error or another target, to which neither applies.
+    return (): void => navigation.setOptions({ headerTitle: undefined, headerRight: undefined });
   }, [navigation, title, subtitle, onPress, action]);
 
   return null;

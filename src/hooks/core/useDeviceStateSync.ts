@@ -3,14 +3,14 @@ import { useStore } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '@/lib/providers/ServicesProvider';
-import { isConnectedAtom, isForegroundAtom, nowAtom } from '@/lib/stores/device';
+import { deviceTimeAtom, isConnectedAtom, isForegroundAtom } from '@/lib/stores/device';
 
 /** Copies the time, connectivity and foreground state into their atoms and the query client. */
 export function useDeviceStateSync(): void {
   const { clock, network } = useServices();
   const store = useStore();
 
-  useEffect(() => clock.subscribe(() => store.set(nowAtom, clock.now())), [clock, store]);
+  useEffect(() => clock.subscribe(() => store.set(deviceTimeAtom, clock.now())), [clock, store]);
 
   useEffect(
     () =>

@@ -1,9 +1,6 @@
 import type { CallableContract } from '@fresh-sheet/domain/callableContract';
-import { useNavigation } from '@react-navigation/native';
-import { playSuccessHaptic } from '@/lib/device/haptics';
 import { type CallableMutation, useCallable } from './useCallable';
-import { useDiscardGuard } from './useDiscardGuard';
-import { useToast } from './useToast';
+import { useCloseForm } from './useCloseForm';
 
 interface FormCallableOptions {
   hasUnsavedChanges: boolean;
@@ -15,17 +12,6 @@ export function useFormCallable<Contract extends CallableContract>(
   contract: Contract,
   { hasUnsavedChanges, successMessage }: FormCallableOptions,
 ): CallableMutation<Contract> {
-  const navigation = useNavigation();
-  const { showToast } = useToast();
-  const { allowLeaving } = useDiscardGuard(hasUnsavedChanges);
-
-  return useCallable(contract, {
-    onSuccess: () => {
-      playSuccessHaptic();
-      showToast(successMessage);
-      allowLeaving();
-      // The user may have left the form while the request was in flight.
-      if (navigation.isFocused()) navigation.goBack();
-    },
-  });
+  const closeForm = useCloseForm(hasUnsavedChanges);
+  return useCallable(contract, { onSuccess: () => closeForm(successMessage) });
 }

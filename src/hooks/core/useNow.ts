@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { nowAtom } from '@/lib/stores/device';
 
-/** Returns the current time and re-renders the component once a minute. */
+/** Returns the time, corrected for a wrong phone clock, and re-renders once a minute. */
 export function useNow(): number {
   return useAtomValue(nowAtom);
 }

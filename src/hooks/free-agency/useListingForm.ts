@@ -14,15 +14,13 @@ import { getListingState } from '@fresh-sheet/domain/free-agency/listingState';
 import { DEFAULT_RADIUS_KM } from '@fresh-sheet/domain/free-agency/radius';
 import type { Town } from '@fresh-sheet/domain/geo/town';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { type Control, type DefaultValues, useForm } from 'react-hook-form';
-import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
-import { useToast } from '@/hooks/core/useToast';
+import { useCloseForm } from '@/hooks/core/useCloseForm';
+import { useNow } from '@/hooks/core/useNow';
 import { usePushExplanation } from '@/hooks/notifications/usePushExplanation';
 import { saveListing } from '@/lib/api/listings';
-import { playSuccessHaptic } from '@/lib/device/haptics';
 import { getFormErrorMessage } from '@/lib/getFormErrorMessage';
-import { useServices } from '@/lib/providers/ServicesProvider';
 import { useListingMutation } from './useListingMutation';
 import { useOriginTown } from './useOriginTown';
 
@@ -58,30 +56,27 @@ function buildDefaultValues(
 
 export function useListingForm(formData: ListingFormData): ListingFormState {
   const { user, listing } = formData;
-  const navigation = useNavigation();
-  const { clock } = useServices();
-  const { showToast } = useToast();
+  const now = useNow();
   const explainPush = usePushExplanation();
   const originTown = useOriginTown();
   const { control, formState, handleSubmit } = useForm<ListingFormValues>({
     resolver: zodResolver(listingFormSchema),
     defaultValues: buildDefaultValues(formData, originTown),
   });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const closeForm = useCloseForm(formState.isDirty);
   const { mutate, error, isPending } = useListingMutation(user.id);
 
-  function closeForm(): void {
-    playSuccessHaptic();
-    showToast(listing ? 'Listing saved' : "You're on the board");
-    allowLeaving();
+  function showListing(): void {
     // Replaces the form when My listing is not already below it.
-    navigation.dispatch(StackActions.popTo('MyListing'));
+    closeForm(listing ? 'Listing saved' : "You're on the board", StackActions.popTo('MyListing'));
     explainPush('listing');
   }
 
   const submitForm = handleSubmit((values) => {
-    const isPaused = listing !== null && getListingState(listing, clock.now()) === 'paused';
-    mutate((firebase) => saveListing(firebase, user, values, !isPaused), { onSuccess: closeForm });
+    const isPaused = listing !== null && getListingState(listing, now) === 'paused';
+    mutate((firebase) => saveListing(firebase, user, values, !isPaused), {
+      onSuccess: showListing,
+    });
   });
 
   const errorMessage = getFormErrorMessage(formState.errors, error);

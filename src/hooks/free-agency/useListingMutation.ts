@@ -1,13 +1,9 @@
-import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useIsOffline } from '@/hooks/core/useIsOffline';
 import type { FirebaseClient } from '@/lib/api/firebaseClient';
 import { createListingSource, createOwnContactMethodsSource } from '@/lib/api/listings';
 import type { LiveSource } from '@/lib/api/liveSource';
 import { useServices } from '@/lib/providers/ServicesProvider';
-import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
-
-const WRITE_TIMEOUT_MS = 10 * SECOND_MS;
 
 export type ListingWrite = (firebase: FirebaseClient) => Promise<void>;
 
@@ -21,9 +17,9 @@ export function useListingMutation(uid: string): UseMutationResult<void, Error, 
     return queryClient.prefetchQuery({ queryKey, queryFn: fetch, staleTime: 0 });
   }
 
-  async function commitWrite(write: ListingWrite): Promise<void> {
+  async function writeListing(write: ListingWrite): Promise<void> {
     if (isOffline) throw new Error('writing a listing requires a connection');
-    await rejectAfterTimeout(write(firebase), WRITE_TIMEOUT_MS);
+    await write(firebase);
     // The form takes its initial values from the cache, and may close before its listeners fire.
     await Promise.all([
       refreshSource(createListingSource(firebase, uid)),
@@ -31,5 +27,5 @@ export function useListingMutation(uid: string): UseMutationResult<void, Error, 
     ]);
   }
 
-  return useMutation({ mutationFn: commitWrite });
+  return useMutation({ mutationFn: writeListing });
 }

@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
+import { useItemSheet } from '@/hooks/core/useItemSheet';
 import { CLUSTER_MAX_ZOOM } from '@/lib/map/layers';
 import type { MapCluster } from '@/lib/services/mapView';
 import type { MapCameraState } from './useMapCamera';
@@ -13,8 +14,7 @@ interface ClusterPress {
 
 /** A press on a cluster zooms in or, when its rinks share one point, lists them in a sheet. */
 export function useClusterPress({ moveCamera }: MapCameraState): ClusterPress {
-  const [rinkIds, setRinkIds] = useState<string[]>([]);
-  const [isOpen, setIsOpen] = useState(false);
+  const { item: rinkIds, isOpen, open, close } = useItemSheet<string[]>();
 
   const handleClusterPress = useCallback(
     async ({ center, expansionZoom, listRinkIds }: MapCluster) => {
@@ -23,11 +23,10 @@ export function useClusterPress({ moveCamera }: MapCameraState): ClusterPress {
         return;
       }
       const clusterRinkIds = await listRinkIds();
-      setRinkIds(clusterRinkIds);
-      setIsOpen(clusterRinkIds.length > 0);
+      if (clusterRinkIds.length > 0) open(clusterRinkIds);
     },
-    [moveCamera],
+    [moveCamera, open],
   );
 
-  return { handleClusterPress, sheetProps: { rinkIds, isOpen, onClose: () => setIsOpen(false) } };
+  return { handleClusterPress, sheetProps: { rinkIds: rinkIds ?? [], isOpen, onClose: close } };
 }

@@ -3,7 +3,7 @@ import { NavigationContainerRefContext, useLinkBuilder } from '@react-navigation
 import { useMutation } from '@tanstack/react-query';
 import { useContext } from 'react';
 import { useToast } from '@/hooks/core/useToast';
-import { markEntryRead } from '@/lib/api/notifications';
+import { markEntriesRead } from '@/lib/api/notifications';
 import { useServices } from '@/lib/providers/ServicesProvider';
 
 /** Returns the function that opens the screen of a notification and marks its entry read. */
@@ -14,7 +14,7 @@ export function useOpenNotification(): (entry: Pick<InboxEntry, 'id' | 'path'>) 
   const { showToast } = useToast();
   // A failure needs no message: the entry stays unread.
   const { mutate: markRead } = useMutation({
-    mutationFn: (entryId: string) => markEntryRead(firebase, entryId),
+    mutationFn: (id: string) => markEntriesRead(firebase, [{ id }]),
   });
 
   function openScreen(href: string): void {

@@ -13,12 +13,11 @@ import { useQueuedForm } from '@/hooks/submissions/useQueuedForm';
 import { useQueuedSubmissions } from '@/hooks/submissions/useQueuedSubmissions';
 import { useSubmissionQueue } from '@/hooks/submissions/useSubmissionQueue';
 import type { QueuedSubmission } from '@/lib/offline/queuedSubmission';
-import { useServices } from '@/lib/providers/ServicesProvider';
 import type { ReportDraftValues } from '@/lib/stores/reportDraft';
 
 interface ReportForm {
   form: UseFormReturn<ReportFormValues>;
-  submit(): Promise<void>;
+  submitForm(): Promise<void>;
   /** Set while the user's previous report for this rink is under 30 minutes old. */
   cooldownMessage: string | null;
   errorMessage: string | null;
@@ -39,7 +38,6 @@ export function useReportForm(
   rink: Pick<Rink, 'id' | 'name'>,
   recoveredValues?: ReportDraftValues,
 ): ReportForm {
-  const { clock } = useServices();
   const now = useNow();
   const { enqueue } = useSubmissionQueue();
   // Fixed at mount, so that this form's own report raises no warning while the form closes.
@@ -57,10 +55,11 @@ export function useReportForm(
   const { isDirty, errors } = form.formState;
   const { saveAndClose, storageErrorMessage } = useQueuedForm(isDirty || Boolean(recoveredValues));
 
-  const submit = form.handleSubmit(async ({ rating, subStatus, note, photoBase64 }) => {
-    const message = getCooldownMessage(earlierSubmissions, clock.now());
-    if (message) {
-      form.setError('root', { message });
+  const cooldownMessage = getCooldownMessage(earlierSubmissions, now);
+
+  const submitForm = form.handleSubmit(async ({ rating, subStatus, note, photoBase64 }) => {
+    if (cooldownMessage) {
+      form.setError('root', { message: cooldownMessage });
       return;
     }
     const content = { rating, subStatus, note: note || null };
@@ -72,8 +71,8 @@ export function useReportForm(
 
   return {
     form,
-    submit,
-    cooldownMessage: getCooldownMessage(earlierSubmissions, now),
+    submitForm,
+    cooldownMessage,
     errorMessage: errors.root?.message ?? ratingReminder ?? storageErrorMessage,
   };
 }

@@ -12,7 +12,7 @@ import { useOwnReview } from './useOwnReview';
 
 interface ReviewForm {
   form: UseFormReturn<ReviewFormValues>;
-  submit(): Promise<void>;
+  submitForm(): Promise<void>;
   errorMessage: string | null;
   /** 'unknown' means that the phone is offline and cannot tell whether a review exists. */
   mode: 'create' | 'edit' | 'unknown';
@@ -49,7 +49,7 @@ export function useReviewForm(
   return {
     form,
     mode: review ? 'edit' : blankFormMode,
-    submit: form.handleSubmit((values) => saveAndClose(() => enqueueReview(values))),
+    submitForm: form.handleSubmit((values) => saveAndClose(() => enqueueReview(values))),
     errorMessage: starsReminder ?? storageErrorMessage,
   };
 }

@@ -2,7 +2,7 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { useNavigation } from '@react-navigation/native';
 import type { LabelledAction } from '@/components/ui/labelledAction';
 import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
-import { useIsRinkManager } from '@/hooks/managers/useIsRinkManager';
+import { useIsRinkManager } from '@/hooks/manager/useIsRinkManager';
 import { useOwnReview } from './useOwnReview';
 
 /** Returns the action that opens the review form for `rink`, or null for the rink's manager. */

@@ -9,13 +9,14 @@ import { useStore } from 'jotai';
 import { useCallback } from 'react';
 import { callFunction } from '@/lib/api/callFunction';
 import { useServices } from '@/lib/providers/ServicesProvider';
+import { nowAtom } from '@/lib/stores/device';
 import { getDeviceId } from '@/lib/stores/deviceId';
 
 type RinkEventRecorder = (rink: Pick<Rink, 'id' | 'timeZone'>, kind: DeviceEventKind) => void;
 
 /** Returns a function that counts an event for the rink's manager, in the background. */
 export function useRecordRinkEvent(): RinkEventRecorder {
-  const { firebase, clock } = useServices();
+  const { firebase } = useServices();
   const queryClient = useQueryClient();
   const store = useStore();
 
@@ -24,11 +25,11 @@ export function useRecordRinkEvent(): RinkEventRecorder {
       const request = { rinkId, kind, deviceId: getDeviceId(store) };
       // The cached reply suppresses repeats on the same day, and a prefetch never rejects.
       queryClient.prefetchQuery({
-        queryKey: ['rinkEvent', rinkId, kind, getZonedTime(clock.now(), timeZone).date],
+        queryKey: ['rinkEvent', rinkId, kind, getZonedTime(store.get(nowAtom), timeZone).date],
         queryFn: () => callFunction(firebase, recordRinkEventContract, request),
         staleTime: Number.POSITIVE_INFINITY,
       });
     },
-    [firebase, clock, queryClient, store],
+    [firebase, queryClient, store],
   );
 }

@@ -7,13 +7,12 @@ import {
   rinkTypeFormSchema,
 } from '@fresh-sheet/domain/rinks/rinkContracts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { type UseFormReturn, useForm } from 'react-hook-form';
 import { useCallable } from '@/hooks/core/useCallable';
-import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
-import { playSuccessHaptic } from '@/lib/device/haptics';
+import { useCloseForm } from '@/hooks/core/useCloseForm';
 
 export interface RinkDraft {
   addressForm: UseFormReturn<RinkAddressForm>;
@@ -27,7 +26,6 @@ export interface RinkDraft {
 
 /** Holds the forms of Add rink, so that their values outlive each step. */
 export function useRinkDraft(initialName: string): RinkDraft {
-  const navigation = useNavigation();
   const [rinkId] = useState(() => randomUUID());
   const addressForm = useForm({
     resolver: zodResolver(rinkAddressFormSchema),
@@ -37,13 +35,11 @@ export function useRinkDraft(initialName: string): RinkDraft {
     resolver: zodResolver(rinkTypeFormSchema),
     defaultValues: { surface: 'ice', access: 'public' },
   });
-  const { allowLeaving } = useDiscardGuard(addressForm.formState.isDirty);
+  const closeForm = useCloseForm(addressForm.formState.isDirty);
   const { mutate, isPending, error, reset } = useCallable(addRinkContract);
 
   function showPendingRink(): void {
-    playSuccessHaptic();
-    allowLeaving();
-    navigation.dispatch(StackActions.replace('RinkDetail', { rinkId }));
+    closeForm(null, StackActions.replace('RinkDetail', { rinkId }));
   }
 
   function submitRink(pin: Coordinates): void {

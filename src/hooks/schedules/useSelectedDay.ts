@@ -1,9 +1,8 @@
 import type { EventDay } from '@fresh-sheet/domain/schedules/events';
 import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
-import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
-import { format } from 'date-fns/format';
 import { useMemo, useState } from 'react';
 import { useNow } from '@/hooks/core/useNow';
+import { useToday } from '@/hooks/core/useToday';
 
 /**
  * Holds the chosen date, which starts as today and never falls behind it. Today is the date in
@@ -13,11 +12,9 @@ export function useSelectedDay(timeZone?: string): [EventDay, (date: LocalDate) 
   const now = useNow();
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
 
-  const day = useMemo(() => {
-    const today = timeZone ? getZonedTime(now, timeZone).date : format(now, 'yyyy-MM-dd');
-    const date = chosenDate !== null && chosenDate > today ? chosenDate : today;
-    return { date, today, now };
-  }, [chosenDate, timeZone, now]);
+  const today = useToday(timeZone);
+  const date = chosenDate !== null && chosenDate > today ? chosenDate : today;
+  const day = useMemo(() => ({ date, today, now }), [date, today, now]);
 
   return [day, setChosenDate];
 }

@@ -1,9 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
+import { useCloseForm } from '@/hooks/core/useCloseForm';
 import { useIsOffline } from '@/hooks/core/useIsOffline';
-import { useToast } from '@/hooks/core/useToast';
-import { playSuccessHaptic } from '@/lib/device/haptics';
 
 const STORAGE_ERROR_MESSAGE =
   "This couldn't be saved on your phone. Free up some space and try again.";
@@ -16,10 +13,8 @@ interface QueuedForm {
 
 /** The submit and leave behavior of a form whose result goes into the submission queue. */
 export function useQueuedForm(hasUnsavedChanges: boolean): QueuedForm {
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { showToast } = useToast();
-  const { allowLeaving } = useDiscardGuard(hasUnsavedChanges);
+  const closeForm = useCloseForm(hasUnsavedChanges);
   const [storageErrorMessage, setStorageErrorMessage] = useState<string | null>(null);
   // A second tap while the form slides away must not queue a second submission.
   const hasSubmitted = useRef(false);
@@ -34,10 +29,7 @@ export function useQueuedForm(hasUnsavedChanges: boolean): QueuedForm {
       setStorageErrorMessage(STORAGE_ERROR_MESSAGE);
       return;
     }
-    playSuccessHaptic();
-    if (isOffline) showToast("Saved. We'll post it when you're back online.");
-    allowLeaving();
-    navigation.goBack();
+    closeForm(isOffline ? "Saved. We'll post it when you're back online." : null);
   }
 
   return { saveAndClose, storageErrorMessage };

@@ -3,7 +3,7 @@ import { runTransaction, type Transaction } from 'firebase/firestore';
 import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
 import type { FirebaseClient } from './firebaseClient';
 
-const WRITE_TIMEOUT_MS = 8 * SECOND_MS;
+export const WRITE_TIMEOUT_MS = 8 * SECOND_MS;
 
 /**
  * Commits `write` in a transaction, which fails on a dead connection. A plain write would wait in

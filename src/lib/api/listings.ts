@@ -10,20 +10,14 @@ import {
   type ListingFormValues,
   listingSchema,
 } from '@fresh-sheet/domain/free-agency/listing';
-import {
-  type DocumentReference,
-  doc,
-  serverTimestamp,
-  updateDoc,
-  writeBatch,
-} from 'firebase/firestore';
+import { type DocumentReference, doc, serverTimestamp } from 'firebase/firestore';
 import { buildPrivateKey } from '@/lib/offline/queryKeys';
+import { commitWrite } from './commitWrite';
 import type { FirebaseClient } from './firebaseClient';
 import { createDocumentSource, type LiveSource } from './liveSource';
 
 function getListingReference({ firestore }: FirebaseClient, ownerId: string): DocumentReference {
-  // A deep link can put a slash in `ownerId`, on which `doc` throws.
-  return doc(firestore, COLLECTIONS.freeAgents, encodeURIComponent(ownerId));
+  return doc(firestore, COLLECTIONS.freeAgents, ownerId);
 }
 
 function getContactsReference({ firestore }: FirebaseClient, uid: string): DocumentReference {
@@ -65,10 +59,11 @@ export function saveListing(
     active: isActive,
     updatedAt: serverTimestamp(),
   };
-  return writeBatch(firebase.firestore)
-    .set(getListingReference(firebase, owner.id), listing)
-    .set(getContactsReference(firebase, owner.id), values.contactMethods)
-    .commit();
+  return commitWrite(firebase, (transaction) =>
+    transaction
+      .set(getListingReference(firebase, owner.id), listing)
+      .set(getContactsReference(firebase, owner.id), values.contactMethods),
+  );
 }
 
 /** Like every write by the owner, it also restarts the listing's lifetime. */
@@ -77,15 +72,16 @@ export function setListingActive(
   uid: string,
   isActive: boolean,
 ): Promise<void> {
-  return updateDoc(getListingReference(firebase, uid), {
-    active: isActive,
-    updatedAt: serverTimestamp(),
-  });
+  const fields = { active: isActive, updatedAt: serverTimestamp() };
+  return commitWrite(firebase, (transaction) =>
+    transaction.update(getListingReference(firebase, uid), fields),
+  );
 }
 
 export function deleteListing(firebase: FirebaseClient, uid: string): Promise<void> {
-  return writeBatch(firebase.firestore)
-    .delete(getListingReference(firebase, uid))
-    .delete(getContactsReference(firebase, uid))
-    .commit();
+  return commitWrite(firebase, (transaction) =>
+    transaction
+      .delete(getListingReference(firebase, uid))
+      .delete(getContactsReference(firebase, uid)),
+  );
 }

@@ -12,6 +12,7 @@ import {
   type Unsubscribe,
 } from 'firebase/firestore';
 import type { z } from 'zod';
+import { subscribeWithRetry } from './subscribeWithRetry';
 
 interface LiveObserver<Data> {
   /** Receives only data that the server has confirmed. */
@@ -30,18 +31,18 @@ export interface LiveSource<Data> {
 // Without this option, regaining the server emits nothing when the data is unchanged.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-function forwardSnapshot<Data>(
+function forwardSnapshot<Snapshot extends { metadata: SnapshotMetadata }, Data>(
   observer: LiveObserver<Data>,
-  metadata: SnapshotMetadata,
-  parseData: () => Data,
+  snapshot: Snapshot,
+  parseSnapshot: (snapshot: Snapshot) => Data,
 ): void {
-  if (metadata.hasPendingWrites) return;
-  if (metadata.fromCache) {
+  if (snapshot.metadata.hasPendingWrites) return;
+  if (snapshot.metadata.fromCache) {
     observer.onInterruption();
     return;
   }
   try {
-    observer.onData(parseData());
+    observer.onData(parseSnapshot(snapshot));
   } catch {
     observer.onInterruption();
   }
@@ -68,11 +69,14 @@ export function createDocumentSource<Data>(
       }
     },
     subscribe(observer): Unsubscribe {
-      return onSnapshot(reference, LISTEN_OPTIONS, {
-        next: (snapshot) =>
-          forwardSnapshot(observer, snapshot.metadata, () => parseSnapshot(snapshot)),
-        error: observer.onInterruption,
-      });
+      return subscribeWithRetry(
+        (onError) =>
+          onSnapshot(reference, LISTEN_OPTIONS, {
+            next: (snapshot) => forwardSnapshot(observer, snapshot, parseSnapshot),
+            error: onError,
+          }),
+        observer.onInterruption,
+      );
     },
   };
 }
@@ -96,11 +100,14 @@ export function createListSource<Item>(
       return parseSnapshot(await getDocsFromServer(query));
     },
     subscribe(observer): Unsubscribe {
-      return onSnapshot(query, LISTEN_OPTIONS, {
-        next: (snapshot) =>
-          forwardSnapshot(observer, snapshot.metadata, () => parseSnapshot(snapshot)),
-        error: observer.onInterruption,
-      });
+      return subscribeWithRetry(
+        (onError) =>
+          onSnapshot(query, LISTEN_OPTIONS, {
+            next: (snapshot) => forwardSnapshot(observer, snapshot, parseSnapshot),
+            error: onError,
+          }),
+        observer.onInterruption,
+      );
     },
   };
 }

@@ -1,17 +1,18 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { type InboxEntry, inboxEntrySchema } from '@fresh-sheet/domain/notifications/notification';
-import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import {
+  collection,
   doc,
   getDocsFromServer,
+  limit,
   type Query,
   query,
-  updateDoc,
   where,
   writeBatch,
 } from 'firebase/firestore';
-import { buildPrivateKey } from '@/lib/offline/queryKeys';
+import { buildPrivateKey, buildTransientKey } from '@/lib/offline/queryKeys';
 import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
+import { WRITE_TIMEOUT_MS } from './commitWrite';
 import type { FirebaseClient } from './firebaseClient';
 import { createListSource, type LiveSource } from './liveSource';
 import { buildOwnerQuery } from './ownerQuery';
@@ -20,7 +21,6 @@ import { buildOwnerQuery } from './ownerQuery';
 export const MAX_EXACT_UNREAD_COUNT = 9;
 
 const WRITE_BATCH_SIZE = 200;
-const WRITE_TIMEOUT_MS = 10 * SECOND_MS;
 
 function buildUnreadQuery(firebase: FirebaseClient, uid: string, maxCount: number): Query {
   const newestEntries = buildOwnerQuery(firebase, COLLECTIONS.notifications, uid, maxCount);
@@ -44,17 +44,43 @@ export function createUnreadEntriesSource(
   return createListSource(buildPrivateKey(uid, 'unreadEntries'), entries, inboxEntrySchema);
 }
 
+/** The unread entries that announce notes from `senderId`. */
+export function createUnreadNoteEntriesSource(
+  { firestore }: FirebaseClient,
+  uid: string,
+  senderId: string,
+): LiveSource<InboxEntry[]> {
+  const entries = query(
+    collection(firestore, COLLECTIONS.notifications),
+    where('userId', '==', uid),
+    where('kind', '==', 'direct_message'),
+    where('actorId', '==', senderId),
+    where('isRead', '==', false),
+    limit(WRITE_BATCH_SIZE),
+  );
+  return createListSource(
+    buildTransientKey(uid, 'unreadNoteEntries', senderId),
+    entries,
+    inboxEntrySchema,
+  );
+}
+
 /** Without a connection, it settles only after the SDK has reconnected and sent the write. */
-export function markEntryRead(firebase: FirebaseClient, entryId: string): Promise<void> {
-  return updateDoc(doc(firebase.firestore, COLLECTIONS.notifications, entryId), { isRead: true });
+export function markEntriesRead(
+  { firestore }: FirebaseClient,
+  entries: { id: string }[],
+): Promise<void> {
+  const batch = writeBatch(firestore);
+  for (const { id } of entries) {
+    batch.update(doc(firestore, COLLECTIONS.notifications, id), { isRead: true });
+  }
+  return batch.commit();
 }
 
 export async function markAllEntriesRead(firebase: FirebaseClient, uid: string): Promise<void> {
   while (true) {
     const page = await getDocsFromServer(buildUnreadQuery(firebase, uid, WRITE_BATCH_SIZE));
-    const batch = writeBatch(firebase.firestore);
-    for (const entry of page.docs) batch.update(entry.ref, { isRead: true });
-    await rejectAfterTimeout(batch.commit(), WRITE_TIMEOUT_MS);
+    await rejectAfterTimeout(markEntriesRead(firebase, page.docs), WRITE_TIMEOUT_MS);
     if (page.size < WRITE_BATCH_SIZE) return;
   }
 }

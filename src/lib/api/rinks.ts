@@ -13,8 +13,7 @@ export function createRinkSource(
   firebase: FirebaseClient,
   rinkId: string,
 ): LiveSource<Rink | null> {
-  // A deep link can put a slash in `rinkId`, on which `doc` throws. Valid ids need no encoding.
-  const reference = doc(firebase.firestore, COLLECTIONS.rinks, encodeURIComponent(rinkId));
+  const reference = doc(firebase.firestore, COLLECTIONS.rinks, rinkId);
   return createDocumentSource(buildPublicKey('rink', rinkId), reference, rinkSchema);
 }
 

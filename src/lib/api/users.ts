@@ -1,14 +1,12 @@
 import { type User, userSchema } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import type { QueryKey } from '@tanstack/react-query';
 import { doc, updateDoc } from 'firebase/firestore';
 import { buildPrivateKey } from '@/lib/offline/queryKeys';
 import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
+import { WRITE_TIMEOUT_MS } from './commitWrite';
 import type { FirebaseClient } from './firebaseClient';
 import { createDocumentSource, type LiveSource } from './liveSource';
-
-const WRITE_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** The fields of the user document that its owner may write. */
 export type UserSettings = Pick<

@@ -2,10 +2,10 @@ import type { CircleLayerStyle, SymbolLayerStyle } from '@rnmapbox/maps';
 import {
   CONDITION_COLORS,
   type ColorScheme,
+  MAP_MARK_COLORS,
   THEME_COLORS,
   type ThemeColors,
 } from '@/constants/colors';
-import { MAP_MARK_COLORS } from '@/constants/mapColors';
 import { ZOOM_LEVELS } from './camera';
 
 type Expression = Exclude<CircleLayerStyle['circleRadius'], number | undefined>;

@@ -4,6 +4,7 @@ import { isPersistentKey } from './queryKeys';
 import { countBytes, MAX_STORED_VALUE_BYTES, QUERY_CACHE_BUDGET_BYTES } from './storageBudget';
 import {
   ignoreStorageError,
+  listStoredKeys,
   readStoredEntries,
   removeStoredValues,
   serializeStoredValue,
@@ -26,7 +27,7 @@ function getStorageKey(queryKey: QueryKey): string {
 }
 
 async function restoreQueries(queryClient: QueryClient, sizeIndex: SizeIndex): Promise<void> {
-  const entries = await readStoredEntries(KEY_PREFIX);
+  const entries = await readStoredEntries(KEY_PREFIX).catch(() => []);
   const storedQueries = entries
     .flatMap(({ key, value, text }) => {
       const result = storedQuerySchema.safeParse(value);
@@ -38,7 +39,8 @@ async function restoreQueries(queryClient: QueryClient, sizeIndex: SizeIndex): P
     queryClient.setQueryData(queryKey, data, { updatedAt });
     sizeIndex.set(key, countBytes(text));
   }
-  const unreadableKeys = entries.map(({ key }) => key).filter((key) => !sizeIndex.has(key));
+  // An entry that is not in memory would escape both the budget and a sign-out's removal.
+  const unreadableKeys = (await listStoredKeys(KEY_PREFIX)).filter((key) => !sizeIndex.has(key));
   await removeStoredValues(unreadableKeys);
 }
 

@@ -24,9 +24,12 @@ export interface StoredEntry {
   text: string;
 }
 
+export async function listStoredKeys(keyPrefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+}
+
 export async function readStoredEntries(keyPrefix: string): Promise<StoredEntry[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  const pairs = await AsyncStorage.multiGet(keys);
+  const pairs = await AsyncStorage.multiGet(await listStoredKeys(keyPrefix));
   return pairs.flatMap(([key, text]) =>
     text ? [{ key, text, value: parseStoredValue(text) }] : [],
   );

@@ -11,7 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { startQueryPersistence } from '@/lib/offline/queryPersistence';
 import type { AppServices } from '@/lib/services/appServices';
-import { nowAtom } from '@/lib/stores/device';
+import { deviceTimeAtom } from '@/lib/stores/device';
 import { restoreStoredAtoms } from '@/lib/stores/storedAtom';
 import { createQueryClient } from './queryClient';
 import { ServicesProvider } from './ServicesProvider';
@@ -29,7 +29,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   const { clock } = services;
 
   useEffect(() => {
-    store.set(nowAtom, clock.now());
+    store.set(deviceTimeAtom, clock.now());
     Promise.allSettled([
       loadFonts({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold }),
       loadFonts(Ionicons.font),

@@ -5,7 +5,7 @@ import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { RinkEditSection } from '@/components/rink-editor/rinkEditSections';
-import type { SessionDraft } from '@/hooks/managers/useSessionForm';
+import type { SessionDraft } from '@/hooks/manager/useSessionForm';
 import { RootStack } from '@/navigation/rootStack';
 import { FORM_SCREEN_OPTIONS } from '@/navigation/screenOptions';
 import { CancelSessionScreen } from '@/screens/manager/CancelSessionScreen';

@@ -2,8 +2,8 @@ import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RootStack } from '@/navigation/rootStack';
 import { FORM_SCREEN_OPTIONS } from '@/navigation/screenOptions';
-import { BlockedUsersScreen } from '@/screens/moderation/BlockedUsersScreen';
-import { ReportProblemScreen } from '@/screens/moderation/ReportProblemScreen';
+import { BlockedUsersScreen } from '@/screens/profile/BlockedUsersScreen';
+import { ReportProblemScreen } from '@/screens/rinks/ReportProblemScreen';
 
 export type ModerationRouteParams = {
   ReportProblem: { rinkId: string };

@@ -2,8 +2,8 @@ import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { RootStack } from '@/navigation/rootStack';
-import { InboxScreen } from '@/screens/notifications/InboxScreen';
-import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen';
+import { InboxScreen } from '@/screens/profile/InboxScreen';
+import { NotificationSettingsScreen } from '@/screens/profile/NotificationSettingsScreen';
 
 export type NotificationRouteParams = {
   Inbox: undefined;

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import type { ReportDraftValues } from '@/lib/stores/reportDraft';
 import { RootStack } from '@/navigation/rootStack';
 import { FORM_SCREEN_OPTIONS } from '@/navigation/screenOptions';
-import { MyReportsScreen } from '@/screens/reports/MyReportsScreen';
-import { ReportFormScreen } from '@/screens/reports/ReportFormScreen';
-import { ReportsScreen } from '@/screens/reports/ReportsScreen';
+import { MyReportsScreen } from '@/screens/profile/MyReportsScreen';
+import { ReportFormScreen } from '@/screens/rinks/ReportFormScreen';
+import { ReportsScreen } from '@/screens/rinks/ReportsScreen';
 
 export type ReportRouteParams = {
   Reports: { rinkId: string };

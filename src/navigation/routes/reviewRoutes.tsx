@@ -4,9 +4,9 @@ import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RootStack } from '@/navigation/rootStack';
 import { FORM_SCREEN_OPTIONS } from '@/navigation/screenOptions';
-import { MyReviewsScreen } from '@/screens/reviews/MyReviewsScreen';
-import { ReviewFormScreen } from '@/screens/reviews/ReviewFormScreen';
-import { ReviewsScreen } from '@/screens/reviews/ReviewsScreen';
+import { MyReviewsScreen } from '@/screens/profile/MyReviewsScreen';
+import { ReviewFormScreen } from '@/screens/rinks/ReviewFormScreen';
+import { ReviewsScreen } from '@/screens/rinks/ReviewsScreen';
 
 export type ReviewRouteParams = {
   Reviews: { rinkId: string };

@@ -2,7 +2,7 @@ import { APP_PATHS } from '@fresh-sheet/domain/links/appPaths';
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RootStack } from '@/navigation/rootStack';
-import { ScheduleScreen } from '@/screens/schedules/ScheduleScreen';
+import { ScheduleScreen } from '@/screens/events/ScheduleScreen';
 
 export type ScheduleRouteParams = {
   Schedule: { rinkId: string };

@@ -3,5 +3,5 @@ import { FreeAgencyGate } from '@/components/free-agency/FreeAgencyGate';
 import { ConversationList } from '@/components/notes/ConversationList';
 
 export function ConversationsScreen(): ReactElement {
-  return <FreeAgencyGate>{(user) => <ConversationList uid={user.id} />}</FreeAgencyGate>;
+  return <FreeAgencyGate>{() => <ConversationList />}</FreeAgencyGate>;
 }

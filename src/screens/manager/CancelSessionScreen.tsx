@@ -9,12 +9,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ManagedRinkLoader } from '@/components/manager/ManagedRinkLoader';
-import { SaveBar } from '@/components/manager/SaveBar';
 import { ReasonField } from '@/components/schedule-editor/ReasonField';
 import { SessionSummary } from '@/components/schedule-editor/SessionSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { SubmitBar } from '@/components/ui/SubmitBar';
 import { useFormCallable } from '@/hooks/core/useFormCallable';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
@@ -34,7 +34,7 @@ function CancellationForm({ rink, session, date }: CancellationFormProps): React
     hasUnsavedChanges: formState.isDirty,
     successMessage: 'Session cancelled',
   });
-  const submit = handleSubmit(({ reason }) =>
+  const submitForm = handleSubmit(({ reason }) =>
     mutation.mutate({ rinkId: rink.id, sessionId: session.id, date, reason }),
   );
   const label =
@@ -44,7 +44,7 @@ function CancellationForm({ rink, session, date }: CancellationFormProps): React
 
   return (
     <FormScreen
-      footer={<SaveBar variant="danger" label={label} mutation={mutation} onPress={submit} />}
+      footer={<SubmitBar variant="danger" label={label} mutation={mutation} onPress={submitForm} />}
     >
       <Card>
         <SessionSummary

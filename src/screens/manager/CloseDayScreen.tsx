@@ -9,7 +9,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ManagedRinkLoader } from '@/components/manager/ManagedRinkLoader';
-import { SaveBar } from '@/components/manager/SaveBar';
 import { ReasonField } from '@/components/schedule-editor/ReasonField';
 import { SessionSummary } from '@/components/schedule-editor/SessionSummary';
 import { Banner } from '@/components/ui/Banner';
@@ -17,9 +16,10 @@ import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Section } from '@/components/ui/Section';
+import { SubmitBar } from '@/components/ui/SubmitBar';
 import { useFormCallable } from '@/hooks/core/useFormCallable';
 import { useNow } from '@/hooks/core/useNow';
-import { useRinkToday } from '@/hooks/managers/useRinkToday';
+import { useToday } from '@/hooks/core/useToday';
 import { useSchedule } from '@/hooks/schedules/useSchedule';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
@@ -30,7 +30,7 @@ interface CloseDayFormProps {
 
 function CloseDayForm({ rink, initialDate }: CloseDayFormProps): ReactElement {
   const now = useNow();
-  const today = useRinkToday(rink);
+  const today = useToday(rink.timeZone);
   const sessions = useSchedule(rink.id).data?.sessions ?? [];
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(closeDayFormSchema),
@@ -51,7 +51,7 @@ function CloseDayForm({ rink, initialDate }: CloseDayFormProps): ReactElement {
   return (
     <FormScreen
       footer={
-        <SaveBar
+        <SubmitBar
           variant="danger"
           label={`Close ${formatLocalDate(dateField.value)}`}
           mutation={mutation}

@@ -5,10 +5,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ManagedRinkLoader } from '@/components/manager/ManagedRinkLoader';
-import { SaveBar } from '@/components/manager/SaveBar';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SubmitBar } from '@/components/ui/SubmitBar';
 import { useFormCallable } from '@/hooks/core/useFormCallable';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
@@ -22,17 +22,17 @@ function ReplyForm({ review }: { review: Review }): ReactElement {
     hasUnsavedChanges: formState.isDirty,
     successMessage: isEditing ? 'Reply updated' : 'Reply posted',
   });
-  const submit = handleSubmit(({ text }) =>
+  const submitForm = handleSubmit(({ text }) =>
     mutation.mutate({ rinkId: review.rinkId, reviewId: review.id, text }),
   );
 
   return (
     <FormScreen
       footer={
-        <SaveBar
+        <SubmitBar
           label={isEditing ? 'Save reply' : 'Post reply'}
           mutation={mutation}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

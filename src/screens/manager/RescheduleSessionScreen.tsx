@@ -6,13 +6,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ManagedRinkLoader } from '@/components/manager/ManagedRinkLoader';
-import { SaveBar } from '@/components/manager/SaveBar';
 import { ReasonField } from '@/components/schedule-editor/ReasonField';
 import { SessionSummary } from '@/components/schedule-editor/SessionSummary';
 import { TimeRangeFields } from '@/components/schedule-editor/TimeRangeFields';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { SubmitBar } from '@/components/ui/SubmitBar';
 import { useFormCallable } from '@/hooks/core/useFormCallable';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
@@ -32,13 +32,13 @@ function RescheduleForm({ rinkId, occurrence }: RescheduleFormProps): ReactEleme
     hasUnsavedChanges: formState.isDirty,
     successMessage: 'Time changed',
   });
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     mutation.mutate({ rinkId, sessionId: session.id, date, ...values }),
   );
 
   return (
     <FormScreen
-      footer={<SaveBar label="Change this date only" mutation={mutation} onPress={submit} />}
+      footer={<SubmitBar label="Change this date only" mutation={mutation} onPress={submitForm} />}
     >
       <Card>
         <SessionSummary session={session} occurrence={occurrence} />

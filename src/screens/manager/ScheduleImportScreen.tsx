@@ -3,7 +3,7 @@ import { ManagedRinkLoader } from '@/components/manager/ManagedRinkLoader';
 import { FileImport } from '@/components/schedule-import/FileImport';
 import { ImportIntroduction } from '@/components/schedule-import/ImportIntroduction';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useImportFile } from '@/hooks/managers/useImportFile';
+import { useImportFile } from '@/hooks/manager/useImportFile';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
 export function ScheduleImportScreen({ route }: RootScreenProps<'ScheduleImport'>): ReactElement {

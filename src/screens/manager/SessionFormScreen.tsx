@@ -1,7 +1,6 @@
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { ReactElement } from 'react';
 import { ManagedRinkLoader } from '@/components/manager/ManagedRinkLoader';
-import { SaveBar } from '@/components/manager/SaveBar';
 import { AgeField } from '@/components/schedule-editor/AgeField';
 import { ReasonField } from '@/components/schedule-editor/ReasonField';
 import { SessionDateFields } from '@/components/schedule-editor/SessionDateFields';
@@ -13,8 +12,9 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useRinkToday } from '@/hooks/managers/useRinkToday';
-import { type SessionDraft, useSessionForm } from '@/hooks/managers/useSessionForm';
+import { SubmitBar } from '@/components/ui/SubmitBar';
+import { useToday } from '@/hooks/core/useToday';
+import { type SessionDraft, useSessionForm } from '@/hooks/manager/useSessionForm';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
 interface SessionEditorProps {
@@ -23,18 +23,18 @@ interface SessionEditorProps {
 }
 
 function SessionEditor({ rink, draft }: SessionEditorProps): ReactElement {
-  const today = useRinkToday(rink);
-  const { form, sheetNames, overlapWarning, mutation, submit } = useSessionForm(rink, draft);
+  const today = useToday(rink.timeZone);
+  const { form, sheetNames, overlapWarning, mutation, submitForm } = useSessionForm(rink, draft);
   const isEditing = draft.sessionId !== undefined;
 
   return (
     <FormScreen
       footer={
-        <SaveBar
+        <SubmitBar
           label={isEditing ? 'Save changes' : 'Publish session'}
           mutation={mutation}
           validationMessage={form.formState.errors.details && 'Check the marked fields above.'}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

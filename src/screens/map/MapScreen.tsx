@@ -13,9 +13,9 @@ import { FLOATING_SHADOW } from '@/constants/colors';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useBackButton } from '@/hooks/core/useBackButton';
 import { useDirectory } from '@/hooks/directory/useDirectory';
+import { useInitialCamera } from '@/hooks/map/useInitialCamera';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useMapRinks } from '@/hooks/map/useMapRinks';
-import { useOpeningCamera } from '@/hooks/map/useOpeningCamera';
 import { useServices } from '@/lib/providers/ServicesProvider';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
@@ -32,7 +32,7 @@ export function MapScreen(): ReactElement {
   const isFocused = useIsFocused();
   const isMapCovered = isListShown || isSearching;
 
-  useOpeningCamera(mapCamera);
+  useInitialCamera(mapCamera);
   useBackButton(isFocused && isListShown && MapView !== null, () => setIsListShown(false));
   useFocusEffect(
     useCallback(() => {

@@ -1,19 +1,17 @@
-import { getErrorMessage } from '@fresh-sheet/domain/refusals/refusal';
 import { type ReactElement, useState } from 'react';
-import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
+import { SubmitBar } from '@/components/ui/SubmitBar';
 import { useDeleteAccount } from '@/hooks/auth/useDeleteAccount';
 import { useServices } from '@/lib/providers/ServicesProvider';
 
 export function DeleteAccountScreen(): ReactElement {
   const { dialogs } = useServices();
-  const { mutate: deleteAccount, error, isPending } = useDeleteAccount();
+  const deletion = useDeleteAccount();
   const [shouldDeleteContributions, setShouldDeleteContributions] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
@@ -25,20 +23,18 @@ export function DeleteAccountScreen(): ReactElement {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) deleteAccount({ shouldDeleteContributions });
+    if (isConfirmed) deletion.mutate({ shouldDeleteContributions });
   }
 
   return (
     <ScrollScreen
       footer={
-        <ActionBar errorMessage={error && getErrorMessage(error)}>
-          <Button
-            label="Delete my account"
-            variant="danger"
-            isLoading={isPending}
-            onPress={confirmDeletion}
-          />
-        </ActionBar>
+        <SubmitBar
+          label="Delete my account"
+          variant="danger"
+          mutation={deletion}
+          onPress={confirmDeletion}
+        />
       }
     >
       <Banner

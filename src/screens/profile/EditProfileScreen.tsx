@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActiveUserBoundary } from '@/components/profile/ActiveUserBoundary';
+import { ActiveUserGate } from '@/components/auth/ActiveUserGate';
 import { ProfileForm } from '@/components/profile/ProfileForm';
 
 export function EditProfileScreen(): ReactElement {
-  return <ActiveUserBoundary>{(user) => <ProfileForm user={user} />}</ActiveUserBoundary>;
+  return <ActiveUserGate>{(user) => <ProfileForm user={user} />}</ActiveUserGate>;
 }

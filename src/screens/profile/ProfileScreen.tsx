@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ActiveUserGate } from '@/components/auth/ActiveUserGate';
 import { InboxButton } from '@/components/notifications/InboxButton';
-import { ActiveUserBoundary } from '@/components/profile/ActiveUserBoundary';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { ProfileMenu } from '@/components/profile/ProfileMenu';
 import { BadgesSection } from '@/components/rewards/BadgesSection';
@@ -31,7 +31,7 @@ export function ProfileScreen(): ReactElement {
         </>
       }
     >
-      <ActiveUserBoundary>
+      <ActiveUserGate>
         {(user) => (
           <ScrollScreen onRefresh={userQuery.refetch}>
             <OfflineBanner subject="your profile" query={userQuery} />
@@ -41,7 +41,7 @@ export function ProfileScreen(): ReactElement {
             <ProfileMenu user={user} />
           </ScrollScreen>
         )}
-      </ActiveUserBoundary>
+      </ActiveUserGate>
     </TabScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActiveUserBoundary } from '@/components/profile/ActiveUserBoundary';
+import { ActiveUserGate } from '@/components/auth/ActiveUserGate';
 import { ReferralOverview } from '@/components/rewards/ReferralOverview';
 
 export function ReferralsScreen(): ReactElement {
-  return <ActiveUserBoundary>{(user) => <ReferralOverview user={user} />}</ActiveUserBoundary>;
+  return <ActiveUserGate>{(user) => <ReferralOverview user={user} />}</ActiveUserGate>;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SignInGate } from '@/components/auth/SignInGate';
 import { ClaimFlow } from '@/components/claims/ClaimFlow';
-import { ActiveRinkLoader } from '@/components/submissions/ActiveRinkLoader';
+import { ActiveRinkLoader } from '@/components/rinks/ActiveRinkLoader';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
@@ -15,7 +15,7 @@ export function ClaimScreen({ route }: RootScreenProps<'Claim'>): ReactElement {
         {(rink) => (
           <>
             <ScreenHeader title="Claim this rink" subtitle={rink.name} />
-            <ClaimFlow key={rink.id} rink={rink} />
+            <ClaimFlow rink={rink} />
           </>
         )}
       </ActiveRinkLoader>

@@ -101,6 +101,15 @@ describe('startQueryPersistence', () => {
     expect(queryClient.getQueryData(RINK_KEY)).toBe('Cedar Park Rink');
   });
 
+  it('deletes the entries that the storage fails to read', async () => {
+    storeQueries(await launchQueryClient(), ['a'], 'unreadable');
+    jest.mocked(AsyncStorage.multiGet).mockRejectedValueOnce(new Error('Row too big'));
+
+    await launchQueryClient();
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
   it('still stores new data after the restore failed', async () => {
     jest.mocked(AsyncStorage.multiGet).mockRejectedValueOnce(new Error('Row too big'));
 

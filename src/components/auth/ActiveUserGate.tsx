@@ -1,0 +1,70 @@
+import type { User } from '@fresh-sheet/domain/accounts/user';
+import type { ReactElement } from 'react';
+import { ProfileSkeleton } from '@/components/profile/ProfileSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useOpenWebPage } from '@/hooks/core/useOpenWebPage';
+import type { GuestInvitationProps } from './GuestInvitation';
+import { SignInGate } from './SignInGate';
+
+const ACCOUNT_INVITATION: GuestInvitationProps = {
+  title: 'Get more ice time',
+  message: 'Keep your favorite rinks, reports and games in one place.',
+  benefits: [
+    {
+      icon: 'heart-outline',
+      label: 'Follow your rinks',
+      description: 'Hear about new reports and schedule changes.',
+    },
+    {
+      icon: 'snow-outline',
+      label: 'Report the ice',
+      description: 'Help other skaters and earn badges.',
+    },
+    {
+      icon: 'people-outline',
+      label: 'Find a game',
+      description: 'List yourself, or fill a spot on your bench.',
+    },
+  ],
+};
+
+function SuspendedState(): ReactElement {
+  const openWebPage = useOpenWebPage();
+
+  return (
+    <ScrollScreen>
+      <EmptyState
+        icon="hand-left-outline"
+        title="Your account is suspended"
+        message="You can still browse rinks, reports and schedules, but you can't post or contact other players."
+        action={{ label: 'Contact support', onPress: () => openWebPage('support') }}
+        secondaryAction={{ label: 'Read the terms', onPress: () => openWebPage('terms') }}
+      />
+    </ScrollScreen>
+  );
+}
+
+interface ActiveUserGateProps {
+  invitation?: GuestInvitationProps;
+  children: (user: User) => ReactElement;
+}
+
+/** Renders `children` for an active user, or else the guest, suspended, error or loading state. */
+export function ActiveUserGate({
+  invitation = ACCOUNT_INVITATION,
+  children,
+}: ActiveUserGateProps): ReactElement {
+  const userQuery = useCurrentUser();
+  const { data: user } = userQuery;
+
+  function renderContent(): ReactElement {
+    if (user?.status === 'active') return children(user);
+    if (user?.status === 'suspended') return <SuspendedState />;
+    return <QueryFallback query={userQuery} skeleton={<ProfileSkeleton />} />;
+  }
+
+  return <SignInGate {...invitation}>{renderContent()}</SignInGate>;
+}
