@@ -3,6 +3,7 @@
  * indexes, but the emulator reports them exactly as it reports a range or a sort on the last field.
  */
 export const EQUALITY_ONLY_QUERIES = [
+  'benchOpenings: rinkId, status',
   'benchOpenings: status, userId',
   'claims: rinkId, status',
   'contentFlags: content.authorId, content.kind',
