@@ -6,18 +6,29 @@ interface TextLimits {
   maxLength: number;
 }
 
+/** Drops half of an emoji, which cutting text can leave. Firestore rejects it as invalid UTF-8. */
+export function removeLoneSurrogates(text: string): string {
+  return text.replace(/([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g, '$1');
+}
+
 /** Counts code points after trimming and NFC normalization, so "é" and "🏒" each count as one. */
 export function countCharacters(text: string): number {
   return Array.from(text.trim().normalize('NFC')).length;
+}
+
+/** A code point is at most two UTF-16 units, so megabytes of text fail without being counted. */
+function isWithinLength(text: string, maxLength: number): boolean {
+  return text.length <= 2 * maxLength && countCharacters(text) <= maxLength;
 }
 
 /** Returns a schema for trimmed, NFC-normalized text whose limits use `countCharacters`. */
 export function createTextSchema({ minLength = 0, maxLength }: TextLimits): z.ZodString {
   return z
     .string()
+    .overwrite(removeLoneSurrogates)
     .trim()
     .normalize('NFC')
-    .refine((text) => countCharacters(text) <= maxLength, {
+    .refine((text) => isWithinLength(text, maxLength), {
       error: `Keep it to ${maxLength} characters or fewer.`,
       abort: true,
     })

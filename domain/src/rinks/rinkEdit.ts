@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { phoneNumberSchema } from '../fields/phoneNumber';
-import { createPublicTextSchema } from '../fields/text';
+import { createPublicTextSchema, removeLoneSurrogates } from '../fields/text';
 import { coordinatesSchema } from '../geo/coordinates';
 import { WEEKDAYS } from '../time/localDate';
 import { WEEKDAY_LABELS } from '../time/timeFormat';
@@ -30,6 +30,7 @@ function createClearableSchema(
 const websiteSchema = z
   .string()
   .max(WEBSITE_MAX_LENGTH, INVALID_WEBSITE_MESSAGE)
+  .overwrite(removeLoneSurrogates)
   .transform((text) => (text.includes('://') ? text : `https://${text}`))
   .refine((url) => /^https?:\/\/[^\s/@]+(\/\S*)?$/i.test(url), INVALID_WEBSITE_MESSAGE)
   .pipe(z.httpUrl(INVALID_WEBSITE_MESSAGE));

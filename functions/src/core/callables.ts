@@ -11,6 +11,8 @@ import { getIpAddress } from './ipAddress';
 import { RefusalError } from './refusalError';
 import type { ServerContext } from './serverContext';
 
+const MAX_REPORTED_ISSUE_COUNT = 10;
+
 /** What is known about the caller of a function that guests may call. */
 export interface PublicCaller {
   /** The uid in the ID token, if any. The account may be suspended or deleted. */
@@ -33,9 +35,11 @@ interface RinkContract extends CallableContract {
 function parseRequest<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
   const result = schema.safeParse(data);
   if (result.success) return result.data;
+  // An oversized array has an issue for each of its items.
+  const issues = result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
   // Only the messages of custom checks are written for users.
-  const reason = result.error.issues.find((issue) => issue.code === 'custom')?.message;
-  throw new RefusalError('invalid_request', z.prettifyError(result.error), { reason });
+  const reason = issues.find((issue) => issue.code === 'custom')?.message;
+  throw new RefusalError('invalid_request', z.prettifyError({ issues }), { reason });
 }
 
 /** Creates a callable that anyone may call. */

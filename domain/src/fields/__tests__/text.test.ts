@@ -27,3 +27,7 @@ it('rejects abusive words in public text', () => {
 
   expect(result.error.issues[0].message).toBe('Please leave out offensive language.');
 });
+
+it('drops half of an emoji and keeps a whole one', () => {
+  expect(createTextSchema({ maxLength: 10 }).parse('Go 🏒\ud83c')).toBe('Go 🏒');
+});
