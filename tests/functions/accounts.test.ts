@@ -138,13 +138,13 @@ describe('signUp', () => {
     expect(await signUpUser()).not.toBe(firstUid);
   });
 
-  it('refuses the address of an account that was deleted while suspended', async () => {
+  it('suspends the new account of an address that was deleted while suspended', async () => {
     const user = await createTestUser({ email, status: 'suspended' });
     await deleteAccountByUid(context, user.id, DELETION_OPTIONS);
 
-    await expect(signUpUser()).rejects.toMatchObject({
-      details: { errorCode: 'account_suspended' },
-    });
+    await signUpUser();
+
+    expect(await findUserByEmail(context, email)).toMatchObject({ status: 'suspended' });
   });
 });
 

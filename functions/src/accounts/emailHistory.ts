@@ -13,6 +13,8 @@ const emailHistorySchema = z.object({
   isSuspended: z.boolean().default(false),
 });
 
+export type EmailHistory = z.infer<typeof emailHistorySchema>;
+
 export function getEmailHistoryReference(context: ServerContext, email: string): DocumentReference {
   const id = createKeyedHash(context, 'emailHistory', getCanonicalEmail(email));
   return context.db.collection(COLLECTIONS.emailHashes).doc(id);
@@ -21,7 +23,7 @@ export function getEmailHistoryReference(context: ServerContext, email: string):
 export async function readEmailHistory(
   context: ServerContext,
   email: string,
-): Promise<z.infer<typeof emailHistorySchema>> {
+): Promise<EmailHistory> {
   const history = await readDocument(getEmailHistoryReference(context, email), emailHistorySchema);
   return history ?? { hasSignedUp: false, isSuspended: false };
 }

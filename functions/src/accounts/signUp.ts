@@ -7,19 +7,18 @@ import type { PublicCaller } from '../core/callables';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
 import { createUnusedReferralCode, requireReferrer } from '../rewards/referralCodes';
-import { getEmailHistoryReference, readEmailHistory } from './emailHistory';
+import { type EmailHistory, getEmailHistoryReference, readEmailHistory } from './emailHistory';
 import { findUidByEmail, findUserByEmail } from './findAccount';
 import { verifySignUpTicket } from './signUpTicket';
 
 type SignUpRequest = CallableRequest<typeof signUpContract>;
 
-/** Refuses an address or a referral that is not eligible. Returns the referrer's uid, if any. */
-async function checkEligibility(
+/** Refuses a referral that is not eligible. Returns the referrer's uid, if there is one. */
+async function checkReferral(
   context: ServerContext,
   { signUpTicket: { email }, referralCode }: SignUpRequest,
+  { hasSignedUp }: EmailHistory,
 ): Promise<string | null> {
-  const { hasSignedUp, isSuspended } = await readEmailHistory(context, email);
-  if (isSuspended) throw new RefusalError('account_suspended', 'email had a suspended account');
   if (!referralCode) return null;
 
   const referrer = await requireReferrer(context, referralCode, email);
@@ -34,8 +33,11 @@ async function createAccount(context: ServerContext, request: SignUpRequest): Pr
     signUpTicket: { email },
   } = request;
 
+  const history = await readEmailHistory(context, email);
+  // A suspension outlives its account. A moderator can lift it from the new one.
+  const status = history.isSuspended ? 'suspended' : 'active';
   // Checked first, so that a refused sign-up leaves no address in Auth.
-  const referredBy = await checkEligibility(context, request);
+  const referredBy = await checkReferral(context, request, history);
   const existingUid = await findUidByEmail(auth, email);
   const id = existingUid ?? (await auth.createUser({ email, emailVerified: true })).uid;
 
@@ -43,7 +45,7 @@ async function createAccount(context: ServerContext, request: SignUpRequest): Pr
     const referralCode = await createUnusedReferralCode(db, transaction);
     const user = buildNewUser({ id, displayName, referralCode, referredBy }, clock.now());
 
-    transaction.create(db.collection(COLLECTIONS.users).doc(id), user);
+    transaction.create(db.collection(COLLECTIONS.users).doc(id), { ...user, status });
     transaction.set(
       getEmailHistoryReference(context, email),
       { hasSignedUp: true },
