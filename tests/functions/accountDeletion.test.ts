@@ -19,6 +19,7 @@ import { buildOpeningRequest } from '../support/openingBuilders';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { createTestOpening } from '../support/testOpenings';
 import type { TestUser } from '../support/testUsers';
+import { findDocumentsContaining } from './scenarios/documentScan';
 
 const GUEST = { uid: null, ipAddress: '192.0.2.8' };
 const RINK_ID = 'rink-1';
@@ -80,14 +81,6 @@ async function readCollection(collectionId: string) {
   return docs.map((document) => ({ path: document.ref.path, ...document.data() }));
 }
 
-async function findDocumentsContaining(texts: string[]) {
-  const collections = await context.db.listCollections();
-  const documents = await Promise.all(collections.map(({ id }) => readCollection(id)));
-  return documents
-    .flat()
-    .filter((document) => texts.some((text) => JSON.stringify(document).includes(text)));
-}
-
 beforeEach(async () => {
   context = createTestContext({ db: createIsolatedDb() });
   const referrer = await signUpUser('Referrer');
@@ -99,7 +92,9 @@ describe('deleteAccount', () => {
   it('leaves neither the uid, the name nor the address in any collection', async () => {
     await deleteOwnAccount();
 
-    expect(await findDocumentsContaining([user.id, user.displayName, user.email])).toEqual([]);
+    expect(
+      await findDocumentsContaining(context.db, [user.id, user.displayName, user.email]),
+    ).toEqual([]);
   });
 
   it('deletes the Auth user', async () => {
@@ -120,6 +115,14 @@ describe('deleteAccount', () => {
     await deleteOwnAccount();
 
     expect(await readCollection(COLLECTIONS.rinks)).toMatchObject([{ hasManager: false }]);
+  });
+
+  it("ends the contest over a claim on the manager's rink", async () => {
+    await writeDocument(COLLECTIONS.claims, 'rival', { rinkId: RINK_ID, isContested: true });
+
+    await deleteOwnAccount();
+
+    expect(await readCollection(COLLECTIONS.claims)).toMatchObject([{ isContested: false }]);
   });
 
   it('succeeds when it is repeated after a lost reply', async () => {
@@ -144,7 +147,9 @@ describe('finishInterruptedDeletions', () => {
 
     await finishInterruptedDeletions(context);
 
-    expect(await findDocumentsContaining([user.id, 'Fast ice all winter.'])).toEqual([]);
+    expect(await findDocumentsContaining(context.db, [user.id, 'Fast ice all winter.'])).toEqual(
+      [],
+    );
   });
 
   it('leaves active accounts alone', async () => {

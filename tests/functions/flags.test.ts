@@ -4,7 +4,6 @@ import type { ContentTarget } from '@fresh-sheet/domain/moderation/contentTarget
 import { hideContent } from '@fresh-sheet/functions/moderation/contentVisibility';
 import { closeFlags } from '@fresh-sheet/functions/moderation/flagResolution';
 import { flagContent, flagRink } from '@fresh-sheet/functions/moderation/flagSubmission';
-import { buildUser } from '../support/builders';
 import { storeNote, storeReview } from '../support/moderatedContent';
 import {
   context,
@@ -12,10 +11,11 @@ import {
   moderator,
   readStored,
   storeRink,
+  storeUser,
 } from '../support/moderationScenario';
 
-function sendFlag(target: ContentTarget, reporter: User = buildUser()) {
-  return flagContent(context, reporter, { target, reason: 'abusive' });
+async function sendFlag(target: ContentTarget, reporter?: User) {
+  return flagContent(context, reporter ?? (await storeUser()), { target, reason: 'abusive' });
 }
 
 function findFlags({ id }: { id: string }) {
@@ -33,7 +33,7 @@ it('keeps the flagged text after its author edits it', async () => {
 
 it('ignores a resent flag', async () => {
   const review = await storeReview();
-  const reporter = buildUser();
+  const reporter = await storeUser();
 
   await sendFlag(review, reporter);
   await sendFlag(review, reporter);
@@ -41,8 +41,14 @@ it('ignores a resent flag', async () => {
   expect(await findFlags(review)).toHaveLength(1);
 });
 
+it('refuses a reporter whose account deletion began after the request arrived', async () => {
+  const flagging = sendFlag(await storeReview(), await storeUser({ status: 'deleting' }));
+
+  await expect(flagging).rejects.toMatchObject({ details: { errorCode: 'account_deleted' } });
+});
+
 it('copies a note that its recipient flags', async () => {
-  const [sender, recipient] = [buildUser(), buildUser()];
+  const [sender, recipient] = [await storeUser(), await storeUser()];
   const note = await storeNote(sender, recipient, 'Stay off our ice.');
 
   await sendFlag(note, recipient);
@@ -53,7 +59,7 @@ it('copies a note that its recipient flags', async () => {
 });
 
 it('refuses a flag on a note from a third party', async () => {
-  const note = await storeNote(buildUser(), buildUser(), 'See you at nine.');
+  const note = await storeNote(await storeUser(), await storeUser(), 'See you at nine.');
 
   await expect(sendFlag(note)).rejects.toMatchObject({
     details: { errorCode: 'content_not_found' },
@@ -71,7 +77,7 @@ it.each(['report', 'review', 'reply', 'photo', 'listing', 'opening', 'note'] as 
 
 it('refuses the 31st flag of a day', async () => {
   const problem = { rinkId: (await storeRink()).id, reason: 'wrong_details' } as const;
-  const reporter = buildUser();
+  const reporter = await storeUser();
   for (let index = 0; index < 30; index++) {
     await flagRink(context, reporter, { ...problem, details: `Correction ${index}` });
   }

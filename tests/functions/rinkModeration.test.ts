@@ -1,5 +1,6 @@
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { restoreContent } from '@fresh-sheet/functions/moderation/contentVisibility';
 import { correctRink } from '@fresh-sheet/functions/moderation/correctRink';
 import { flagRink } from '@fresh-sheet/functions/moderation/flagSubmission';
 import { approveRink, rejectRink } from '@fresh-sheet/functions/moderation/rinkDecisions';
@@ -17,6 +18,7 @@ import {
 } from '../support/moderationScenario';
 import { createPendingRink } from '../support/testModeration';
 import { readInbox } from '../support/testNotifications';
+import { createTestOpening } from '../support/testOpenings';
 
 const { db } = context;
 
@@ -104,10 +106,12 @@ describe('correctRink', () => {
 describe('hideRink', () => {
   let rinkId: string;
   let photoUrl: string;
+  let openingId: string;
 
   beforeEach(async () => {
     photoUrl = await storeTestPhoto();
     rinkId = (await storeRink({ photoUrls: [photoUrl] })).id;
+    openingId = (await createTestOpening({ rinkId }, [], db)).id;
     await flagRink(context, await storeUser(), { rinkId, reason: 'duplicate', details: '' });
     await hideRink(context, moderator, { rinkId, reason: 'Listed twice.' });
   });
@@ -115,6 +119,18 @@ describe('hideRink', () => {
   it('hides the rink and its photos', async () => {
     expect(await readStored(COLLECTIONS.rinks, rinkId)).toMatchObject({ status: 'hidden' });
     expect(await readVisiblePhoto(db, photoUrl, 'full')).toBeNull();
+  });
+
+  it('takes the openings at the rink off the board', async () => {
+    expect(await readStored(COLLECTIONS.benchOpenings, openingId)).toMatchObject({
+      isHidden: true,
+    });
+  });
+
+  it('prevents those openings from being restored', async () => {
+    const restoration = restoreContent(context, moderator, { kind: 'opening', id: openingId });
+
+    await expect(restoration).rejects.toMatchObject({ details: { errorCode: 'rink_not_found' } });
   });
 
   it('closes the flags on the rink', async () => {

@@ -4,7 +4,7 @@ import { buildConversations, buildNote } from '@fresh-sheet/domain/free-agency/n
 import type { ContentTarget } from '@fresh-sheet/domain/moderation/contentTarget';
 import type { Review } from '@fresh-sheet/domain/reviews/review';
 import { buildReview, createUniqueId } from './builders';
-import { context, storeDocument } from './moderationScenario';
+import { context, storeDocument, storeRink } from './moderationScenario';
 import { buildTestOpening } from './openingBuilders';
 import { createTestListing } from './testListings';
 
@@ -21,7 +21,8 @@ export async function storeListing(owner: User): Promise<ContentTarget> {
 }
 
 export async function storeOpening(poster: User): Promise<ContentTarget> {
-  const opening = buildTestOpening({ userId: poster.id });
+  const rink = await storeRink();
+  const opening = buildTestOpening({ userId: poster.id, rinkId: rink.id });
   await storeDocument(COLLECTIONS.benchOpenings, opening);
   return { kind: 'opening', id: opening.id };
 }

@@ -1,10 +1,11 @@
 import type { Bounds } from '../geo/bounds';
 import type { Coordinates } from '../geo/coordinates';
+import { KM_PER_LATITUDE_DEGREE } from '../geo/distance';
 import { filterWithinRadius, sortByDistance } from '../geo/nearest';
 
 /** Cells of 0.05°, about 5 km. firestore.rules checks listings against the same number. */
 const CELLS_PER_DEGREE = 20;
-const KM_PER_LATITUDE_DEGREE = 111;
+
 /** Cells narrow toward the poles, so an unlimited latitude would give unlimited columns. */
 const MAX_LATITUDE = 75;
 

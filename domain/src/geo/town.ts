@@ -5,7 +5,7 @@ export const countrySchema = z.enum(['US', 'CA']);
 export type Country = z.infer<typeof countrySchema>;
 
 /** A state, province or territory as its postal abbreviation: "MN", "ON". */
-export const regionSchema = z.string().regex(/^[A-Z]{2}$/);
+const regionSchema = z.string().regex(/^[A-Z]{2}$/);
 
 export const townNameSchema = z.object({
   city: z.string().min(1).max(80),

@@ -5,6 +5,25 @@ import type { Opening } from './opening';
 import { getOpeningCellId } from './openingCells';
 import type { OpeningDetails } from './openingContracts';
 
+type RinkFields = Pick<
+  Opening,
+  'rinkId' | 'rinkName' | 'address' | 'city' | 'region' | 'lat' | 'lng' | 'cellId' | 'timeZone'
+>;
+
+export function copyRinkFields(rink: Rink): RinkFields {
+  return {
+    rinkId: rink.id,
+    rinkName: rink.name,
+    address: rink.address,
+    city: rink.city,
+    region: rink.region,
+    lat: rink.lat,
+    lng: rink.lng,
+    cellId: getOpeningCellId(rink),
+    timeZone: rink.timeZone,
+  };
+}
+
 /** Builds the public document of an opening that nobody has answered yet. */
 export function buildOpening(
   poster: Pick<User, 'id' | 'displayName'>,
@@ -16,15 +35,7 @@ export function buildOpening(
     id: details.openingId,
     userId: poster.id,
     posterName: poster.displayName,
-    rinkId: rink.id,
-    rinkName: rink.name,
-    address: rink.address,
-    city: rink.city,
-    region: rink.region,
-    lat: rink.lat,
-    lng: rink.lng,
-    cellId: getOpeningCellId(rink),
-    timeZone: rink.timeZone,
+    ...copyRinkFields(rink),
     teamName: details.teamName,
     position: details.position,
     skill: details.skill,

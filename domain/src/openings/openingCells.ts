@@ -1,6 +1,6 @@
 import type { Coordinates } from '../geo/coordinates';
+import { KM_PER_LATITUDE_DEGREE } from '../geo/distance';
 
-const KM_PER_LATITUDE_DEGREE = 111;
 /** The width of a degree at 75° north. The floor keeps a search within one `in` filter of 30. */
 const MIN_KM_PER_LONGITUDE_DEGREE = 28;
 

@@ -1,3 +1,6 @@
+import type { Rink } from '../rinks/rink';
+import { getInstant, getZonedTime } from '../time/zonedTime';
+import { copyRinkFields } from './buildOpening';
 import type { Opening, OpeningStatus } from './opening';
 import {
   buildOpeningState,
@@ -49,4 +52,14 @@ export function applyStatus(
   if (status === 'cancelled') return buildOpeningState({ ...opening, status }, offers);
   const filledCount = status === 'filled' ? opening.spots : countConfirmedOffers(offers);
   return buildOpeningState(setFilledCount(opening, filledCount), offers);
+}
+
+/** Copies an edited `rink`. The poster gave the start in rink time, so a new zone keeps that time. */
+export function applyRinkEdit({ opening, offers }: OpeningState, rink: Rink): OpeningState {
+  const { date, minuteOfDay } = getZonedTime(opening.startsAt, opening.timeZone);
+  const startsAt =
+    rink.timeZone === opening.timeZone
+      ? opening.startsAt
+      : getInstant(date, minuteOfDay, rink.timeZone);
+  return buildOpeningState({ ...opening, ...copyRinkFields(rink), startsAt }, offers);
 }

@@ -1,5 +1,5 @@
+import { DAY_PART_LABELS, getDayPart } from '../free-agency/availability';
 import { joinDetails } from '../text/joinDetails';
-import { MINUTES_PER_HOUR } from '../time/durations';
 import type { LocalDate } from '../time/localDate';
 import { formatLocalDate } from '../time/timeFormat';
 import { expandSessions, type Occurrence } from './expandSessions';
@@ -8,9 +8,7 @@ import type { SessionRink } from './sessionRink';
 import { findOccurrenceAfter, isOnNow, listUpcomingOccurrences } from './upcomingOccurrences';
 
 const ON_NOW_TITLE = 'On now';
-const TODAY_TITLES = { Morning: 'This morning', Afternoon: 'This afternoon', Evening: 'Tonight' };
-const AFTERNOON_START_MINUTE = 12 * MINUTES_PER_HOUR;
-const EVENING_START_MINUTE = 17 * MINUTES_PER_HOUR;
+const TODAY_TITLES = { morning: 'This morning', afternoon: 'This afternoon', evening: 'Tonight' };
 
 export interface RinkSessions {
   rink: SessionRink;
@@ -82,15 +80,10 @@ export function findUpNextEvent(
   );
 }
 
-function getDayPart(startMinute: number): keyof typeof TODAY_TITLES {
-  if (startMinute < AFTERNOON_START_MINUTE) return 'Morning';
-  return startMinute < EVENING_START_MINUTE ? 'Afternoon' : 'Evening';
-}
-
 function getSectionTitle(occurrence: Occurrence, { date, today, now }: EventDay): string {
   if (isOnNow(occurrence, now)) return ON_NOW_TITLE;
   const dayPart = getDayPart(occurrence.startMinute);
-  return date === today ? TODAY_TITLES[dayPart] : dayPart;
+  return date === today ? TODAY_TITLES[dayPart] : DAY_PART_LABELS[dayPart];
 }
 
 /** Groups one day's sorted `events` into those on now, then by part of the day. */

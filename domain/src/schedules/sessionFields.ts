@@ -12,7 +12,7 @@ import { isSessionDate } from './expandSessions';
 import type { SessionDetails } from './session';
 import { sessionTypeSchema } from './sessionType';
 
-export const SESSION_TEXT_MAX_LENGTHS = { title: 100, sheetName: 40, priceNote: 60, reason: 120 };
+const SESSION_TEXT_MAX_LENGTHS = { title: 100, sheetName: 40, priceNote: 60, reason: 120 };
 
 const MIN_DURATION_MINUTES = 5;
 const MAX_AGE = 120;

@@ -1,5 +1,6 @@
 import type {
   DocumentReference,
+  DocumentSnapshot,
   Query,
   QueryDocumentSnapshot,
   Transaction,
@@ -26,6 +27,17 @@ export async function readDocuments<Schema extends z.ZodType>(
 ): Promise<z.output<Schema>[]> {
   const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map((document) => schema.parse(document.data()));
+}
+
+/** Leaves out missing and malformed documents, so that one of them cannot fail a whole page. */
+export function parseValidDocuments<Schema extends z.ZodType>(
+  snapshots: DocumentSnapshot[],
+  schema: Schema,
+): z.output<Schema>[] {
+  return snapshots.flatMap((snapshot) => {
+    const result = schema.safeParse(snapshot.data());
+    return result.success ? [result.data] : [];
+  });
 }
 
 /** Yields the matches of `query` a page at a time, so that memory use is bounded. */

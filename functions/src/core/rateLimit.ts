@@ -3,7 +3,7 @@ import type { RefusalCode } from '@fresh-sheet/domain/refusals/refusal';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { readDocument } from './documents';
+import { deleteDocuments, readDocument } from './documents';
 import { RefusalError } from './refusalError';
 import type { ServerContext } from './serverContext';
 
@@ -75,4 +75,8 @@ export async function refundRateLimit(
     const usage = await readDocument(reference, usageSchema, transaction);
     if (usage) transaction.update(reference, { useTimes: usage.useTimes.slice(0, -1) });
   });
+}
+
+export function deleteRateLimitData({ db }: ServerContext, uid: string): Promise<void> {
+  return deleteDocuments(db.collection(COLLECTIONS.rateLimits).where('subject', '==', uid));
 }

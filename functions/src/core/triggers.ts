@@ -1,3 +1,4 @@
+import type { CloudFunction } from 'firebase-functions/core';
 import {
   type Change,
   type DocumentOptions,
@@ -8,7 +9,6 @@ import {
 } from 'firebase-functions/firestore';
 import * as logger from 'firebase-functions/logger';
 import { ZodError } from 'zod';
-import type { FunctionGroup } from './functionGroup';
 
 // A trigger is retried until its handler resolves, and events arrive in any order. So a handler
 // must be idempotent and derive its writes from current state.
@@ -16,7 +16,7 @@ import type { FunctionGroup } from './functionGroup';
 /** The maximum for a trigger. The default of 60 is too short for a rink with many followers. */
 const TIMEOUT_SECONDS = 540;
 
-type Trigger = FunctionGroup[string];
+type Trigger = CloudFunction<never>;
 
 export type DocumentChange = Change<DocumentSnapshot>;
 

@@ -1,9 +1,10 @@
-import { type User, userSchema } from '@fresh-sheet/domain/accounts/user';
+import type { User } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { type Listing, listingSchema } from '@fresh-sheet/domain/free-agency/listing';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { readUser } from '../core/documentReaders';
 import { readDocument } from '../core/documents';
-import { isBlockedBetween } from '../notifications/blocks';
+import { isBlockedBetween } from '../moderation/blocks';
 
 export function readListing(db: Firestore, uid: string): Promise<Listing | null> {
   return readDocument(db.collection(COLLECTIONS.freeAgents).doc(uid), listingSchema);
@@ -17,7 +18,7 @@ export async function readReachableUser(
   transaction?: Transaction,
 ): Promise<User | null> {
   const [user, isBlocked] = await Promise.all([
-    readDocument(db.collection(COLLECTIONS.users).doc(targetUid), userSchema, transaction),
+    readUser(db, targetUid, transaction),
     isBlockedBetween(db, callerUid, targetUid, transaction),
   ]);
   return user?.status === 'active' && !isBlocked ? user : null;

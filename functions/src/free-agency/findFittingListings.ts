@@ -12,7 +12,7 @@ import type { Position } from '@fresh-sheet/domain/free-agency/position';
 import { MAX_RADIUS_KM } from '@fresh-sheet/domain/free-agency/radius';
 import type { Bounds } from '@fresh-sheet/domain/geo/bounds';
 import { FieldPath, type Firestore, type Query, Timestamp } from 'firebase-admin/firestore';
-import { parseValidDocuments } from '../core/parseValidDocuments';
+import { parseValidDocuments } from '../core/documents';
 
 const SPARSE_AREA_MAX_COUNT = 1_000;
 const BATCH_SIZE = 200;

@@ -10,8 +10,7 @@ import {
 import { APP_PATHS } from '@fresh-sheet/domain/links/appPaths';
 import { formatCount } from '@fresh-sheet/domain/text/countFormat';
 import { type Firestore, type Query, Timestamp } from 'firebase-admin/firestore';
-import { iteratePages } from '../core/documents';
-import { parseValidDocuments } from '../core/parseValidDocuments';
+import { processDocuments } from '../core/processDocuments';
 import type { ServerContext } from '../core/serverContext';
 import { sendNotifications } from '../notifications/sendNotifications';
 
@@ -51,10 +50,8 @@ async function sendReminder(context: ServerContext, listing: Listing, now: numbe
 
 export async function sendListingReminders(context: ServerContext, now: number): Promise<void> {
   const query = buildActiveListingsQuery(context.db, now - LISTING_REMINDER_AGE_MS);
-  for await (const page of iteratePages(query, PAGE_SIZE)) {
-    const expiringListings = parseValidDocuments(page, listingSchema).filter(
-      (listing) => getListingState(listing, now) === 'expiring',
-    );
-    await Promise.all(expiringListings.map((listing) => sendReminder(context, listing, now)));
-  }
+  await processDocuments(query, async (document) => {
+    const listing = listingSchema.parse(document.data());
+    if (getListingState(listing, now) === 'expiring') await sendReminder(context, listing, now);
+  });
 }

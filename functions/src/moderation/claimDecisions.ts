@@ -11,13 +11,13 @@ import type {
 } from '@fresh-sheet/domain/moderation/moderatorContracts';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { getManagerUid, requireActiveRink } from '../core/authorization';
+import { readUser } from '../core/documentReaders';
 import { readDocuments } from '../core/documents';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
 import { runAuditedAction } from './auditedAction';
 import { buildApproval, buildRejection } from './decisionUpdates';
 import { requireRink } from './requireRink';
-import { readUserStatus } from './userStatus';
 
 const TRANSFER_REASON = 'A moderator transferred this rink to a new manager.';
 
@@ -101,7 +101,8 @@ export function approveClaim(
     const claims = await readCurrentClaims(db, transaction, rinkId);
     requireVerifiedClaim(claims, userId);
     await requireExpectedManager(db, transaction, rinkId, expectedManagerId);
-    if ((await readUserStatus(db, transaction, userId)) !== 'active') {
+    const claimant = await readUser(db, userId, transaction);
+    if (claimant?.status !== 'active') {
       throw new RefusalError('claimant_not_active', `userId "${userId}" is not active`);
     }
 
@@ -141,7 +142,7 @@ export function removeManager(
 ): Promise<null> {
   const { db } = context;
   return runAuditedAction(context, moderator.id, async (transaction) => {
-    const rink = await requireRink(db, transaction, rinkId);
+    const rink = await requireRink(db, rinkId, transaction);
     await requireExpectedManager(db, transaction, rinkId, userId);
     const claims = await readCurrentClaims(db, transaction, rinkId);
 

@@ -6,6 +6,8 @@ import type { ContentTarget } from '@fresh-sheet/domain/moderation/contentTarget
 import { hiddenContentSchema } from '@fresh-sheet/domain/moderation/hiddenContent';
 import type { restoreContentContract } from '@fresh-sheet/domain/moderation/moderatorContracts';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { requireActiveRink } from '../core/authorization';
+import { readUser } from '../core/documentReaders';
 import { readDocument } from '../core/documents';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
@@ -13,7 +15,6 @@ import { runAuditedAction } from './auditedAction';
 import { CONTENT_STORES } from './content/contentStores';
 import { deleteFlags, readFlags } from './flagResolution';
 import { getHiddenRecordReference, writeHiddenRecord } from './hiddenRecords';
-import { readUserStatus } from './userStatus';
 
 /** Also closes its flags. Content that a suspension hid then stays hidden after reinstatement. */
 export function hideContent(
@@ -43,14 +44,16 @@ export function hideContent(
   });
 }
 
-/** A suspended user cannot answer anyone, so nothing of theirs may return to the board. */
+/** Nothing may return to the board from a suspended user, who cannot answer, or at a hidden rink. */
 async function requireRestorable(
   db: Firestore,
   transaction: Transaction,
-  { kind, authorId }: ContentSnapshot,
+  { kind, authorId, rink }: ContentSnapshot,
 ): Promise<void> {
+  if (kind === 'opening' && rink) await requireActiveRink(db, rink.id, transaction);
   if (!authorId || (kind !== 'listing' && kind !== 'opening')) return;
-  if ((await readUserStatus(db, transaction, authorId)) === 'suspended') {
+  const author = await readUser(db, authorId, transaction);
+  if (author?.status === 'suspended') {
     throw new RefusalError('author_suspended', `uid "${authorId}" has status "suspended"`);
   }
 }

@@ -15,7 +15,7 @@ export function correctRink(
 ): Promise<null> {
   const { db, clock } = context;
   return runAuditedAction(context, moderator.id, async (transaction) => {
-    const rink = await requireRink(db, transaction, rinkId);
+    const rink = await requireRink(db, rinkId, transaction);
     const { editedFields, updatedAt, ...changes } = await buildRinkUpdate(rink, edit, clock.now());
     const fieldNames = Object.keys(changes);
     if (fieldNames.length === 0) return [];

@@ -10,7 +10,7 @@ import type {
 } from '@fresh-sheet/domain/moderation/flagContracts';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { requireActiveRink } from '../core/authorization';
+import { requireActiveRink, requireActiveUser } from '../core/authorization';
 import { createKeyedHash } from '../core/keyedHash';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
@@ -33,6 +33,8 @@ async function storeFlag(
   const reference = context.db.collection(COLLECTIONS.contentFlags).doc(id);
   if ((await transaction.get(reference)).exists) return null;
 
+  // Read again, so that a concurrent account deletion leaves no flag behind.
+  await requireActiveUser(context.db, reporterId, transaction);
   const recordUse = await checkRateLimit(context, transaction, FLAG_RATE_LIMIT, reporterId);
   const flag: Flag = { id, targetKey, reporterId, ...fields, createdAt: context.clock.now() };
   transaction.create(reference, flag);

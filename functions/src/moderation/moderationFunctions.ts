@@ -20,10 +20,10 @@ import {
   restoreRinkContract,
   suspendUserContract,
 } from '@fresh-sheet/domain/moderation/moderatorContracts';
-import { onDocumentCreated } from 'firebase-functions/firestore';
 import { createModeratorCallable, createUserCallable } from '../core/callables';
 import type { FunctionGroup } from '../core/functionGroup';
 import type { ServerContext } from '../core/serverContext';
+import { createCreationTrigger } from '../core/triggers';
 import { applyAuditEntry } from './applyAuditEntry';
 import { approveClaim, rejectClaim, removeManager } from './claimDecisions';
 import { hideContent, restoreContent } from './contentVisibility';
@@ -55,9 +55,8 @@ export function createModerationFunctions(context: ServerContext): FunctionGroup
     findUsers: createModeratorCallable(context, findUsersContract, findUsers),
     suspendUser: createModeratorCallable(context, suspendUserContract, suspendUser),
     reinstateUser: createModeratorCallable(context, reinstateUserContract, reinstateUser),
-    applyAuditEntryOnCreate: onDocumentCreated(
-      { document: `${COLLECTIONS.auditLog}/{entryId}`, retry: true },
-      ({ params }) => applyAuditEntry(context, params.entryId),
+    applyAuditEntry: createCreationTrigger(COLLECTIONS.auditLog, ({ id }) =>
+      applyAuditEntry(context, id),
     ),
   };
 }

@@ -1,17 +1,15 @@
-import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { type Rink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { readDocument } from '../core/documents';
+import { readRink } from '../core/documentReaders';
 import { RefusalError } from '../core/refusalError';
 
 /** Unlike `requireActiveRink`, it also returns a pending or hidden rink. */
 export async function requireRink(
   db: Firestore,
-  transaction: Transaction,
   rinkId: string,
+  transaction: Transaction,
 ): Promise<Rink> {
-  const reference = db.collection(COLLECTIONS.rinks).doc(rinkId);
-  const rink = await readDocument(reference, rinkSchema, transaction);
+  const rink = await readRink(db, rinkId, transaction);
   if (rink) return rink;
   throw new RefusalError('rink_not_found', `rinkId "${rinkId}" not found in rinks`);
 }

@@ -33,7 +33,7 @@ export function approveRink(
 
   return runAuditedAction(context, moderator.id, async (transaction) => {
     const { userId } = await requirePendingRequest(requestReference, transaction);
-    const rink = await requireRink(db, transaction, rinkId);
+    const rink = await requireRink(db, rinkId, transaction);
     const now = clock.now();
 
     // A moderator may have corrected the name since the request was made.

@@ -1,18 +1,23 @@
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { CallableRequest } from '@fresh-sheet/domain/callableContract';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { buildOpeningSnapshot } from '@fresh-sheet/domain/moderation/buildSnapshots';
 import type {
   hideRinkContract,
   restoreRinkContract,
 } from '@fresh-sheet/domain/moderation/moderatorContracts';
+import type { Opening } from '@fresh-sheet/domain/openings/opening';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { Transaction } from 'firebase-admin/firestore';
 import { requireActiveRink } from '../core/authorization';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { getOpeningReference } from '../openings/openingStore';
+import { readUpcomingOpenings } from '../openings/readUpcomingOpenings';
 import { setPhotoHidden } from '../photos/photoStore';
 import { runAuditedAction } from './auditedAction';
 import { deleteFlags, readFlags } from './flagResolution';
+import { writeHiddenRecord } from './hiddenRecords';
 import { requireRink } from './requireRink';
 
 /** Triggers update the directory and the pin. The rules hide the reports, reviews and schedule. */
@@ -29,6 +34,13 @@ function writeRinkStatus(
   }
 }
 
+function hideOpening(context: ServerContext, transaction: Transaction, opening: Opening): void {
+  transaction.update(getOpeningReference(context.db, opening.id), { isHidden: true });
+  const content = buildOpeningSnapshot(opening);
+  writeHiddenRecord(context, transaction, { content, isFromSuspension: false });
+}
+
+/** Also hides the rink's upcoming openings. After `restoreRink`, a moderator can restore each. */
 export function hideRink(
   context: ServerContext,
   moderator: User,
@@ -38,8 +50,10 @@ export function hideRink(
   return runAuditedAction(context, moderator.id, async (transaction) => {
     const rink = await requireActiveRink(db, rinkId, transaction);
     const flags = await readFlags(db, transaction, { kind: 'rink', id: rinkId });
+    const openings = await readUpcomingOpenings(context, rinkId, transaction);
 
     deleteFlags(db, transaction, flags);
+    for (const opening of openings) hideOpening(context, transaction, opening);
     writeRinkStatus(context, transaction, rink, 'hidden');
     return [{ action: 'rink_hidden', rink, reason }];
   });
@@ -51,7 +65,7 @@ export function restoreRink(
   { rinkId }: CallableRequest<typeof restoreRinkContract>,
 ): Promise<null> {
   return runAuditedAction(context, moderator.id, async (transaction) => {
-    const rink = await requireRink(context.db, transaction, rinkId);
+    const rink = await requireRink(context.db, rinkId, transaction);
     if (rink.status !== 'hidden') {
       throw new RefusalError('already_handled', `rinkId "${rinkId}" has status "${rink.status}"`);
     }

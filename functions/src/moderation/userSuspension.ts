@@ -7,6 +7,7 @@ import type {
   suspendUserContract,
 } from '@fresh-sheet/domain/moderation/moderatorContracts';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { readUser } from '../core/documentReaders';
 import { readDocuments } from '../core/documents';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
@@ -14,7 +15,6 @@ import { runAuditedAction } from './auditedAction';
 import type { VisibleContent } from './content/contentStore';
 import { CONTENT_STORES } from './content/contentStores';
 import { getHiddenRecordReference, writeHiddenRecord } from './hiddenRecords';
-import { readUserStatus } from './userStatus';
 
 async function requireUserStatus(
   db: Firestore,
@@ -22,7 +22,8 @@ async function requireUserStatus(
   uid: string,
   expectedStatus: User['status'],
 ): Promise<void> {
-  if ((await readUserStatus(db, transaction, uid)) === expectedStatus) return;
+  const user = await readUser(db, uid, transaction);
+  if (user?.status === expectedStatus) return;
   throw new RefusalError(
     'already_handled',
     `uid "${uid}" does not have status "${expectedStatus}"`,

@@ -2,8 +2,8 @@ import { userSchema } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { InboxEntry } from '@fresh-sheet/domain/notifications/notification';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { parseValidDocuments } from '../core/parseValidDocuments';
-import { readBlockedUids } from './blocks';
+import { parseValidDocuments } from '../core/documents';
+import { readBlockedUids } from '../moderation/blocks';
 
 const participantSchema = userSchema.pick({
   id: true,

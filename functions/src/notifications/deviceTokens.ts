@@ -13,8 +13,8 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { requireActiveUser } from '../core/authorization';
 import type { PublicCaller } from '../core/callables';
+import { parseValidDocuments } from '../core/documents';
 import { createKeyedHash } from '../core/keyedHash';
-import { parseValidDocuments } from '../core/parseValidDocuments';
 import type { ServerContext } from '../core/serverContext';
 
 const MAX_DEVICES_PER_USER = 10;

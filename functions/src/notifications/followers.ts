@@ -1,8 +1,7 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { type Favorite, favoriteSchema } from '@fresh-sheet/domain/favorites/favorite';
 import type { Firestore } from 'firebase-admin/firestore';
-import { iteratePages } from '../core/documents';
-import { parseValidDocuments } from '../core/parseValidDocuments';
+import { iteratePages, parseValidDocuments } from '../core/documents';
 import { NOTIFICATION_PAGE_SIZE } from './sendNotifications';
 
 /** Yields the favorites of `rinkId` that are not muted, a page at a time. */

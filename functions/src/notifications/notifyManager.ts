@@ -7,8 +7,8 @@ import {
 import { reviewSchema } from '@fresh-sheet/domain/reviews/review';
 import { getManagerUid } from '../core/authorization';
 import type { ServerContext } from '../core/serverContext';
+import { isBlockedBetween } from '../moderation/blocks';
 import { readActiveRink } from '../rinks/activeRinks';
-import { isBlockedBetween } from './blocks';
 import { sendNotifications } from './sendNotifications';
 
 export async function notifyReview(context: ServerContext, reviewId: string): Promise<void> {

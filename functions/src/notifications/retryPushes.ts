@@ -1,7 +1,6 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { MINUTE_MS, SECOND_MS } from '@fresh-sheet/domain/time/durations';
-import { iteratePages } from '../core/documents';
-import { parseValidDocuments } from '../core/parseValidDocuments';
+import { iteratePages, parseValidDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 import { filterAllowedNotifications } from './allowedNotifications';
 import { storedEntrySchema } from './inboxEntries';

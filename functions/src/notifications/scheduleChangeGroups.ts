@@ -6,7 +6,7 @@ import {
 import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { parseValidDocuments } from '../core/parseValidDocuments';
+import { parseValidDocuments } from '../core/documents';
 
 const GROUP_WINDOW_MS = 10 * MINUTE_MS;
 

@@ -11,7 +11,7 @@ import {
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { Occurrence } from '@fresh-sheet/domain/schedules/expandSessions';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { parseValidDocuments } from '../core/parseValidDocuments';
+import { parseValidDocuments } from '../core/documents';
 import { processDocuments } from '../core/processDocuments';
 import type { ServerContext } from '../core/serverContext';
 import { readActiveRink } from '../rinks/activeRinks';

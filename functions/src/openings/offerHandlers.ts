@@ -17,7 +17,7 @@ import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
 import { readListing, readReachableUser } from '../free-agency/contactAccess';
-import { isBlockedBetween } from '../notifications/blocks';
+import { isBlockedBetween } from '../moderation/blocks';
 import { writeGameContactMethods } from './openingContacts';
 import { requireOpeningState, requirePoster, writeTransition } from './openingStore';
 

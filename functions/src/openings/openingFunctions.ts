@@ -6,28 +6,14 @@ import {
   submitOfferContract,
   withdrawOfferContract,
 } from '@fresh-sheet/domain/openings/openingContracts';
-import { onDocumentWritten } from 'firebase-functions/firestore';
 import { createUserCallable } from '../core/callables';
 import type { FunctionGroup } from '../core/functionGroup';
 import type { ServerContext } from '../core/serverContext';
+import { createWriteTrigger } from '../core/triggers';
 import { answerOffer, submitOffer, withdrawOffer } from './offerHandlers';
-import { type DocumentWrite, handleOfferWrite, handleOpeningWrite } from './openingTriggers';
+import { notifyOfferChange, syncOpeningDependents } from './openingTriggers';
 import { saveOpening } from './saveOpening';
 import { setOpeningStatus } from './setOpeningStatus';
-
-function createWriteTrigger(
-  context: ServerContext,
-  collectionId: string,
-  handler: (context: ServerContext, write: DocumentWrite) => Promise<void>,
-): FunctionGroup[string] {
-  return onDocumentWritten({ document: `${collectionId}/{id}`, retry: true }, ({ id, data }) =>
-    handler(context, {
-      eventId: id,
-      beforeData: data?.before.data(),
-      afterData: data?.after.data(),
-    }),
-  );
-}
 
 export function createOpeningFunctions(context: ServerContext): FunctionGroup {
   return {
@@ -36,7 +22,11 @@ export function createOpeningFunctions(context: ServerContext): FunctionGroup {
     submitOffer: createUserCallable(context, submitOfferContract, submitOffer),
     answerOffer: createUserCallable(context, answerOfferContract, answerOffer),
     withdrawOffer: createUserCallable(context, withdrawOfferContract, withdrawOffer),
-    handleOpeningWrite: createWriteTrigger(context, COLLECTIONS.benchOpenings, handleOpeningWrite),
-    handleOfferWrite: createWriteTrigger(context, COLLECTIONS.openingOffers, handleOfferWrite),
+    syncOpeningDependents: createWriteTrigger(COLLECTIONS.benchOpenings, (change) =>
+      syncOpeningDependents(context, change),
+    ),
+    notifyOfferChange: createWriteTrigger(COLLECTIONS.openingOffers, (change, eventId) =>
+      notifyOfferChange(context, change, eventId),
+    ),
   };
 }

@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { getOpeningStatus } from '@fresh-sheet/domain/openings/opening';
 import { buildOpeningState } from '@fresh-sheet/domain/openings/openingState';
-import { iteratePages } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { ScheduledJob } from '../core/scheduledJob';
 import type { ServerContext } from '../core/serverContext';
 import { updateOpeningState } from './openingStore';
@@ -13,15 +13,11 @@ export async function expireOpenings({ db }: ServerContext, now: number): Promis
     .where('startsAt', '<=', now)
     .orderBy('startsAt');
 
-  function expireOpening(openingId: string): Promise<void> {
-    return updateOpeningState(db, openingId, ({ opening, offers }) =>
+  await processDocuments(startedOpenings, ({ id }) =>
+    updateOpeningState(db, id, ({ opening, offers }) =>
       buildOpeningState({ ...opening, status: getOpeningStatus(opening, now) }, offers),
-    );
-  }
-
-  for await (const page of iteratePages(startedOpenings)) {
-    await Promise.all(page.map(({ id }) => expireOpening(id)));
-  }
+    ),
+  );
 }
 
 export const OPENING_JOBS: ScheduledJob[] = [

@@ -2,24 +2,18 @@ import { offerSchema } from '@fresh-sheet/domain/openings/offer';
 import { openingSchema } from '@fresh-sheet/domain/openings/opening';
 import { buildOpeningState } from '@fresh-sheet/domain/openings/openingState';
 import type { ServerContext } from '../core/serverContext';
+import type { DocumentChange } from '../core/triggers';
 import { deliverNotifications } from '../notifications/sendNotifications';
 import { notifyFittingPlayers } from './notifyFittingPlayers';
 import { buildOfferNotification } from './offerNotifications';
 import { getOfferReference, updateOpeningState } from './openingStore';
 
-export interface DocumentWrite {
-  /** The same in every retry of the trigger. */
-  eventId: string;
-  beforeData: unknown;
-  afterData: unknown;
-}
-
-export async function handleOpeningWrite(
+export async function syncOpeningDependents(
   context: ServerContext,
-  write: DocumentWrite,
+  change: DocumentChange,
 ): Promise<void> {
-  const before = openingSchema.safeParse(write.beforeData).data;
-  const after = openingSchema.safeParse(write.afterData).data;
+  const before = openingSchema.safeParse(change.before.data()).data;
+  const after = openingSchema.safeParse(change.after.data()).data;
   if (!after) return;
 
   if (after.notifiedCount === null) await notifyFittingPlayers(context, after.id);
@@ -31,12 +25,13 @@ export async function handleOpeningWrite(
   }
 }
 
-export async function handleOfferWrite(
+export async function notifyOfferChange(
   context: ServerContext,
-  write: DocumentWrite,
+  change: DocumentChange,
+  eventId: string,
 ): Promise<void> {
-  const before = offerSchema.safeParse(write.beforeData).data ?? null;
-  const after = offerSchema.safeParse(write.afterData).data;
+  const before = offerSchema.safeParse(change.before.data()).data ?? null;
+  const after = offerSchema.safeParse(change.after.data()).data;
   if (!after || after.game.startsAt <= context.clock.now()) return;
   const notification = buildOfferNotification(before, after);
   if (!notification) return;
@@ -44,5 +39,5 @@ export async function handleOfferWrite(
   // Events can arrive out of order, and "You're confirmed" must not follow a removal.
   const currentOffer = await getOfferReference(context.db, after.id).get();
   if (currentOffer.get('status') !== after.status) return;
-  await deliverNotifications(context, [{ ...notification, key: write.eventId }]);
+  await deliverNotifications(context, [{ ...notification, key: eventId }]);
 }

@@ -27,27 +27,30 @@ const POST_LIMIT: RateLimit = {
 /** An edit can notify other players, so unlimited edits would defeat `POST_LIMIT`. */
 const EDIT_LIMIT: RateLimit = { name: 'openingEdits', maxCount: 20, windowMs: DAY_MS };
 
+type SaveOpeningRequest = CallableRequest<typeof saveOpeningContract>;
+
+function checkStartTime(request: SaveOpeningRequest, timeZone: string, now: number): void {
+  const errorCode = getStartTimeErrorCode(request, timeZone, now);
+  if (!errorCode) return;
+  const message = `date "${request.date}" with startMinute ${request.startMinute} is out of range`;
+  throw new RefusalError(errorCode, message);
+}
+
 export async function saveOpening(
   context: ServerContext,
   user: User,
-  request: CallableRequest<typeof saveOpeningContract>,
+  request: SaveOpeningRequest,
 ): Promise<null> {
   const { db, clock } = context;
-  const { openingId, date, startMinute, contactMethods } = request;
+  const { openingId, contactMethods } = request;
   const now = clock.now();
-  const rink = await requireActiveRink(db, request.rinkId);
-  const errorCode = getStartTimeErrorCode(request, rink.timeZone, now);
-  if (errorCode) {
-    throw new RefusalError(
-      errorCode,
-      `date "${date}" with startMinute ${startMinute} is out of range`,
-    );
-  }
-  const draft = buildOpening(user, rink, request, now);
 
   await db.runTransaction(async (transaction) => {
     // Read again, so that a concurrent account deletion leaves no opening behind.
-    await requireActiveUser(db, user.id, transaction);
+    const poster = await requireActiveUser(db, user.id, transaction);
+    const rink = await requireActiveRink(db, request.rinkId, transaction);
+    checkStartTime(request, rink.timeZone, now);
+    const draft = buildOpening(poster, rink, request, now);
     const state = await readOpeningState(db, transaction, openingId);
     const limit = state ? EDIT_LIMIT : POST_LIMIT;
     const recordUse = await checkRateLimit(context, transaction, limit, user.id);

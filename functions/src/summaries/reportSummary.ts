@@ -8,7 +8,7 @@ import { type Rink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
 import { addLocalDays, type LocalDate } from '@fresh-sheet/domain/time/localDate';
 import { getInstant } from '@fresh-sheet/domain/time/zonedTime';
 import { AggregateField, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { parseValidDocuments } from '../core/parseValidDocuments';
+import { parseValidDocuments } from '../core/documents';
 import { writeCellEntry } from './conditionCells';
 import { queryVisibleContent } from './visibleContent';
 

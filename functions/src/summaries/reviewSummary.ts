@@ -2,7 +2,7 @@ import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { reviewSchema, STAR_VALUES } from '@fresh-sheet/domain/reviews/review';
 import { type StarCounts, starCountsSchema } from '@fresh-sheet/domain/reviews/starCounts';
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
-import { parseValidDocuments } from '../core/parseValidDocuments';
+import { parseValidDocuments } from '../core/documents';
 import { queryVisibleContent } from './visibleContent';
 
 const NEWEST_REVIEW_COUNT = 3;

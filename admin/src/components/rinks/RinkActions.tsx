@@ -48,7 +48,7 @@ export function RinkActions({ rink }: { rink: Rink }): ReactElement {
           label="Hide rink"
           icon={IoEyeOffOutline}
           title={`Hide ${name}?`}
-          message="It leaves the app with its schedule, reports and reviews until you restore it. Only moderators see the reason."
+          message="It leaves the app with its schedule, reports and reviews until you restore it. Its upcoming bench openings are hidden too. Only moderators see the reason."
           successMessage={`${name} is hidden.`}
           onRun={(reason) => callFunction(hideRinkContract, { rinkId, reason })}
         />
