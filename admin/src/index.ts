@@ -1,3 +1,4 @@
+import './configureZod';
 import { adminConfigSchema } from '@fresh-sheet/domain/moderation/adminConfig';
 import { renderAdminView } from './renderAdminView';
 import { createServices } from './services';
