@@ -1,0 +1,76 @@
+import { randomInt } from 'node:crypto';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
+import { signUp } from '@fresh-sheet/functions/accounts/signUp';
+import { createSignUpTicket } from '@fresh-sheet/functions/accounts/signUpTicket';
+import { requireActiveUser } from '@fresh-sheet/functions/core/authorization';
+import { auth, db, readData } from '../support/adminClient';
+import { TORONTO } from '../support/builders';
+import { createUniqueEmail } from '../support/emailCodes';
+import { createTestContext } from '../support/serverContext';
+import { createTestFavorite } from '../support/testFavorites';
+import { createTestBlock, readInbox } from '../support/testNotifications';
+import { waitUntil } from '../support/waitUntil';
+import { type Caller, InProcessServer } from './scenarios/callableScenario';
+import { findDocumentsContaining } from './scenarios/documentScan';
+import { REQUEST_FACTORIES } from './scenarios/requestFactories';
+
+const TEST_TIMEOUT_MS = 2 * MINUTE_MS;
+
+const context = createTestContext({ geocoder: { geocode: async () => TORONTO } });
+const server = new InProcessServer(context);
+
+async function signUpCaller(referralCode?: string): Promise<Caller> {
+  const email = createUniqueEmail();
+  await signUp(
+    context,
+    { uid: null, ipAddress: '192.0.2.8' },
+    {
+      signUpTicket: createSignUpTicket(context, email),
+      displayName: `Robin ${randomInt(1e9, 1e10)}`,
+      referralCode,
+      hasAcceptedTerms: true,
+    },
+  );
+  const { uid } = await auth.getUserByEmail(email);
+  return server.createCaller(await requireActiveUser(db, uid), email);
+}
+
+async function callEveryCallable(caller: Caller, peer: Caller): Promise<void> {
+  for (const [name, createRequest] of Object.entries(REQUEST_FACTORIES)) {
+    if (name === 'deleteAccount') continue;
+    await server.call(caller, name, await createRequest({ server, caller, peer }));
+  }
+}
+
+it(
+  'leaves no uid, name or e-mail address of an account that used every feature',
+  async () => {
+    const peer = await signUpCaller();
+    const caller = await signUpCaller(peer.user.referralCode);
+    const { id: uid, displayName, referralCode } = caller.user;
+    const referee = await signUpCaller(referralCode);
+    await createTestBlock(uid, referee.user.id);
+    await createTestBlock(referee.user.id, uid);
+    await createTestFavorite(uid, peer.rink.id);
+    await createTestFavorite(peer.user.id, caller.rink.id);
+    await callEveryCallable(caller, peer);
+    await waitUntil(async () => {
+      expect(await readData(COLLECTIONS.rinkSummaries, peer.rink.id)).toMatchObject({
+        latestReport: { userId: uid },
+      });
+      expect(await readInbox(peer.user.id)).toContainEqual(
+        expect.objectContaining({ kind: 'schedule_change', actorId: uid }),
+      );
+    });
+    // The triggers of these calls are still running during the deletion.
+    await callEveryCallable(peer, caller);
+
+    await server.call(caller, 'deleteAccount', { shouldDeleteContributions: false });
+
+    await waitUntil(async () => {
+      expect(await findDocumentsContaining(db, [uid, displayName, caller.email])).toEqual([]);
+    });
+  },
+  TEST_TIMEOUT_MS,
+);

@@ -1,0 +1,81 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import type { ContentTarget } from '@fresh-sheet/domain/moderation/contentTarget';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { buildRink } from '../../support/builders';
+import { createPendingRink, createVerifiedClaim } from '../../support/testModeration';
+import type { CallableScenario, RequestFactories } from './callableScenario';
+import { RINK_EDIT, storePeerReview } from './managerRequests';
+
+const REASON = 'It breaks the terms.';
+
+async function storeContent(scenario: CallableScenario): Promise<ContentTarget> {
+  const { reviewId } = await storePeerReview(scenario);
+  return { kind: 'review', id: reviewId };
+}
+
+async function storeRink({ server }: CallableScenario, status: Rink['status']): Promise<object> {
+  const rink = await server.storeDocument(COLLECTIONS.rinks, buildRink({ status }));
+  return { rinkId: rink.id };
+}
+
+async function storePeerClaim({ server, peer }: CallableScenario): Promise<object> {
+  const rink = await server.storeDocument(COLLECTIONS.rinks, buildRink());
+  await createVerifiedClaim(rink, peer.user, server.context.db);
+  return { rinkId: rink.id, userId: peer.user.id };
+}
+
+async function storePendingRink({ server, peer }: CallableScenario): Promise<object> {
+  const rink = await createPendingRink(peer.user, {}, server.context.db);
+  return { rinkId: rink.id };
+}
+
+export const MODERATION_REQUESTS: RequestFactories = {
+  flagContent: async (scenario) => ({ target: await storeContent(scenario), reason: 'spam' }),
+  flagRink: ({ peer }) => ({
+    rinkId: peer.rink.id,
+    reason: 'wrong_details',
+    details: 'It is outdoor.',
+  }),
+  closeFlags: async (scenario) => {
+    const target = await storeContent(scenario);
+    await scenario.server.call(scenario.caller, 'flagContent', { target, reason: 'spam' });
+    return target;
+  },
+  hideContent: storeContent,
+  restoreContent: async (scenario) => {
+    const target = await storeContent(scenario);
+    await scenario.server.call(scenario.caller, 'hideContent', target);
+    return target;
+  },
+  getHiddenPhoto: () => ({ photoUrl: 'photo/cover' }),
+  approveClaim: async (scenario) => ({
+    ...(await storePeerClaim(scenario)),
+    expectedManagerId: null,
+  }),
+  rejectClaim: async (scenario) => ({ ...(await storePeerClaim(scenario)), reason: REASON }),
+  removeManager: async (scenario) => {
+    const claim = await storePeerClaim(scenario);
+    await scenario.server.call(scenario.caller, 'approveClaim', {
+      ...claim,
+      expectedManagerId: null,
+    });
+    return { ...claim, reason: REASON };
+  },
+  approveRink: storePendingRink,
+  rejectRink: async (scenario) => ({ ...(await storePendingRink(scenario)), reason: REASON }),
+  correctRink: ({ peer }) => ({ rinkId: peer.rink.id, edit: RINK_EDIT }),
+  hideRink: async (scenario) => ({ ...(await storeRink(scenario, 'active')), reason: REASON }),
+  restoreRink: (scenario) => storeRink(scenario, 'hidden'),
+  findUsers: ({ peer }) => ({ text: peer.user.displayName }),
+  suspendUser: ({ peer }) => ({
+    userId: peer.user.id,
+    reason: `${peer.user.displayName} posts spam.`,
+  }),
+  reinstateUser: async ({ server, peer }) => {
+    await server.context.db
+      .collection(COLLECTIONS.users)
+      .doc(peer.user.id)
+      .update({ status: 'suspended' });
+    return { userId: peer.user.id };
+  },
+};
