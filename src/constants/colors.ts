@@ -24,6 +24,9 @@ export const FLOATING_SHADOW = '0 1px 4px #00000038';
 /** The gradient of a highlighted card, from its top left to its bottom right. */
 export const HIGHLIGHT_GRADIENT = ['#17466B', '#0E2438'] as const;
 
+/** A secondary control on a `HighlightCard`. It is translucent, so that it follows the gradient. */
+export const HIGHLIGHT_CONTROL_COLOR = '#FFFFFF24';
+
 export const CONDITION_COLORS: Record<ConditionLevel | 'none', string> = {
   good: '#35D07F',
   fair: '#FFC23D',

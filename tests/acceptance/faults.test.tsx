@@ -5,8 +5,8 @@ import { HOUR_MS, MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { writeStoredValue } from '@/lib/offline/versionedStorage';
-import { writeData } from '../support/adminClient';
-import { buildReport } from '../support/builders';
+import { db, writeData } from '../support/adminClient';
+import { buildReport, buildRink } from '../support/builders';
 import { fillField, pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createTestListing } from '../support/testListings';
@@ -89,6 +89,11 @@ describe('the stored cache', () => {
 });
 
 describe('a malformed document', () => {
+  const malformedRink = { ...buildRink(), amenities: 7 };
+
+  // Other test files rebuild the directory from every rink.
+  afterAll(() => db.collection(COLLECTIONS.rinks).doc(malformedRink.id).delete());
+
   it('leaves the rest of its list on screen', async () => {
     const rink = await createReportedRink();
     const report = buildReport({ rinkId: rink.id, note: 'Malformed' });
@@ -101,10 +106,9 @@ describe('a malformed document', () => {
   });
 
   it('gives its own screen an error state', async () => {
-    const rink = buildRink();
-    await writeData(COLLECTIONS.rinks, rink.id, { ...rink, amenities: 7 });
+    await writeData(COLLECTIONS.rinks, malformedRink.id, malformedRink);
 
-    await renderApp({ path: buildAppPath('rink', rink.id) });
+    await renderApp({ path: buildAppPath('rink', malformedRink.id) });
 
     expect(await screen.findByRole('heading', { name: "That didn't load" })).toBeOnTheScreen();
   });

@@ -212,7 +212,7 @@ describe('My listing', () => {
     await pressButton('Remove listing');
 
     await screen.findByText('Listing removed');
-    expect(screen.getByRole('button', { name: 'List me' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'List me' })).toBeOnTheScreen();
     expect(await readData(COLLECTIONS.freeAgentContacts, user.id)).toBeUndefined();
   });
 

@@ -144,6 +144,19 @@ describe('the stored cache', () => {
     expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
   });
 
+  it("drops the user's pending rink at sign-out", async () => {
+    const user = await createTestUser();
+    const { app, rink } = await renderLoadedRink({ user });
+    const pendingRink = { ...rink, name: 'Backyard Rink', status: 'pending', createdBy: user.id };
+    await writeData(COLLECTIONS.rinks, rink.id, pendingRink);
+    await screen.findByText('Backyard Rink');
+    await app.setNetwork('offline');
+
+    await app.firebase.auth.signOut();
+
+    await waitFor(async () => expect(await readStorageText()).not.toContain('Backyard Rink'));
+  });
+
   it('keeps only public data after sign-out', async () => {
     const { app, user } = await renderSignedIn();
 

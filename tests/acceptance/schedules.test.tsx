@@ -3,7 +3,8 @@ import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { Session } from '@fresh-sheet/domain/schedules/session';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { db } from '../support/adminClient';
 import { fillField, pressButton, pressByRole } from '../support/interactions';
 import { type RenderAppOptions, renderApp, type TestApp } from '../support/renderApp';
@@ -95,6 +96,20 @@ describe('Events', () => {
       ),
     ).toBeVisible();
     expect(screen.queryByText('Adult shinny')).toBeNull();
+  });
+
+  it("shows a rink's first schedule after a pull to refresh", async () => {
+    const town = await reserveLocation();
+    await createScheduledRink(town, [ADULT_SHINNY]);
+    await rebuildDirectoryShards(db, Date.now());
+    await openEvents({ location: town });
+    await screen.findByText('Adult shinny');
+    await createScheduledRink(town, [{ ...ADULT_SHINNY, title: 'Opening night' }]);
+    await rebuildDirectoryShards(db, Date.now());
+
+    await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('Opening night')).toBeVisible();
   });
 
   it('hides adult sessions from a child', async () => {

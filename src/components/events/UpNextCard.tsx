@@ -5,13 +5,11 @@ import { formatCountdown, formatTimeRange } from '@fresh-sheet/domain/schedules/
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AttendButtons } from '@/components/schedules/AttendButtons';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConditionMarker } from '@/components/ui/ConditionMarker';
 import { HighlightCard } from '@/components/ui/HighlightCard';
 import { Touchable } from '@/components/ui/Touchable';
-import { HIGHLIGHT_CONTROL_COLOR } from '@/constants/highlightColors';
 import { SPACING } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
 import { useSessionActions } from '@/hooks/schedules/useSessionActions';
@@ -49,18 +47,11 @@ export function UpNextCard({ event, distanceText, condition, onPress }: EventPro
           <AppText color="foregroundMuted">{details}</AppText>
         </View>
       </Touchable>
-      <ButtonRow>
-        <Button size="medium" icon="navigate" label="Directions" onPress={openDirections} />
-        <Button
-          size="medium"
-          variant="secondary"
-          icon="calendar-outline"
-          label="Calendar"
-          aria-label="Add to calendar"
-          onPress={addToCalendar}
-          style={{ backgroundColor: HIGHLIGHT_CONTROL_COLOR }}
-        />
-      </ButtonRow>
+      <AttendButtons
+        isProminent
+        onOpenDirections={openDirections}
+        onAddToCalendar={addToCalendar}
+      />
     </HighlightCard>
   );
 }

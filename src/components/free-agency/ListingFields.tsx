@@ -6,7 +6,7 @@ import { type Control, useController, useFormState } from 'react-hook-form';
 import { MultiSelectChips, SingleSelectChips } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
-import { AgeField } from './AgeField';
+import { AdultConfirmationField } from './AdultConfirmationField';
 import { AvailabilityField } from './AvailabilityField';
 import { ContactMethodsField } from './ContactMethodsField';
 import { ListingTownField } from './ListingTownField';
@@ -70,7 +70,7 @@ export function ListingFields({ control }: ListingFieldsProps): ReactElement {
         onChange={contactMethods.onChange}
         errors={errors.contactMethods}
       />
-      <AgeField
+      <AdultConfirmationField
         value={isAdult.value}
         onChange={isAdult.onChange}
         errorMessage={errors.isAdult?.message}

@@ -4,6 +4,7 @@ import { formatRadius } from '@fresh-sheet/domain/free-agency/radius';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import { formatTownName } from '@fresh-sheet/domain/geo/town';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
+import { preventLineBreaks } from '@fresh-sheet/domain/text/preventLineBreaks';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -13,8 +14,6 @@ import { SPACING } from '@/constants/spacing';
 import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
 import { AvailabilityGrid } from './AvailabilityGrid';
 import { ListingTags } from './ListingTags';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface ListingProfileProps {
   listing: Listing;
@@ -27,7 +26,7 @@ export function ListingProfile({ listing, origin }: ListingProfileProps): ReactE
   const locationText = joinDetails(
     formatTownName(listing.town),
     origin && formatListingDistance(listing, origin, unit),
-    `travels ${formatRadius(listing.radiusKm, unit)}`.replaceAll(' ', NO_BREAK_SPACE),
+    preventLineBreaks(`travels ${formatRadius(listing.radiusKm, unit)}`),
   );
 
   return (

@@ -16,7 +16,7 @@ export function FlagSheet(): ReactElement | null {
 
   return (
     <Sheet title={`Flag this ${sheet.target.kind}`} isOpen={sheet.isOpen} onClose={closeSheet}>
-      <FlagForm target={sheet.target} onSent={closeSheet} />
+      <FlagForm key={sheet.target.id} target={sheet.target} onSent={closeSheet} />
     </Sheet>
   );
 }

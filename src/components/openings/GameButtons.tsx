@@ -3,10 +3,7 @@ import { SKILL_LABELS } from '@fresh-sheet/domain/free-agency/skill';
 import { GAME_DURATION_MS, type Opening } from '@fresh-sheet/domain/openings/opening';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { HIGHLIGHT_CONTROL_COLOR } from '@/constants/highlightColors';
+import { AttendButtons } from '@/components/schedules/AttendButtons';
 import { useDirections } from '@/hooks/rinks/useDirections';
 import { useAddToCalendar } from '@/hooks/schedules/useAddToCalendar';
 
@@ -16,7 +13,6 @@ interface GameButtonsProps {
   isProminent: boolean;
 }
 
-/** Directions and Add to calendar, in the colors of a `HighlightCard`. */
 export function GameButtons({ opening, isProminent }: GameButtonsProps): ReactElement {
   const openDirections = useDirections();
   const addToCalendar = useAddToCalendar();
@@ -33,28 +29,10 @@ export function GameButtons({ opening, isProminent }: GameButtonsProps): ReactEl
   }
 
   return (
-    <ButtonRow>
-      <Button
-        size="medium"
-        variant={isProminent ? 'primary' : 'secondary'}
-        icon="navigate"
-        label="Directions"
-        onPress={() => openDirections(rink)}
-        style={!isProminent && styles.secondary}
-      />
-      <Button
-        size="medium"
-        variant="secondary"
-        icon="calendar-outline"
-        label="Calendar"
-        aria-label="Add to calendar"
-        onPress={addGameToCalendar}
-        style={styles.secondary}
-      />
-    </ButtonRow>
+    <AttendButtons
+      isProminent={isProminent}
+      onOpenDirections={() => openDirections(rink)}
+      onAddToCalendar={addGameToCalendar}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  secondary: { backgroundColor: HIGHLIGHT_CONTROL_COLOR },
-});

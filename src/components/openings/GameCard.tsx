@@ -1,6 +1,7 @@
 import type { Game } from '@fresh-sheet/domain/openings/opening';
 import { getRinkTimeLabel } from '@fresh-sheet/domain/schedules/rinkTime';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
+import { preventLineBreaks } from '@fresh-sheet/domain/text/preventLineBreaks';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +10,6 @@ import { Card } from '@/components/ui/Card';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { SPACING } from '@/constants/spacing';
 import { GameTimeTile } from './GameTimeTile';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface GameCardProps extends PropsWithChildren {
   openingId: string;
@@ -40,7 +39,7 @@ export function GameCard({
             {game.teamName}
           </AppText>
           <AppText variant="secondary" color="foregroundMuted">
-            {joinDetails(game.rinkName, distanceText?.replace(' ', NO_BREAK_SPACE))}
+            {joinDetails(game.rinkName, distanceText && preventLineBreaks(distanceText))}
           </AppText>
         </View>
       </View>

@@ -1,11 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { CardList } from '@/components/ui/CardList';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { QueryList } from '@/components/ui/QueryList';
 import { SPACING } from '@/constants/spacing';
 import type { GameHistory } from '@/hooks/openings/useGameHistory';
 
@@ -44,35 +41,24 @@ export function GameHistoryList<Item extends { id: string }>({
     );
   }
 
-  if (!query.data && query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-  if (!query.data) return <ListSkeleton leadingShape="control" />;
-  if (rows.length === 0) {
-    return (
-      <ScrollScreen onRefresh={query.refetch}>
-        <OfflineBanner subject={subject} query={query} />
-        {emptyState}
-      </ScrollScreen>
-    );
-  }
   return (
     <>
-      <CardList
+      <QueryList
+        subject={subject}
+        query={query}
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => typeof row}
         renderItem={({ item }) => renderRow(item)}
-        ListHeaderComponent={
-          <OfflineBanner subject={subject} query={query} style={styles.banner} />
-        }
+        emptyState={emptyState}
+        skeleton={<ListSkeleton leadingShape="control" />}
         onEndReached={loadNextPage}
-        onRefresh={query.refetch}
       />
-      {footer}
+      {rows.length > 0 && footer}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.sm },
-  banner: { marginBottom: SPACING.sm },
 });

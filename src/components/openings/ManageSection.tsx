@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import { useCallableAction } from '@/hooks/core/useCallableAction';
 import { useNow } from '@/hooks/core/useNow';
-import { useOpeningCommand } from '@/hooks/openings/useOpeningCommand';
 
 interface ManageSectionProps {
   opening: Opening;
@@ -24,7 +24,7 @@ export function ManageSection({
 }: ManageSectionProps): ReactElement | null {
   const navigation = useNavigation();
   const now = useNow();
-  const { sendRequest, pendingRequest } = useOpeningCommand(setOpeningStatusContract);
+  const { sendRequest, pendingRequest } = useCallableAction(setOpeningStatusContract);
   const { id: openingId, status, isHidden } = opening;
   const isMarkedFilled = status === 'filled' && countConfirmedOffers(offers) < opening.spots;
 

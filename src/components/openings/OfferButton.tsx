@@ -4,8 +4,8 @@ import { submitOfferContract } from '@fresh-sheet/domain/openings/openingContrac
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { useCallableAction } from '@/hooks/core/useCallableAction';
 import { useListing } from '@/hooks/free-agency/useListing';
-import { useOpeningCommand } from '@/hooks/openings/useOpeningCommand';
 
 interface OfferButtonProps {
   opening: Opening;
@@ -15,7 +15,7 @@ interface OfferButtonProps {
 export function OfferButton({ opening }: OfferButtonProps): ReactElement {
   const navigation = useNavigation();
   const { data: listing, isPending: isListingPending } = useListing();
-  const { sendRequest, pendingRequest } = useOpeningCommand(submitOfferContract);
+  const { sendRequest, pendingRequest } = useCallableAction(submitOfferContract);
 
   function startOffer(): void {
     const openingId = opening.id;

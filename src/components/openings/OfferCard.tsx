@@ -16,9 +16,9 @@ import { Card } from '@/components/ui/Card';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { SPACING } from '@/constants/spacing';
+import { useCallableAction } from '@/hooks/core/useCallableAction';
 import { useNow } from '@/hooks/core/useNow';
 import { useBlockMenuAction } from '@/hooks/moderation/useBlockMenuAction';
-import { useOpeningCommand } from '@/hooks/openings/useOpeningCommand';
 import { PersonSummary } from './PersonSummary';
 
 interface OfferCardProps {
@@ -29,7 +29,7 @@ interface OfferCardProps {
 export function OfferCard({ offer }: OfferCardProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const { sendRequest, pendingRequest } = useOpeningCommand(answerOfferContract);
+  const { sendRequest, pendingRequest } = useCallableAction(answerOfferContract);
   const { openingId, playerId, playerName, game } = offer;
   const blockAction = useBlockMenuAction({ userId: playerId, authorName: playerName });
   const outcome = getOfferOutcome(offer, now);

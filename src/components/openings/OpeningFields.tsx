@@ -5,7 +5,7 @@ import {
 } from '@fresh-sheet/domain/openings/openingContracts';
 import type { ReactElement } from 'react';
 import { type Control, useController, useFormState } from 'react-hook-form';
-import { AgeField } from '@/components/free-agency/AgeField';
+import { AdultConfirmationField } from '@/components/free-agency/AdultConfirmationField';
 import { ContactMethodsField } from '@/components/free-agency/ContactMethodsField';
 import { SkillField } from '@/components/free-agency/SkillField';
 import { SingleSelectChips } from '@/components/ui/ChipGroup';
@@ -78,7 +78,7 @@ export function OpeningFields({ control }: OpeningFieldsProps): ReactElement {
         errors={errors.contactMethods}
       />
       {!defaultValues?.isAdult && (
-        <AgeField
+        <AdultConfirmationField
           value={isAdult.value}
           onChange={isAdult.onChange}
           errorMessage={errors.isAdult?.message}

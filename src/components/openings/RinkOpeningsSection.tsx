@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { CardSkeleton } from '@/components/ui/ListSkeleton';
 import { Section } from '@/components/ui/Section';
-import { SectionError } from '@/components/ui/SectionError';
+import { SectionFallback } from '@/components/ui/SectionFallback';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useUid } from '@/hooks/auth/useUid';
 import { useListedOpenings } from '@/hooks/openings/useListedOpenings';
@@ -48,12 +48,12 @@ export function RinkOpeningsSection({ rink }: RinkOpeningsSectionProps): ReactEl
         />
       );
     }
-    if (error) return <SectionError subject="openings" error={error} onRetry={refetch} />;
-    return (
+    const skeleton = (
       <Skeleton>
         <CardSkeleton leadingShape="control" />
       </Skeleton>
     );
+    return <SectionFallback subject="openings" query={{ error, refetch }} skeleton={skeleton} />;
   }
 
   return (

@@ -1,8 +1,6 @@
 import type { OpeningFormValues } from '@fresh-sheet/domain/openings/openingContracts';
 import { MAX_LEAD_DAYS } from '@fresh-sheet/domain/openings/startTime';
 import { addLocalDays } from '@fresh-sheet/domain/time/localDate';
-import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
-import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +11,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { TimeField } from '@/components/ui/TimeField';
 import { SPACING } from '@/constants/spacing';
 import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
-import { useNow } from '@/hooks/core/useNow';
+import { useToday } from '@/hooks/core/useToday';
 
 interface RinkTimeFieldsProps {
   control: Control<OpeningFormValues>;
@@ -21,7 +19,6 @@ interface RinkTimeFieldsProps {
 
 /** The rink, and the date and time on that rink's clock. */
 export function RinkTimeFields({ control }: RinkTimeFieldsProps): ReactElement {
-  const now = useNow();
   const isNarrowScreen = useIsNarrowScreen();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const rink = useController({ control, name: 'rink' });
@@ -29,9 +26,7 @@ export function RinkTimeFields({ control }: RinkTimeFieldsProps): ReactElement {
   const date = useController({ control, name: 'date', rules: { deps: 'startMinute' } });
   const time = useController({ control, name: 'startMinute' });
   const selectedRink: OpeningFormValues['rink'] | undefined = rink.field.value;
-  const today = selectedRink
-    ? getZonedTime(now, selectedRink.timeZone).date
-    : format(now, 'yyyy-MM-dd');
+  const today = useToday(selectedRink?.timeZone);
   const cellStyle = !isNarrowScreen && styles.cell;
 
   return (

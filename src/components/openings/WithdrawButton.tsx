@@ -2,7 +2,7 @@ import type { Offer } from '@fresh-sheet/domain/openings/offer';
 import { withdrawOfferContract } from '@fresh-sheet/domain/openings/openingContracts';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { useOpeningCommand } from '@/hooks/openings/useOpeningCommand';
+import { useCallableAction } from '@/hooks/core/useCallableAction';
 
 interface WithdrawButtonProps {
   offer: Offer;
@@ -11,7 +11,7 @@ interface WithdrawButtonProps {
 export function WithdrawButton({
   offer: { openingId, status },
 }: WithdrawButtonProps): ReactElement {
-  const { sendRequest, pendingRequest } = useOpeningCommand(withdrawOfferContract);
+  const { sendRequest, pendingRequest } = useCallableAction(withdrawOfferContract);
   const isConfirmed = status === 'confirmed';
 
   function withdrawOffer(): void {

@@ -1,6 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { type RinkDetail, useRinkDetail } from '@/hooks/rinks/useRinkDetail';
 import { RinkNotListed } from './RinkNotListed';
 
@@ -11,11 +10,11 @@ interface ActiveRinkLoaderProps {
 
 /** Renders a screen's content for an active rink, or its loading, error or unlisted state. */
 export function ActiveRinkLoader({ rinkId, children }: ActiveRinkLoaderProps): ReactElement {
-  const { data: rink, error, refetch } = useRinkDetail(rinkId);
+  const query = useRinkDetail(rinkId);
+  const rink = query.data;
 
   // A link to another rink reuses the screen, so the key resets its state.
   if (rink?.status === 'active') return <Fragment key={rinkId}>{children(rink)}</Fragment>;
   if (rink !== undefined) return <RinkNotListed />;
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  return <ListSkeleton />;
+  return <QueryFallback query={query} />;
 }

@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useStore } from 'jotai';
 import { useEffect } from 'react';
 import { subscribeToUid } from '@/lib/api/authState';
+import { clearSessionState } from '@/lib/offline/clearSessionState';
 import { isOtherAccountKey } from '@/lib/offline/queryKeys';
 import { useServices } from '@/lib/providers/ServicesProvider';
 import { uidAtom } from '@/lib/stores/auth';
-import { resetSessionAtoms } from '@/lib/stores/resetSessionAtoms';
 import { useUid } from './useUid';
 
 /** Keeps `uidAtom` equal to Firebase's sign-in state and clears other accounts' private data. */
@@ -19,7 +19,7 @@ export function useAuthStateSync(): void {
     () =>
       subscribeToUid(firebase, (nextUid) => {
         const previousUid = store.get(uidAtom);
-        if (previousUid && previousUid !== nextUid) resetSessionAtoms(store);
+        if (previousUid && previousUid !== nextUid) clearSessionState(store, queryClient);
         store.set(uidAtom, nextUid);
       }),
     [firebase, store],

@@ -6,6 +6,7 @@ import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { type UseQueryResult, useQueries, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useIsScreenVisible } from '@/hooks/core/useIsScreenVisible';
+import { useDirectory } from '@/hooks/directory/useDirectory';
 import { createScheduleSource, SCHEDULES_QUERY_KEY } from '@/lib/api/schedules';
 import { useServices } from '@/lib/providers/ServicesProvider';
 
@@ -25,7 +26,7 @@ export interface EventSchedules extends QueryStatus {
   /** The number of rinks whose schedule has not been requested. */
   remainingRinkCount: number;
   loadMore(): void;
-  refetch(): Promise<void>;
+  refetch(): Promise<unknown>;
 }
 
 function combineQueries(
@@ -44,6 +45,7 @@ function combineQueries(
 export function useEventSchedules(rinks: DirectoryRink[]): EventSchedules {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
+  const { refetch: refetchDirectory } = useDirectory();
   const isScreenVisible = useIsScreenVisible();
   const [rinkLimit, setRinkLimit] = useState(EVENT_RINK_PAGE_SIZE);
   const scheduledRinks = useMemo(() => rinks.filter((rink) => rink.hasSchedule), [rinks]);
@@ -72,6 +74,11 @@ export function useEventSchedules(rinks: DirectoryRink[]): EventSchedules {
     schedules,
     remainingRinkCount: scheduledRinks.length - queries.length,
     loadMore: () => setRinkLimit(rinkLimit + EVENT_RINK_PAGE_SIZE),
-    refetch: () => queryClient.refetchQueries({ queryKey: SCHEDULES_QUERY_KEY, type: 'active' }),
+    // Only the directory tells that a rink has published its first schedule.
+    refetch: () =>
+      Promise.all([
+        refetchDirectory(),
+        queryClient.refetchQueries({ queryKey: SCHEDULES_QUERY_KEY, type: 'active' }),
+      ]),
   };
 }

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
 import type { LabelledAction } from '@/components/ui/labelledAction';
+import { useOpenTab } from '@/hooks/core/useOpenTab';
 import { boardSegmentAtom } from '@/lib/stores/freeAgency';
 
 /** Returns the action that opens the Bench openings segment of the Free Agency tab. */
 export function useBrowseOpenings(): LabelledAction {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const setSegment = useSetAtom(boardSegmentAtom);
 
   function openBoard(): void {
     setSegment('openings');
-    navigation.navigate('Tabs', { screen: 'FreeAgency' }, { pop: true });
+    openTab('FreeAgency');
   }
 
   return { label: 'Browse openings', onPress: openBoard };

@@ -1,11 +1,10 @@
 import { GAME_DURATION_MS, type Game } from '@fresh-sheet/domain/openings/opening';
-import { useCallback, useEffect } from 'react';
-import { useUid } from '@/hooks/auth/useUid';
+import { useEffect } from 'react';
+import { usePagedAccountQuery } from '@/hooks/auth/usePagedAccountQuery';
 import { useNow } from '@/hooks/core/useNow';
-import { type PagedQuery, usePagedLiveQuery } from '@/hooks/core/usePagedLiveQuery';
+import type { PagedQuery } from '@/hooks/core/usePagedLiveQuery';
 import type { FirebaseClient } from '@/lib/api/firebaseClient';
 import type { LiveSource } from '@/lib/api/liveSource';
-import { useServices } from '@/lib/providers/ServicesProvider';
 
 export interface GameHistory<Item> extends PagedQuery<Item> {
   /** Soonest first. A game in progress counts as upcoming. */
@@ -20,15 +19,8 @@ export function useGameHistory<Item>(
   getGame: (item: Item) => Game,
   isShown: (item: Item) => boolean = (): boolean => true,
 ): GameHistory<Item> {
-  const { firebase } = useServices();
-  const uid = useUid();
   const now = useNow();
-  const { query, loadNextPage } = usePagedLiveQuery(
-    useCallback(
-      (maxCount) => (uid ? createSource(firebase, uid, maxCount) : null),
-      [createSource, firebase, uid],
-    ),
-  );
+  const { query, loadNextPage } = usePagedAccountQuery(createSource);
 
   function isPast(item: Item): boolean {
     return getGame(item).startsAt + GAME_DURATION_MS <= now;

@@ -6,17 +6,15 @@ import {
 import { getStartTimeErrorCode } from '@fresh-sheet/domain/openings/startTime';
 import { getRefusalMessage } from '@fresh-sheet/domain/refusals/refusal';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { type Control, type DefaultValues, useForm } from 'react-hook-form';
 import { useCallable } from '@/hooks/core/useCallable';
-import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
-import { useToast } from '@/hooks/core/useToast';
+import { useCloseForm } from '@/hooks/core/useCloseForm';
+import { useNow } from '@/hooks/core/useNow';
 import { usePushExplanation } from '@/hooks/notifications/usePushExplanation';
-import { playSuccessHaptic } from '@/lib/device/haptics';
 import { getFormErrorMessage } from '@/lib/getFormErrorMessage';
-import { useServices } from '@/lib/providers/ServicesProvider';
 
 export interface OpeningFormOptions {
   defaultValues: DefaultValues<OpeningFormValues>;
@@ -35,35 +33,29 @@ export function useOpeningForm({
   defaultValues,
   editedOpeningId,
 }: OpeningFormOptions): OpeningFormState {
-  const navigation = useNavigation();
-  const { clock } = useServices();
-  const { showToast } = useToast();
+  const now = useNow();
   const explainPush = usePushExplanation();
   const [openingId] = useState(() => editedOpeningId ?? randomUUID());
   const { control, formState, handleSubmit, setError } = useForm<OpeningFormValues>({
     resolver: zodResolver(openingFormSchema),
     defaultValues,
   });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const closeForm = useCloseForm(formState.isDirty);
   const { mutate, error, isPending } = useCallable(saveOpeningContract);
 
-  function closeForm(): void {
-    playSuccessHaptic();
-    allowLeaving();
+  function showOpening(): void {
     if (editedOpeningId) {
-      showToast('Opening saved');
-      navigation.goBack();
+      closeForm('Opening saved');
     } else {
-      showToast('Opening posted');
-      navigation.dispatch(StackActions.replace('Opening', { openingId }));
+      closeForm('Opening posted', StackActions.replace('Opening', { openingId }));
       explainPush('opening');
     }
   }
 
   const submitForm = handleSubmit(({ rink, ...details }) => {
-    const errorCode = getStartTimeErrorCode(details, rink.timeZone, clock.now());
+    const errorCode = getStartTimeErrorCode(details, rink.timeZone, now);
     if (errorCode) setError('startMinute', { message: getRefusalMessage({ errorCode }) });
-    else mutate({ ...details, openingId, rinkId: rink.id }, { onSuccess: closeForm });
+    else mutate({ ...details, openingId, rinkId: rink.id }, { onSuccess: showOpening });
   });
 
   const errorMessage = getFormErrorMessage(formState.errors, error);

@@ -67,8 +67,8 @@ export function createOpeningSource(
 ): LiveSource<Opening | null> {
   return createDocumentSource(
     buildPrivateKey(uid, 'opening', openingId),
-    // A deep link can put a slash in `openingId`, on which `doc` throws.
-    doc(firestore, COLLECTIONS.benchOpenings, encodeURIComponent(openingId)),
+
+    doc(firestore, COLLECTIONS.benchOpenings, openingId),
     openingSchema,
   );
 }

@@ -9,12 +9,15 @@ import { buildOwnerQuery } from './ownerQuery';
 
 const MAX_RINK_REQUEST_COUNT = 100;
 
+/** The prefix of every rink's query key. */
+export const RINKS_QUERY_KEY = buildPublicKey('rink');
+
 export function createRinkSource(
   firebase: FirebaseClient,
   rinkId: string,
 ): LiveSource<Rink | null> {
   const reference = doc(firebase.firestore, COLLECTIONS.rinks, rinkId);
-  return createDocumentSource(buildPublicKey('rink', rinkId), reference, rinkSchema);
+  return createDocumentSource([...RINKS_QUERY_KEY, rinkId], reference, rinkSchema);
 }
 
 export function createRinkRequestsSource(

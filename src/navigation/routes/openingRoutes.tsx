@@ -3,12 +3,12 @@ import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RootStack } from '@/navigation/rootStack';
 import { FORM_SCREEN_OPTIONS } from '@/navigation/screenOptions';
-import { MyGamesScreen } from '@/screens/openings/MyGamesScreen';
-import { MyOpeningsScreen } from '@/screens/openings/MyOpeningsScreen';
-import { OfferFormScreen } from '@/screens/openings/OfferFormScreen';
-import { OpeningFormScreen } from '@/screens/openings/OpeningFormScreen';
-import { OpeningScreen } from '@/screens/openings/OpeningScreen';
-import { PrefilledOpeningFormScreen } from '@/screens/openings/PrefilledOpeningFormScreen';
+import { MyGamesScreen } from '@/screens/free-agency/MyGamesScreen';
+import { MyOpeningsScreen } from '@/screens/free-agency/MyOpeningsScreen';
+import { OfferFormScreen } from '@/screens/free-agency/OfferFormScreen';
+import { OpeningFormScreen } from '@/screens/free-agency/OpeningFormScreen';
+import { OpeningScreen } from '@/screens/free-agency/OpeningScreen';
+import { PrefilledOpeningFormScreen } from '@/screens/free-agency/PrefilledOpeningFormScreen';
 
 export type OpeningRouteParams = {
   Opening: { openingId: string };

@@ -2,18 +2,21 @@ import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { ReactElement } from 'react';
 import { FreeAgencyGate } from '@/components/free-agency/FreeAgencyGate';
 import { FreeAgentProfile } from '@/components/free-agency/FreeAgentProfile';
-import { ListingFallback } from '@/components/free-agency/ListingFallback';
+import { ListingSkeleton } from '@/components/free-agency/ListingSkeleton';
 import { OwnListing } from '@/components/free-agency/OwnListing';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useListing } from '@/hooks/free-agency/useListing';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
 export function FreeAgentScreen({ navigation, route }: RootScreenProps<'FreeAgent'>): ReactElement {
   const query = useListing(route.params.userId);
-  const { data: listing, error, refetch } = query;
+  const listing = query.data;
 
   function renderContent(user: User): ReactElement {
-    if (listing === undefined) return <ListingFallback error={error} onRetry={refetch} />;
+    if (listing === undefined) {
+      return <QueryFallback query={query} skeleton={<ListingSkeleton />} />;
+    }
     if (listing === null) {
       return (
         <EmptyState

@@ -1,9 +1,10 @@
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { ReactElement } from 'react';
 import { FreeAgencyGate } from '@/components/free-agency/FreeAgencyGate';
-import { ListingFallback } from '@/components/free-agency/ListingFallback';
 import { ListingForm } from '@/components/free-agency/ListingForm';
+import { ListingSkeleton } from '@/components/free-agency/ListingSkeleton';
 import { OwnListing } from '@/components/free-agency/OwnListing';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useListing } from '@/hooks/free-agency/useListing';
 import { useOwnContactMethods } from '@/hooks/free-agency/useOwnContactMethods';
 
@@ -21,7 +22,9 @@ export function ListingFormScreen(): ReactElement {
 
   function renderContent(user: User): ReactElement {
     if (listing === undefined || contactMethods === undefined) {
-      return <ListingFallback error={error} onRetry={refetchQueries} />;
+      return (
+        <QueryFallback query={{ error, refetch: refetchQueries }} skeleton={<ListingSkeleton />} />
+      );
     }
     if (listing?.status === 'hidden') return <OwnListing listing={listing} query={listingQuery} />;
     return <ListingForm user={user} listing={listing} contactMethods={contactMethods} />;

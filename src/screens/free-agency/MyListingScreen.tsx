@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { FreeAgencyGate } from '@/components/free-agency/FreeAgencyGate';
-import { ListingFallback } from '@/components/free-agency/ListingFallback';
+import { ListingSkeleton } from '@/components/free-agency/ListingSkeleton';
 import { OwnListing } from '@/components/free-agency/OwnListing';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useListing } from '@/hooks/free-agency/useListing';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
 export function MyListingScreen({ navigation }: RootScreenProps<'MyListing'>): ReactElement {
   const query = useListing();
-  const { data: listing, error, refetch } = query;
+  const listing = query.data;
 
   function renderContent(): ReactElement {
     if (listing) return <OwnListing listing={listing} query={query} />;
-    if (listing === undefined) return <ListingFallback error={error} onRetry={refetch} />;
+    if (listing === undefined) {
+      return <QueryFallback query={query} skeleton={<ListingSkeleton />} />;
+    }
     return (
       <EmptyState
         title="Want more ice time?"

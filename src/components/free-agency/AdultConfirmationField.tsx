@@ -3,13 +3,17 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
 import { RowGroup } from '@/components/ui/RowGroup';
 
-interface AgeFieldProps {
+interface AdultConfirmationFieldProps {
   value: boolean;
   onChange: (isAdult: boolean) => void;
   errorMessage?: string;
 }
 
-export function AgeField({ value, onChange, errorMessage }: AgeFieldProps): ReactElement {
+export function AdultConfirmationField({
+  value,
+  onChange,
+  errorMessage,
+}: AdultConfirmationFieldProps): ReactElement {
   return (
     <Field label="Age" errorMessage={errorMessage}>
       <RowGroup>

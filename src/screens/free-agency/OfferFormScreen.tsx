@@ -8,7 +8,7 @@ import { formatGameStart } from '@fresh-sheet/domain/openings/openingFormat';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { AgeField } from '@/components/free-agency/AgeField';
+import { AdultConfirmationField } from '@/components/free-agency/AdultConfirmationField';
 import { ContactMethodsField } from '@/components/free-agency/ContactMethodsField';
 import { SkillField } from '@/components/free-agency/SkillField';
 import { OpeningLoader } from '@/components/openings/OpeningLoader';
@@ -72,7 +72,7 @@ function OfferForm({ opening }: OfferFormProps): ReactElement {
         onChange={contactMethods.onChange}
         errors={errors.contactMethods}
       />
-      <AgeField
+      <AdultConfirmationField
         value={isAdult.value}
         onChange={isAdult.onChange}
         errorMessage={errors.isAdult?.message}

@@ -1,18 +1,17 @@
 import { NOTE_ONLY_CONTACT_METHODS } from '@fresh-sheet/domain/free-agency/contactMethods';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { FreeAgencyGate } from '@/components/free-agency/FreeAgencyGate';
 import { OpeningForm } from '@/components/openings/OpeningForm';
-import { useNow } from '@/hooks/core/useNow';
+import { useToday } from '@/hooks/core/useToday';
 import { useDirectoryRink } from '@/hooks/directory/useDirectoryRink';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
 export function OpeningFormScreen({ route }: RootScreenProps<'OpeningForm'>): ReactElement {
-  const now = useNow();
   const rink = useDirectoryRink(route.params?.rinkId ?? '');
+  const today = useToday(rink?.timeZone);
   const defaultValues = {
     rink: rink ? { id: rink.id, name: rink.name, timeZone: rink.timeZone } : undefined,
-    date: format(now, 'yyyy-MM-dd'),
+    date: today,
     startMinute: undefined,
     teamName: '',
     position: undefined,

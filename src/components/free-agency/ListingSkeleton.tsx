@@ -1,20 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { SIZES, SPACING } from '@/constants/spacing';
 
 const AVATAR_DIAMETER = 88;
 
-interface ListingFallbackProps {
-  error: Error | null;
-  onRetry: () => void;
-}
-
-/** Stands in for a listing that is loading or has failed to load. */
-export function ListingFallback({ error, onRetry }: ListingFallbackProps): ReactElement {
-  if (error) return <ErrorState error={error} onRetry={onRetry} />;
+export function ListingSkeleton(): ReactElement {
   return (
     <ScrollScreen>
       <Skeleton>

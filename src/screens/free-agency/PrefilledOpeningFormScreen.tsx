@@ -12,7 +12,7 @@ import { OpeningFallback } from '@/components/openings/OpeningFallback';
 import { OpeningForm } from '@/components/openings/OpeningForm';
 import { OpeningLoader } from '@/components/openings/OpeningLoader';
 import { useNow } from '@/hooks/core/useNow';
-import { useOpeningContact } from '@/hooks/openings/useOpeningContact';
+import { usePosterContactMethods } from '@/hooks/openings/usePosterContactMethods';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
 function buildFormValues(
@@ -43,7 +43,7 @@ interface PrefilledFormProps {
 
 function PrefilledForm({ opening, isEditing }: PrefilledFormProps): ReactElement {
   const now = useNow();
-  const contactQuery = useOpeningContact(opening);
+  const contactQuery = usePosterContactMethods(opening);
 
   if (contactQuery.data === undefined) return <OpeningFallback query={contactQuery} />;
   const values = buildFormValues(opening, contactQuery.data ?? NOTE_ONLY_CONTACT_METHODS);

@@ -5,7 +5,10 @@ import { createOpeningContactSource } from '@/lib/api/openings';
 import { useServices } from '@/lib/providers/ServicesProvider';
 
 /** Fetches the poster's own contact methods. Not cached, so that a form never saves stale ones. */
-export function useOpeningContact({ id, userId }: Opening): UseQueryResult<ContactMethods | null> {
+export function usePosterContactMethods({
+  id,
+  userId,
+}: Opening): UseQueryResult<ContactMethods | null> {
   const { firebase } = useServices();
   const { queryKey, fetch } = createOpeningContactSource(firebase, userId, id);
   return useQuery({ queryKey, queryFn: fetch, gcTime: 0 });
