@@ -44,7 +44,7 @@ export function EmailStep({
     >
       <StepHeader icon="snow-outline" title="Sign in or join">
         {actionDescription ? `Sign in and we'll ${actionDescription}. ` : null}
-        There's no password, just a 6-digit code that we e-mail to you.
+        There's no password, just a code by e-mail.
       </StepHeader>
       <FormTextField
         control={control}

@@ -55,7 +55,7 @@ export function FavoriteList({
         <EmptyState
           icon="heart-outline"
           title="No favorites yet"
-          message="Tap the heart on a rink to keep it here and hear about its ice and sessions."
+          message="Tap the heart on a rink to hear about its ice and sessions."
           action={{
             label: 'Find a rink',
             onPress: () => openTab('Map'),

@@ -56,7 +56,7 @@ function Analytics({ metrics, today }: AnalyticsProps): ReactElement {
         variant="neutral"
         icon="stats-chart-outline"
         title="No visits counted yet"
-        message="Views, favorites and direction taps show up here, day by day. A schedule and photos bring skaters in."
+        message="Views, favorites and directions will show up here, day by day."
       />
     );
   }

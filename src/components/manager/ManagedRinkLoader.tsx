@@ -23,7 +23,7 @@ function RoleRequiredState({ rinkId }: { rinkId: string }): ReactElement {
       <EmptyState
         icon="lock-closed-outline"
         title="You don't manage this rink"
-        message="If you did before, a moderator has removed your access or passed the rink to a new manager. You can claim it again."
+        message="Your access may have been removed or passed to a new manager."
         action={{ label: 'Go to the rink', onPress: () => navigate('RinkDetail', { rinkId }) }}
         secondaryAction={{ label: 'Claim this rink', onPress: () => navigate('Claim', { rinkId }) }}
       />

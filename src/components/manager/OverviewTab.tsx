@@ -56,7 +56,7 @@ export function OverviewTab({ rink, onOpenReviews }: OverviewTabProps): ReactEle
       {!rink.hasSchedule && (
         <Banner
           icon="calendar-outline"
-          title="Your rink has no schedule yet"
+          title="No schedule yet"
           message="Bring in the whole season from a spreadsheet or calendar file."
           action={{
             label: 'Import a file',

@@ -10,7 +10,7 @@ const BANNERS = {
     variant: 'danger',
     icon: 'close-circle-outline',
     title: 'This game was cancelled',
-    message: 'The team no longer needs anyone for it.',
+    message: 'Other games may still need you.',
   },
   started: {
     variant: 'neutral',
@@ -27,7 +27,7 @@ const BANNERS = {
   pending: {
     icon: 'hourglass-outline',
     title: 'Waiting for an answer',
-    message: "We'll tell you as soon as the team decides.",
+    message: "We'll tell you when they decide.",
   },
   pendingWhileFilled: {
     icon: 'hourglass-outline',
@@ -44,7 +44,7 @@ const BANNERS = {
     variant: 'neutral',
     icon: 'flash',
     title: 'Fits your listing',
-    message: 'Position, level, time and distance match.',
+    message: 'It matches your position, level, times and distance.',
   },
 } satisfies Record<string, ComponentProps<typeof Banner>>;
 

@@ -37,7 +37,7 @@ export function ScheduleTab({ rink }: { rink: Rink }): ReactElement {
           <OfflineBanner subject="details" query={query} />
           <EmptyState
             title="Publish your season"
-            message="Import the spreadsheet or calendar you already keep, or add sessions one at a time. Skaters who follow your rink are told."
+            message="Import a spreadsheet or calendar, or add sessions one at a time."
           />
         </ScrollScreen>
       )}

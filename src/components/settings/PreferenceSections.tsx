@@ -18,7 +18,7 @@ const THEME_LABELS: Record<ThemePreference, string> = {
 
 const UNIT_LABELS: Record<UnitPreference, string> = {
   automatic: 'Automatic',
-  km: 'Kilometres',
+  km: 'Kilometers',
   mi: 'Miles',
 };
 
@@ -45,7 +45,7 @@ export function PreferenceSections(): ReactElement {
           onChange={setUnit}
         />
         <AppText variant="secondary" color="foregroundMuted">
-          Automatic uses miles in the US and kilometres in Canada.
+          Automatic uses miles in the US and kilometers in Canada.
         </AppText>
       </Section>
     </>

@@ -17,7 +17,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
       <EmptyState
         icon="cloud-offline-outline"
         title="You're offline"
-        message="This isn't saved on your phone yet. It will load when you're back online."
+        message="This will load as soon as you're back online."
         action={action}
       />
     );

@@ -18,7 +18,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
       <EmptyState
         icon="gift-outline"
         title="You're already a member"
-        message={`Invitations are for people who are new to Fresh Sheet. Share your own code to earn ${REWARDS.referral.points} points a friend.`}
+        message={`Invitations are for new skaters. Share your own code to earn ${REWARDS.referral.points} points a friend.`}
         action={{ label: 'Invite a friend', onPress: () => navigation.replace('Referrals') }}
         secondaryAction={{ label: 'Not now', onPress: navigation.goBack }}
       />

@@ -28,7 +28,7 @@ function MyGames(): ReactElement {
       emptyState={
         <EmptyState
           title="No games yet"
-          message="Tap “I can play” on a bench opening and the game shows up here."
+          message="Tap “I can play” on a bench opening to see it here."
           action={browseAction}
         />
       }

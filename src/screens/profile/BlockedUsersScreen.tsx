@@ -49,7 +49,7 @@ function BlockedUsers(): ReactElement {
 
 export function BlockedUsersScreen(): ReactElement {
   return (
-    <SignInGate title="Choose who you hear from" message="Sign in to see who you've blocked.">
+    <SignInGate title="Your block list" message="Sign in to see who you've blocked.">
       <BlockedUsers />
     </SignInGate>
   );

@@ -58,7 +58,7 @@ function NotificationSettings({ disabledKinds }: NotificationSettingsProps): Rea
 export function NotificationSettingsScreen(): ReactElement {
   return (
     <SignInGate
-      title="Choose what you hear about"
+      title="Choose your updates"
       message="Sign in to get updates from your favorite rinks and your games."
     >
       <ActiveUserGate>

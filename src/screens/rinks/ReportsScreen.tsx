@@ -46,7 +46,7 @@ function RinkReports({ rink }: { rink: RinkDetail }): ReactElement {
         emptyState={
           <EmptyState
             title="No reports yet"
-            message={`Be the first to tell other skaters how the ${surfaceNoun} is. It takes a few seconds.`}
+            message={`Be the first to tell other skaters how the ${surfaceNoun} is.`}
           />
         }
       />

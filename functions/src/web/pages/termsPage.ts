@@ -51,7 +51,7 @@ export function buildTermsPage(config: ServerConfig): Page {
       <h2>What you post</h2>
       <p>
         It stays yours. You confirm that you have the right to post it, and you give us a free,
-        non-exclusive licence to store, resize and show it on Fresh Sheet. Facts that you add about
+        non-exclusive license to store, resize and show it on Fresh Sheet. Facts that you add about
         a rink become part of our directory, which we may publish under the Open Database License.
       </p>
     </section>
