@@ -37,8 +37,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.xs,
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xxs,
   },
-  lines: { flexGrow: 1, flexBasis: '45%' },
+  // The time wraps below a name that it would otherwise truncate.
+  lines: { flexGrow: 1, maxWidth: '100%' },
   menuButton: { marginHorizontal: -SPACING.md, marginVertical: -SPACING.xxs },
 });

@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
   // Keeps the link's full touch target without making the header taller.
-  action: { marginVertical: -SPACING.md - SPACING.xxs },
+  action: { alignItems: 'flex-end', marginVertical: -SPACING.md - SPACING.xxs },
 });
