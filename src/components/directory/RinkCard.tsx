@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { ConditionLine, HoursLine, TownLine } from './RinkCardLines';
@@ -38,6 +39,7 @@ export const RinkCard = memo(function RinkCard({
 }: RinkCardProps): ReactElement {
   const { colors } = useTheme();
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const isConditionKnown = condition !== undefined;
   const details = joinDetails(
     formatRinkType(rink),
@@ -55,11 +57,13 @@ export const RinkCard = memo(function RinkCard({
       ]}
     >
       <Touchable onPress={() => onPress(rink.id)} style={styles.content}>
-        <RinkThumbnail
-          rink={rink}
-          photoUrl={rink.photoUrl}
-          size={THUMBNAIL_SIZES[isNarrow ? 'narrow' : 'regular']}
-        />
+        {!isLargeText && (
+          <RinkThumbnail
+            rink={rink}
+            photoUrl={rink.photoUrl}
+            size={THUMBNAIL_SIZES[isNarrow ? 'narrow' : 'regular']}
+          />
+        )}
         <View style={styles.lines}>
           <AppText variant="rowTitle" numberOfLines={isFloating ? 1 : 3}>
             {rink.name}

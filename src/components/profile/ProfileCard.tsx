@@ -66,6 +66,6 @@ export function ProfileCard({ user }: ProfileCardProps): ReactElement {
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   names: { flex: 1, gap: SPACING.xxs },
-  statistics: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  statistic: { flexGrow: 1, minWidth: '33%', alignItems: 'center' },
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  statistic: { flexGrow: 1, minWidth: '25%', alignItems: 'center' },
 });

@@ -2,13 +2,13 @@ import { BADGES } from '@fresh-sheet/domain/rewards/badge';
 import type { BadgeProgress } from '@fresh-sheet/domain/rewards/badgeProgress';
 import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/spacing';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { BadgeMedal } from './BadgeMedal';
 
 interface BadgeTileProps {
@@ -17,7 +17,7 @@ interface BadgeTileProps {
 
 /** A badge with its progress. A tap opens the sheet that explains it. */
 export function BadgeTile({ progress }: BadgeTileProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { code, completedCount, requiredCount, isEarned, earnedAt } = progress;
   const { name, rule } = BADGES[code];
@@ -29,7 +29,7 @@ export function BadgeTile({ progress }: BadgeTileProps): ReactElement {
       <Touchable
         aria-label={`${name} badge, ${statusText}`}
         onPress={() => setIsSheetOpen(true)}
-        style={[styles.tile, { width: fontScale > COMPACT_MAX_FONT_SCALE ? '50%' : '25%' }]}
+        style={[styles.tile, { width: isLargeText ? '50%' : '25%' }]}
       >
         <BadgeMedal code={code} completedFraction={completedFraction} size="small" />
         <AppText variant="captionStrong" align="center" style={styles.name}>

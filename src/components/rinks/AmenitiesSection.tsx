@@ -1,19 +1,19 @@
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { AMENITY_LABELS } from '@fresh-sheet/domain/rinks/rinkLabels';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/constants/spacing';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { AMENITY_ICONS } from './amenityIcons';
 
 /** An empty list means unknown rather than none, so the section is then left out. */
 export function AmenitiesSection({ amenities }: Pick<Rink, 'amenities'>): ReactElement | null {
-  const { fontScale } = useWindowDimensions();
-  const columnWidth = fontScale > COMPACT_MAX_FONT_SCALE ? '100%' : '50%';
+  const isLargeText = useIsLargeText();
+  const columnWidth = isLargeText ? '100%' : '50%';
 
   if (amenities.length === 0) return null;
 

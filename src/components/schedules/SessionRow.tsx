@@ -8,7 +8,7 @@ import { Tag, type TagProps } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SESSION_TYPE_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 
 /** Fits "10:00 AM" at the default font size. */
 export const TIME_COLUMN_WIDTH = 68;
@@ -36,30 +36,38 @@ export function SessionRow({
   onPress,
 }: SessionRowProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { session, startMinute, durationMinutes, isCancelled } = occurrence;
   const startTime = formatClockTime(startMinute);
   const endTime = formatClockTime(startMinute + durationMinutes);
   const detailText = details.filter(Boolean).join('\n');
   const isTagTrailing = !accessory && width / fontScale >= TRAILING_TAG_MIN_WIDTH;
-  const timeProps = { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE, numberOfLines: 1 };
 
-  const spokenTime = timeCaption ? `${timeCaption} ${startTime}` : `${startTime} to ${endTime}`;
-  const spokenLabel = [session.title, tag?.label, spokenTime, ...details, accessory?.spokenLabel]
+  const timeText = timeCaption ? `${timeCaption} ${startTime}` : `${startTime} to ${endTime}`;
+  const spokenLabel = [session.title, tag?.label, timeText, ...details, accessory?.spokenLabel]
     .filter(Boolean)
     .join(', ');
 
   return (
     <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={styles.row}>
-      <View style={{ minWidth: TIME_COLUMN_WIDTH * Math.min(fontScale, COMPACT_MAX_FONT_SCALE) }}>
-        <AppText variant="controlStrong" {...timeProps}>
-          {startTime}
-        </AppText>
-        <AppText variant="caption" color="foregroundMuted" style={styles.caption} {...timeProps}>
-          {timeCaption ?? endTime}
-        </AppText>
-      </View>
+      {!isLargeText && (
+        <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
+          <AppText variant="controlStrong" numberOfLines={1}>
+            {startTime}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="foregroundMuted"
+            style={styles.caption}
+            numberOfLines={1}
+          >
+            {timeCaption ?? endTime}
+          </AppText>
+        </View>
+      )}
       <View style={[styles.typeBar, { backgroundColor: SESSION_TYPE_COLORS[session.type] }]} />
       <View style={styles.text}>
+        {isLargeText && <AppText variant="secondary">{timeText}</AppText>}
         <AppText variant="bodyStrong" style={isCancelled && styles.cancelled}>
           {session.title}
         </AppText>

@@ -1,13 +1,13 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/spacing';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 
 /** Gives its buttons equal widths, and stacks them when the user has large text. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
-  if (fontScale > COMPACT_MAX_FONT_SCALE) return <View style={styles.column}>{children}</View>;
+  if (isLargeText) return <View style={styles.column}>{children}</View>;
 
   return (
     <View style={styles.row}>

@@ -1,5 +1,7 @@
+import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
@@ -18,9 +20,12 @@ export function ListRow({
   trailingIcon = 'chevron-forward',
   ...contentProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const { label, description } = contentProps;
+
   const content = (
-    <RowContent {...contentProps}>
-      {value ? (
+    <RowContent {...contentProps} description={joinDetails(description, isLargeText && value)}>
+      {value && !isLargeText ? (
         <AppText variant="secondary" color="foregroundMuted" align="right" style={styles.value}>
           {value}
         </AppText>
@@ -31,7 +36,6 @@ export function ListRow({
 
   if (!onPress) return content;
 
-  const { label, description } = contentProps;
   const spokenLabel = [label, description, value].filter(Boolean).join(', ');
   return (
     <Touchable aria-label={spokenLabel} onPress={() => onPress()}>
