@@ -58,7 +58,7 @@ it('check 4: a new report tops the list, colors the pin and earns First Report',
   await pressButton('All reports');
   await screen.findByText('1 h ago');
   const times = screen.getAllByText(/just now| ago$/).map((element) => element.props.children);
-  expect(times).toEqual(['just now', '1 h ago']);
+  expect(times).toEqual(['just now', '1\u00A0h\u00A0ago']);
   expect(screen.getByText('Slushy')).toBeOnTheScreen();
   await pressButton('Back');
   await pressButton('Back');

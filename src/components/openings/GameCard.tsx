@@ -1,7 +1,6 @@
 import type { Game } from '@fresh-sheet/domain/openings/opening';
 import { getRinkTimeLabel } from '@fresh-sheet/domain/schedules/rinkTime';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
-import { preventLineBreaks } from '@fresh-sheet/domain/text/preventLineBreaks';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -39,7 +38,7 @@ export function GameCard({
             {game.teamName}
           </AppText>
           <AppText variant="secondary" color="foregroundMuted">
-            {joinDetails(game.rinkName, distanceText && preventLineBreaks(distanceText))}
+            {joinDetails(game.rinkName, distanceText)}
           </AppText>
         </View>
       </View>

@@ -1,3 +1,4 @@
+import { preventOrphans } from '@fresh-sheet/domain/text/preventOrphans';
 import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
@@ -16,6 +17,7 @@ export function AppText({
   color = 'foreground',
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
@@ -25,6 +27,8 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? preventOrphans(children) : children}
+    </Text>
   );
 }
