@@ -37,16 +37,18 @@ export function matchColumns<Field extends string>(
   return columnIndexes;
 }
 
-/** Returns a message that lists the accepted names of each missing required column, or null. */
+/** Returns a message with the accepted names of the first missing required column, or null. */
 export function describeMissingColumns<Field extends string>(
   columnIndexes: ColumnIndexes<Field>,
   columns: Columns<Field>,
 ): string | null {
-  const messages = listFields(columns)
-    .filter((field) => columns[field].isRequired && !columnIndexes.has(field))
-    .map((field) => columns[field].aliases)
-    .map((aliases) => `No "${aliases[0]}" column found. Accepted names: ${aliases.join(', ')}.`);
-  return messages.length > 0 ? messages.join(' ') : null;
+  const missingField = listFields(columns).find(
+    (field) => columns[field].isRequired && !columnIndexes.has(field),
+  );
+  if (!missingField) return null;
+
+  const { aliases } = columns[missingField];
+  return `No "${aliases[0]}" column found. Accepted names: ${aliases.join(', ')}.`;
 }
 
 export function pickCells<Field extends string>(
