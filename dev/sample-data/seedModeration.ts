@@ -42,7 +42,7 @@ async function writeAbuse(
   await batch.commit();
 }
 
-async function raiseFlags(
+async function submitFlags(
   context: ServerContext,
   { users, members, rinks }: Sample,
   { abusiveReview, abusiveNote }: SampleAbuse,
@@ -74,7 +74,7 @@ async function raiseFlags(
   });
 }
 
-async function takeActions(
+async function runModeratorActions(
   context: ServerContext,
   { users: { moderator }, townRinks }: Sample,
   { spammer, spamReview }: SampleAbuse,
@@ -108,6 +108,6 @@ export async function seedModeration(
   if (storedSpammer.exists) return;
 
   await writeAbuse(context, sample, abuse);
-  await raiseFlags(context, sample, abuse);
-  await takeActions(context, sample, abuse);
+  await submitFlags(context, sample, abuse);
+  await runModeratorActions(context, sample, abuse);
 }

@@ -27,10 +27,19 @@ async function openSignIn() {
 }
 
 describe('sign-in', () => {
-  it('signs in whatever the letter case of the address, and survives a restart', async () => {
+  it('signs in whatever the letter case of the address', async () => {
+    const { email } = await createTestUser({ displayName: 'Robin Park' });
+    await openSignIn();
+
+    await fillField('6-digit code', await requestCode(email, ` ${email.toUpperCase()} `));
+
+    expect(await screen.findByText('Robin Park')).toBeOnTheScreen();
+  });
+
+  it('survives a restart', async () => {
     const { email } = await createTestUser({ displayName: 'Robin Park' });
     const app = await openSignIn();
-    await fillField('6-digit code', await requestCode(email, ` ${email.toUpperCase()} `));
+    await fillField('6-digit code', await requestCode(email));
     await screen.findByText('Robin Park');
 
     await app.restart({ path: 'profile' });

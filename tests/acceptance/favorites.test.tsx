@@ -1,4 +1,5 @@
 import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -11,6 +12,7 @@ import { buildReport } from '../support/builders';
 import { waitForMail } from '../support/inbox';
 import { fillField, pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { createTestFavorite } from '../support/testFavorites';
 import { createTestRink } from '../support/testRinks';
 import { createTestUser, type TestUser } from '../support/testUsers';
 
@@ -20,19 +22,8 @@ const REMOVE_LABEL = 'Remove Cedar Park Rink from favorites';
 let rink: Rink;
 let user: TestUser;
 
-function storeFavorite(rinkId = rink.id): Promise<void> {
-  const favorite = {
-    userId: user.id,
-    rinkId,
-    notify: true,
-    sessionTypes: [],
-    createdAt: new Date(),
-  };
-  return writeData('favorites', `${user.id}_${rinkId}`, favorite);
-}
-
 function readFavorite(): ReturnType<typeof readData> {
-  return readData('favorites', `${user.id}_${rink.id}`);
+  return readData(COLLECTIONS.favorites, `${user.id}_${rink.id}`);
 }
 
 async function completeSignIn(): Promise<void> {
@@ -58,7 +49,7 @@ describe('the favorite heart', () => {
   });
 
   it('ends in the state of the last of three quick taps', async () => {
-    await storeFavorite();
+    await createTestFavorite(user.id, rink.id);
     await renderApp({ path: `rinks/${rink.id}`, user });
 
     await pressButton(REMOVE_LABEL);
@@ -70,7 +61,7 @@ describe('the favorite heart', () => {
   });
 
   it('rolls back with a message when the phone is offline', async () => {
-    await storeFavorite();
+    await createTestFavorite(user.id, rink.id);
     const app = await renderApp({ path: `rinks/${rink.id}`, user });
     await screen.findByRole('button', { name: REMOVE_LABEL });
     await app.setNetwork('offline');
@@ -82,7 +73,7 @@ describe('the favorite heart', () => {
   });
 
   it('rolls back with a message when the write fails', async () => {
-    await storeFavorite();
+    await createTestFavorite(user.id, rink.id);
     await renderApp({ path: `rinks/${rink.id}`, user });
     await screen.findByRole('button', { name: REMOVE_LABEL });
     jest.spyOn(favoritesApi, 'deleteFavorite').mockRejectedValueOnce(new Error('timed out'));
@@ -128,7 +119,7 @@ describe('the favorite heart', () => {
 
 describe("a favorite's notification options", () => {
   beforeEach(async () => {
-    await storeFavorite();
+    await createTestFavorite(user.id, rink.id);
     await renderApp({ path: `rinks/${rink.id}`, user });
     await pressButton('Notifications, All updates');
   });
@@ -155,7 +146,10 @@ describe("a favorite's notification options", () => {
 describe('My favorites', () => {
   it('shows the current ice of a favorite', async () => {
     const report = buildReport({ rinkId: rink.id, rating: 5, subStatus: [] });
-    await Promise.all([storeFavorite(), writeData('reports', report.id, report)]);
+    await Promise.all([
+      createTestFavorite(user.id, rink.id),
+      writeData(COLLECTIONS.reports, report.id, report),
+    ]);
     await rebuildDirectoryShards(db, Date.now());
 
     await renderApp({ path: 'my/favorites', user });
@@ -164,7 +158,7 @@ describe('My favorites', () => {
   });
 
   it('keeps a removed favorite on screen so that it can be restored', async () => {
-    await storeFavorite();
+    await createTestFavorite(user.id, rink.id);
     await renderApp({ path: 'my/favorites', user });
 
     await pressButton(REMOVE_LABEL);
@@ -177,7 +171,10 @@ describe('My favorites', () => {
 
   it('re-renders no other row when a heart is toggled', async () => {
     const otherRink = await createTestRink({ name: 'Maple Arena' });
-    await Promise.all([storeFavorite(), storeFavorite(otherRink.id)]);
+    await Promise.all([
+      createTestFavorite(user.id, rink.id),
+      createTestFavorite(user.id, otherRink.id),
+    ]);
     await rebuildDirectoryShards(db, Date.now());
     await renderApp({ path: 'my/favorites', user, location: null });
     await screen.findAllByText('No recent report');
@@ -195,7 +192,7 @@ describe('My favorites', () => {
 
   it('lets the user remove a favorite whose rink was hidden', async () => {
     rink = await createTestRink({ status: 'hidden' });
-    await storeFavorite();
+    await createTestFavorite(user.id, rink.id);
     await renderApp({ path: 'my/favorites', user });
 
     await pressButton('Remove unlisted rink from favorites');

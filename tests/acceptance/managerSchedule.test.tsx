@@ -47,7 +47,7 @@ async function readSessions(): Promise<Session[] | undefined> {
   return (await readSchedule(rinkId))?.sessions;
 }
 
-describe('acceptance check 6: a weekly Tuesday stick-and-puck session', () => {
+describe('check 6: a weekly Tuesday stick-and-puck session', () => {
   async function addTuesdaySession(): Promise<void> {
     await pressButton('Add session');
     await pressByRole('radio', 'Stick & puck');

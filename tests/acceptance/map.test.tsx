@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { HOUR_MS, MINUTE_MS } from '@fresh-sheet/domain/time/durations';
@@ -45,7 +46,7 @@ beforeAll(async () => {
   await createRinkAt(-0.03, { name: 'Gemini East' });
   await createRinkAt(-0.03, { name: 'Gemini West' });
   const report = buildReport({ rinkId: rinks.pond.id, rating: 5 });
-  await writeData('reports', report.id, report);
+  await writeData(COLLECTIONS.reports, report.id, report);
   await rebuildDirectoryShards(db, Date.now());
 });
 
@@ -287,10 +288,19 @@ describe('offline', () => {
     },
   );
 
-  it('searches the cache, and reopens on the last map area', async () => {
+  it('searches the cache after a cold start', async () => {
     const app = await openMap();
     await app.setNetwork('offline');
     await app.restart();
+
+    typeSearch('zephyr');
+
+    expect(await screen.findByRole('button', { name: /^Zephyr Falls, ON/ })).toBeVisible();
+  });
+
+  it('reopens on the last map area', async () => {
+    const app = await openMap();
+    await app.setNetwork('offline');
     typeSearch('zephyr');
     await pressButton(/^Zephyr Falls, ON/);
 

@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { WeeklyHours } from '@fresh-sheet/domain/rinks/hours';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { HOUR_MS } from '@fresh-sheet/domain/time/durations';
@@ -21,7 +22,7 @@ const MONDAY_HOURS: WeeklyHours = {
 };
 
 async function readEventKinds(rinkId: string): Promise<string[]> {
-  const events = await db.collection('metricEvents').where('rinkId', '==', rinkId).get();
+  const events = await db.collection(COLLECTIONS.metricEvents).where('rinkId', '==', rinkId).get();
   return events.docs.map((event) => event.get('kind')).sort();
 }
 

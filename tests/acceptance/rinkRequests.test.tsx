@@ -1,4 +1,5 @@
 import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import { fireEventAsync, screen } from '@testing-library/react-native';
@@ -40,12 +41,12 @@ describe('Claim', () => {
     await fillField('6-digit code', createWrongCode(code));
 
     expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
-    expect(await readData('claims', claimId)).toMatchObject({ status: 'code_sent' });
+    expect(await readData(COLLECTIONS.claims, claimId)).toMatchObject({ status: 'code_sent' });
 
     await fillField('6-digit code', code);
 
     expect(await screen.findByText('Your claim is in review')).toBeOnTheScreen();
-    expect(await readData('claims', claimId)).toMatchObject({ status: 'verified' });
+    expect(await readData(COLLECTIONS.claims, claimId)).toMatchObject({ status: 'verified' });
   });
 
   it("shows the moderator's reason for a rejection", async () => {
@@ -89,7 +90,7 @@ describe('Add rink', () => {
   }
 
   async function readAddedRinks(): Promise<DocumentData[]> {
-    const rinks = await db.collection('rinks').where('createdBy', '==', user.id).get();
+    const rinks = await db.collection(COLLECTIONS.rinks).where('createdBy', '==', user.id).get();
     return rinks.docs.map((rink) => rink.data());
   }
 
@@ -145,7 +146,7 @@ describe('Add rink', () => {
 
 describe('Claims and added rinks', () => {
   it('shows why a rink was rejected, although the rink is deleted', async () => {
-    await db.collection('rinkRequests').add({
+    await db.collection(COLLECTIONS.rinkRequests).add({
       rinkId: 'deleted-rink',
       rinkName: 'Backyard Rink',
       userId: user.id,
