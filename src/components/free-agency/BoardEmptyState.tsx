@@ -33,7 +33,7 @@ export function BoardEmptyState({ subject, message, action }: BoardEmptyStatePro
     return (
       <EmptyState
         title={`No ${subject} match`}
-        message={`There are no ${subject} like that within ${radiusText}.`}
+        message={`None fit your filters within ${radiusText}.`}
         action={{
           label: 'Clear filters',
           onPress: () => setFilters({ ...DEFAULT_BOARD_FILTERS, radiusKm }),

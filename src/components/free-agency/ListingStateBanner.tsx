@@ -26,7 +26,7 @@ export function ListingStateBanner({ listing }: ListingStateBannerProps): ReactE
           variant="neutral"
           icon="checkmark-circle"
           title="Teams can find you"
-          message={`Your listing stays on the board for another ${remainingDaysText}.`}
+          message={`You're listed for another ${remainingDaysText}.`}
         />
       );
     case 'expiring':

@@ -22,7 +22,7 @@ const BANNERS = {
     variant: 'neutral',
     icon: 'information-circle-outline',
     title: "The team doesn't need you this time",
-    message: 'Thanks for offering. Other games may still need you.',
+    message: 'Thanks for offering to play.',
   },
   pending: {
     icon: 'hourglass-outline',
