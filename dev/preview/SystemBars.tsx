@@ -23,7 +23,7 @@ export function SystemBars({ width, insets }: SystemBarsProps): ReactElement {
   const marginX = Math.round(insets.top * 0.6);
   const statusBarSvg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${insets.top}">
-      <text x="${insets.top}" y="${centerY + 5}" font-family="system-ui" font-size="15" font-weight="600">${time}</text>
+      <text x="${insets.top}" y="${centerY + 5}" font-family="Helvetica, Arial, sans-serif" font-size="15" font-weight="600">${time}</text>
       <g transform="translate(${width - marginX - 72} ${centerY - 6})">${INDICATORS_SVG}</g>
     </svg>`;
   const maskImage = `url("data:image/svg+xml,${encodeURIComponent(statusBarSvg)}")`;

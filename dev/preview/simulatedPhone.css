@@ -7,6 +7,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field starts at one line and grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;
@@ -47,6 +52,11 @@ div:has(> input[role="switch"]) {
   &:has(:checked)::after {
     translate: 20px;
   }
+}
+
+/* A native stack header insets its buttons. This is the row of the web header that replaces it. */
+div:has(> div > :is([aria-label="Back"], [aria-label="Close"])):has(> div[style*="max-width"]) {
+  padding-inline: 10px;
 }
 
 .system-picker {
