@@ -21,7 +21,7 @@ const QUESTIONS = [
   {
     question: 'My report is still pending',
     answer:
-      'It is saved on your phone, and sends by itself the next time the app is open with a connection.',
+      'It is saved on your phone, and sends by itself the next time the app is open with a connection and you are signed in.',
   },
   {
     question: 'Someone is being abusive',
