@@ -16,6 +16,7 @@ import { createReviewFunctions } from './reviews/reviewFunctions';
 import { createRinkFunctions } from './rinks/rinkFunctions';
 import { SCHEDULED_JOBS } from './scheduledJobs';
 import { createScheduleFunctions } from './schedules/scheduleFunctions';
+import { createTimeFunctions } from './time/timeFunctions';
 import { createWebFunctions } from './web/webFunctions';
 
 const JOB_TIMEOUT_SECONDS = 1500;
@@ -48,6 +49,7 @@ export function createFunctions(context: ServerContext): FunctionGroup {
     ...createReviewFunctions(context),
     ...createRinkFunctions(context),
     ...createScheduleFunctions(context),
+    ...createTimeFunctions(context),
     ...createWebFunctions(context),
     ...createScheduledFunctions(context),
   };

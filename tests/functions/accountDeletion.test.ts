@@ -46,11 +46,7 @@ async function createUserData() {
   const ownership = { userId, rinkId: RINK_ID, createdAt: now };
   const submission = { expectedUid: userId, rinkId: RINK_ID, filedAt: now, sentAt: now };
 
-  await writeDocument(
-    COLLECTIONS.rinks,
-    RINK_ID,
-    buildRink({ id: RINK_ID, createdBy: userId, hasManager: true }),
-  );
+  await writeDocument(COLLECTIONS.rinks, RINK_ID, buildRink({ id: RINK_ID, hasManager: true }));
   await submitReport(context, user, {
     ...submission,
     submissionId: randomUUID(),

@@ -82,6 +82,19 @@ it('leaves one complete entry when a run died before storing its state', async (
   ]);
 });
 
+it('stores no state for a follower whose favorite is deleted during the run', async () => {
+  await scenario.createFollower();
+  await publishSessions(buildSession());
+  jest.spyOn(scenario.context.pushSender, 'send').mockImplementation(async () => {
+    await deleteDocuments(scenario.db.collection(COLLECTIONS.favorites));
+    return 'sent';
+  });
+
+  await runJobAt('2027-01-15T13:00');
+
+  expect((await scenario.db.collection(COLLECTIONS.reminderStates).get()).size).toBe(0);
+});
+
 it('does not retry a failed reminder in the quiet hours', async () => {
   await scenario.createFollower();
   await publishSessions(buildSession());

@@ -35,6 +35,17 @@ describe('a pending rink', () => {
     await approveRink(context, moderator, { rinkId });
 
     expect(await readStored(COLLECTIONS.rinks, rinkId)).toMatchObject({ status: 'active' });
+  });
+
+  it('stops naming its creator when it is approved', async () => {
+    await approveRink(context, moderator, { rinkId });
+
+    expect(await readStored(COLLECTIONS.rinks, rinkId)).toMatchObject({ createdBy: null });
+  });
+
+  it('has its approval recorded on its request', async () => {
+    await approveRink(context, moderator, { rinkId });
+
     expect(await readStored(COLLECTIONS.rinkRequests, rinkId)).toMatchObject({
       status: 'approved',
     });
@@ -116,8 +127,11 @@ describe('hideRink', () => {
     await hideRink(context, moderator, { rinkId, reason: 'Listed twice.' });
   });
 
-  it('hides the rink and its photos', async () => {
+  it('hides the rink', async () => {
     expect(await readStored(COLLECTIONS.rinks, rinkId)).toMatchObject({ status: 'hidden' });
+  });
+
+  it('stops serving its photos', async () => {
     expect(await readVisiblePhoto(db, photoUrl, 'full')).toBeNull();
   });
 

@@ -64,8 +64,38 @@ export const rinkSchema = z.object({
   source: rinkSourceSchema.nullable(),
   /** Names of the fields that a manager or moderator set. An import never overwrites them. */
   editedFields: z.array(z.string()),
+  /** The user who added it, for as long as it is pending. */
   createdBy: documentIdSchema.nullable(),
   createdAt: epochMsSchema,
   updatedAt: epochMsSchema,
 });
 export type Rink = z.infer<typeof rinkSchema>;
+
+/** The fields that describe a rink, as a user or an import supplies them. */
+export type RinkDetails = Omit<
+  Rink,
+  | 'id'
+  | 'photoUrls'
+  | 'status'
+  | 'hasManager'
+  | 'hasSchedule'
+  | 'editedFields'
+  | 'createdBy'
+  | 'createdAt'
+  | 'updatedAt'
+>;
+
+export function buildNewRink(
+  fields: RinkDetails & Pick<Rink, 'id' | 'status' | 'createdBy'>,
+  now: number,
+): Rink {
+  return {
+    ...fields,
+    photoUrls: [],
+    hasManager: false,
+    hasSchedule: false,
+    editedFields: [],
+    createdAt: now,
+    updatedAt: now,
+  };
+}

@@ -5,7 +5,7 @@ import { isOnBoard, openingSchema } from '@fresh-sheet/domain/openings/opening';
 import type { Query } from 'firebase-admin/firestore';
 import { readDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
-import { readListing } from './contactAccess';
+import { readListing } from './readListing';
 
 async function hasMatch(query: Query): Promise<boolean> {
   const snapshot = await query.limit(1).get();

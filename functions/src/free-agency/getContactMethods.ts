@@ -11,8 +11,9 @@ import { readDocument } from '../core/documents';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
 import { readGameContactMethods, readPosterContactMethods } from '../openings/openingContacts';
-import { readListing, readReachableUser } from './contactAccess';
 import { consumeContactLimit } from './contactLimit';
+import { readListing } from './readListing';
+import { readReachableUser } from './readReachableUser';
 
 async function readListingMethods(
   { db, clock }: ServerContext,

@@ -18,7 +18,7 @@ import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
 import { sendNotifications } from '../notifications/sendNotifications';
 import { canSendNote } from './canSendNote';
-import { readReachableUser } from './contactAccess';
+import { readReachableUser } from './readReachableUser';
 
 const NOTE_LIMIT: RateLimit = { name: 'notes', maxCount: 30, windowMs: HOUR_MS };
 

@@ -40,6 +40,8 @@ export function approveRink(
     transaction.update(requestReference, { ...buildApproval(now), rinkName: rink.name });
     transaction.update(db.collection(COLLECTIONS.rinks).doc(rinkId), {
       status: 'active',
+      // The rink is now public. Only its request says who added it.
+      createdBy: null,
       updatedAt: now,
     });
     return [{ action: 'rink_approved', userId, rink }];

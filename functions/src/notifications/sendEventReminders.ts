@@ -1,32 +1,23 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { type Favorite, getFavoriteId } from '@fresh-sheet/domain/favorites/favorite';
+import type { Favorite } from '@fresh-sheet/domain/favorites/favorite';
 import { buildReminderContent } from '@fresh-sheet/domain/notifications/notificationContent';
 import {
   getQuietHoursStart,
   isInQuietHours,
   listDueOccurrences,
   planReminder,
-  reminderStateSchema,
+  type ReminderState,
 } from '@fresh-sheet/domain/notifications/reminders';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { Occurrence } from '@fresh-sheet/domain/schedules/expandSessions';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { parseValidDocuments } from '../core/documents';
 import { processDocuments } from '../core/processDocuments';
 import type { ServerContext } from '../core/serverContext';
 import { readActiveRink } from '../rinks/activeRinks';
 import { readSchedule } from '../schedules/scheduleStore';
 import { iterateFollowers } from './followers';
-import { INBOX_RETENTION_MS } from './inboxEntries';
 import type { AddressedNotification } from './notificationRequest';
+import { readReminderStates, writeReminderStates } from './reminderStates';
 import { deliverNotifications } from './sendNotifications';
-
-/** A state outlives its inbox entries, because without one the keys start again at 0. */
-const STATE_RETENTION_MS = 2 * INBOX_RETENTION_MS;
-
-function getStateReference(db: Firestore, { userId, rinkId }: Favorite): DocumentReference {
-  return db.collection(COLLECTIONS.reminderStates).doc(getFavoriteId(userId, rinkId));
-}
 
 async function remindFollowers(
   context: ServerContext,
@@ -34,15 +25,9 @@ async function remindFollowers(
   { rink, dueOccurrences, now }: { rink: Rink; dueOccurrences: Occurrence[]; now: number },
 ): Promise<void> {
   const { db } = context;
-  const snapshots = await db.getAll(
-    ...followers.map((follower) => getStateReference(db, follower)),
-  );
-  const statesByUserId = new Map(
-    parseValidDocuments(snapshots, reminderStateSchema).map((state) => [state.userId, state]),
-  );
+  const statesByUserId = await readReminderStates(db, followers);
   const notifications: AddressedNotification[] = [];
-  const stateBatch = db.batch();
-  const deleteAt = new Date(now + STATE_RETENTION_MS);
+  const nextStates: ReminderState[] = [];
 
   for (const follower of followers) {
     const state = statesByUserId.get(follower.userId) ?? null;
@@ -58,12 +43,12 @@ async function remindFollowers(
       actorId: null,
       pushExpiresAt: getQuietHoursStart(now, rink.timeZone),
     });
-    stateBatch.set(getStateReference(db, follower), { ...plan.nextState, deleteAt });
+    nextStates.push(plan.nextState);
   }
   if (notifications.length === 0) return;
 
   await deliverNotifications(context, notifications);
-  await stateBatch.commit();
+  await writeReminderStates(db, rink.id, nextStates);
 }
 
 async function sendRinkReminders(

@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { isUpcoming, type Opening, openingSchema } from '@fresh-sheet/domain/openings/opening';
 import type { Transaction } from 'firebase-admin/firestore';
-import { readDocuments } from '../core/documents';
+import { parseValidDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 
 /** Returns the games at `rinkId` that have neither started nor been cancelled, hidden ones too. */
@@ -14,6 +14,8 @@ export async function readUpcomingOpenings(
     .collection(COLLECTIONS.benchOpenings)
     .where('rinkId', '==', rinkId)
     .where('status', 'in', ['open', 'filled']);
-  const openings = await readDocuments(query, openingSchema, transaction);
-  return openings.filter((opening) => isUpcoming(opening, clock.now()));
+  const { docs } = await (transaction ? transaction.get(query) : query.get());
+  return parseValidDocuments(docs, openingSchema).filter((opening) =>
+    isUpcoming(opening, clock.now()),
+  );
 }

@@ -2,6 +2,7 @@ import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { CallableRequest } from '@fresh-sheet/domain/callableContract';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { buildNewRink } from '@fresh-sheet/domain/rinks/rink';
 import type { addRinkContract } from '@fresh-sheet/domain/rinks/rinkContracts';
 import { type RinkRequest, rinkRequestSchema } from '@fresh-sheet/domain/rinks/rinkRequest';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
@@ -28,26 +29,23 @@ async function buildPendingRink(
 ): Promise<Rink> {
   const place = await requirePlace(fields);
 
-  return {
-    id: rinkId,
-    ...fields,
-    ...place,
-    alternateNames: [],
-    amenities: [],
-    hours: null,
-    hoursNote: null,
-    phone: null,
-    website: null,
-    photoUrls: [],
-    status: 'pending',
-    hasManager: false,
-    hasSchedule: false,
-    source: null,
-    editedFields: [],
-    createdBy: uid,
-    createdAt: now,
-    updatedAt: now,
-  };
+  return buildNewRink(
+    {
+      id: rinkId,
+      ...fields,
+      ...place,
+      alternateNames: [],
+      amenities: [],
+      hours: null,
+      hoursNote: null,
+      phone: null,
+      website: null,
+      source: null,
+      status: 'pending',
+      createdBy: uid,
+    },
+    now,
+  );
 }
 
 function buildRinkRequest(rink: Rink, userId: string): RinkRequest {

@@ -1,13 +1,10 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { deleteDocuments, updateDocuments } from '../core/documents';
+import { deleteDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 
 const OWNED_COLLECTIONS = [COLLECTIONS.favorites, COLLECTIONS.claims, COLLECTIONS.rinkRequests];
 
-/**
- * Deletes a user's favorites, claims, rink requests and pending rinks. A rink of theirs that was
- * approved stays in the directory, without its creator.
- */
+/** Deletes a user's favorites, claims, rink requests and pending rinks. */
 export async function deleteRinkData({ db }: ServerContext, uid: string): Promise<void> {
   for (const collectionId of OWNED_COLLECTIONS) {
     await deleteDocuments(db.collection(collectionId).where('userId', '==', uid));
@@ -15,5 +12,4 @@ export async function deleteRinkData({ db }: ServerContext, uid: string): Promis
 
   const createdRinks = db.collection(COLLECTIONS.rinks).where('createdBy', '==', uid);
   await deleteDocuments(createdRinks.where('status', '==', 'pending'));
-  await updateDocuments(createdRinks, { createdBy: null });
 }

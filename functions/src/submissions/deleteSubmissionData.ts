@@ -1,3 +1,4 @@
+import type { DeletionOptions } from '@fresh-sheet/domain/accounts/accountContracts';
 import type { Author } from '@fresh-sheet/domain/accounts/author';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { deleteDocuments, updateDocuments } from '../core/documents';
@@ -9,7 +10,7 @@ const FORMER_MEMBER: Author = { userId: null, authorName: null };
 export async function deleteSubmissionData(
   { db }: ServerContext,
   uid: string,
-  { shouldDeleteContributions }: { shouldDeleteContributions: boolean },
+  { shouldDeleteContributions }: DeletionOptions,
 ): Promise<void> {
   for (const collectionId of [COLLECTIONS.reports, COLLECTIONS.reviews]) {
     const contributions = db.collection(collectionId).where('userId', '==', uid);

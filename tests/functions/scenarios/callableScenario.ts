@@ -56,7 +56,7 @@ export class InProcessServer {
 
   async createCaller(user: User, email = `${user.id}@example.com`): Promise<Caller> {
     const { db, clock } = this.context;
-    const rink = buildRink({ hasManager: true, createdBy: user.id });
+    const rink = buildRink({ hasManager: true });
     const role = { userId: user.id, createdAt: clock.now() };
     await db
       .batch()

@@ -1,4 +1,4 @@
-import { amenitySchema, type Rink } from '@fresh-sheet/domain/rinks/rink';
+import { amenitySchema, type Rink, type RinkDetails } from '@fresh-sheet/domain/rinks/rink';
 import { foldText } from '@fresh-sheet/domain/text/foldText';
 import { findPlace } from '@fresh-sheet/functions/places/findPlace';
 import { listUniqueCredits } from '../credits';
@@ -9,18 +9,7 @@ import type { SourceRecord } from '../sourceRecord';
 const FACILITY_WORD = /\b(arenas?|rinks?|cent(er|re)|complex)\b/;
 
 /** The fields of a rink that an import sets. */
-export type ImportedRink = Omit<
-  Rink,
-  | 'id'
-  | 'photoUrls'
-  | 'status'
-  | 'hasManager'
-  | 'hasSchedule'
-  | 'editedFields'
-  | 'createdBy'
-  | 'createdAt'
-  | 'updatedAt'
->;
+export type ImportedRink = RinkDetails;
 
 function countDetails({ address, city, phone, website, hours }: SourceRecord): number {
   return [address, city, phone, website, hours].filter(Boolean).length;

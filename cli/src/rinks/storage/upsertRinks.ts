@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { type Rink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
+import { buildNewRink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
 import { markBulkWrite } from '@fresh-sheet/functions/directory/bulkWrite';
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import type { ImportedRink } from '../merging/buildImportedRink';
@@ -14,21 +14,6 @@ export interface RinkUpsert {
 
 export type UpsertOutcome = 'created' | 'updated' | 'unchanged';
 
-function buildNewRink(rinkId: string, rink: ImportedRink, now: number): Rink {
-  return {
-    ...rink,
-    id: rinkId,
-    photoUrls: [],
-    status: 'active',
-    hasManager: false,
-    hasSchedule: false,
-    editedFields: [],
-    createdBy: null,
-    createdAt: now,
-    updatedAt: now,
-  };
-}
-
 function writeRink(
   transaction: Transaction,
   snapshot: DocumentSnapshot,
@@ -36,7 +21,11 @@ function writeRink(
   now: number,
 ): UpsertOutcome {
   if (!snapshot.exists) {
-    transaction.create(snapshot.ref, markBulkWrite(buildNewRink(snapshot.id, rink, now), now));
+    const newRink = buildNewRink(
+      { ...rink, id: snapshot.id, status: 'active', createdBy: null },
+      now,
+    );
+    transaction.create(snapshot.ref, markBulkWrite(newRink, now));
     return 'created';
   }
 
