@@ -1,14 +1,12 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { OFFENDER_IDS } from '../../dev/sample-data/sampleAbuse';
 import { TEST_LOGINS } from '../../dev/sample-data/testLogins';
 import { db } from '../support/adminClient';
 import { test } from './sceneTest';
 
 test('players', async ({ app, page, capture }) => {
   await app.open('free-agency', { login: 'captain' });
-  await page
-    .getByText(/km away/)
-    .first()
-    .waitFor();
+  await page.getByText('km away').first().waitFor();
   await capture('content');
 
   await page.getByRole('button', { name: 'Skill: Any level' }).click();
@@ -47,10 +45,7 @@ test('players near a town', async ({ app, page, capture }) => {
 
 test('players offline', async ({ app, page, capture }) => {
   await app.open('free-agency', { login: 'skater' });
-  await page
-    .getByText(/km away/)
-    .first()
-    .waitFor();
+  await page.getByText('km away').first().waitFor();
   await app.setNetwork('offline');
   await capture('saved');
 
@@ -89,10 +84,6 @@ test('free agent', async ({ app, page, capture }) => {
   await app.openLink(`players/${TEST_LOGINS.moderator.uid}`);
   await page.getByText('Not on the board').waitFor();
   await capture('unlisted');
-
-  await app.setNetwork('stalled');
-  await app.openLink(`players/${TEST_LOGINS.manager.uid}`);
-  await capture('loading');
 });
 
 test('list me', async ({ app, page, capture }) => {
@@ -144,7 +135,15 @@ test('my listing', async ({ app, page, capture }) => {
 });
 
 test('notes', async ({ app, page, capture }) => {
-  await app.open('notes', { login: 'skater' });
+  await app.open(`notes/${OFFENDER_IDS.abusive}`, { login: 'skater' });
+  await page.getByText('You blocked this person').waitFor();
+  await capture('blocked');
+
+  await app.openLink('notes/deleted-user');
+  await page.getByText('These notes are gone').waitFor();
+  await capture('deleted');
+
+  await app.openLink('notes');
   await page.getByText('Luc Bergeron').waitFor();
   await capture('list');
 
@@ -159,8 +158,13 @@ test('notes', async ({ app, page, capture }) => {
   await capture('offline');
 });
 
-test('no notes', async ({ app, page, capture }) => {
-  await app.open('notes', { login: 'moderator' });
-  await page.getByText('No notes yet').waitFor();
-  await capture('empty');
+test('edit listing', async ({ app, page, capture }) => {
+  await app.open('my/listing', { login: 'goalie', pushPermission: 'undetermined' });
+  await page.getByRole('button', { name: /^Edit/ }).click();
+  await page.getByRole('button', { name: /^Save/ }).waitFor();
+  await capture('form');
+
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await page.getByText("Don't miss a game").waitFor();
+  await capture('push explanation');
 });

@@ -7,11 +7,10 @@ import { type Screenshot, writeContactSheet } from './contactSheet';
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
-const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-const SETTLE_INTERVAL_MS = 150;
-/** A skeleton or spinner never settles. */
-const MAX_SETTLE_ATTEMPT_COUNT = 5;
+const IDLE_DURATION_MS = 80;
+/** A page that shows a countdown or a progress animation may never be idle. */
+const IDLE_TIMEOUT_MS = 3000;
 
 /** The viewport in which a scene runs, and a smaller one. */
 type Viewports = Record<'large' | 'small', ViewportSize>;
@@ -19,16 +18,26 @@ type Viewports = Record<'large' | 'small', ViewportSize>;
 /** Captures the current screen as `stateName`: light and dark, in both viewports. */
 type Capture = (stateName: string) => Promise<void>;
 
-/** Returns a screenshot once two in a row are equal, so that animations have ended. */
-async function takeSettledScreenshot(page: Page): Promise<Buffer> {
-  let png: Buffer = Buffer.alloc(0);
-  for (let attemptCount = 0; attemptCount < MAX_SETTLE_ATTEMPT_COUNT; attemptCount++) {
-    await page.waitForTimeout(SETTLE_INTERVAL_MS);
-    const previousPng = png;
-    png = await page.screenshot();
-    if (png.equals(previousPng)) break;
-  }
-  return png;
+/** Resolves once the DOM has not changed for `IDLE_DURATION_MS` and two rendered frames. */
+async function waitForIdleDom(page: Page): Promise<void> {
+  await page.evaluate(
+    async ({ idleDurationMs, timeoutMs }) => {
+      const deadline = Date.now() + timeoutMs;
+      let hasChanged = true;
+      const observer = new MutationObserver(() => {
+        hasChanged = true;
+      });
+      observer.observe(document, { subtree: true, childList: true, attributes: true });
+      while (hasChanged && Date.now() < deadline) {
+        await new Promise(requestAnimationFrame);
+        hasChanged = false;
+        await new Promise((resolve) => setTimeout(resolve, idleDurationMs));
+        await new Promise(requestAnimationFrame);
+      }
+      observer.disconnect();
+    },
+    { idleDurationMs: IDLE_DURATION_MS, timeoutMs: IDLE_TIMEOUT_MS },
+  );
 }
 
 async function waitForImages(page: Page): Promise<void> {
@@ -40,23 +49,38 @@ async function waitForImages(page: Page): Promise<void> {
   });
 }
 
+async function takeScreenshot(page: Page, viewport: ViewportSize): Promise<Screenshot> {
+  await page.setViewportSize(viewport);
+  await waitForIdleDom(page);
+  await page.locator('[data-map-state="drawing"]:visible').waitFor({ state: 'hidden' });
+  return { png: await page.screenshot({ animations: 'disabled' }), ...viewport };
+}
+
+/** The order needs the fewest changes of theme and size, since each one renders the app again. */
 async function captureVariants(page: Page, { large, small }: Viewports): Promise<Screenshot[]> {
   await waitForImages(page);
-  const screenshots: Screenshot[] = [];
-  for (const viewport of [large, small]) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      screenshots.push({ png: await takeSettledScreenshot(page), ...viewport });
-    }
-  }
-  await page.setViewportSize(large);
-  return screenshots;
+  await page.emulateMedia({ colorScheme: 'light' });
+  const largeLight = await takeScreenshot(page, large);
+  const smallLight = await takeScreenshot(page, small);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const smallDark = await takeScreenshot(page, small);
+  const largeDark = await takeScreenshot(page, large);
+  return [largeLight, largeDark, smallLight, smallDark];
 }
 
 export const test = previewTest.extend<{ viewports: Viewports; capture: Capture }>({
+  contextOptions: { reducedMotion: 'reduce' },
   viewports: [{ large: LARGE_PHONE, small: SMALL_PHONE }, { option: true }],
-  capture: async ({ page, viewports }, use, { file, title }) => {
+  page: async ({ page }, use) => {
+    // The production bundle loads and renders faster, and draws no overlay over an error.
+    await page.route(/\.bundle\?.*dev=true/, (route, request) =>
+      route.continue({ url: request.url().replace('dev=true', 'dev=false') }),
+    );
+    await use(page);
+  },
+  capture: async ({ page, viewports }, use, testInfo) => {
+    const { file, title } = testInfo;
+    testInfo.slow();
     const areaName = path.basename(file, '.scenes.ts');
     const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', areaName);
     await mkdir(outputDirectory, { recursive: true });
