@@ -24,16 +24,15 @@ export async function importSessionFile(
   options: SessionOptions,
   now: number,
 ): Promise<ImportTotals> {
-  const { sessionsByRink, skippedRows } = await readSessionsByRink(db, fileName, options, now);
-  if (sessionsByRink.size === 0) {
+  const { filesByRink, skippedRows } = await readSessionsByRink(db, fileName, options, now);
+  if (filesByRink.size === 0) {
     throw new Error(`${fileName} names no listed rink. Import the rinks first, or pass --rink ID.`);
   }
 
   async function runForEachRink(runImport: typeof commitImport): Promise<ImportReport[]> {
     const reports: ImportReport[] = [];
-    for (const [rink, sessions] of sessionsByRink) {
+    for (const [rink, file] of filesByRink) {
       const target = { rinkId: rink.id, actorId: null, now };
-      const file = { sessions, skippedRows: [] };
       reports.push(await runImport(db, target, file, { shouldKeepAbsent: options.keepAbsent }));
     }
     return reports;

@@ -3,8 +3,8 @@ import type { SkippedRow } from '@fresh-sheet/domain/schedules/scheduleImportCon
 import { requireActiveRink } from '@fresh-sheet/functions/core/authorization';
 import { readActiveRinks } from '@fresh-sheet/functions/rinks/activeRinks';
 import {
-  type FileSession,
   type ReadOptions,
+  type ScheduleFile,
   skipSessions,
 } from '@fresh-sheet/functions/schedule-import/fileSession';
 import { getImportRange } from '@fresh-sheet/functions/schedule-import/readScheduleFile';
@@ -15,7 +15,7 @@ import { createRinkFinder, type RinkFinder } from './rinkFinder';
 import type { SessionOptions } from './sessionOptions';
 
 interface SessionsByRink {
-  sessionsByRink: Map<Rink, FileSession[]>;
+  filesByRink: Map<Rink, ScheduleFile>;
   skippedRows: SkippedRow[];
 }
 
@@ -23,8 +23,8 @@ type FileOptions = Omit<ReadOptions, 'getTimeZone'>;
 
 async function readOneRink(rink: Rink, options: FileOptions): Promise<SessionsByRink> {
   const file = await readSessionFile({ ...options, getTimeZone: () => rink.timeZone });
-  const { sessions, skippedRows } = selectRinkSessions(file, rink);
-  return { sessionsByRink: new Map([[rink, sessions]]), skippedRows };
+  const rinkFile = selectRinkSessions(file, rink);
+  return { filesByRink: new Map([[rink, rinkFile]]), skippedRows: rinkFile.skippedRows };
 }
 
 async function readNamedRinks(findRink: RinkFinder, options: FileOptions): Promise<SessionsByRink> {
@@ -37,19 +37,23 @@ async function readNamedRinks(findRink: RinkFinder, options: FileOptions): Promi
     throw new Error(`${options.fileName} has no Rink column. Pass --rink ID.`);
   }
 
-  const sessionsByRink = new Map<Rink, FileSession[]>();
+  const filesByRink = new Map<Rink, ScheduleFile>();
   for (const session of file.sessions) {
     const rink = findRink(session.rinkName ?? '');
     if (!rink) continue;
-    const rinkSessions = sessionsByRink.get(rink) ?? [];
-    rinkSessions.push(session);
-    sessionsByRink.set(rink, rinkSessions);
+    const rinkFile = filesByRink.get(rink) ?? {
+      sessions: [],
+      skippedRows: [],
+      unreadableRows: file.unreadableRows.filter((row) => findRink(row.rinkName ?? '') === rink),
+    };
+    rinkFile.sessions.push(session);
+    filesByRink.set(rink, rinkFile);
   }
   const { skippedRows } = skipSessions(file, ({ rinkName }) => {
     if (!rinkName) return 'The rink is missing.';
     return findRink(rinkName) ? null : `No listed rink is named "${rinkName}".`;
   });
-  return { sessionsByRink, skippedRows };
+  return { filesByRink, skippedRows };
 }
 
 /** Reads a file for `options.rink`, or else for the rinks that its Rink column names. */

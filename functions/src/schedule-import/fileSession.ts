@@ -30,9 +30,16 @@ export interface FileSession extends Pick<Session, 'exceptions'> {
   hasOwnDate: boolean;
 }
 
+/** What is known of a skipped row that may stand for a session of an earlier import. */
+interface UnreadableRow {
+  title: string;
+  rinkName: string | null;
+}
+
 export interface ScheduleFile {
   sessions: FileSession[];
   skippedRows: SkippedRow[];
+  unreadableRows: UnreadableRow[];
 }
 
 export interface ReadOptions {
@@ -90,6 +97,15 @@ export function convertRows<Row extends { rowNumber: number }, Item>(
   return { items, skippedRows };
 }
 
+/** Returns those of `rows` that `skippedRows` lists. */
+export function filterSkippedRows<Row extends { rowNumber: number }>(
+  rows: Row[],
+  skippedRows: SkippedRow[],
+): Row[] {
+  const skippedRowNumbers = new Set(skippedRows.map(({ rowNumber }) => rowNumber));
+  return rows.filter(({ rowNumber }) => skippedRowNumbers.has(rowNumber));
+}
+
 /** Returns a value that is equal for rows that say the same, on whichever day they are read. */
 export function getImportHash({ details, exceptions, hasOwnDate }: FileSession): string {
   const content = JSON.stringify({ ...details, date: hasOwnDate && details.date, exceptions });
@@ -109,5 +125,5 @@ export function skipSessions(
     else sessions.push(session);
   }
   skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
-  return { sessions, skippedRows };
+  return { ...file, sessions, skippedRows };
 }

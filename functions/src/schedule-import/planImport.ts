@@ -6,6 +6,7 @@ import type {
 } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
 import { createSession, type Session } from '@fresh-sheet/domain/schedules/session';
 import type { SessionType } from '@fresh-sheet/domain/schedules/sessionType';
+import { foldText } from '@fresh-sheet/domain/text/foldText';
 import { pruneExceptions, pruneSessions } from '../schedules/pruneSessions';
 import type { EditResult, ScheduleState } from '../schedules/scheduleEdit';
 import { checkScheduleLimits } from '../schedules/scheduleLimits';
@@ -86,8 +87,11 @@ export function planImport(
   const matchedSessions = new Set(matches.values());
   // A file that is wholly in the past says nothing about the current sessions.
   const shouldRemoveAbsent = !shouldKeepAbsent && fileSessions.length > 0;
+  const unreadableTitles = new Set(file.unreadableRows.map(({ title }) => foldText(title)));
 
   function isRemoved(session: Session): boolean {
+    // Its row may still be in the file, with a typing error.
+    if (unreadableTitles.has(foldText(session.title))) return false;
     return shouldRemoveAbsent && session.importHash !== null && !matchedSessions.has(session);
   }
 

@@ -115,6 +115,12 @@ it.each([
   expect(skippedRows).toEqual([{ rowNumber: 8, reason }]);
 });
 
+it('reports the title of an unreadable event', async () => {
+  const { unreadableRows } = await readEvents([TUESDAY, ['SUMMARY:Gala', 'RDATE:20270116']]);
+
+  expect(unreadableRows).toEqual([{ title: 'Gala', rinkName: null }]);
+});
+
 it('refuses a truncated file, whose missing events would be removed', async () => {
   const text = ['BEGIN:VCALENDAR', 'BEGIN:VEVENT', ...TUESDAY, 'END:VEVENT'].join('\n');
 

@@ -65,6 +65,30 @@ it.each<[string, string, ImportOptions]>([
   expect((await importRows(sessions, [row], options)).report.removed).toEqual([]);
 });
 
+it('keeps the session of a row that became unreadable', async () => {
+  const { sessions } = await importRows([], [SHINNY, SKATE]);
+
+  const { report } = await importRows(sessions, ['Shinny,Tue,19:0O,20:00', SKATE]);
+
+  expect(report).toMatchObject({ removed: [], skippedRows: [{ rowNumber: 2 }] });
+});
+
+it('removes an absent session although a row with another title is unreadable', async () => {
+  const { sessions } = await importRows([], [SHINNY, SKATE]);
+
+  const { report } = await importRows(sessions, ['Gala,Fri,19:0O,20:00', SKATE]);
+
+  expect(report.removed).toMatchObject([{ title: 'Shinny' }]);
+});
+
+it('removes a series that the file cancels', async () => {
+  const { sessions } = await importRows([], [SHINNY, SKATE]);
+
+  const { report } = await importRows(sessions, [`${SHINNY},Cancelled`, SKATE]);
+
+  expect(report.removed).toMatchObject([{ title: 'Shinny' }]);
+});
+
 it("keeps the manager's cancellation when the file moves the series", async () => {
   const exceptions = { '2027-01-19': buildCancellation('Tournament') };
   const imported = await importRows([], [SHINNY]);

@@ -5,6 +5,7 @@ import { MAX_TEXT_LENGTH } from '../fileSession';
 /** A time with no zone, or with one that Outlook made up. node-ical would use the host's zone. */
 const FLOATING_TIME_PATTERN =
   /^(DTSTART|DTEND|EXDATE|RECURRENCE-ID)(?:;VALUE=DATE-TIME|;TZID="?(?:Customized|tzone:).*)?:(\d{8}T\d{6}(?:,.*)?)$/gm;
+const SUMMARY_PATTERN = /^SUMMARY[^:\n]*:(.*)$/m;
 const DATE_ONLY_UNTIL_PATTERN = /\bUNTIL=\d{8}\b/;
 const UNSUPPORTED_PROPERTY_PATTERN = /^(RDATE|EXRULE)\b|\bRANGE=THISANDFUTURE\b/m;
 
@@ -51,10 +52,18 @@ function parseEventText(text: string): VEvent | undefined {
   }
 }
 
+function unfoldLines(text: string): string {
+  return text.replace(/\n[ \t]/g, '');
+}
+
+/** Returns the title of an event that may not be parseable, or an empty string. */
+export function findEventTitle({ text }: EventBlock): string {
+  return SUMMARY_PATTERN.exec(unfoldLines(text))?.[1] ?? '';
+}
+
 /** Parses one event, reading its floating times in `timeZone`. Throws `InputFileError`. */
 export function parseEventBlock({ rowNumber, text }: EventBlock, timeZone: string): IcsEvent {
-  const zonedText = text
-    .replace(/\n[ \t]/g, '')
+  const zonedText = unfoldLines(text)
     .split('\n')
     .map((line) => line.trimEnd())
     .join('\n')

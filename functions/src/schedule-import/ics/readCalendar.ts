@@ -10,6 +10,7 @@ import {
   cancelFileSession,
   convertRows,
   type FileSession,
+  filterSkippedRows,
   type ReadOptions,
   type ScheduleFile,
   validateDetails,
@@ -17,7 +18,13 @@ import {
 import { inferSessionType } from '../inferSessionType';
 import { findAgeRange } from '../parseAgeRange';
 import { isSheetName } from '../sheetNames';
-import { getPropertyText, type IcsEvent, parseEventBlock, splitEventBlocks } from './icsEvents';
+import {
+  findEventTitle,
+  getPropertyText,
+  type IcsEvent,
+  parseEventBlock,
+  splitEventBlocks,
+} from './icsEvents';
 import { getWeeklyRepeat, listRuleStarts } from './icsRepeat';
 import { resolveInstant, resolveLocalDate } from './icsTime';
 
@@ -112,8 +119,10 @@ export function readCalendar(bytes: Uint8Array, { getTimeZone, range }: ReadOpti
 
   const context = { timeZone, range, replacedDatesByUid: groupReplacedDates(events.items) };
   const sessions = convertRows(events.items, (event) => convertEvent(event, context));
-  return {
-    sessions: sessions.items,
-    skippedRows: [...events.skippedRows, ...sessions.skippedRows],
-  };
+  const skippedRows = [...events.skippedRows, ...sessions.skippedRows];
+  const unreadableRows = filterSkippedRows(blocks, skippedRows).map((block) => ({
+    title: findEventTitle(block),
+    rinkName: null,
+  }));
+  return { sessions: sessions.items, skippedRows, unreadableRows };
 }

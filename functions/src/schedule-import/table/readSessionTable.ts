@@ -6,6 +6,7 @@ import {
   cancelFileSession,
   convertRows,
   type FileSession,
+  filterSkippedRows,
   MAX_FILE_SESSION_COUNT,
   MAX_TEXT_LENGTH,
   type ReadOptions,
@@ -113,5 +114,8 @@ export async function readSessionTable(
   const { items, skippedRows } = convertRows(rows, (row) => [
     convertRow(row, { dateOrder, today }),
   ]);
-  return { sessions: items, skippedRows };
+  const unreadableRows = filterSkippedRows(rows, skippedRows)
+    .filter(({ cells }) => !isCancelledRow(cells))
+    .map(({ cells }) => ({ title: cells.title ?? '', rinkName: cells.rink ?? null }));
+  return { sessions: items, skippedRows, unreadableRows };
 }
