@@ -4,6 +4,8 @@ interface Column {
   /** Accepted headers, best first. Case, accents, spaces and punctuation are ignored. */
   aliases: readonly string[];
   isRequired?: boolean;
+  /** The aliases that a missing column's message lists, where all would not fit a phone. */
+  suggestedAliases?: readonly string[];
 }
 
 export type Columns<Field extends string> = Record<Field, Column>;
@@ -47,8 +49,8 @@ export function describeMissingColumns<Field extends string>(
   );
   if (!missingField) return null;
 
-  const { aliases } = columns[missingField];
-  return `No "${aliases[0]}" column found. Accepted names: ${aliases.join(', ')}.`;
+  const { aliases, suggestedAliases = aliases } = columns[missingField];
+  return `No "${aliases[0]}" column found. Accepted names: ${suggestedAliases.join(', ')}.`;
 }
 
 export function pickCells<Field extends string>(

@@ -149,6 +149,12 @@ it('reads the date and time cells of a workbook', async () => {
   ]);
 });
 
+it('suggests only the usual names for a missing column', async () => {
+  await expect(readTestFile('What,Date,Start,End\nShinny,2027-01-16,19:00,20:00')).rejects.toThrow(
+    'No "Title" column found. Accepted names: Title, Session, Event, Activity.',
+  );
+});
+
 it('reads every row of the template', async () => {
   expect(await readTestFile(buildImportTemplate('2027-01-08'))).toMatchObject({
     sessions: { length: 4 },

@@ -25,6 +25,7 @@ export const SESSION_COLUMNS = {
       'Event Type',
       'Description',
     ],
+    suggestedAliases: ['Title', 'Session', 'Event', 'Activity'],
     isRequired: true,
   },
   start: {
@@ -46,6 +47,7 @@ export const SESSION_COLUMNS = {
       'Début',
       'Heure',
     ],
+    suggestedAliases: ['Start Time', 'Start', 'Time'],
     isRequired: true,
   },
   end: {
