@@ -112,6 +112,18 @@ describe('importing rinks', () => {
     expect(result.duplicateGroups.map((group) => group.length)).toEqual([2]);
   });
 
+  it.each([
+    ['reports', 'one town', 3000, [2]],
+    ['does not report', 'different towns', 100_000, []],
+  ])('%s two rinks of one name in %s', async (_, __, offsetM, expectedGroupSizes) => {
+    const result = await importFiles({
+      ...CITY_FILE,
+      'state.csv': buildCsv({ name: 'Cedar Park', offsetM }),
+    });
+
+    expect(result.duplicateGroups.map((group) => group.length)).toEqual(expectedGroupSizes);
+  });
+
   it('renames a rink that its file renamed', async () => {
     await importFiles(CITY_FILE);
 

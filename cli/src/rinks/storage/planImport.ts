@@ -9,6 +9,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { buildImportedRink, type ImportedRink } from '../merging/buildImportedRink';
 import { groupRecords, listDuplicateSites } from '../merging/groupRecords';
 import { haveSameType, SAME_POSITION_RADIUS_KM } from '../merging/matches';
+import type { Site } from '../merging/mergeSites';
+import { listSameNameRinks } from '../merging/sameNameRinks';
 import type { SourceRecord } from '../sourceRecord';
 import { readStoredRecords, serializeRecords } from './storedRecords';
 import type { RinkUpsert } from './upsertRinks';
@@ -17,7 +19,7 @@ export interface ImportPlan {
   upserts: RinkUpsert[];
   /** Rinks that are left out because a user has already added them. */
   omittedRinks: ImportedRink[];
-  /** Groups of stored rinks that are one site. A moderator decides which one to hide. */
+  /** Groups of stored rinks that are likely one site. A moderator decides which one to hide. */
   duplicateGroups: ImportedRink[][];
 }
 
@@ -29,6 +31,13 @@ function isAlreadyListed(rink: ImportedRink, userRinkIndex: SpatialIndex<Rink>):
     neighbors.some((neighbor) => getDistanceKm(rink, neighbor) <= SAME_POSITION_RADIUS_KM) ||
     findSimilarRinks(rink, neighbors).length > 0
   );
+}
+
+function listDuplicateGroups(sites: Site[]): ImportedRink[][] {
+  const linkedGroups = listDuplicateSites(sites).map((group) =>
+    group.map((site) => buildImportedRink(site.records)),
+  );
+  return [...linkedGroups, ...listSameNameRinks(sites)];
 }
 
 export async function planImport(db: Firestore, records: SourceRecord[]): Promise<ImportPlan> {
@@ -55,8 +64,5 @@ export async function planImport(db: Firestore, records: SourceRecord[]): Promis
 
   const importedRinkIds = new Set(sites.map((site) => site.rinkId));
   const otherSites = storedSites.filter((site) => !importedRinkIds.has(site.rinkId));
-  const duplicateGroups = listDuplicateSites([...sites, ...otherSites]).map((group) =>
-    group.map((site) => buildImportedRink(site.records)),
-  );
-  return { upserts, omittedRinks, duplicateGroups };
+  return { upserts, omittedRinks, duplicateGroups: listDuplicateGroups([...sites, ...otherSites]) };
 }
