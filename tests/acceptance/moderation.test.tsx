@@ -7,7 +7,7 @@ import { fillField, pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createTestBlock } from '../support/testNotifications';
 import { createTestRink } from '../support/testRinks';
-import { createTestUser, type TestUser } from '../support/testUsers';
+import { createTestManager, createTestUser, type TestUser } from '../support/testUsers';
 
 let user: TestUser;
 let rinkId: string;
@@ -57,6 +57,13 @@ it.each([
   expect(await readOwnFlags()).toMatchObject([
     { reason: 'abusive', content: { text: expectedText } },
   ]);
+});
+
+it('offers a manager no flag for their own reply', async () => {
+  await openReviewMenu(await createTestManager(rinkId));
+
+  await screen.findByRole('button', { name: 'Flag review' });
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Flag reply' })).toBeNull());
 });
 
 it('keeps the chosen reason when a flag cannot be sent', async () => {
