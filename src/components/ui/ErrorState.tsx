@@ -17,7 +17,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
       <EmptyState
         icon="cloud-offline-outline"
         title="You're offline"
-        message="This will load as soon as you're back online."
+        message="This will load when you reconnect."
         action={action}
       />
     );
