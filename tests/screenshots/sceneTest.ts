@@ -71,13 +71,6 @@ async function captureVariants(page: Page, { large, small }: Viewports): Promise
 export const test = previewTest.extend<{ viewports: Viewports; capture: Capture }>({
   contextOptions: { reducedMotion: 'reduce' },
   viewports: [{ large: LARGE_PHONE, small: SMALL_PHONE }, { option: true }],
-  page: async ({ page }, use) => {
-    // The production bundle loads and renders faster, and draws no overlay over an error.
-    await page.route(/\.bundle\?.*dev=true/, (route, request) =>
-      route.continue({ url: request.url().replace('dev=true', 'dev=false') }),
-    );
-    await use(page);
-  },
   capture: async ({ page, viewports }, use, testInfo) => {
     const { file, title } = testInfo;
     testInfo.slow();
