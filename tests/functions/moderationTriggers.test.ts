@@ -8,6 +8,7 @@ import { resolvePhotoUrl } from '@fresh-sheet/domain/photos/photoUrl';
 import { getConditionCellId } from '@fresh-sheet/domain/reports/conditionCell';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { HOUR_MS } from '@fresh-sheet/domain/time/durations';
+import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import { storePhoto } from '@fresh-sheet/functions/photos/photoStore';
 import { db, readData, writeData } from '../support/adminClient';
 import { buildReport, buildReview } from '../support/builders';
@@ -82,7 +83,8 @@ it("corrects the directory's average once a review is hidden", async () => {
 
 it('removes a hidden rink from the directory', async () => {
   const { id: rinkId } = await createTestRink();
-  await waitUntil(async () => expect(await readDirectoryRink(rinkId)).toBeDefined());
+  await rebuildDirectoryShards(db, Date.now());
+  expect(await readDirectoryRink(rinkId)).toBeDefined();
 
   await client.call(hideRinkContract, { rinkId, reason: 'Demolished.' });
 

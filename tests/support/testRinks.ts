@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { markBulkWrite } from '@fresh-sheet/functions/directory/bulkWrite';
 import { db, writeData } from './adminClient';
 import { buildRink } from './builders';
 
@@ -13,9 +14,10 @@ const GRID_STEP_DEGREES = 2 * CELL_DEGREES;
 const GRID_COLUMN_COUNT = 8;
 const GRID_LOCATION_COUNT = 80;
 
+/** The directory trigger skips the rink. Call `rebuildDirectoryShards` to put it on the map. */
 export async function createTestRink(overrides: Partial<Rink> = {}): Promise<Rink> {
   const rink = buildRink(overrides);
-  await writeData(COLLECTIONS.rinks, rink.id, rink);
+  await writeData(COLLECTIONS.rinks, rink.id, markBulkWrite(rink, rink.createdAt));
   return rink;
 }
 

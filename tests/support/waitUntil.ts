@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** Covers a chain of triggers that each start a new emulator process on a busy machine. */
+/** Covers a chain of triggers that queue behind those of other test files. */
 const WAIT_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 100;
 
