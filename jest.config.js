@@ -17,55 +17,63 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+
 const SHARED_OPTIONS = {
   modulePathIgnorePatterns: ['<rootDir>/.dev-data', '<rootDir>/[^/]+/dist'],
+  // Jest's sandbox makes each lookup of a global slow, so modules receive these as parameters.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
 };
 
-function createNodeProject(displayName, testMatch, setupFilesAfterEnv = []) {
+function createNodeProject(displayName, testMatch) {
   return {
     ...SHARED_OPTIONS,
     displayName,
     testMatch,
-    setupFilesAfterEnv,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    transform: { '\\.[jt]sx?$': '<rootDir>/tests/jest/esbuildTransformer.js' },
+    transform: { [SOURCE_FILE_PATTERN]: '<rootDir>/tests/jest/esbuildTransformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   };
 }
 
-function createAppProject(displayName, preset, testMatch, setupFilesAfterEnv = []) {
+function createAppProject(platform, preset, testMatch) {
   const { watchPlugins: _watchPlugins, ...projectOptions } = preset;
   const compiledPackages = [...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES];
+  const babelOptions = {
+    configFile: require.resolve('./tests/jest/babel.config.js'),
+    // The preset names no engine, so Babel would also rewrite the syntax that Hermes supports.
+    caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' },
+  };
   return {
     ...projectOptions,
     ...SHARED_OPTIONS,
-    displayName,
+    displayName: platform,
     testMatch,
     resolver: '<rootDir>/tests/jest/appResolver.js',
-    setupFilesAfterEnv: ['<rootDir>/tests/jest/setUpApp.ts', ...setupFilesAfterEnv],
+    setupFilesAfterEnv: ['<rootDir>/tests/jest/setUpApp.ts'],
+    transform: { ...preset.transform, [SOURCE_FILE_PATTERN]: ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${compiledPackages.join('|')})`],
   };
 }
 
 // Expo's own fetch needs native code. With this variable, Node's fetch stays in place.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// The same on every machine, and different from every rink's time zone.
+process.env.TZ = 'UTC';
 
 module.exports = {
-  testTimeout: 60_000,
+  // On a cold cache, the first test of a file also compiles the screens that it renders.
+  testTimeout: 180_000,
   // Firebase Auth leaves a 30 s timer running after each request that a test cut off.
   forceExit: true,
+  testSequencer: '<rootDir>/tests/jest/sequencer.js',
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{admin,cli,dev,domain,functions}/**/__tests__/**/*.test.ts',
     ]),
-    createAppProject('app', iosPreset, ['<rootDir>/src/**/*.test.{ts,tsx}']),
-    createAppProject('android', androidPreset, ['<rootDir>/src/**/*.platform.test.{ts,tsx}']),
     createNodeProject('server', ['<rootDir>/tests/{cli,functions,rules}/**/*.test.ts']),
-    createAppProject(
-      'acceptance',
-      iosPreset,
-      ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
-      ['<rootDir>/tests/jest/setUpAcceptance.ts'],
-    ),
+    // Each project compiles React Native anew, so the unit and acceptance tests share this one.
+    createAppProject('ios', iosPreset, ['<rootDir>/{src,tests/acceptance}/**/*.test.{ts,tsx}']),
+    createAppProject('android', androidPreset, ['<rootDir>/src/**/*.platform.test.{ts,tsx}']),
   ],
 };

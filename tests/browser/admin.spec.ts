@@ -12,7 +12,8 @@ import { createTestManager, createTestUser } from '../support/testUsers';
 import { test } from './adminTest';
 
 async function listViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The default mode opens a second page for each analysis, which only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 

@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -30,5 +31,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// React records a stack trace for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+// React reads the time for every component, and the preset's jest.fn() would record each call.
+performance.now = () => Date.now();
+
+// On a cold cache, a wait includes compiling the screen that it waits for.
+configure({ asyncUtilTimeout: 40_000 });
 
 beforeEach(() => AsyncStorage.clear());

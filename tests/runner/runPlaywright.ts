@@ -8,12 +8,14 @@ import { printLine } from '../../dev/stack/runCommand';
 import type { StackAddress } from '../../dev/stack/stackAddress';
 import { runProcess } from './runProcess';
 
-/** Uses the preview of `npm run dev` if it is up: a page chooses which stack it talks to. */
-async function preparePreview(address: StackAddress, signal: AbortSignal): Promise<string> {
-  const devPreviewUrl = getPreviewUrl(0);
-  if (await isPreviewRunning(devPreviewUrl)) return devPreviewUrl;
+/** Reuses a running preview, also that of `npm run dev`: a page chooses which stack it talks to. */
+export async function preparePreview(address: StackAddress, signal: AbortSignal): Promise<string> {
+  const testPreviewUrl = getPreviewUrl(address.portOffset);
+  for (const previewUrl of [testPreviewUrl, getPreviewUrl(0)]) {
+    if (await isPreviewRunning(previewUrl)) return previewUrl;
+  }
   await startMetro(address, { signal });
-  return getPreviewUrl(address.portOffset);
+  return testPreviewUrl;
 }
 
 /** Resets the stack at `address` to the sample data and runs Playwright with `args`. */

@@ -9,6 +9,9 @@ import { runProcess } from './runProcess';
 import { runInTemporaryDirectory } from './temporaryDirectory';
 import type { TestCounts } from './testCounts';
 
+/** A larger young generation makes garbage collection cheaper for Babel and React. */
+const JEST_NODE_ARGS = ['--max-semi-space-size=64', getPackageBinaryPath('jest')];
+
 const jestReportSchema = z
   .object({
     numPassedTests: z.number(),
@@ -44,8 +47,8 @@ function countResults(
 
 export function runJestSuites(jestArgs: string[], signal: AbortSignal): Promise<TestCounts> {
   return countResults(jestReportSchema, (reportPath) => {
-    const args = ['--json', `--outputFile=${reportPath}`, ...jestArgs];
-    return runProcess(getPackageBinaryPath('jest'), args, { signal });
+    const args = [...JEST_NODE_ARGS, '--json', `--outputFile=${reportPath}`, ...jestArgs];
+    return runProcess(process.execPath, args, { signal });
   });
 }
 

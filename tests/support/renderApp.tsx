@@ -126,6 +126,11 @@ async function uninstallApp(): Promise<void> {
   await app?.uninstall();
 }
 
+// Server responses update components at any time, so no act() scope can enclose every update.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(uninstallApp);
 
 /** Renders a new installation of the app. It replaces any that the test rendered earlier. */
