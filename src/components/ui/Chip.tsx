@@ -46,6 +46,7 @@ export function Chip({
         style={[
           styles.chip,
           { backgroundColor: isSelected ? colors.accent : idleBackground },
+          hasChevron && styles.menuChip,
           isFloating && styles.floating,
         ]}
       >
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md + SPACING.xxs,
     borderRadius: RADII.round,
   },
+  menuChip: { gap: SPACING.xs, paddingRight: SPACING.sm + SPACING.xxs },
   floating: { boxShadow: FLOATING_SHADOW },
   label: { flexShrink: 1 },
 });
