@@ -16,7 +16,7 @@ const ACCOUNT_INVITATION: GuestInvitationProps = {
     {
       icon: 'heart-outline',
       label: 'Follow your rinks',
-      description: 'Hear about new reports and schedule changes.',
+      description: 'Get ice reports and schedule changes.',
     },
     {
       icon: 'snow-outline',

@@ -44,7 +44,7 @@ export function EmailStep({
     >
       <StepHeader icon="snow-outline" title="Sign in or join">
         {actionDescription ? `Sign in and we'll ${actionDescription}. ` : null}
-        There's no password, just a code by e-mail.
+        There's no password, just a 6-digit code.
       </StepHeader>
       <FormTextField
         control={control}

@@ -35,7 +35,7 @@ export function ReferralOverview({ user }: ReferralOverviewProps): ReactElement 
           variant="neutral"
           icon="people-outline"
           title="Nobody yet"
-          message="Your team's group chat is a good place to start."
+          message="Start with your team's group chat."
         />
       );
     }

@@ -45,7 +45,7 @@ export function PreferenceSections(): ReactElement {
           onChange={setUnit}
         />
         <AppText variant="secondary" color="foregroundMuted">
-          Automatic uses miles in the US and kilometers in Canada.
+          Automatic: miles in the US, kilometers in Canada.
         </AppText>
       </Section>
     </>

@@ -22,7 +22,7 @@ export function FreeAgentScreen({ navigation, route }: RootScreenProps<'FreeAgen
         <EmptyState
           icon="person-outline"
           title="Not on the board"
-          message="This player isn't looking for games at the moment."
+          message="This player isn't looking for games."
           action={{ label: 'Go back', onPress: navigation.goBack }}
         />
       );
