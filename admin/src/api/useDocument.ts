@@ -1,4 +1,4 @@
-import { doc, onSnapshot } from 'firebase/firestore';
+import { doc, getDocFromServer, onSnapshot } from 'firebase/firestore';
 import { useCallback } from 'react';
 import type { z } from 'zod';
 import { useServices } from '../services';
@@ -18,9 +18,13 @@ export function useDocument<Data>(
     (onData, onError) =>
       onSnapshot(doc(firestore, path), LISTEN_OPTIONS, {
         next: (snapshot) => {
+          if (snapshot.metadata.fromCache && !snapshot.exists()) {
+            // Either the SDK is offline, or it remembers a missing document. A request tells which.
+            getDocFromServer(snapshot.ref).catch(onError);
+            return;
+          }
           const result = schema.nullable().safeParse(snapshot.data() ?? null);
-          const isUnreachable = snapshot.metadata.fromCache && !snapshot.exists();
-          if (result.success && !isUnreachable) onData(result.data);
+          if (result.success) onData(result.data);
           else onError();
         },
         error: ({ code }) => (code === 'permission-denied' ? onData(null) : onError()),

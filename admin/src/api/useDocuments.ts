@@ -1,5 +1,6 @@
 import {
   collection,
+  getDocsFromServer,
   onSnapshot,
   type QueryConstraint,
   query,
@@ -25,11 +26,12 @@ export function useDocuments<Item>(
     (onData, onError) =>
       onSnapshot(stableQuery, LISTEN_OPTIONS, {
         next: ({ docs, metadata }) => {
-          // A cached snapshot may be partial. The SDK emits an empty one only when it is offline.
+          // A cached snapshot may be partial.
           if (!metadata.fromCache) {
             onData(docs.flatMap((document) => schema.safeParse(document.data()).data ?? []));
           } else if (docs.length === 0) {
-            onError();
+            // Either the SDK is offline, or it remembers an empty result. A request tells which.
+            getDocsFromServer(stableQuery).catch(onError);
           }
         },
         error: onError,
