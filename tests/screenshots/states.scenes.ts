@@ -139,5 +139,6 @@ test('error boundary', async ({ app, page, capture }) => {
   });
   await page.reload();
   await page.getByText('We caught an edge').waitFor();
+  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none !important }' });
   await capture('content');
 });
