@@ -24,7 +24,7 @@ export function HomeTownField({ value: { homeTown }, onChange }: HomeTownFieldPr
     <View>
       <SelectField
         label="Home town"
-        hint="We show rinks and games near it when your location is off."
+        hint="We search near it when your location is off."
         icon="home-outline"
         placeholder="Choose a town"
         valueText={homeTown && formatTownName(homeTown)}

@@ -58,7 +58,7 @@ export function PhotosSection({ rink }: { rink: Rink }): ReactElement {
       <AppText variant="secondary" color="foregroundMuted">
         {photoCount > 0
           ? 'Tap a photo to move or remove it.'
-          : 'Your first photo becomes the cover, in lists and on your page.'}
+          : 'Your first photo becomes the cover.'}
       </AppText>
       <Sheet title="Photo" isOpen={sheet.isOpen} onClose={sheet.close}>
         {sheet.item !== null && (

@@ -28,7 +28,7 @@ export function useListingActions(uid: string): ListingActions {
   }
 
   function renewListing(): Promise<void> {
-    return runWrite(`You're listed for ${LISTING_LIFETIME_DAYS} days`, (firebase) =>
+    return runWrite(`Renewed for ${LISTING_LIFETIME_DAYS} days`, (firebase) =>
       setListingActive(firebase, uid, true),
     );
   }

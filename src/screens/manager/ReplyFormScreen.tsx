@@ -41,7 +41,7 @@ function ReplyForm({ review }: { review: Review }): ReactElement {
         control={control}
         name="text"
         label="Your reply"
-        hint="Everyone can read it. It's signed as the rink, without your name."
+        hint="It's public, and signed as the rink."
         multiline
         autoFocus
         characterLimit={REPLY_MAX_LENGTH}
