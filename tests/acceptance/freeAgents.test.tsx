@@ -185,7 +185,7 @@ describe('My listing', () => {
 
     await pressButton('Renew');
 
-    expect(await screen.findByText(/on the board for another 60 days/)).toBeOnTheScreen();
+    expect(await screen.findByText(/listed for another 60 days/)).toBeOnTheScreen();
   });
 
   it('stays paused after an edit', async () => {
