@@ -15,6 +15,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { SubmitBar } from '@/components/ui/SubmitBar';
 import { useFormCallable } from '@/hooks/core/useFormCallable';
@@ -60,6 +61,7 @@ function CloseDayForm({ rink, initialDate }: CloseDayFormProps): ReactElement {
         />
       }
     >
+      <ScreenHeader title="Close a day" subtitle={rink.name} />
       <DateField
         label="Date"
         value={dateField.value}
