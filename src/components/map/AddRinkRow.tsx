@@ -26,7 +26,7 @@ export function AddRinkRow({ name }: AddRinkRowProps): ReactElement {
     <ListRow
       leading={<ResultIcon name="add" />}
       label="Add a rink"
-      description="Know one we're missing? Put it on the map."
+      description="Know one we missed?"
       onPress={openForm}
     />
   );

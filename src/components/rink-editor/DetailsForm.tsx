@@ -48,7 +48,7 @@ export function DetailsForm({ rink }: { rink: Rink }): ReactElement {
         autoCapitalize="words"
         textContentType="addressCity"
       />
-      <Field label="Time zone" hint="Your hours and sessions keep their clock times in this zone.">
+      <Field label="Time zone" hint="Hours and sessions keep their clock times.">
         <View style={styles.chip}>
           <FilterChip
             name="Time zone"

@@ -23,7 +23,7 @@ export function ImportIntroduction({ rink, onPickFile }: ImportIntroductionProps
         </ActionBar>
       }
     >
-      <StepHeader icon="cloud-upload-outline" title="Import a season">
+      <StepHeader icon="cloud-upload-outline" title="Add a whole season">
         You'll see what changes before anything is published. Import again any time to update it.
       </StepHeader>
       <Section title="What works">

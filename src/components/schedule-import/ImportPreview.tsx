@@ -34,7 +34,7 @@ const CATEGORY_TEXTS: Record<ImportCategory, { hint: string; empty: string }> = 
     empty: 'No sessions will be removed.',
   },
   skipped: {
-    hint: 'These rows are left out. You can fix them and import again.',
+    hint: 'Fix these rows and import again to add them.',
     empty: 'Every row could be read.',
   },
 };
@@ -110,7 +110,7 @@ export function ImportPreview({
         <RowGroup>
           <SwitchRow
             label="Keep earlier sessions"
-            description="For a file that holds only part of your schedule"
+            description="If this file is a partial schedule"
             isOn={options.shouldKeepAbsent}
             onChange={(shouldKeepAbsent) => onChangeOptions({ shouldKeepAbsent })}
           />
