@@ -59,7 +59,8 @@ async function listScheduleEntries(db: Firestore, rink: Rink, now: number): Prom
   ).find(({ isCancelled, reason }) => isCancelled && reason);
   if (cancelled) {
     const summary = `${describeOccurrence(cancelled)} is cancelled: ${cancelled.reason}`;
-    entries.push(buildEntry(buildScheduleChangeContent(rink, summary, 1), now - 8 * MINUTE_MS));
+    const content = buildScheduleChangeContent(rink, { summary, date: cancelled.date }, 1);
+    entries.push(buildEntry(content, now - 8 * MINUTE_MS));
   }
 
   const remindedAt = now - 5 * HOUR_MS;

@@ -1,4 +1,5 @@
 import { documentIdSchema } from '@fresh-sheet/domain/fields/documentId';
+import { localDateSchema } from '@fresh-sheet/domain/time/localDate';
 import { getStateFromPath } from '@react-navigation/native';
 import { z } from 'zod';
 
@@ -17,6 +18,7 @@ const linkParamsSchema = z
     userId: linkedIdSchema,
     referralCode: z.coerce.string(),
     tab: z.coerce.string(),
+    date: localDateSchema.optional().catch(undefined),
   })
   .partial();
 

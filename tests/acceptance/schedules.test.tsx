@@ -164,6 +164,16 @@ describe('Events', () => {
 });
 
 describe('Schedule', () => {
+  it.each([
+    ['2027-01-23', 'Saturday, January 23'],
+    ['2027-01-01', 'Friday, January 8'],
+    ['invalid', 'Friday, January 8'],
+  ])('opens a link with date "%s" on %s', async (date, expectedDay) => {
+    await renderApp({ now: NOW, path: `rinks/${arena.id}/schedule?date=${date}` });
+
+    expect(await screen.findByRole('radio', { name: expectedDay })).toBeChecked();
+  });
+
   it('strikes a session through when it is cancelled while on screen', async () => {
     const rink = await createScheduledRink({}, [FAMILY_SKATE]);
     await openSchedule(rink);

@@ -4,8 +4,10 @@ import { RATING_LABELS, SUB_STATUS_LABELS } from '../reports/reportLabels';
 import type { Stars } from '../reviews/review';
 import type { Rink } from '../rinks/rink';
 import { SURFACE_NOUNS } from '../rinks/rinkLabels';
+import type { ScheduleChange } from '../schedules/scheduleChange';
 import { formatCount } from '../text/countFormat';
 import { joinDetails } from '../text/joinDetails';
+import type { LocalDate } from '../time/localDate';
 import { formatClockTime, formatLocalDate } from '../time/timeFormat';
 import type { InboxEntry } from './notification';
 import type { ReminderPlan } from './reminders';
@@ -30,16 +32,22 @@ export function buildReportContent(
   };
 }
 
+function buildSchedulePath(rinkId: string, date: LocalDate | null): string {
+  const path = buildAppPath('schedule', rinkId);
+  return date ? `${path}?date=${date}` : path;
+}
+
+/** Describes the latest of `changeCount` changes. */
 export function buildScheduleChangeContent(
   rink: NamedRink,
-  latestSummary: string,
+  { summary, date }: Pick<ScheduleChange, 'summary' | 'date'>,
   changeCount: number,
 ): NotificationContent {
   return {
     kind: 'schedule_change',
     title: rink.name,
-    body: changeCount > 1 ? `${changeCount} schedule changes. ${latestSummary}` : latestSummary,
-    path: buildAppPath('schedule', rink.id),
+    body: changeCount > 1 ? `${changeCount} schedule changes. ${summary}` : summary,
+    path: buildSchedulePath(rink.id, date),
   };
 }
 
@@ -55,7 +63,7 @@ export function buildReminderContent(
     kind: 'event_reminder',
     title: rink.name,
     body: `Coming up: ${session.title} on ${start}${suffix}.`,
-    path: buildAppPath('schedule', rink.id),
+    path: buildSchedulePath(rink.id, date),
   };
 }
 

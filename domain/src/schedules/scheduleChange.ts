@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { documentIdSchema } from '../fields/documentId';
 import { epochMsSchema } from '../fields/timestamps';
+import { localDateSchema } from '../time/localDate';
 import { sessionTypeSchema } from './sessionType';
 
 /**
@@ -17,6 +18,8 @@ export const scheduleChangeSchema = z.object({
   summary: z.string(),
   sessionTypes: z.array(sessionTypeSchema),
   isCancellation: z.boolean(),
+  /** The day that the notification opens. Null or a past date opens today. */
+  date: localDateSchema.nullable().default(null),
   createdAt: epochMsSchema,
 });
 export type ScheduleChange = z.infer<typeof scheduleChangeSchema>;

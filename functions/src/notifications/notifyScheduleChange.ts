@@ -22,7 +22,7 @@ function buildNotification(
   if (!latestChange) return null;
 
   return {
-    ...buildScheduleChangeContent(rink, latestChange.summary, changes.length),
+    ...buildScheduleChangeContent(rink, latestChange, changes.length),
     userId: follower.userId,
     key: group.id,
     actorId: group.actorId,

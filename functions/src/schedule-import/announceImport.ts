@@ -23,5 +23,6 @@ export function announceImport({ added, changed, removed }: ImportReport): Annou
   return {
     summary: `The schedule was updated: ${clauses.join(', ')}.`,
     isCancellation: cancelledCount + removed.length > 0,
+    date: null,
   };
 }

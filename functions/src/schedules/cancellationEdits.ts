@@ -48,14 +48,17 @@ export function cancelSession(
     const cancelledSeries = { ...session, cancelled: true, cancellationReason: reason };
     return {
       sessions: upsertSessions(state.sessions, [cancelledSeries]),
-      announcement: announceCancellation(`${describeSession(session)} is cancelled`, reason),
+      announcement: announceCancellation(`${describeSession(session)} is cancelled`, { reason }),
     };
   }
 
   const occurrence = requireOccurrence(state, session, targetDate);
   return {
     sessions: upsertSessions(state.sessions, [cancelOccurrence(occurrence, reason)]),
-    announcement: announceCancellation(`${describeOccurrence(occurrence)} is cancelled`, reason),
+    announcement: announceCancellation(`${describeOccurrence(occurrence)} is cancelled`, {
+      reason,
+      date: targetDate,
+    }),
   };
 }
 
@@ -79,7 +82,9 @@ export function restoreSession(
   const occurrence = requireOccurrence(state, session, targetDate);
   return {
     sessions: upsertSessions(state.sessions, [restoreOccurrence(occurrence)]),
-    announcement: announceChange(`${describeOccurrence(occurrence)} is back on`),
+    announcement: announceChange(`${describeOccurrence(occurrence)} is back on`, {
+      date: targetDate,
+    }),
   };
 }
 
@@ -93,7 +98,7 @@ export function closeDay(
   const clause = `All sessions on ${formatLocalDate(date)} are cancelled`;
   return {
     sessions: upsertSessions(state.sessions, cancelledSessions),
-    announcement: announceCancellation(clause, reason),
+    announcement: announceCancellation(clause, { reason, date }),
   };
 }
 
@@ -104,6 +109,6 @@ export function reopenDay(
   const restoredSessions = listDayOccurrences(state, date).map(restoreOccurrence);
   return {
     sessions: upsertSessions(state.sessions, restoredSessions),
-    announcement: announceChange(`Sessions on ${formatLocalDate(date)} are back on`),
+    announcement: announceChange(`Sessions on ${formatLocalDate(date)} are back on`, { date }),
   };
 }

@@ -9,7 +9,7 @@ export interface ScheduleState {
   now: number;
 }
 
-export type Announcement = Pick<ScheduleChange, 'summary' | 'isCancellation'>;
+export type Announcement = Pick<ScheduleChange, 'summary' | 'isCancellation' | 'date'>;
 
 export interface EditResult {
   /** Every session that the rink has after the edit. */

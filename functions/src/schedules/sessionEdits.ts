@@ -35,7 +35,7 @@ export function saveSession(
   const clause = `${describeSession(session)} ${storedSession ? 'has changed' : 'was added'}`;
   return {
     sessions: upsertSessions(sessions, [session]),
-    announcement: announceChange(clause, reason),
+    announcement: announceChange(clause, { reason, date: session.date }),
   };
 }
 
@@ -77,6 +77,6 @@ export function rescheduleOccurrence(state: ScheduleState, request: RescheduleRe
   const clause = `${session.title} on ${formatLocalDate(date)} now runs ${formatTimeRange(time)}`;
   return {
     sessions: upsertSessions(state.sessions, [movedSession]),
-    announcement: announceChange(clause, reason),
+    announcement: announceChange(clause, { reason, date }),
   };
 }

@@ -14,6 +14,7 @@ import {
 import type { SessionRink } from '@fresh-sheet/domain/schedules/sessionRink';
 import type { SessionType } from '@fresh-sheet/domain/schedules/sessionType';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
+import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
 import { formatRelativeTime } from '@fresh-sheet/domain/time/timeFormat';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
@@ -36,6 +37,7 @@ import { WeekPicker } from './WeekPicker';
 interface ScheduleWeekProps {
   rink: SessionRink;
   schedule: Schedule;
+  initialDate?: LocalDate;
   query: UseQueryResult<unknown>;
   sessionTypes: SessionType[];
   onChangeTypes: (sessionTypes: SessionType[]) => void;
@@ -45,11 +47,12 @@ interface ScheduleWeekProps {
 export function ScheduleWeek({
   rink,
   schedule,
+  initialDate,
   query,
   sessionTypes,
   onChangeTypes,
 }: ScheduleWeekProps): ReactElement {
-  const [day, selectDate] = useSelectedDay(rink.timeZone);
+  const [day, selectDate] = useSelectedDay(rink.timeZone, initialDate);
   const sheet = useItemSheet<RinkEvent>();
 
   const subject = describeSessionFilters({ sessionTypes });

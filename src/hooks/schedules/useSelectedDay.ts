@@ -5,15 +5,18 @@ import { useNow } from '@/hooks/core/useNow';
 import { useToday } from '@/hooks/core/useToday';
 
 /**
- * Holds the chosen date, which starts as today and never falls behind it. Today is the date in
- * `timeZone`, or on the device while no rink is known.
+ * Holds the chosen date, which starts as `initialDate` or today and never falls behind today.
+ * Today is the date in `timeZone`, or on the device while no rink is known.
  */
-export function useSelectedDay(timeZone?: string): [EventDay, (date: LocalDate) => void] {
+export function useSelectedDay(
+  timeZone?: string,
+  initialDate?: LocalDate,
+): [EventDay, (date: LocalDate) => void] {
   const now = useNow();
-  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  const [chosenDate, setChosenDate] = useState(initialDate);
 
   const today = useToday(timeZone);
-  const date = chosenDate !== null && chosenDate > today ? chosenDate : today;
+  const date = chosenDate && chosenDate > today ? chosenDate : today;
   const day = useMemo(() => ({ date, today, now }), [date, today, now]);
 
   return [day, setChosenDate];

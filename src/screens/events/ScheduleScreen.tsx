@@ -1,6 +1,7 @@
 import { listSessionTypes } from '@fresh-sheet/domain/schedules/sessionFilters';
 import type { SessionRink } from '@fresh-sheet/domain/schedules/sessionRink';
 import type { SessionType } from '@fresh-sheet/domain/schedules/sessionType';
+import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
 import { type ReactElement, useState } from 'react';
 import { ActiveRinkLoader } from '@/components/rinks/ActiveRinkLoader';
 import { NoScheduleState } from '@/components/schedules/NoSchedule';
@@ -15,7 +16,12 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useSchedule } from '@/hooks/schedules/useSchedule';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
-function RinkSchedule({ rink }: { rink: SessionRink }): ReactElement {
+interface RinkScheduleProps {
+  rink: SessionRink;
+  initialDate?: LocalDate;
+}
+
+function RinkSchedule({ rink, initialDate }: RinkScheduleProps): ReactElement {
   const query = useSchedule(rink.id);
   const { data: schedule, refetch } = query;
   const [sessionTypes, setSessionTypes] = useState<SessionType[]>([]);
@@ -44,6 +50,7 @@ function RinkSchedule({ rink }: { rink: SessionRink }): ReactElement {
           <ScheduleWeek
             rink={rink}
             schedule={schedule}
+            initialDate={initialDate}
             query={query}
             sessionTypes={sessionTypes}
             onChangeTypes={setSessionTypes}
@@ -65,7 +72,7 @@ function RinkSchedule({ rink }: { rink: SessionRink }): ReactElement {
 export function ScheduleScreen({ route }: RootScreenProps<'Schedule'>): ReactElement {
   return (
     <ActiveRinkLoader rinkId={route.params.rinkId}>
-      {(rink) => <RinkSchedule rink={rink} />}
+      {(rink) => <RinkSchedule rink={rink} initialDate={route.params.date} />}
     </ActiveRinkLoader>
   );
 }

@@ -1,5 +1,5 @@
 import { buildReport, buildRink } from '../../../../tests/support/builders';
-import { buildReportContent } from '../notificationContent';
+import { buildReportContent, buildScheduleChangeContent } from '../notificationContent';
 
 describe('buildReportContent', () => {
   it('says "surface" for a roller rink', () => {
@@ -20,5 +20,16 @@ describe('buildReportContent', () => {
     const report = buildReport({ rating: 5, subStatus: [], isOfficial: true });
 
     expect(buildReportContent(buildRink(), report).body).toBe('Official ice report: Perfect');
+  });
+});
+
+describe('buildScheduleChangeContent', () => {
+  it.each([
+    ['2027-01-23', 'rinks/r42/schedule?date=2027-01-23'],
+    [null, 'rinks/r42/schedule'],
+  ])('links a change with date %s to %s', (date, expectedPath) => {
+    const change = { summary: 'Cancelled.', date };
+
+    expect(buildScheduleChangeContent(buildRink({ id: 'r42' }), change, 1).path).toBe(expectedPath);
   });
 });

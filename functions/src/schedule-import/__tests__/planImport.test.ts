@@ -44,6 +44,14 @@ it('reports what was added, changed, removed and already over', async () => {
   });
 });
 
+it('lists removed sessions in order of their start', async () => {
+  const { sessions } = await importRows([], ['Gala,2027-01-20,19:00,21:00', SKATE]);
+
+  const { report } = await importRows(sessions, [SHINNY]);
+
+  expect(report.removed).toMatchObject([{ title: 'Open skate' }, { title: 'Gala' }]);
+});
+
 it('never removes a session that the manager added', async () => {
   const { report } = await importRows([buildSession()], [SHINNY]);
 
@@ -105,6 +113,7 @@ it('announces a date that the file cancels', async () => {
   expect((await importRows(sessions, [`${SKATE},Cancelled`])).announcement).toEqual({
     summary: 'The schedule was updated: 1 session cancelled.',
     isCancellation: true,
+    date: null,
   });
 });
 

@@ -39,6 +39,7 @@ describe('saveSession', () => {
     expect(saveSession(buildState([]), { ...TARGET, details: DETAILS }).announcement).toEqual({
       summary: 'Stick & puck (Tuesdays, 7:00 – 8:00 PM) was added.',
       isCancellation: false,
+      date: '2027-03-09',
     });
   });
 
@@ -69,6 +70,7 @@ describe('deleteSession', () => {
       announcement: {
         summary: 'Stick & puck (Tuesdays, 7:00 – 8:00 PM) is off the schedule.',
         isCancellation: true,
+        date: null,
       },
     });
   });
@@ -113,6 +115,7 @@ describe('cancellations', () => {
     ).toEqual({
       summary: 'Stick & puck on Tue, Mar 16 at 7:00 PM is cancelled: Tournament',
       isCancellation: true,
+      date: '2027-03-16',
     });
   });
 
