@@ -268,6 +268,17 @@ describe('import', () => {
     expect(await readSessions()).toHaveLength(2);
   });
 
+  it('asks before it removes absent sessions', async () => {
+    const app = await openEditor([{ ...SHINNY, importHash: 'earlier' }]);
+    await chooseFile(app, [WEEKLY_HEADER, 'Public skate,Sat,13:00,14:00,Pad B']);
+
+    await publishFile();
+
+    expect(app.services.dialogs.confirm).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Remove 1 session?' }),
+    );
+  });
+
   it('shares a template', async () => {
     const app = await openEditor();
 

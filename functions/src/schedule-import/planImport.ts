@@ -58,6 +58,10 @@ function mapTypesByTitle(items: TitleType[]): Map<string, SessionType> {
   return new Map(items.map(({ title, type }) => [title, type]));
 }
 
+function compareStarts(first: Session, second: Session): number {
+  return first.date.localeCompare(second.date) || first.startMinute - second.startMinute;
+}
+
 /** Works out the schedule that importing `file` gives. Throws a refusal when it is over a limit. */
 export function planImport(
   { rink, sessions: storedSessions, now }: ScheduleState,
@@ -102,7 +106,7 @@ export function planImport(
   const report: ImportReport = {
     added,
     changed,
-    removed: storedSessions.filter(isRemoved),
+    removed: storedSessions.filter(isRemoved).sort(compareStarts),
     unchangedCount: matches.size - changed.length,
     endedCount: file.sessions.length - fileSessions.length,
     titleTypes: [...mapTypesByTitle(updatedSessions)].map(([title, type]) => ({ title, type })),

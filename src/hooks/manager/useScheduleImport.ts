@@ -5,6 +5,7 @@ import {
   previewScheduleImportContract,
   type TitleType,
 } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
+import { formatCount } from '@fresh-sheet/domain/text/countFormat';
 import { keepPreviousData, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { CallableMutation } from '@/hooks/core/useCallable';
@@ -44,7 +45,7 @@ export function useScheduleImport(
   rinkId: string,
   { id: fileId, ...upload }: ImportFile,
 ): ScheduleImport {
-  const { firebase } = useServices();
+  const { firebase, dialogs } = useServices();
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const request = { rinkId, ...upload, ...options };
 
@@ -61,12 +62,26 @@ export function useScheduleImport(
     successMessage: 'Schedule published',
   });
 
+  async function publish(): Promise<void> {
+    const removedCount = preview.data?.removed.length ?? 0;
+    const isConfirmed =
+      removedCount === 0 ||
+      (await dialogs.confirm({
+        title: `Remove ${formatCount(removedCount, 'session')}?`,
+        message:
+          'This file replaces your earlier imports. To add to them instead, open Removed and turn on Keep earlier sessions.',
+        confirmLabel: 'Publish',
+        isDestructive: true,
+      }));
+    if (isConfirmed) commit.mutate(request);
+  }
+
   return {
     options,
     updateOptions: (changes) => setOptions({ ...options, ...changes }),
     preview,
     changeCount,
     commit,
-    publish: () => commit.mutate(request),
+    publish,
   };
 }
