@@ -49,6 +49,12 @@ describe('Claim', () => {
     expect(await readData(COLLECTIONS.claims, claimId)).toMatchObject({ status: 'verified' });
   });
 
+  it('offers push notifications for the decision', async () => {
+    await fillField('6-digit code', code);
+
+    expect(await screen.findByText('When your claim is decided')).toBeOnTheScreen();
+  });
+
   it("shows the moderator's reason for a rejection", async () => {
     const rejectionReason = 'Use your work address.';
 

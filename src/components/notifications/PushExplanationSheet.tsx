@@ -51,6 +51,17 @@ const EXPLANATIONS: Record<PushReason, Explanation> = {
       { kind: 'direct_message', title: 'Notes', body: 'When the team writes' },
     ],
   },
+  claim: {
+    title: 'Keep up with your rink',
+    benefits: [
+      { kind: 'request_decision', title: 'The answer', body: 'When your claim is decided' },
+      { kind: 'manager_review', title: 'New reviews', body: 'Once you manage the rink' },
+    ],
+  },
+  new_rink: {
+    title: "Know when it's on the map",
+    benefits: [{ kind: 'request_decision', title: 'The answer', body: 'When a moderator decides' }],
+  },
 };
 
 /** Says what push is for before the system asks, because iOS shows its prompt only once. */

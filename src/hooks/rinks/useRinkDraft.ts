@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { type UseFormReturn, useForm } from 'react-hook-form';
 import { useCallable } from '@/hooks/core/useCallable';
 import { useCloseForm } from '@/hooks/core/useCloseForm';
+import { usePushExplanation } from '@/hooks/notifications/usePushExplanation';
 
 export interface RinkDraft {
   addressForm: UseFormReturn<RinkAddressForm>;
@@ -36,10 +37,12 @@ export function useRinkDraft(initialName: string): RinkDraft {
     defaultValues: { surface: 'ice', access: 'public' },
   });
   const closeForm = useCloseForm(addressForm.formState.isDirty);
+  const explainPush = usePushExplanation();
   const { mutate, isPending, error, reset } = useCallable(addRinkContract);
 
   function showPendingRink(): void {
     closeForm(null, StackActions.replace('RinkDetail', { rinkId }));
+    explainPush('new_rink');
   }
 
   function submitRink(pin: Coordinates): void {

@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 import { z } from 'zod';
 import { createStoredAtom } from './storedAtom';
 
-const pushReasonSchema = z.enum(['favorite', 'listing', 'opening', 'offer']);
+const pushReasonSchema = z.enum(['favorite', 'listing', 'opening', 'offer', 'claim', 'new_rink']);
 
 /** What the user just created, which makes push notifications useful to them. */
 export type PushReason = z.infer<typeof pushReasonSchema>;
