@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
 import { readDocuments } from '@fresh-sheet/functions/core/documents';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
-import { expireOpenings } from '@fresh-sheet/functions/openings/openingJobs';
+import { expireOpenings } from '@fresh-sheet/functions/openings/expireOpenings';
 import { screen, waitFor } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
 import { db } from '../support/adminClient';

@@ -58,10 +58,17 @@ describe('verifySignInCode', () => {
     });
   });
 
-  it('finishes an interrupted deletion and treats the address as new', async () => {
-    const user = await createTestUser({ email, status: 'deleting' });
+  it('treats the address of an account that is being deleted as new', async () => {
+    await createTestUser({ email, status: 'deleting' });
 
     expect(await confirmEmail(email)).toMatchObject({ status: 'sign_up_required' });
+  });
+
+  it('finishes an interrupted deletion', async () => {
+    const user = await createTestUser({ email, status: 'deleting' });
+
+    await confirmEmail(email);
+
     expect(await readData(COLLECTIONS.users, user.id)).toBeUndefined();
   });
 });

@@ -6,6 +6,7 @@ import { verifyClaim } from '@fresh-sheet/functions/claims/verifyClaim';
 import { db, readData, writeData } from '../support/adminClient';
 import { getLastSentCode } from '../support/emailCodes';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
+import { silenceFunctionLogs } from '../support/silenceFunctionLogs';
 import { createTestRink } from '../support/testRinks';
 import { createUserDocument } from '../support/userDocuments';
 
@@ -46,6 +47,8 @@ beforeEach(async () => {
   rink = await createTestRink();
   user = await createUserDocument(db);
 });
+
+beforeEach(silenceFunctionLogs);
 
 describe('startClaim', () => {
   it('stores a claim that holds neither the code nor its hash', async () => {

@@ -10,6 +10,7 @@ import {
 import type { Firestore } from 'firebase-admin/firestore';
 import { createIsolatedDb, db as sharedDb } from '../support/adminClient';
 import { buildRink } from '../support/builders';
+import { silenceFunctionLogs } from '../support/silenceFunctionLogs';
 import { waitUntil } from '../support/waitUntil';
 
 const NOW = Date.parse('2027-01-08T14:00:00Z');
@@ -31,6 +32,8 @@ async function readListedRinks(database: Firestore = db): Promise<DirectoryRink[
     .filter(({ id }) => id !== 'manifest')
     .flatMap((shard) => decodeShardPayload(shard.get('payload')));
 }
+
+beforeEach(silenceFunctionLogs);
 
 describe('rebuildDirectoryShards', () => {
   it('lists only active rinks', async () => {

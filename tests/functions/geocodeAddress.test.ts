@@ -4,6 +4,7 @@ import { geocodeAddress } from '@fresh-sheet/functions/geocoding/geocodeAddress'
 import { createIsolatedDb } from '../support/adminClient';
 import { buildUser } from '../support/builders';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
+import { silenceFunctionLogs } from '../support/silenceFunctionLogs';
 
 const DULUTH = { lat: 46.78, lng: -92.1 };
 
@@ -18,6 +19,8 @@ beforeEach(() => {
   geocode.mockReset().mockResolvedValue(DULUTH);
   context = createTestContext({ db: createIsolatedDb(), geocoder: { geocode } });
 });
+
+beforeEach(silenceFunctionLogs);
 
 describe('geocodeAddress', () => {
   it('answers a repeated address from the cache, whatever its case and spacing', async () => {

@@ -234,10 +234,15 @@ describe('deleteOpeningData', () => {
     expect(await readCollection(COLLECTIONS.openingContacts)).toEqual([]);
   });
 
-  it("reopens a deleted player's spot and tells the poster", async () => {
+  it("reopens a deleted player's spot", async () => {
     await deleteOpeningData(context, player.id);
 
     expect(await readCollection(COLLECTIONS.benchOpenings)).toMatchObject([{ status: 'open' }]);
+  });
+
+  it('tells the poster about a deleted player', async () => {
+    await deleteOpeningData(context, player.id);
+
     expect(await readInbox(poster.id, context.db)).toMatchObject([
       { title: 'A player can no longer play', actorId: null },
     ]);

@@ -169,10 +169,15 @@ describe('the landing page of an opening', () => {
     return createWebApp(context).request(`/openings/${id}`);
   }
 
-  it('describes the game and links to the app', async () => {
+  it('describes the game', async () => {
     const html = await (await requestPage({ id: 'game' })).text();
 
     expect(html).toContain('Fri, Jan 8, 9:15 PM · Cedar Park Rink · 1 spot');
+  });
+
+  it('links to the app', async () => {
+    const html = await (await requestPage({ id: 'game' })).text();
+
     expect(html).toContain('href="freshsheet://openings/game"');
   });
 

@@ -14,12 +14,19 @@ function readReviews() {
   return scenario.readAll(COLLECTIONS.reviews);
 }
 
-it('edits the existing review on a second submission, and rewards only the first', async () => {
+it('edits the existing review on a second submission', async () => {
   await scenario.sendReview({ submissionId: 'first', stars: 2 });
 
   await scenario.sendReview({ stars: 5 });
 
   expect(await readReviews()).toMatchObject([{ id: 'first', stars: 5 }]);
+});
+
+it('rewards only the first submission', async () => {
+  await scenario.sendReview({ submissionId: 'first', stars: 2 });
+
+  await scenario.sendReview({ stars: 5 });
+
   expect(await scenario.readPoints()).toBe(3);
 });
 

@@ -7,6 +7,9 @@ import type { CallableFunction, CallableRequest } from 'firebase-functions/https
 import { buildRink } from '../../support/builders';
 import type { TestServerContext } from '../../support/serverContext';
 
+/** Far from every other test's listings, so that no opening here notifies one of them. */
+export const CALLER_LOCATION = { lat: 50.22, lng: -66.38 };
+
 type Callable = CallableFunction<unknown, Promise<unknown>>;
 
 /** A moderator who also manages `rink`, and so may call every callable. */
@@ -56,7 +59,7 @@ export class InProcessServer {
 
   async createCaller(user: User, email = `${user.id}@example.com`): Promise<Caller> {
     const { db, clock } = this.context;
-    const rink = buildRink({ hasManager: true });
+    const rink = buildRink({ ...CALLER_LOCATION, hasManager: true });
     const role = { userId: user.id, createdAt: clock.now() };
     await db
       .batch()

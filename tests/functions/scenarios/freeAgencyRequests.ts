@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { ContactMethods } from '@fresh-sheet/domain/free-agency/contactMethods';
+import { buildTown } from '../../support/listingBuilders';
 import { buildOpeningRequest } from '../../support/openingBuilders';
 import { createTestListing } from '../../support/testListings';
 import type { Caller, InProcessServer, RequestFactories } from './callableScenario';
+import { CALLER_LOCATION } from './callableScenario';
 
 function buildContactMethods({ email }: Caller): ContactMethods {
   return { kinds: ['text', 'email'], phone: '+14165550142', email };
@@ -44,7 +46,8 @@ async function storeListing({ context }: InProcessServer, owner: Caller): Promis
     phone: null,
     email: owner.email,
   };
-  await createTestListing(owner.user, { contactMethods }, {}, context.db);
+  const town = buildTown(CALLER_LOCATION);
+  await createTestListing(owner.user, { contactMethods, town }, {}, context.db);
 }
 
 export const FREE_AGENCY_REQUESTS: RequestFactories = {

@@ -1,9 +1,10 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { buildImportTemplate } from '@fresh-sheet/domain/schedules/importTemplate';
-import { buildReview, createUniqueId, TORONTO } from '../../support/builders';
+import { buildReview, createUniqueId } from '../../support/builders';
 import { buildSessionDetails } from '../../support/sessionBuilders';
 import { TEST_JPEG_BASE64 } from '../../support/testFiles';
 import type { CallableScenario, RequestFactories } from './callableScenario';
+import { CALLER_LOCATION } from './callableScenario';
 
 /** A Tuesday. */
 const SESSION_DATE = '2090-01-03';
@@ -14,7 +15,7 @@ export const RINK_EDIT = {
   name: 'Renamed Arena',
   address: '14 Cedar Street',
   city: 'Toronto',
-  location: TORONTO,
+  location: CALLER_LOCATION,
   timeZone: 'America/Toronto',
   amenities: ['lights'],
   hours: { mon: OPEN_DAY, tue: [], wed: [], thu: [], fri: [], sat: [], sun: [] },
@@ -47,7 +48,7 @@ async function storeRinkPhoto({ server, caller }: CallableScenario): Promise<obj
 }
 
 /** Stores the peer's review of the caller's rink. */
-export async function storePeerReview({
+async function storePeerReview({
   server,
   caller,
   peer,

@@ -1,16 +1,18 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { ContentTarget } from '@fresh-sheet/domain/moderation/contentTarget';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
-import { buildRink } from '../../support/builders';
+import { buildReport, buildRink } from '../../support/builders';
 import { createPendingRink, createVerifiedClaim } from '../../support/testModeration';
 import type { CallableScenario, RequestFactories } from './callableScenario';
-import { RINK_EDIT, storePeerReview } from './managerRequests';
+import { RINK_EDIT } from './managerRequests';
 
 const REASON = 'It breaks the terms.';
 
-async function storeContent(scenario: CallableScenario): Promise<ContentTarget> {
-  const { reviewId } = await storePeerReview(scenario);
-  return { kind: 'review', id: reviewId };
+async function storePeerReport({ server, caller, peer }: CallableScenario): Promise<ContentTarget> {
+  const { id: userId, displayName: authorName } = peer.user;
+  const report = buildReport({ rinkId: caller.rink.id, userId, authorName });
+  await server.storeDocument(COLLECTIONS.reports, report);
+  return { kind: 'report', id: report.id };
 }
 
 async function storeRink({ server }: CallableScenario, status: Rink['status']): Promise<object> {
@@ -30,20 +32,20 @@ async function storePendingRink({ server, peer }: CallableScenario): Promise<obj
 }
 
 export const MODERATION_REQUESTS: RequestFactories = {
-  flagContent: async (scenario) => ({ target: await storeContent(scenario), reason: 'spam' }),
+  flagContent: async (scenario) => ({ target: await storePeerReport(scenario), reason: 'spam' }),
   flagRink: ({ peer }) => ({
     rinkId: peer.rink.id,
     reason: 'wrong_details',
     details: 'It is outdoor.',
   }),
   closeFlags: async (scenario) => {
-    const target = await storeContent(scenario);
+    const target = await storePeerReport(scenario);
     await scenario.server.call(scenario.caller, 'flagContent', { target, reason: 'spam' });
     return target;
   },
-  hideContent: storeContent,
+  hideContent: storePeerReport,
   restoreContent: async (scenario) => {
-    const target = await storeContent(scenario);
+    const target = await storePeerReport(scenario);
     await scenario.server.call(scenario.caller, 'hideContent', target);
     return target;
   },

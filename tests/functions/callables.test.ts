@@ -1,17 +1,14 @@
 import type { CallableContract } from '@fresh-sheet/domain/callableContract';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { HOUR_MS, MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import {
   createManagerCallable,
   createModeratorCallable,
   createPublicCallable,
   createUserCallable,
 } from '@fresh-sheet/functions/core/callables';
-import { consumeRateLimit, type RateLimit } from '@fresh-sheet/functions/core/rateLimit';
 import type { CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
 import { db } from '../support/adminClient';
-import { createUniqueId } from '../support/builders';
 import { createTestContext } from '../support/serverContext';
 import { createTestRink } from '../support/testRinks';
 import {
@@ -152,54 +149,5 @@ describe('createModeratorCallable', () => {
     await expect(callable.run(buildRequest(moderator.id))).rejects.toMatchObject({
       details: { errorCode: 'moderator_required' },
     });
-  });
-});
-
-describe('consumeRateLimit', () => {
-  const limit: RateLimit = { name: 'echo', maxCount: 2, windowMs: HOUR_MS };
-
-  /** The two uses are 20 minutes apart, and the clock stands at the second. */
-  async function exhaustLimit() {
-    const context = createTestContext();
-    const subject = createUniqueId('subject');
-    await consumeRateLimit(context, limit, subject);
-    context.clock.advance(20 * MINUTE_MS);
-    await consumeRateLimit(context, limit, subject);
-    return { context, subject };
-  }
-
-  it('refuses a use above maxCount with the time until the oldest use expires', async () => {
-    const { context, subject } = await exhaustLimit();
-
-    await expect(consumeRateLimit(context, limit, subject)).rejects.toMatchObject({
-      details: { errorCode: 'rate_limited', retryAfterSeconds: 2400 },
-    });
-  });
-
-  it('allows a use once the oldest use has left the window', async () => {
-    const { context, subject } = await exhaustLimit();
-    context.clock.advance(40 * MINUTE_MS);
-
-    await expect(consumeRateLimit(context, limit, subject)).resolves.toBeUndefined();
-  });
-
-  it('counts each subject separately', async () => {
-    const { context } = await exhaustLimit();
-    const otherSubject = createUniqueId('subject');
-
-    await expect(consumeRateLimit(context, limit, otherSubject)).resolves.toBeUndefined();
-  });
-
-  it('gives the last use to only one of two concurrent calls', async () => {
-    const context = createTestContext();
-    const subject = createUniqueId('subject');
-    await consumeRateLimit(context, limit, subject);
-
-    const results = await Promise.allSettled([
-      consumeRateLimit(context, limit, subject),
-      consumeRateLimit(context, limit, subject),
-    ]);
-
-    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   });
 });

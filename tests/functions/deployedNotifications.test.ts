@@ -1,0 +1,63 @@
+import type { User } from '@fresh-sheet/domain/accounts/user';
+import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { commitScheduleImportContract } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
+import { DAY_MS } from '@fresh-sheet/domain/time/durations';
+import { getUtcDate, listLocalDates } from '@fresh-sheet/domain/time/localDate';
+import { writeData } from '../support/adminClient';
+import { buildReport, buildReview } from '../support/builders';
+import { createSignedInClient } from '../support/testClients';
+import { createTestFavorite } from '../support/testFavorites';
+import { readInbox } from '../support/testNotifications';
+import { createTestRink } from '../support/testRinks';
+import { createTestManager, createTestUser } from '../support/testUsers';
+import { waitUntil } from '../support/waitUntil';
+
+describe('the deployed triggers', () => {
+  async function createFollowedRink() {
+    const [rink, follower] = await Promise.all([createTestRink(), createTestUser()]);
+    const manager = await createTestManager(rink.id);
+    await createTestFavorite(follower.id, rink.id);
+    return { rinkId: rink.id, follower, manager };
+  }
+
+  function waitForInbox(user: User, expectedBodies: unknown[]): Promise<void> {
+    return waitUntil(async () => {
+      expect((await readInbox(user.id)).map(({ body }) => body).sort()).toEqual(expectedBodies);
+    });
+  }
+
+  it('tell a follower about a report', async () => {
+    const { rinkId, follower } = await createFollowedRink();
+    const author = await createTestUser();
+    const report = buildReport({ rinkId, userId: author.id, rating: 2, subStatus: ['slushy'] });
+
+    await writeData(COLLECTIONS.reports, report.id, report);
+
+    await waitForInbox(follower, ['New ice report: Poor · Slushy']);
+  });
+
+  it('tell the manager about a favorite and a review', async () => {
+    const { rinkId, manager } = await createFollowedRink();
+    const author = await createTestUser();
+    const review = buildReview({ rinkId, userId: author.id, stars: 4 });
+
+    await writeData(COLLECTIONS.reviews, review.id, review);
+
+    await waitForInbox(manager, [
+      'A skater added your rink to their favorites.',
+      'Your rink has a new 4-star review.',
+    ]);
+  });
+
+  it('send a follower one notification for an import of 60 sessions', async () => {
+    const { rinkId, follower, manager } = await createFollowedRink();
+    const client = await createSignedInClient(manager);
+    const dates = listLocalDates(getUtcDate(Date.now() + 2 * DAY_MS), 60);
+    const rows = dates.map((date) => `Public Skate,${date},13:00,14:00`);
+    const fileBase64 = Buffer.from(['Title,Date,Start,End', ...rows].join('\n')).toString('base64');
+
+    await client.call(commitScheduleImportContract, { rinkId, fileName: 'season.csv', fileBase64 });
+
+    await waitForInbox(follower, [expect.stringContaining('60')]);
+  });
+});
