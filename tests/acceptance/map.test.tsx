@@ -174,6 +174,14 @@ describe('filters', () => {
     expect(screen.getByRole('button', { name: 'Show 5 rinks' })).toBeVisible();
   });
 
+  it('says that hours are missing when Open now empties the view', async () => {
+    await openMap();
+
+    await pressByRole('checkbox', 'Open now');
+
+    expect(await screen.findByText("Many haven't listed their hours.")).toBeVisible();
+  });
+
   it('keeps only rinks with a good current report for Good ice', async () => {
     await openMap();
 

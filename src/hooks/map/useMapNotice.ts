@@ -1,10 +1,12 @@
 import { isWithinBounds } from '@fresh-sheet/domain/geo/bounds';
 import { findNearest } from '@fresh-sheet/domain/geo/nearest';
 import { formatTownName } from '@fresh-sheet/domain/geo/town';
+import { useAtomValue } from 'jotai';
 import { useIsOffline } from '@/hooks/core/useIsOffline';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { type LocationStatus, useUserLocation } from '@/hooks/location/useUserLocation';
 import { getCityCamera } from '@/lib/map/camera';
+import { rinkFiltersAtom } from '@/lib/stores/map';
 import type { MapCameraState } from './useMapCamera';
 import type { MapRinks } from './useMapRinks';
 import { type Notice, useNoRinksNotice } from './useNoRinksNotice';
@@ -35,6 +37,7 @@ export function useMapNotice(mapRinks: MapRinks, mapCamera: MapCameraState): Not
   const { data: directory, error, refetch } = useDirectory();
   const isOffline = useIsOffline(error);
   const locationTitle = LOCATION_TITLES[useUserLocation().status];
+  const { isOpenNow } = useAtomValue(rinkFiltersAtom);
   const noRinksNotice = useNoRinksNotice(mapRinks);
 
   if (!directory) {
@@ -52,5 +55,7 @@ export function useMapNotice(mapRinks: MapRinks, mapCamera: MapCameraState): Not
   if (locationTitle && !mapRinks.conditionBounds) {
     return { title: locationTitle, message: 'Search for a city or zoom in to see ice reports.' };
   }
-  return getEmptyViewNotice(mapRinks, mapCamera);
+  const emptyViewNotice = getEmptyViewNotice(mapRinks, mapCamera);
+  // Few rinks list hours, so the nearest one known to be open is rarely the nearest open one.
+  return emptyViewNotice && isOpenNow ? noRinksNotice : emptyViewNotice;
 }

@@ -28,5 +28,8 @@ export function useNoRinksNotice({ conditionBounds }: MapRinks): Notice {
       action,
     };
   }
+  if (filters.isOpenNow) {
+    return { title: 'No rinks match', message: "Many haven't listed their hours.", action };
+  }
   return { title: 'No rinks match', message: 'Try fewer filters.', action };
 }
