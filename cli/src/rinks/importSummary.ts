@@ -14,7 +14,7 @@ export function formatSkippedRows(skippedRows: SkippedRow[]): string {
 }
 
 function formatRink(rink: ImportedRink): string {
-  return `${rink.name} (${formatTownName(rink)})`;
+  return `${rink.name} (${rink.address ?? 'no address'}, ${formatTownName(rink)})`;
 }
 
 export function formatSaveResult({ counts, omittedRinks, duplicateGroups }: SaveResult): string {

@@ -24,6 +24,8 @@ function listFoldedNames({ records }: Site): string[] {
 export function listSameNameRinks(sites: Site[]): ImportedRink[][] {
   return listRepeatedGroups(sites, listFoldedNames).flatMap((group) => {
     const rinks = group.map((site) => buildImportedRink(site.records));
-    return listRepeatedGroups(rinks, (rink) => [formatTownName(rink)]);
+    const townGroups = listRepeatedGroups(rinks, (rink) => [formatTownName(rink)]);
+    // Rinks that each have an address are branches of one business.
+    return townGroups.filter((townRinks) => townRinks.some((rink) => rink.address === null));
   });
 }
