@@ -71,7 +71,7 @@ describe('the photo function', () => {
     await client.call(submitReportContract, request);
     const reportReference = db.collection(COLLECTIONS.reports).doc(request.submissionId);
     const photoUrl: string = (await reportReference.get()).get('photoUrl');
-    return { client, reportReference, photoUrl };
+    return { client, rink, reportReference, photoUrl };
   }
 
   function fetchPhoto(photoUrl: string) {
@@ -98,6 +98,17 @@ describe('the photo function', () => {
     await waitForStatus(photoUrl, 404);
 
     await reportReference.update({ status: 'visible' });
+    await waitForStatus(photoUrl, 200);
+  });
+
+  it('withholds the photo for as long as its rink is hidden', async () => {
+    const { rink, photoUrl } = await postPhotoReport();
+    const rinkReference = db.collection(COLLECTIONS.rinks).doc(rink.id);
+
+    await rinkReference.update({ status: 'hidden' });
+    await waitForStatus(photoUrl, 404);
+
+    await rinkReference.update({ status: 'active' });
     await waitForStatus(photoUrl, 200);
   });
 

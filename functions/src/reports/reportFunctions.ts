@@ -9,6 +9,7 @@ import type { ServerContext } from '../core/serverContext';
 import { createUpdateTrigger, createWriteTrigger } from '../core/triggers';
 import { syncRinkCondition } from '../summaries/syncRinkCondition';
 import { deleteReport } from './deleteReport';
+import { syncRinkReportPhotos } from './reportPhotos';
 import { submitReport } from './submitReport';
 import { syncReportDependents } from './syncReportDependents';
 
@@ -18,6 +19,9 @@ export function createReportFunctions(context: ServerContext): FunctionGroup {
     deleteReport: createUserCallable(context, deleteReportContract, deleteReport),
     syncReportDependents: createWriteTrigger(COLLECTIONS.reports, (change) =>
       syncReportDependents(context, change),
+    ),
+    syncRinkReportPhotos: createUpdateTrigger(COLLECTIONS.rinks, (change) =>
+      syncRinkReportPhotos(context.db, change),
     ),
     syncRinkCondition: createUpdateTrigger(COLLECTIONS.rinks, (change) =>
       syncRinkCondition(context, change),
