@@ -25,7 +25,7 @@ export function PushPermissionBanner(): ReactElement | null {
       variant="neutral"
       icon="notifications-outline"
       title="Hear it as it happens"
-      message="Without push, these updates wait in your inbox."
+      message="Without push, updates wait in your inbox."
       action={{ label: 'Turn on notifications', onPress: requestPermission }}
     />
   );

@@ -38,13 +38,13 @@ const BANNERS = {
     variant: 'neutral',
     icon: 'people-outline',
     title: 'This game is full',
-    message: 'It goes back on the board if someone drops out.',
+    message: 'It reopens if someone drops out.',
   },
   listingFit: {
     variant: 'neutral',
     icon: 'flash',
     title: 'Fits your listing',
-    message: 'It matches your position, level, times and distance.',
+    message: 'Position, level, time and distance match.',
   },
 } satisfies Record<string, ComponentProps<typeof Banner>>;
 
