@@ -27,7 +27,7 @@ export function OpeningForm(options: OpeningFormOptions): ReactElement {
           variant="neutral"
           icon="notifications-outline"
           title="Players hear about changes"
-          message="We'll tell everyone who is confirmed or waiting."
+          message="We'll tell everyone confirmed or waiting."
         />
       )}
       <OpeningFields control={control} />

@@ -15,7 +15,7 @@ interface NoScheduleProps {
 }
 
 function getAdvice({ phone, website }: SessionRink): string {
-  if (phone && website) return 'Call the rink or check its website for session times.';
+  if (phone && website) return 'Call or check the website for times.';
   if (phone) return 'Call the rink for session times.';
   if (website) return "Check the rink's website for session times.";
   return 'Session times will show here once the rink adds them.';

@@ -44,10 +44,7 @@ function RinkReports({ rink }: { rink: RinkDetail }): ReactElement {
           </AppText>
         }
         emptyState={
-          <EmptyState
-            title="No reports yet"
-            message={`Be the first to tell other skaters how the ${surfaceNoun} is.`}
-          />
+          <EmptyState title="No reports yet" message={`Be the first to rate the ${surfaceNoun}.`} />
         }
       />
       <ActionBar>
