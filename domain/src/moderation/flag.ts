@@ -22,7 +22,7 @@ export const FLAG_REASON_LABELS: Record<ContentFlagReason | RinkFlagReason, stri
   abusive: 'Abusive or offensive',
   spam: 'Spam or a scam',
   misleading: 'False or misleading',
-  private_information: "Shares someone's private details",
+  private_information: 'Shares private details',
   other: 'Something else',
   wrong_details: 'Wrong details',
   closed_permanently: 'Closed for good',

@@ -40,7 +40,7 @@ export function FlagForm({ target, onSent }: FlagFormProps): ReactElement {
   return (
     <>
       <AppText color="foregroundMuted">
-        A moderator will get a copy of this {target.kind}. Its author won't know who flagged it.
+        A moderator gets a copy. The author won't know who flagged it.
       </AppText>
       <View role="radiogroup" aria-label="Reason">
         <RowGroup>
