@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { getPackageBinaryPath } from '../../dev/stack/directories';
 import { printLine } from '../../dev/stack/runCommand';
 import { TEST_STACK_ADDRESS } from '../support/emulatorAddresses';
+import { clearIsolatedProjectIds } from '../support/isolatedProjectLog';
 import { runPlaywright } from './runPlaywright';
 import { runProcess } from './runProcess';
 import { runInTemporaryDirectory } from './temporaryDirectory';
@@ -56,9 +57,11 @@ export function runBrowserSuite(
   playwrightArgs: string[],
   signal: AbortSignal,
 ): Promise<TestCounts> {
+  // `runPlaywright` deletes these projects, and the index check would slowly create each again.
+  clearIsolatedProjectIds();
   return countResults(playwrightReportSchema, async (reportPath) => {
     process.env.PLAYWRIGHT_JSON_OUTPUT_FILE = reportPath;
-    const args = [...playwrightArgs, '--reporter=list,json', '--project=browser'];
+    const args = ['--workers=2', ...playwrightArgs, '--reporter=list,json', '--project=browser'];
     try {
       await runPlaywright(TEST_STACK_ADDRESS, args, signal);
       return true;
