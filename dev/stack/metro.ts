@@ -1,4 +1,7 @@
+import { once } from 'node:events';
+import http from 'node:http';
 import path from 'node:path';
+import { finished } from 'node:stream/promises';
 import { getPackageBinaryPath, getStackDirectory, ROOT_DIRECTORY } from './directories';
 import { assertPortsFree } from './prerequisites';
 import { type ServerControls, type ServerProcess, startServerProcess } from './serverProcess';
@@ -27,7 +30,9 @@ export async function isPreviewRunning(previewUrl: string): Promise<boolean> {
 async function buildPreviewBundle(previewUrl: string): Promise<void> {
   const html = await (await fetch(previewUrl)).text();
   const bundlePath = html.match(/<script src="(.+?)"/)?.[1];
-  await (await fetch(`${previewUrl}${bundlePath}`)).arrayBuffer();
+  // `fetch` times out after 5 minutes, which a cold build on a busy machine can exceed.
+  const [response] = await once(http.get(`${previewUrl}${bundlePath}`), 'response');
+  await finished(response.resume());
 }
 
 /** Serves dev/ to a browser when `address` is on loopback, otherwise dev/phone/ to a phone. */
