@@ -149,7 +149,7 @@ test('new user', async ({ app, page, capture }) => {
 
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: /^Rink:/ }).click();
-  await page.getByRole('searchbox').waitFor();
+  await page.getByRole('heading', { name: 'Nearby' }).waitFor();
   await capture('rink picker');
 });
 

@@ -87,7 +87,7 @@ test('events without a location', async ({ app, page, capture }) => {
   await capture('choose-town');
 
   await page.getByRole('button', { name: 'Choose a town' }).click();
-  await page.keyboard.type('Chicago');
+  await page.getByRole('searchbox', { name: 'Search towns' }).fill('Chicago');
   await page
     .getByRole('button', { name: /^Chicago/ })
     .first()
