@@ -25,7 +25,7 @@ export function FavoriteOptionsSheet({
   const sessionTypesHint =
     options.sessionTypes.length === 0
       ? "You'll hear about every session. Pick types to hear about only those."
-      : "You'll hear about only these sessions, and still get new reports.";
+      : 'Only these sessions, plus new reports.';
 
   return (
     <Sheet title={rinkName} {...sheetProps}>

@@ -21,7 +21,7 @@ export function AmenitiesSection({ amenities }: Pick<Rink, 'amenities'>): ReactE
     <Section title="Amenities">
       <Card style={styles.grid}>
         {amenities.map((amenity) => (
-          <View key={amenity} style={[styles.amenity, { width: columnWidth }]}>
+          <View key={amenity} style={[styles.amenity, { width: columnWidth, flexGrow: 1 }]}>
             <Icon name={AMENITY_ICONS[amenity]} color="link" />
             <AppText variant="control" style={styles.label}>
               {AMENITY_LABELS[amenity]}

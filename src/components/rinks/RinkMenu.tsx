@@ -49,7 +49,7 @@ export function RinkMenu({ rink }: { rink: RinkDetail }): ReactElement {
         <ListRow
           icon="flag-outline"
           label="Report a problem"
-          description="Wrong details, closed for good or a duplicate"
+          description="Wrong details, closed or a duplicate"
           onPress={openProblemForm}
         />
       </RowGroup>
