@@ -26,6 +26,8 @@ const PRELOADED_PATHS = {
   'my favorites': 'my/favorites',
   'my listing': 'my/listing',
   'blocked users': 'settings/blocked-users',
+  'notification settings': 'settings/notifications',
+  claim: `rinks/${SAMPLE_RINK_IDS.minneapolisOutdoor}/claim`,
 };
 
 const EMPTY_SCREENS = [

@@ -1,7 +1,7 @@
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { ReactElement } from 'react';
-import { ProfileSkeleton } from '@/components/profile/ProfileSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
@@ -49,12 +49,14 @@ function SuspendedState(): ReactElement {
 
 interface ActiveUserGateProps {
   invitation?: GuestInvitationProps;
+  skeleton?: ReactElement;
   children: (user: User) => ReactElement;
 }
 
 /** Renders `children` for an active user, or else the guest, suspended, error or loading state. */
 export function ActiveUserGate({
   invitation = ACCOUNT_INVITATION,
+  skeleton = <ListSkeleton />,
   children,
 }: ActiveUserGateProps): ReactElement {
   const userQuery = useCurrentUser();
@@ -63,7 +65,7 @@ export function ActiveUserGate({
   function renderContent(): ReactElement {
     if (user?.status === 'active') return children(user);
     if (user?.status === 'suspended') return <SuspendedState />;
-    return <QueryFallback query={userQuery} skeleton={<ProfileSkeleton />} />;
+    return <QueryFallback query={userQuery} skeleton={skeleton} />;
   }
 
   return <SignInGate {...invitation}>{renderContent()}</SignInGate>;

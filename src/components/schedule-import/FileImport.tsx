@@ -22,10 +22,8 @@ interface FileImportProps {
 
 /** Takes one chosen file from its preview to its commit. */
 export function FileImport({ rink, file, onPickFile }: FileImportProps): ReactElement {
-  const { options, updateOptions, preview, changeCount, commit, publish } = useScheduleImport(
-    rink.id,
-    file,
-  );
+  const { options, updateOptions, preview, changeCount, commit, publishChanges } =
+    useScheduleImport(rink.id, file);
   const today = useToday(rink.timeZone);
   const fileRow = (
     <RowGroup>
@@ -54,7 +52,7 @@ export function FileImport({ rink, file, onPickFile }: FileImportProps): ReactEl
           }
           mutation={commit}
           isDisabled={changeCount === 0 || preview.isFetching}
-          onPress={publish}
+          onPress={publishChanges}
         />
       </>
     );

@@ -27,7 +27,7 @@ interface ScheduleImport {
   /** The number of sessions that the preview adds, changes or removes. */
   changeCount: number;
   commit: CallableMutation<typeof commitScheduleImportContract>;
-  publish(): void;
+  publishChanges(): void;
 }
 
 const DEFAULT_OPTIONS: ImportOptions = {
@@ -62,7 +62,7 @@ export function useScheduleImport(
     successMessage: 'Schedule published',
   });
 
-  async function publish(): Promise<void> {
+  async function publishChanges(): Promise<void> {
     const removedCount = preview.data?.removed.length ?? 0;
     const isConfirmed =
       removedCount === 0 ||
@@ -82,6 +82,6 @@ export function useScheduleImport(
     preview,
     changeCount,
     commit,
-    publish,
+    publishChanges,
   };
 }

@@ -4,6 +4,7 @@ import { ActiveUserGate } from '@/components/auth/ActiveUserGate';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { ProfileMenu } from '@/components/profile/ProfileMenu';
+import { ProfileSkeleton } from '@/components/profile/ProfileSkeleton';
 import { BadgesSection } from '@/components/rewards/BadgesSection';
 import { ReferralCard } from '@/components/rewards/ReferralCard';
 import { IconButton } from '@/components/ui/IconButton';
@@ -31,7 +32,7 @@ export function ProfileScreen(): ReactElement {
         </>
       }
     >
-      <ActiveUserGate>
+      <ActiveUserGate skeleton={<ProfileSkeleton />}>
         {(user) => (
           <ScrollScreen onRefresh={userQuery.refetch}>
             <OfflineBanner subject="your profile" query={userQuery} />
