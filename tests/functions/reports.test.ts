@@ -91,7 +91,7 @@ describe('submitReport', () => {
   });
 
   it("refuses the id of another user's report", async () => {
-    await scenario.store(COLLECTIONS.reports, buildReport({ id: 'a' }));
+    await scenario.storeDocuments(COLLECTIONS.reports, buildReport({ id: 'a' }));
 
     await expect(scenario.sendReport({ submissionId: 'a' })).rejects.toMatchObject({
       details: { errorCode: 'submission_id_conflict' },

@@ -74,7 +74,7 @@ it("refuses a review by the rink's manager", async () => {
 it('refuses to edit a hidden review', async () => {
   const { user, rink } = scenario;
   const review = buildReview({ userId: user.id, rinkId: rink.id, status: 'hidden' });
-  await scenario.store(COLLECTIONS.reviews, review);
+  await scenario.storeDocuments(COLLECTIONS.reviews, review);
 
   await expect(scenario.sendReview()).rejects.toMatchObject({
     details: { errorCode: 'review_hidden' },
@@ -83,7 +83,7 @@ it('refuses to edit a hidden review', async () => {
 
 it("moves isByManager to the new manager's review when a rink is transferred", async () => {
   const { context, user, otherUser, rink } = scenario;
-  await scenario.store(
+  await scenario.storeDocuments(
     COLLECTIONS.reviews,
     buildReview({ id: 'former', userId: user.id, rinkId: rink.id, isByManager: true }),
     buildReview({ id: 'new', userId: otherUser.id, rinkId: rink.id }),

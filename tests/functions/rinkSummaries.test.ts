@@ -57,7 +57,7 @@ describe('rebuildSummaries', () => {
   it('keeps the three newest reviews', async () => {
     const rinkId = scenario.rink.id;
     const reviews = [1, 2, 3, 4].map((createdAt) => buildReview({ rinkId, createdAt }));
-    await scenario.store(COLLECTIONS.reviews, ...reviews);
+    await scenario.storeDocuments(COLLECTIONS.reviews, ...reviews);
 
     const { summary } = await rebuildAndRead();
 

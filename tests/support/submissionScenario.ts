@@ -18,19 +18,22 @@ export async function createSubmissionScenario() {
   const [user, otherUser, rink] = [buildUser(), buildUser(), buildRink()];
   const target = { expectedUid: user.id, rinkId: rink.id };
 
-  async function store(collectionId: string, ...documents: { id: string }[]) {
+  async function storeDocuments(collectionId: string, ...documents: { id: string }[]) {
     const collection = db.collection(collectionId);
     await Promise.all(documents.map((document) => collection.doc(document.id).set(document)));
   }
 
-  await Promise.all([store(COLLECTIONS.users, user, otherUser), store(COLLECTIONS.rinks, rink)]);
+  await Promise.all([
+    storeDocuments(COLLECTIONS.users, user, otherUser),
+    storeDocuments(COLLECTIONS.rinks, rink),
+  ]);
 
   return {
     context,
     user,
     otherUser,
     rink,
-    store,
+    storeDocuments,
     sendReport: (overrides: Partial<ReportRequest> = {}, caller = user) =>
       submitReport(context, caller, buildReportRequest({ ...target, ...overrides })),
     sendReview: (overrides: Partial<ReviewRequest> = {}) =>
