@@ -5,7 +5,7 @@ import {
 import { getWeekday, type LocalDate } from '@fresh-sheet/domain/time/localDate';
 import type { TableRow } from '../../tables/readTable';
 import { DateOrderError } from '../dateOrderError';
-import { type DateContext, isOrderDependent, parseDate } from './parseDate';
+import { createDateParser, type DateParser, isOrderDependent } from './parseDate';
 import { parseWeekdays } from './parseWeekdays';
 import type { SessionField } from './sessionColumns';
 
@@ -30,22 +30,23 @@ function listOrderDependentCells({ rowNumber, cells }: TableRow<SessionField>): 
 /** Returns null when the date does not exist in this order, or contradicts its weekday. */
 function readDateCell(
   { text, weekdayText = '' }: DateCell,
-  context: DateContext,
+  parseDate: DateParser,
 ): LocalDate | null {
-  const date = parseDate(text, context);
+  const date = parseDate(text);
   const weekdays = parseWeekdays(weekdayText);
   return date && (weekdays?.length !== 1 || weekdays[0] === getWeekday(date)) ? date : null;
 }
 
 /** Returns the order of day and month in `rows`. Throws `DateOrderError` rather than guess. */
 export function detectDateOrder(rows: TableRow<SessionField>[], today: LocalDate): DateOrder {
+  const parsers = dateOrderSchema.options.map((dateOrder) =>
+    createDateParser({ dateOrder, today }),
+  );
   const provenOrders = new Set<DateOrder>();
   let ambiguousCell: DateCell | undefined;
 
   for (const cell of rows.flatMap(listOrderDependentCells)) {
-    const [monthFirstDate, dayFirstDate] = dateOrderSchema.options.map((dateOrder) =>
-      readDateCell(cell, { dateOrder, today }),
-    );
+    const [monthFirstDate, dayFirstDate] = parsers.map((parser) => readDateCell(cell, parser));
     if (monthFirstDate === dayFirstDate) continue;
     if (monthFirstDate && dayFirstDate) ambiguousCell ??= cell;
     else provenOrders.add(monthFirstDate ? 'month-first' : 'day-first');

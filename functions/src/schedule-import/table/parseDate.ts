@@ -17,7 +17,7 @@ const SERIAL_EPOCH: LocalDate = '1899-12-30';
 /** A date without a year is the one nearest to this many days ahead, as schedules look forward. */
 const YEARLESS_CENTER_DAY_COUNT = 90;
 
-export interface DateContext {
+interface DateContext {
   dateOrder: DateOrder;
   today: LocalDate;
 }
@@ -46,8 +46,7 @@ export function isOrderDependent(text: string): boolean {
   return YEAR_LAST_PATTERN.test(text);
 }
 
-/** Reads a date in numbers, English or French. Returns null when `text` is not one date. */
-export function parseDate(text: string, { dateOrder, today }: DateContext): LocalDate | null {
+function parseDate(text: string, { dateOrder, today }: DateContext): LocalDate | null {
   const yearFirstMatch = YEAR_FIRST_PATTERN.exec(text) ?? COMPACT_PATTERN.exec(text);
   if (yearFirstMatch) return buildDate(yearFirstMatch.slice(1));
   if (SERIAL_PATTERN.test(text)) return addLocalDays(SERIAL_EPOCH, Number(text));
@@ -58,4 +57,16 @@ export function parseDate(text: string, { dateOrder, today }: DateContext): Loca
   // chrono would swap the two when the month is over 12.
   if (Number.parseInt(monthAndDay, 10) > 12) return null;
   return parseWrittenDate(year ? `${monthAndDay}/${year}` : monthAndDay, today);
+}
+
+/** Reads a date in numbers, English or French. Returns null when `text` is not one date. */
+export type DateParser = (text: string) => LocalDate | null;
+
+/** Parses each distinct text once, since thousands of rows share a few dates. */
+export function createDateParser(context: DateContext): DateParser {
+  const datesByText = new Map<string, LocalDate | null>();
+  return (text) => {
+    if (!datesByText.has(text)) datesByText.set(text, parseDate(text, context));
+    return datesByText.get(text) ?? null;
+  };
 }

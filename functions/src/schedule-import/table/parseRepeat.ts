@@ -9,7 +9,7 @@ import {
 } from '@fresh-sheet/domain/time/localDate';
 import { WEEKDAY_LABELS } from '@fresh-sheet/domain/time/timeFormat';
 import { InputFileError } from '../../tables/inputFileError';
-import { type DateContext, parseDate } from './parseDate';
+import type { DateParser } from './parseDate';
 import { parseWeekdays } from './parseWeekdays';
 import type { SessionCells } from './sessionColumns';
 
@@ -18,9 +18,9 @@ type Repeat = Pick<SessionDetails, 'date' | 'repeatWeekly' | 'weekdays' | 'endDa
 const WEEKLY_PATTERN = /^(weekly|every week|hebdomadaire|y|yes|oui|true|x|1)$/;
 const NO_REPEAT_PATTERN = /^(once|none|never|n|no|non|false|0|)$/;
 
-function readDate(text: string | undefined, context: DateContext): LocalDate | null {
+function readDate(text: string | undefined, parseDate: DateParser): LocalDate | null {
   if (!text) return null;
-  const date = parseDate(text, context);
+  const date = parseDate(text);
   if (date) return date;
   throw new InputFileError(`"${text}" is not a date.`);
 }
@@ -63,9 +63,9 @@ function getDefaultFirstDate(endDate: LocalDate | null, today: LocalDate): Local
  * Reads the dates of a row. One weekday beside a plain date only labels it; in any other row,
  * weekdays make a weekly session. Throws `InputFileError`.
  */
-export function parseRepeat(cells: SessionCells, context: DateContext): Repeat {
-  const date = readDate(cells.date ?? cells.startDate, context);
-  const endDate = readDate(cells.endDate, context);
+export function parseRepeat(cells: SessionCells, parseDate: DateParser): Repeat {
+  const date = readDate(cells.date ?? cells.startDate, parseDate);
+  const endDate = readDate(cells.endDate, parseDate);
   const weekdays = readWeekdays(cells.weekdays);
   const isWeekly = isMarkedWeekly(cells.repeat);
 
@@ -79,7 +79,7 @@ export function parseRepeat(cells: SessionCells, context: DateContext): Repeat {
   if (date && isSingleDate && weekdays.length === 1)
     return buildSingleDate(date, weekdays[0], endDate);
   return {
-    date: date ?? getDefaultFirstDate(endDate, context.today),
+    date: date ?? getDefaultFirstDate(endDate, parseDate.today),
     repeatWeekly: true,
     weekdays,
     endDate,

@@ -16,7 +16,7 @@ import {
 import { inferSessionType } from '../inferSessionType';
 import { findAgeRange, parseAgeCell } from '../parseAgeRange';
 import { detectDateOrder } from './detectDateOrder';
-import type { DateContext } from './parseDate';
+import { createDateParser, type DateParser } from './parseDate';
 import { parseRepeat } from './parseRepeat';
 import { parseTimes } from './parseTimes';
 import { SESSION_COLUMNS, type SessionCells, type SessionField } from './sessionColumns';
@@ -72,7 +72,7 @@ function isCancelledRow({ status = '', cancelled = '' }: SessionCells): boolean 
 
 function convertRow(
   { rowNumber, cells }: TableRow<SessionField>,
-  context: DateContext,
+  parseDate: DateParser,
 ): FileSession {
   if (!cells.title) throw new InputFileError('The title is missing.');
   const session: FileSession = {
@@ -86,7 +86,7 @@ function convertRow(
       sheetName: cells.sheet ?? null,
       priceNote: readPriceNote(cells),
       ...readAgeRange(cells),
-      ...parseRepeat(cells, context),
+      ...parseRepeat(cells, parseDate),
       ...parseTimes(cells),
     }),
   };
@@ -111,9 +111,8 @@ export async function readSessionTable(
 
   const today = range.fromDate;
   const dateOrder = options.dateOrder ?? detectDateOrder(rows, today);
-  const { items, skippedRows } = convertRows(rows, (row) => [
-    convertRow(row, { dateOrder, today }),
-  ]);
+  const parseDate = createDateParser({ dateOrder, today });
+  const { items, skippedRows } = convertRows(rows, (row) => [convertRow(row, parseDate)]);
   const unreadableRows = filterSkippedRows(rows, skippedRows)
     .filter(({ cells }) => !isCancelledRow(cells))
     .map(({ cells }) => ({ title: cells.title ?? '', rinkName: cells.rink ?? null }));
