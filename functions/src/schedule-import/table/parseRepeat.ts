@@ -63,7 +63,7 @@ function getDefaultFirstDate(endDate: LocalDate | null, today: LocalDate): Local
  * Reads the dates of a row. One weekday beside a plain date only labels it; in any other row,
  * weekdays make a weekly session. Throws `InputFileError`.
  */
-export function parseRepeat(cells: SessionCells, parseDate: DateParser): Repeat {
+export function parseRepeat(cells: SessionCells, parseDate: DateParser, today: LocalDate): Repeat {
   const date = readDate(cells.date ?? cells.startDate, parseDate);
   const endDate = readDate(cells.endDate, parseDate);
   const weekdays = readWeekdays(cells.weekdays);
@@ -79,7 +79,7 @@ export function parseRepeat(cells: SessionCells, parseDate: DateParser): Repeat 
   if (date && isSingleDate && weekdays.length === 1)
     return buildSingleDate(date, weekdays[0], endDate);
   return {
-    date: date ?? getDefaultFirstDate(endDate, parseDate.today),
+    date: date ?? getDefaultFirstDate(endDate, today),
     repeatWeekly: true,
     weekdays,
     endDate,

@@ -1,5 +1,6 @@
 import type { AgeRange } from '@fresh-sheet/domain/schedules/ageRange';
 import type { SessionType } from '@fresh-sheet/domain/schedules/sessionType';
+import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
 import { InputFileError } from '../../tables/inputFileError';
 import { readTable, type TableRow } from '../../tables/readTable';
 import {
@@ -73,6 +74,7 @@ function isCancelledRow({ status = '', cancelled = '' }: SessionCells): boolean 
 function convertRow(
   { rowNumber, cells }: TableRow<SessionField>,
   parseDate: DateParser,
+  today: LocalDate,
 ): FileSession {
   if (!cells.title) throw new InputFileError('The title is missing.');
   const session: FileSession = {
@@ -86,7 +88,7 @@ function convertRow(
       sheetName: cells.sheet ?? null,
       priceNote: readPriceNote(cells),
       ...readAgeRange(cells),
-      ...parseRepeat(cells, parseDate),
+      ...parseRepeat(cells, parseDate, today),
       ...parseTimes(cells),
     }),
   };
@@ -112,7 +114,7 @@ export async function readSessionTable(
   const today = range.fromDate;
   const dateOrder = options.dateOrder ?? detectDateOrder(rows, today);
   const parseDate = createDateParser({ dateOrder, today });
-  const { items, skippedRows } = convertRows(rows, (row) => [convertRow(row, parseDate)]);
+  const { items, skippedRows } = convertRows(rows, (row) => [convertRow(row, parseDate, today)]);
   const unreadableRows = filterSkippedRows(rows, skippedRows)
     .filter(({ cells }) => !isCancelledRow(cells))
     .map(({ cells }) => ({ title: cells.title ?? '', rinkName: cells.rink ?? null }));
