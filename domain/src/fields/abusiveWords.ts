@@ -25,6 +25,9 @@ const ALLOWED_TERMS = [
   'toppenish',
 ];
 
+const MAX_CACHED_TEXT_COUNT = 500;
+
+const resultsByText = new Map<string, boolean>();
 let matcher: RegExpMatcher | undefined;
 
 function createMatcher(): RegExpMatcher {
@@ -36,11 +39,19 @@ function createMatcher(): RegExpMatcher {
   });
 }
 
-export function hasAbusiveWords(text: string): boolean {
+function isMatchedByFilter(text: string): boolean {
   // Compiled on first use to keep it off the app's start-up path.
   matcher ??= createMatcher();
   // The library reads digits as look-alike letters, which would reject a number such as 455.
   return matcher
     .getAllMatches(text)
     .some(({ startIndex, endIndex }) => /\p{L}/u.test(text.slice(startIndex, endIndex + 1)));
+}
+
+/** Remembers recent results, since an imported schedule repeats a few titles thousands of times. */
+export function hasAbusiveWords(text: string): boolean {
+  if (resultsByText.size >= MAX_CACHED_TEXT_COUNT) resultsByText.clear();
+  const result = resultsByText.get(text) ?? isMatchedByFilter(text);
+  resultsByText.set(text, result);
+  return result;
 }

@@ -55,6 +55,7 @@ function normalizeRepeat(details: SessionDetails): SessionDetails {
 }
 
 function hasAnyDate(details: SessionDetails): boolean {
+  if (!details.repeatWeekly) return true;
   return listLocalDates(details.date, WEEKDAYS.length).some((date) => isSessionDate(details, date));
 }
 

@@ -1,13 +1,34 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../time/durations';
 import { addLocalDays } from '../time/localDate';
 import { getZonedTime } from '../time/zonedTime';
 import type { Occurrence } from './expandSessions';
-import type { Session } from './session';
+import type { Session, SessionTime } from './session';
 import { listUpcomingOccurrences } from './upcomingOccurrences';
 
 const CHECKED_DAY_COUNT = 366;
 
 function isSameSheet(first: Session, second: Session): boolean {
   return first.sheetName?.toLowerCase() === second.sheetName?.toLowerCase();
+}
+
+function listSessionTimes(session: Session): SessionTime[] {
+  return [session, ...Object.values(session.exceptions).flatMap(({ time }) => time ?? [])];
+}
+
+/** Allows an extra hour, by which a clock change can move the end of `time`. */
+function canStartDuring({ startMinute }: SessionTime, time: SessionTime): boolean {
+  const elapsedMinutes = (startMinute - time.startMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return elapsedMinutes < time.durationMinutes + MINUTES_PER_HOUR;
+}
+
+/** Rules most sessions out by clock time alone, which saves expanding a year of their dates. */
+function canShareClockTime(first: Session, second: Session): boolean {
+  return listSessionTimes(first).some((firstTime) =>
+    listSessionTimes(second).some(
+      (secondTime) =>
+        canStartDuring(firstTime, secondTime) || canStartDuring(secondTime, firstTime),
+    ),
+  );
 }
 
 function isOverlapping(first: Occurrence, second: Occurrence): boolean {
@@ -38,6 +59,7 @@ export function findOverlaps(
   const candidateOccurrences = listActiveOccurrences(candidate);
   return sessions
     .filter((session) => session.id !== candidate.id && isSameSheet(session, candidate))
+    .filter((session) => canShareClockTime(session, candidate))
     .flatMap(
       (session) =>
         listActiveOccurrences(session).find((occurrence) =>
