@@ -13,7 +13,7 @@ function findChromium(): string {
 export default defineConfig({
   outputDir: `../test-results/playwright-${TEST_STACK_ADDRESS.portOffset}`,
   reporter: 'list',
-  workers: 1,
+  workers: 2,
   timeout: 300 * SECOND_MS,
   expect: { timeout: 30 * SECOND_MS },
   use: {

@@ -15,15 +15,18 @@ export function getAdminUrl({ portOffset }: StackAddress): string {
   return `http://${LOOPBACK_HOST}:${BASE_PORT + portOffset}`;
 }
 
-/** Builds the admin view for the stack at `address`, and returns the output directory. */
-export function buildAdminView(address: StackAddress): string {
-  const outputDirectory = path.join(getStackDirectory(address), 'admin');
+export function getAdminBuildDirectory(address: StackAddress): string {
+  return path.join(getStackDirectory(address), 'admin');
+}
+
+/** Builds the admin view for the stack at `address`. */
+export function buildAdminView(address: StackAddress): void {
+  const outputDirectory = getAdminBuildDirectory(address);
   execFileSync(
     getPackageBinaryPath('vite'),
     ['build', ...PROJECT_ARGS, `--outDir=${outputDirectory}`, '--emptyOutDir', '--logLevel=error'],
     { env: { ...process.env, VITE_PORT_OFFSET: String(address.portOffset) } },
   );
-  return outputDirectory;
 }
 
 /** Serves the admin view from its source, connected to the stack at `address`. */

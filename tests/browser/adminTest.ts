@@ -1,27 +1,30 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
-import { type ServerType, serve } from '@hono/node-server';
+import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { test as baseTest, type Locator, type Page } from '@playwright/test';
 import { Hono } from 'hono';
-import { buildAdminView, getAdminUrl } from '../../dev/stack/adminServer';
+import { getAdminBuildDirectory } from '../../dev/stack/adminServer';
+import { LOOPBACK_HOST } from '../../dev/stack/stackAddress';
 import { TEST_STACK_ADDRESS } from '../support/emulatorAddresses';
 import { waitForMail } from '../support/inbox';
 import { createTestModerator, type TestUser } from '../support/testUsers';
-
-const ADMIN_URL = new URL(getAdminUrl(TEST_STACK_ADDRESS));
 
 export const DESKTOP_VIEWPORT = { width: 1180, height: 860 };
 
 /** Drives the admin view on the test stack. */
 class AdminView {
   private readonly page: Page;
+  private readonly origin: string;
 
-  constructor(page: Page) {
+  constructor(page: Page, origin: string) {
     this.page = page;
+    this.origin = origin;
   }
 
   async open(path = ''): Promise<void> {
-    await this.page.goto(`${ADMIN_URL.origin}/#/${path}`);
+    await this.page.goto(`${this.origin}/#/${path}`);
   }
 
   async requestCode(email: string): Promise<void> {
@@ -59,22 +62,19 @@ class AdminView {
   }
 }
 
-export const test = baseTest.extend<{ admin: AdminView }, { adminServer: ServerType }>({
+export const test = baseTest.extend<{ admin: AdminView }, { adminOrigin: string }>({
   viewport: DESKTOP_VIEWPORT,
   // Tests use a build, because Vite allows one dev server and `npm run dev` may be running it.
-  adminServer: [
+  adminOrigin: [
     // biome-ignore lint/correctness/noEmptyPattern: Playwright requires a destructured parameter.
     async ({}, use) => {
-      const app = new Hono().use(serveStatic({ root: buildAdminView(TEST_STACK_ADDRESS) }));
-      const server = serve({
-        fetch: app.fetch,
-        hostname: ADMIN_URL.hostname,
-        port: Number(ADMIN_URL.port),
-      });
-      await use(server);
+      const app = new Hono().use(serveStatic({ root: getAdminBuildDirectory(TEST_STACK_ADDRESS) }));
+      const server = serve({ fetch: app.fetch, hostname: LOOPBACK_HOST, port: 0 });
+      await once(server, 'listening');
+      await use(`http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`);
       server.close();
     },
     { scope: 'worker', auto: true },
   ],
-  admin: ({ page }, use) => use(new AdminView(page)),
+  admin: ({ page, adminOrigin }, use) => use(new AdminView(page, adminOrigin)),
 });

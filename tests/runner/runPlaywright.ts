@@ -1,5 +1,6 @@
 import { createDevContext } from '../../dev/functions/devContext';
 import { seedDatabase } from '../../dev/sample-data/seedDatabase';
+import { buildAdminView } from '../../dev/stack/adminServer';
 import { getPackageBinaryPath } from '../../dev/stack/directories';
 import { warmUpFunctions } from '../../dev/stack/functionsEmulator';
 import { getPreviewUrl, isPreviewRunning, startMetro } from '../../dev/stack/metro';
@@ -34,6 +35,7 @@ export async function runPlaywright(
       : resetStack(address, () => seedDatabase(context, { shouldAddSamples: true })),
   ]);
   await warmUpFunctions(address);
+  buildAdminView(address);
 
   const hasPassed = await runProcess(
     getPackageBinaryPath('playwright'),

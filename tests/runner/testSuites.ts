@@ -61,7 +61,7 @@ export function runBrowserSuite(
   clearIsolatedProjectIds();
   return countResults(playwrightReportSchema, async (reportPath) => {
     process.env.PLAYWRIGHT_JSON_OUTPUT_FILE = reportPath;
-    const args = ['--workers=2', ...playwrightArgs, '--reporter=list,json', '--project=browser'];
+    const args = [...playwrightArgs, '--reporter=list,json', '--project=browser'];
     try {
       await runPlaywright(TEST_STACK_ADDRESS, args, signal);
       return true;
