@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { finished } from 'node:stream/promises';
 import { getPackageBinaryPath, getStackDirectory, ROOT_DIRECTORY } from './directories';
@@ -47,7 +48,13 @@ export async function startMetro(
 
   const metro = await startServerProcess({
     command: getPackageBinaryPath('expo'),
-    args: ['start', ...(isPreview ? PREVIEW_ARGS : PHONE_ARGS), `--port=${port}`],
+    args: [
+      'start',
+      ...(isPreview ? PREVIEW_ARGS : PHONE_ARGS),
+      `--port=${port}`,
+      // Metro leaves a core free by default, which slows the first build on a small machine.
+      `--max-workers=${availableParallelism()}`,
+    ],
     workingDirectory: getStackDirectory(address),
     environment: {
       EXPO_PUBLIC_STACK_HOST: host,
