@@ -60,6 +60,8 @@ function createAppProject(platform, preset, testMatch) {
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 // The same on every machine, and different from every rink's time zone.
 process.env.TZ = 'UTC';
+// Google's auth library would otherwise look for the cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
 
 module.exports = {
   // On a cold cache, the first test of a file also compiles the screens that it renders.
