@@ -81,14 +81,14 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
     exited.then((description) => reject(new Error(description)));
   });
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     const timeout = setTimeout(() => killProcessGroup(child.pid), STOP_TIMEOUT_MS);
     if (!child.killed) child.kill('SIGINT');
     await exited;
     clearTimeout(timeout);
   }
 
-  options.signal.addEventListener('abort', stop);
+  options.signal.addEventListener('abort', stopProcess);
   await ready;
-  return { exited, stop };
+  return { exited, stop: stopProcess };
 }

@@ -57,13 +57,13 @@ export async function startLocalPushService(): Promise<LocalPushService> {
   server.on('connection', (socket) => sockets.push(socket));
   await once(server.listen(0, HOST), 'listening');
 
-  function stop(): void {
+  function stopServer(): void {
     server.close();
     for (const socket of sockets) socket.destroy();
   }
 
   const { port } = server.address() as AddressInfo;
-  return { port, certificate: cert, requests, nextResponses, stop };
+  return { port, certificate: cert, requests, nextResponses, stop: stopServer };
 }
 
 /** The Admin SDK has no option for the FCM host, so its agent connects to `service` instead. */
