@@ -1,14 +1,17 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { PushMessage } from '@fresh-sheet/domain/notifications/push';
+import { UnconfirmedWriteError } from '@fresh-sheet/domain/refusals/unconfirmedWriteError';
 import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { readDeviceTokens } from '@fresh-sheet/functions/notifications/deviceTokens';
 import type { NotificationRequest } from '@fresh-sheet/functions/notifications/notificationRequest';
 import { sendNotifications } from '@fresh-sheet/functions/notifications/sendNotifications';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import * as commitWriteApi from '@/lib/api/commitWrite';
 import type { PermissionState } from '@/lib/services/deviceServices';
 import { FakePushGateway } from '../../dev/push/FakePushGateway';
 import { db, readData, writeData } from '../support/adminClient';
 import { buildReport, createUniqueId } from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import { readPushes } from '../support/inbox';
 import { getHeaderTitle, pressButton } from '../support/interactions';
 import { buildNotification } from '../support/notificationScenario';
@@ -173,6 +176,18 @@ describe('the inbox', () => {
 });
 
 describe('notification settings', () => {
+  async function switchOff(label: string): Promise<void> {
+    await fireEventAsync(await screen.findByLabelText(label), 'valueChange', false);
+  }
+
+  function waitForDisabledKinds(disabledNotificationKinds: string[]): Promise<void> {
+    return waitFor(async () => {
+      expect(await readData(COLLECTIONS.users, user.id)).toMatchObject({
+        disabledNotificationKinds,
+      });
+    });
+  }
+
   it('offers Open Settings when push is denied', async () => {
     const app = await openApp('settings/notifications', 'denied');
 
@@ -195,13 +210,38 @@ describe('notification settings', () => {
   it('saves a kind that is switched off', async () => {
     await openApp('settings/notifications', 'denied');
 
-    await fireEventAsync(await screen.findByLabelText('Upcoming sessions'), 'valueChange', false);
+    await switchOff('Upcoming sessions');
 
-    await waitFor(async () => {
-      expect(await readData(COLLECTIONS.users, user.id)).toMatchObject({
-        disabledNotificationKinds: ['event_reminder'],
-      });
+    await waitForDisabledKinds(['event_reminder']);
+  });
+
+  it('does not save a switch whose write failed along with the next one', async () => {
+    const failedWrite = createDeferred();
+    jest.spyOn(commitWriteApi, 'commitWrite').mockReturnValueOnce(failedWrite.promise);
+    await openApp('settings/notifications', 'denied');
+    await switchOff('Upcoming sessions');
+
+    await switchOff('Schedule changes');
+    failedWrite.reject(new Error('refused'));
+
+    await waitForDisabledKinds(['schedule_change']);
+  });
+
+  it('shows the stored state after a write that committed without a response', async () => {
+    const lostResponse = createDeferred();
+    const { commitWrite } = commitWriteApi;
+    jest.spyOn(commitWriteApi, 'commitWrite').mockImplementationOnce(async (...parameters) => {
+      await commitWrite(...parameters);
+      await lostResponse.promise;
     });
+    await openApp('settings/notifications', 'denied');
+    await switchOff('Upcoming sessions');
+    await waitForDisabledKinds(['event_reminder']);
+
+    lostResponse.reject(new UnconfirmedWriteError());
+
+    await screen.findByText(/may not have been saved/);
+    await waitFor(() => expect(screen.getByLabelText('Upcoming sessions')).not.toBeChecked());
   });
 
   it('shows a manager a switch for each of the twelve kinds', async () => {
@@ -230,6 +270,17 @@ describe('signing out', () => {
 
   it('unregisters from the push service while offline', async () => {
     await app.setNetwork('offline');
+
+    await pressButton(/^Sign out/);
+
+    await waitFor(() => expect(push.registrations).toEqual([]));
+  });
+
+  it('unregisters from the push service while an earlier sync is still pending', async () => {
+    const register = jest.spyOn(push, 'register').mockReturnValueOnce(new Promise(jest.fn()));
+    await app.setAppState('background');
+    await app.setAppState('active');
+    await waitFor(() => expect(register).toHaveBeenCalled());
 
     await pressButton(/^Sign out/);
 

@@ -10,6 +10,7 @@ import { SCHEDULE_REFUSALS } from '../schedules/scheduleRefusals';
 import { SUBMISSION_REFUSALS } from '../submissions/submissionRefusals';
 import { COMMON_REFUSALS } from './commonRefusals';
 import { type RefusalMessages, refusalParamsSchema } from './refusalParams';
+import { UnconfirmedWriteError } from './unconfirmedWriteError';
 
 const REFUSAL_MESSAGES = {
   ...ACCOUNT_REFUSALS,
@@ -50,5 +51,8 @@ export function getRefusalMessage(refusal: Refusal): string {
 export function getErrorMessage(error: unknown): string {
   const refusal = getRefusal(error);
   if (refusal) return getRefusalMessage(refusal);
+  if (error instanceof UnconfirmedWriteError) {
+    return "We lost the connection, so that may not have been saved. Check when you're back online.";
+  }
   return "We couldn't reach Fresh Sheet. Check your connection and try again.";
 }

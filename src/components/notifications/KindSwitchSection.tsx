@@ -1,10 +1,9 @@
-import { toggleItem } from '@fresh-sheet/domain/lists/toggleItem';
 import type { NotificationKind } from '@fresh-sheet/domain/notifications/notification';
 import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useUpdateUserSettings } from '@/hooks/auth/useUpdateUserSettings';
+import { useKindSwitch } from '@/hooks/notifications/useKindSwitch';
 
 const KIND_LABELS: Record<NotificationKind, string> = {
   ice_report: 'New ice reports',
@@ -21,6 +20,16 @@ const KIND_LABELS: Record<NotificationKind, string> = {
   manager_favorite: 'New favorites',
 };
 
+interface KindSwitchRowProps {
+  kind: NotificationKind;
+  isStoredOn: boolean;
+}
+
+function KindSwitchRow({ kind, isStoredOn }: KindSwitchRowProps): ReactElement {
+  const switchProps = useKindSwitch(kind, isStoredOn);
+  return <SwitchRow label={KIND_LABELS[kind]} {...switchProps} />;
+}
+
 interface KindSwitchSectionProps {
   title: string;
   kinds: NotificationKind[];
@@ -32,20 +41,11 @@ export function KindSwitchSection({
   kinds,
   disabledKinds,
 }: KindSwitchSectionProps): ReactElement {
-  const { mutate: saveSettings } = useUpdateUserSettings();
-
   return (
     <Section title={title}>
       <RowGroup>
         {kinds.map((kind) => (
-          <SwitchRow
-            key={kind}
-            label={KIND_LABELS[kind]}
-            isOn={!disabledKinds.includes(kind)}
-            onChange={() =>
-              saveSettings({ disabledNotificationKinds: toggleItem(disabledKinds, kind) })
-            }
-          />
+          <KindSwitchRow key={kind} kind={kind} isStoredOn={!disabledKinds.includes(kind)} />
         ))}
       </RowGroup>
     </Section>

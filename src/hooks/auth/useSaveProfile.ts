@@ -3,15 +3,26 @@ import {
   updateDisplayNameContract,
 } from '@fresh-sheet/domain/accounts/accountContracts';
 import type { User } from '@fresh-sheet/domain/accounts/user';
-import { type UseMutationResult, useMutation } from '@tanstack/react-query';
+import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRequireConnection } from '@/hooks/core/useRequireConnection';
 import { callFunction } from '@/lib/api/callFunction';
+import { buildUserKey, updateHome } from '@/lib/api/users';
 import { useServices } from '@/lib/providers/ServicesProvider';
-import { useUpdateUserSettings } from './useUpdateUserSettings';
 
 /** Saves the fields that differ from `user`. The name goes through the server, which copies it. */
 export function useSaveProfile(user: User): UseMutationResult<void, Error, ProfileFields> {
   const { firebase } = useServices();
-  const { mutateAsync: updateSettings } = useUpdateUserSettings();
+  const queryClient = useQueryClient();
+  const requireConnection = useRequireConnection();
+
+  async function saveHome(home: ProfileFields['home']): Promise<void> {
+    requireConnection();
+    await updateHome(firebase, user.id, home);
+    queryClient.setQueryData<User>(
+      buildUserKey(user.id),
+      (cachedUser) => cachedUser && { ...cachedUser, ...home },
+    );
+  }
 
   return useMutation({
     mutationFn: async ({ displayName, home }) => {
@@ -19,7 +30,7 @@ export function useSaveProfile(user: User): UseMutationResult<void, Error, Profi
         await callFunction(firebase, updateDisplayNameContract, { displayName });
       }
       const hasHomeChanged = home.homeLat !== user.homeLat || home.homeLng !== user.homeLng;
-      if (hasHomeChanged) await updateSettings(home);
+      if (hasHomeChanged) await saveHome(home);
     },
   });
 }

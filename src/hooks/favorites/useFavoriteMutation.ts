@@ -1,18 +1,20 @@
 import { type Favorite, MAX_FAVORITE_COUNT } from '@fresh-sheet/domain/favorites/favorite';
+import { getErrorMessage } from '@fresh-sheet/domain/refusals/refusal';
+import { UnconfirmedWriteError } from '@fresh-sheet/domain/refusals/unconfirmedWriteError';
 import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useStore } from 'jotai';
+import { OfflineError, useRequireConnection } from '@/hooks/core/useRequireConnection';
 import { useToast } from '@/hooks/core/useToast';
 import { createFavoritesSource } from '@/lib/api/favorites';
 import { useServices } from '@/lib/providers/ServicesProvider';
-import { isConnectedAtom } from '@/lib/stores/device';
 
 class FavoriteLimitError extends Error {}
 
-function getFailureMessage(error: Error, isConnected: boolean): string {
+function getFailureMessage(error: Error): string {
   if (error instanceof FavoriteLimitError) {
     return `You can keep up to ${MAX_FAVORITE_COUNT} favorites. Remove one first.`;
   }
-  if (!isConnected) return "You're offline, so your favorites weren't changed.";
+  if (error instanceof OfflineError) return "You're offline, so your favorites weren't changed.";
+  if (error instanceof UnconfirmedWriteError) return getErrorMessage(error);
   return "We couldn't update your favorites. Try again.";
 }
 
@@ -32,11 +34,11 @@ export function useFavoriteMutation<Change extends { userId: string }>(
 ): UseMutationResult<void, Error, Change> {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
-  const store = useStore();
+  const requireConnection = useRequireConnection();
   const { showToast } = useToast();
 
   async function commitChange(change: Change): Promise<void> {
-    if (!store.get(isConnectedAtom)) throw new Error('the device has no network connection');
+    requireConnection();
 
     const source = createFavoritesSource(firebase, change.userId);
     // Nothing is cached yet when the change resumes after sign-in.
@@ -60,6 +62,6 @@ export function useFavoriteMutation<Change extends { userId: string }>(
     // Mutations that share a scope run in order, so the last of several quick taps wins.
     scope: { id: `favorite:${rinkId}` },
     mutationFn: commitChange,
-    onError: (error) => showToast(getFailureMessage(error, store.get(isConnectedAtom)), 'error'),
+    onError: (error) => showToast(getFailureMessage(error), 'error'),
   });
 }

@@ -1,5 +1,5 @@
 import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useIsOffline } from '@/hooks/core/useIsOffline';
+import { useRequireConnection } from '@/hooks/core/useRequireConnection';
 import type { FirebaseClient } from '@/lib/api/firebaseClient';
 import { createListingSource, createOwnContactMethodsSource } from '@/lib/api/listings';
 import type { LiveSource } from '@/lib/api/liveSource';
@@ -11,14 +11,14 @@ export type ListingWrite = (firebase: FirebaseClient) => Promise<void>;
 export function useListingMutation(uid: string): UseMutationResult<void, Error, ListingWrite> {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
-  const isOffline = useIsOffline();
+  const requireConnection = useRequireConnection();
 
   function refreshSource({ queryKey, fetch }: LiveSource<unknown>): Promise<void> {
     return queryClient.prefetchQuery({ queryKey, queryFn: fetch, staleTime: 0 });
   }
 
   async function writeListing(write: ListingWrite): Promise<void> {
-    if (isOffline) throw new Error('writing a listing requires a connection');
+    requireConnection();
     await write(firebase);
     // The form takes its initial values from the cache, and may close before its listeners fire.
     await Promise.all([

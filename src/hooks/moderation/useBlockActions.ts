@@ -1,5 +1,6 @@
 import type { UserBlock } from '@fresh-sheet/domain/moderation/userBlock';
 import { useQueryClient } from '@tanstack/react-query';
+import { useRequireConnection } from '@/hooks/core/useRequireConnection';
 import { useToast } from '@/hooks/core/useToast';
 import { createBlock, createBlocksSource, deleteBlock, type NewUserBlock } from '@/lib/api/blocks';
 import { useServices } from '@/lib/providers/ServicesProvider';
@@ -13,6 +14,7 @@ interface BlockActions {
 export function useBlockActions(): BlockActions {
   const { dialogs, firebase } = useServices();
   const queryClient = useQueryClient();
+  const requireConnection = useRequireConnection();
   const { showToast, showRequestError } = useToast();
 
   async function isBlocked({ userId, blockedUserId }: NewUserBlock): Promise<boolean> {
@@ -30,6 +32,7 @@ export function useBlockActions(): BlockActions {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    requireConnection();
     // A guest may sign in to an account that has this block, and the rules allow no update.
     if (!(await isBlocked(block))) await createBlock(firebase, block);
     showToast(`${block.blockedUserName} is blocked. You can undo this in Settings.`);
@@ -42,6 +45,7 @@ export function useBlockActions(): BlockActions {
       confirmLabel: 'Unblock',
     });
     if (!isConfirmed) return;
+    requireConnection();
     await deleteBlock(firebase, block);
     showToast(`${block.blockedUserName} is unblocked.`);
   }

@@ -8,7 +8,7 @@ import { useServices } from '@/lib/providers/ServicesProvider';
 /** Keeps the inbox entries for the notes of `senderId` marked read while their thread is on screen. */
 export function useMarkNoteEntriesRead(senderId: string): void {
   const { firebase } = useServices();
-  const { data: unreadEntries } = useAccountQuery<InboxEntry[]>(
+  const { data: unreadEntries, isError } = useAccountQuery<InboxEntry[]>(
     useCallback((client, uid) => createUnreadNoteEntriesSource(client, uid, senderId), [senderId]),
   );
   // A failure only leaves the entries unread, so it is not shown.
@@ -16,7 +16,8 @@ export function useMarkNoteEntriesRead(senderId: string): void {
     mutationFn: (entries: InboxEntry[]) => markEntriesRead(firebase, entries),
   });
 
+  // `isError` repeats a failed write once the listener has reconnected.
   useEffect(() => {
-    if (unreadEntries?.length) markRead(unreadEntries);
-  }, [unreadEntries, markRead]);
+    if (unreadEntries?.length && !isError) markRead(unreadEntries);
+  }, [unreadEntries, isError, markRead]);
 }

@@ -10,17 +10,20 @@ import { useServices } from '@/lib/providers/ServicesProvider';
 export function useOpenedConversation(otherUserId: string): Conversation | undefined {
   const { firebase } = useServices();
   const isScreenVisible = useIsScreenVisible();
-  const conversation = useAccountQuery<Conversation[]>(
+  const { data, isError } = useAccountQuery<Conversation[]>(
     useCallback((client, uid) => createConversationSource(client, uid, otherUserId), [otherUserId]),
-  ).data?.[0];
+  );
+  const conversation = data?.[0];
+  // While the listener is cut off, the thread may hold a newer note than the screen shows.
+  const isSeen = isScreenVisible && !isError;
   // A failure only leaves the thread unread, so it is not shown.
   const { mutate: markRead } = useMutation({
     mutationFn: (conversationId: string) => markConversationRead(firebase, conversationId),
   });
 
   useEffect(() => {
-    if (isScreenVisible && conversation && !conversation.isRead) markRead(conversation.id);
-  }, [isScreenVisible, conversation, markRead]);
+    if (isSeen && conversation && !conversation.isRead) markRead(conversation.id);
+  }, [isSeen, conversation, markRead]);
 
   return conversation;
 }

@@ -6,8 +6,9 @@ import {
   type Note,
   noteSchema,
 } from '@fresh-sheet/domain/free-agency/note';
-import { collection, doc, limit, orderBy, query, updateDoc, where } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 import { buildPrivateKey } from '@/lib/offline/queryKeys';
+import { commitWrite } from './commitWrite';
 import type { FirebaseClient } from './firebaseClient';
 import { createListSource, type LiveSource } from './liveSource';
 
@@ -66,8 +67,9 @@ export function createNotesSource(
 }
 
 export function markConversationRead(
-  { firestore }: FirebaseClient,
+  firebase: FirebaseClient,
   conversationId: string,
 ): Promise<void> {
-  return updateDoc(doc(firestore, COLLECTIONS.conversations, conversationId), { isRead: true });
+  const reference = doc(firebase.firestore, COLLECTIONS.conversations, conversationId);
+  return commitWrite(firebase, (transaction) => transaction.update(reference, { isRead: true }));
 }

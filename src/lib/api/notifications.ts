@@ -8,11 +8,9 @@ import {
   type Query,
   query,
   where,
-  writeBatch,
 } from 'firebase/firestore';
 import { buildPrivateKey, buildTransientKey } from '@/lib/offline/queryKeys';
-import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
-import { WRITE_TIMEOUT_MS } from './commitWrite';
+import { commitWrite } from './commitWrite';
 import type { FirebaseClient } from './firebaseClient';
 import { createListSource, type LiveSource } from './liveSource';
 import { buildOwnerQuery } from './ownerQuery';
@@ -65,22 +63,21 @@ export function createUnreadNoteEntriesSource(
   );
 }
 
-/** Without a connection, it settles only after the SDK has reconnected and sent the write. */
 export function markEntriesRead(
-  { firestore }: FirebaseClient,
+  firebase: FirebaseClient,
   entries: { id: string }[],
 ): Promise<void> {
-  const batch = writeBatch(firestore);
-  for (const { id } of entries) {
-    batch.update(doc(firestore, COLLECTIONS.notifications, id), { isRead: true });
-  }
-  return batch.commit();
+  return commitWrite(firebase, (transaction) => {
+    for (const { id } of entries) {
+      transaction.update(doc(firebase.firestore, COLLECTIONS.notifications, id), { isRead: true });
+    }
+  });
 }
 
 export async function markAllEntriesRead(firebase: FirebaseClient, uid: string): Promise<void> {
   while (true) {
     const page = await getDocsFromServer(buildUnreadQuery(firebase, uid, WRITE_BATCH_SIZE));
-    await rejectAfterTimeout(markEntriesRead(firebase, page.docs), WRITE_TIMEOUT_MS);
+    await markEntriesRead(firebase, page.docs);
     if (page.size < WRITE_BATCH_SIZE) return;
   }
 }

@@ -1,34 +1,42 @@
 import { type User, userSchema } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import type { NotificationKind } from '@fresh-sheet/domain/notifications/notification';
 import type { QueryKey } from '@tanstack/react-query';
-import { doc, updateDoc } from 'firebase/firestore';
+import { arrayRemove, arrayUnion, type DocumentReference, doc } from 'firebase/firestore';
 import { buildPrivateKey } from '@/lib/offline/queryKeys';
-import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
-import { WRITE_TIMEOUT_MS } from './commitWrite';
+import { commitWrite } from './commitWrite';
 import type { FirebaseClient } from './firebaseClient';
 import { createDocumentSource, type LiveSource } from './liveSource';
-
-/** The fields of the user document that its owner may write. */
-export type UserSettings = Pick<
-  User,
-  'homeTown' | 'homeLat' | 'homeLng' | 'disabledNotificationKinds'
->;
 
 export function buildUserKey(uid: string): QueryKey {
   return buildPrivateKey(uid, 'user');
 }
 
-export function createUserSource(firebase: FirebaseClient, uid: string): LiveSource<User | null> {
-  const reference = doc(firebase.firestore, COLLECTIONS.users, uid);
-  return createDocumentSource(buildUserKey(uid), reference, userSchema);
+function getUserReference({ firestore }: FirebaseClient, uid: string): DocumentReference {
+  return doc(firestore, COLLECTIONS.users, uid);
 }
 
-/** Rejects after `WRITE_TIMEOUT_MS`, because a write never settles without a connection. */
-export function updateUserSettings(
+export function createUserSource(firebase: FirebaseClient, uid: string): LiveSource<User | null> {
+  return createDocumentSource(buildUserKey(uid), getUserReference(firebase, uid), userSchema);
+}
+
+export function updateHome(
   firebase: FirebaseClient,
   uid: string,
-  settings: Partial<UserSettings>,
+  home: Pick<User, 'homeTown' | 'homeLat' | 'homeLng'>,
 ): Promise<void> {
-  const reference = doc(firebase.firestore, COLLECTIONS.users, uid);
-  return rejectAfterTimeout(updateDoc(reference, settings), WRITE_TIMEOUT_MS);
+  const reference = getUserReference(firebase, uid);
+  return commitWrite(firebase, (transaction) => transaction.update(reference, home));
+}
+
+/** Writes only `kind`, so that it cannot carry along another switch whose own write failed. */
+export function setNotificationKindEnabled(
+  firebase: FirebaseClient,
+  uid: string,
+  kind: NotificationKind,
+  isEnabled: boolean,
+): Promise<void> {
+  const reference = getUserReference(firebase, uid);
+  const fields = { disabledNotificationKinds: isEnabled ? arrayRemove(kind) : arrayUnion(kind) };
+  return commitWrite(firebase, (transaction) => transaction.update(reference, fields));
 }
