@@ -21,8 +21,15 @@ export function useDeviceRegistrationSync(): void {
     mutationFn: () => syncDeviceRegistration(services, store),
   });
 
-  // Runs offline too, so that a sign-out stops pushes on the device at once.
-  useEffect(() => store.sub(uidAtom, syncRegistration), [store, syncRegistration]);
+  useEffect(
+    () =>
+      store.sub(uidAtom, () => {
+        // The sync also does this, but it can be queued behind one that waits for a response.
+        if (!store.get(uidAtom)) services.push.unregister();
+        syncRegistration();
+      }),
+    [services, store, syncRegistration],
+  );
 
   useEffect(() => {
     if (permission && isConnected && isForeground) syncRegistration();

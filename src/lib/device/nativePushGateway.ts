@@ -1,5 +1,4 @@
 import { type PushRegistration, pushDataSchema } from '@fresh-sheet/domain/notifications/push';
-import { PUSH_CHANNEL_NAMES } from '@fresh-sheet/domain/notifications/pushChannels';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
@@ -7,19 +6,11 @@ import { Platform } from 'react-native';
 import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
 import type { PermissionState, Unsubscribe } from '@/lib/services/deviceServices';
 import type { PushEvent, PushGateway } from '@/lib/services/pushGateway';
+import { arePushChannelsMuted, createPushChannels, mutePushChannels } from './androidPushChannels';
 import { resolvePermissionState } from './permissionState';
 
 /** Without a connection, iOS leaves the request for a token unanswered. */
 const TOKEN_TIMEOUT_MS = 15 * SECOND_MS;
-
-async function createAndroidChannels(): Promise<void> {
-  const importance = Notifications.AndroidImportance.HIGH;
-  await Promise.all(
-    Object.entries(PUSH_CHANNEL_NAMES).map(([channelId, name]) =>
-      Notifications.setNotificationChannelAsync(channelId, { name, importance }),
-    ),
-  );
-}
 
 /** On Android each request pauses the app, even when the permission is already granted. */
 async function ensurePermission(): Promise<boolean> {
@@ -29,7 +20,7 @@ async function ensurePermission(): Promise<boolean> {
 
 async function registerDevice(): Promise<PushRegistration | null> {
   // Android 13 shows its permission prompt only once a channel exists.
-  if (Platform.OS === 'android') await createAndroidChannels();
+  if (Platform.OS === 'android') await createPushChannels();
   if (!(await ensurePermission())) return null;
 
   const { data: token } = await rejectAfterTimeout(
@@ -41,9 +32,10 @@ async function registerDevice(): Promise<PushRegistration | null> {
   return { platform: 'ios', token, isSandbox: environment === 'development' };
 }
 
-/** iOS stops pushes at once. Android needs a connection to delete its token, and may fail. */
+/** iOS stops pushes at once. Android needs a connection to delete its token, so it also mutes. */
 async function unregisterDevice(): Promise<void> {
   await Promise.allSettled([
+    Platform.OS === 'android' && mutePushChannels(),
     Notifications.dismissAllNotificationsAsync(),
     Notifications.unregisterForNotificationsAsync(),
   ]);
@@ -84,16 +76,21 @@ async function getPermissionState(): Promise<PermissionState> {
   return resolvePermissionState(await Notifications.getPermissionsAsync());
 }
 
+/** In the foreground, a push without a channel goes to expo-notifications' own audible fallback. */
+async function getForegroundBehavior(): Promise<Notifications.NotificationBehavior> {
+  const isMuted = Platform.OS === 'android' && (await arePushChannelsMuted());
+  return {
+    shouldShowBanner: !isMuted,
+    shouldShowList: !isMuted,
+    // Android shows no banner for a notification that may not make a sound.
+    shouldPlaySound: Platform.OS === 'android' && !isMuted,
+    shouldSetBadge: false,
+  };
+}
+
 /** Call it while the entry module loads: without a handler, a foreground push is not shown. */
 export function createNativePushGateway(): PushGateway {
-  Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
-  });
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
 
   return {
     register: registerDevice,

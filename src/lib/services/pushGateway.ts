@@ -10,7 +10,7 @@ export interface PushEvent {
 export interface PushGateway {
   /** Shows the system prompt if it is due. Resolves to null when permission is not granted. */
   register(): Promise<PushRegistration | null>;
-  /** Empties the tray and stops pushes until the next `register`, if it can. Never rejects. */
+  /** Empties the tray and shows no push until the next `register`, even offline. Never rejects. */
   unregister(): Promise<void>;
   onReceive(handler: (event: PushEvent) => void): Unsubscribe;
   permissionState(): Promise<PermissionState>;

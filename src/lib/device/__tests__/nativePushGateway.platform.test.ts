@@ -1,12 +1,18 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import appConfig from '../../../../app.json';
 import { createNativePushGateway } from '../nativePushGateway';
+
+/** The importance of each Android channel, by channel id. */
+const mockChannels = new Map();
 
 // The package requires its native module on import under the Android preset.
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 'none', HIGH: 'high' },
   setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
+  setNotificationChannelAsync: async (id, { importance }) => mockChannels.set(id, importance),
+  getNotificationChannelAsync: async (id) => (mockChannels.has(id) ? { id } : null),
+  deleteNotificationChannelAsync: async (id) => mockChannels.delete(id),
   getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-token' })),
@@ -41,7 +47,13 @@ function emitTap(response: object): void {
   listener(response);
 }
 
+function getForegroundBehavior() {
+  const [{ handleNotification }] = notificationsMock.setNotificationHandler.mock.lastCall;
+  return handleNotification();
+}
+
 afterEach(() => {
+  mockChannels.clear();
   jest.clearAllMocks();
   jest.useRealTimers();
 });
@@ -59,7 +71,7 @@ describe('register', () => {
   it('creates the Android channels before the prompt', async () => {
     let channelCountAtPrompt: number | undefined;
     notificationsMock.requestPermissionsAsync.mockImplementationOnce(async () => {
-      channelCountAtPrompt = notificationsMock.setNotificationChannelAsync.mock.calls.length;
+      channelCountAtPrompt = mockChannels.size;
       return { granted: true };
     });
 
@@ -93,12 +105,44 @@ describe('register', () => {
   });
 });
 
-it('empties the tray on unregister, even when the token cannot be deleted', async () => {
-  notificationsMock.unregisterForNotificationsAsync.mockRejectedValueOnce(new Error('offline'));
+describe('unregister without a connection', () => {
+  let gateway: ReturnType<typeof createNativePushGateway>;
 
-  await createNativePushGateway().unregister();
+  beforeEach(async () => {
+    gateway = createNativePushGateway();
+    await gateway.register();
+    notificationsMock.unregisterForNotificationsAsync.mockRejectedValueOnce(new Error('offline'));
+    await gateway.unregister();
+  });
 
-  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  it('empties the tray', () => {
+    expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  });
+
+  it("leaves Android only the manifest's default channel, blocked", () => {
+    const [, { defaultChannel }] = appConfig.expo.plugins.find(
+      ([pluginName]) => pluginName === 'expo-notifications',
+    );
+
+    expect([...mockChannels]).toEqual(
+      Platform.select({ ios: [], android: [[defaultChannel, 'none']] }),
+    );
+  });
+
+  it('hides a push that still reaches Android in the foreground', async () => {
+    const isShown = Platform.select({ ios: true, android: false });
+
+    expect(await getForegroundBehavior()).toMatchObject({
+      shouldShowBanner: isShown,
+      shouldShowList: isShown,
+    });
+  });
+
+  it('shows pushes again after the next registration', async () => {
+    await gateway.register();
+
+    expect(await getForegroundBehavior()).toMatchObject({ shouldShowBanner: true });
+  });
 });
 
 it.each([
@@ -112,11 +156,11 @@ it.each([
 
 it('shows a banner for a push in the foreground', async () => {
   createNativePushGateway();
-  const [{ handleNotification }] = notificationsMock.setNotificationHandler.mock.lastCall;
 
-  expect(await handleNotification()).toMatchObject({
+  expect(await getForegroundBehavior()).toMatchObject({
     shouldShowBanner: true,
     shouldShowList: true,
+    shouldPlaySound: Platform.select({ ios: false, android: true }),
   });
 });
 
