@@ -65,6 +65,16 @@ describe('the board', () => {
       expect(screen.queryByText('Fay Forward')).toBeNull();
     });
 
+    it('opens a player offline who was seen only as a card', async () => {
+      const app = await renderApp({ user, path: 'free-agency', location });
+      await screen.findByText('Gil Goalie');
+      await app.setNetwork('offline');
+
+      await pressButton(/Gil Goalie/);
+
+      expect(await screen.findByText(/^Showing a profile saved/)).toBeOnTheScreen();
+    });
+
     it('shows the saved players after a restart without a network', async () => {
       const app = await renderApp({ user, path: 'free-agency', location });
       await screen.findByText('Gil Goalie');

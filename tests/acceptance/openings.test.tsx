@@ -171,6 +171,19 @@ describe('browsing', () => {
     expect(await screen.findByRole('button', { name: /Goalie needed/ })).toBeOnTheScreen();
   });
 
+  it('opens an opening offline that was seen only as a card', async () => {
+    const location = await reserveLocation();
+    await createTestOpening({ ...location, note: 'Bring a white jersey.' });
+    const app = await openBoard(goalie, location);
+    await screen.findByRole('button', { name: /Goalie needed/ });
+    await app.setNetwork('offline');
+
+    await pressButton(/Goalie needed/);
+
+    await screen.findByText('The game');
+    expect(screen.getByText('Bring a white jersey.')).toBeOnTheScreen();
+  });
+
   it("shows a rink's openings on Rink detail", async () => {
     const rink = await createTestRink();
     await createTestOpening({ rinkId: rink.id });

@@ -44,6 +44,18 @@ it("shows a guest the average and the manager's reply", async () => {
   expect(screen.getByText('Thanks for coming.')).toBeOnTheScreen();
 });
 
+it('lists the reviews offline that were seen only on Rink detail', async () => {
+  await createReview({ body: REVIEW_BODY });
+  const app = await renderApp({ path: buildAppPath('rink', rink.id) });
+  await screen.findByText(REVIEW_BODY);
+  await app.setNetwork('offline');
+
+  await app.openLink(path);
+
+  await screen.findByText("We couldn't load more reviews");
+  expect(screen.getByText(REVIEW_BODY)).toBeOnTheScreen();
+});
+
 it('queues a review offline and posts it on reconnect', async () => {
   const app = await renderApp({ user: await createTestUser(), path });
   await screen.findByText('No reviews yet');

@@ -8,7 +8,7 @@ import type { PagedQuery } from '@/hooks/core/usePagedLiveQuery';
 export interface ContributionListProps<Item extends { id: string }> {
   subject: 'reports' | 'reviews';
   pagedQuery: PagedQuery<unknown>;
-  /** The query's data with the user's queued items, which show even before the data loads. */
+  /** The query's data with the user's queued items. Any that are known show before it loads. */
   items: Item[];
   renderItem: (item: Item) => ReactElement;
   header?: ReactNode;
@@ -38,7 +38,7 @@ export function ContributionList<Item extends { id: string }>({
       emptyState={emptyState}
       ListFooterComponent={
         <View style={styles.footer}>
-          {query.data ? footer : <SectionFallback subject={subject} query={query} />}
+          {query.data ? footer : <SectionFallback subject={`more ${subject}`} query={query} />}
         </View>
       }
     />

@@ -7,21 +7,26 @@ const DISABLED_QUERY_KEY = ['disabled'];
 
 /**
  * Returns the cached data of `source` at once and follows the server while the screen is visible.
- * `source` must be memoized. Null disables the query.
+ * `source` must be memoized. Null disables the query, and `isPaused` only its listener.
  */
-export function useLiveQuery<Data>(source: LiveSource<Data> | null): UseQueryResult<Data> {
+export function useLiveQuery<Data>(
+  source: LiveSource<Data> | null,
+  { isPaused = false } = {},
+): UseQueryResult<Data> {
   const queryClient = useQueryClient();
-  const isScreenVisible = useIsScreenVisible();
+  const isListening = useIsScreenVisible() && !isPaused;
   // The listener supplies the data. `queryFn` runs only on refetch, to avoid a second billed read.
   const query = useQuery<Data>({
     queryKey: source?.queryKey ?? DISABLED_QUERY_KEY,
     queryFn: source?.fetch ?? skipToken,
     enabled: false,
+    initialData: () => source?.findListedCopy?.(queryClient)?.data,
+    initialDataUpdatedAt: () => source?.findListedCopy?.(queryClient)?.updatedAt,
   });
   const { refetch } = query;
 
   useEffect(() => {
-    if (!source || !isScreenVisible) return;
+    if (!source || !isListening) return;
     return source.subscribe({
       onData: (data) => {
         // A fetch that is still in flight must not overwrite this newer snapshot.
@@ -31,7 +36,7 @@ export function useLiveQuery<Data>(source: LiveSource<Data> | null): UseQueryRes
       // A fetch turns the cause into query state: an offline error, null data or fresh data.
       onInterruption: () => refetch({ cancelRefetch: false }),
     });
-  }, [source, isScreenVisible, queryClient, refetch]);
+  }, [source, isListening, queryClient, refetch]);
 
   return query;
 }

@@ -10,8 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsScreenVisible } from '@/hooks/core/useIsScreenVisible';
 import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
-import { fetchPlayerPage, type PlayerSearch } from '@/lib/api/players';
-import { buildPrivateKey } from '@/lib/offline/queryKeys';
+import { buildPlayersKey, fetchPlayerPage, type PlayerSearch } from '@/lib/api/players';
 import { useServices } from '@/lib/providers/ServicesProvider';
 
 /** A player who changes town between two fetches can be on two pages. */
@@ -37,7 +36,7 @@ export function usePlayers(
   };
 
   return useInfiniteQuery({
-    queryKey: buildPrivateKey(uid, 'players', search),
+    queryKey: [...buildPlayersKey(uid), search],
     queryFn: ({ pageParam }) => fetchPlayerPage(firebase, search, pageParam),
     initialPageParam: null as ListingCursor | null,
     getNextPageParam: (page) => page.nextCursor,

@@ -10,11 +10,15 @@ import {
   type ListingFormValues,
   listingSchema,
 } from '@fresh-sheet/domain/free-agency/listing';
+import type { ListingPage } from '@fresh-sheet/domain/free-agency/nearestListings';
+import type { InfiniteData } from '@tanstack/react-query';
 import { type DocumentReference, doc, serverTimestamp } from 'firebase/firestore';
+import { findListedCopy } from '@/lib/offline/listedCopy';
 import { buildPrivateKey } from '@/lib/offline/queryKeys';
 import { commitWrite } from './commitWrite';
 import type { FirebaseClient } from './firebaseClient';
 import { createDocumentSource, type LiveSource } from './liveSource';
+import { buildPlayersKey } from './players';
 
 function getListingReference({ firestore }: FirebaseClient, ownerId: string): DocumentReference {
   return doc(firestore, COLLECTIONS.freeAgents, ownerId);
@@ -30,11 +34,14 @@ export function createListingSource(
   uid: string,
   ownerId: string = uid,
 ): LiveSource<Listing | null> {
-  return createDocumentSource(
-    buildPrivateKey(uid, 'listing', ownerId),
-    getListingReference(firebase, ownerId),
-    listingSchema,
-  );
+  const reference = getListingReference(firebase, ownerId);
+  return {
+    ...createDocumentSource(buildPrivateKey(uid, 'listing', ownerId), reference, listingSchema),
+    findListedCopy: (queryClient) =>
+      findListedCopy(queryClient, [buildPlayersKey(uid)], ({ pages }: InfiniteData<ListingPage>) =>
+        pages.flatMap((page) => page.listings).find(({ id }) => id === ownerId),
+      ),
+  };
 }
 
 export function createOwnContactMethodsSource(

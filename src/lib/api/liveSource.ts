@@ -1,4 +1,4 @@
-import type { QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { FirebaseError } from 'firebase/app';
 import {
   type DocumentReference,
@@ -12,6 +12,7 @@ import {
   type Unsubscribe,
 } from 'firebase/firestore';
 import type { z } from 'zod';
+import type { ListedCopy } from '@/lib/offline/listedCopy';
 import { subscribeWithRetry } from './subscribeWithRetry';
 
 interface LiveObserver<Data> {
@@ -26,6 +27,8 @@ export interface LiveSource<Data> {
   queryKey: QueryKey;
   fetch(): Promise<Data>;
   subscribe(observer: LiveObserver<Data>): Unsubscribe;
+  /** Supplies the data from a cached list, for as long as this query has none of its own. */
+  findListedCopy?(queryClient: QueryClient): ListedCopy<Data> | undefined;
 }
 
 // Without this option, regaining the server emits nothing when the data is unchanged.

@@ -6,9 +6,13 @@ import {
 import { getParticipantId } from '@fresh-sheet/domain/openings/offer';
 import { type Opening, openingSchema } from '@fresh-sheet/domain/openings/opening';
 import { collection, doc, limit, orderBy, type Query, query, where } from 'firebase/firestore';
+import { findListedCopy } from '@/lib/offline/listedCopy';
 import { buildPrivateKey, buildTransientKey } from '@/lib/offline/queryKeys';
 import type { FirebaseClient } from './firebaseClient';
 import { createDocumentSource, createListSource, type LiveSource } from './liveSource';
+
+/** The name that follows the uid in the query key of each list of openings. */
+const LIST_NAMES = { nearby: 'nearbyOpenings', rink: 'rinkOpenings', own: 'myOpenings' };
 
 /** Includes openings that have started but that the expiry job has not reached yet. */
 function buildOpenQuery({ firestore }: FirebaseClient, maxCount: number): Query {
@@ -28,7 +32,7 @@ export function createNearbyOpeningsSource(
   maxCount: number,
 ): LiveSource<Opening[]> {
   return createListSource(
-    buildPrivateKey(uid, 'nearbyOpenings', cellIds),
+    buildPrivateKey(uid, LIST_NAMES.nearby, cellIds),
     query(buildOpenQuery(firebase, maxCount), where('cellId', 'in', cellIds)),
     openingSchema,
   );
@@ -41,7 +45,7 @@ export function createRinkOpeningsSource(
   maxCount: number,
 ): LiveSource<Opening[]> {
   return createListSource(
-    buildPrivateKey(uid, 'rinkOpenings', rinkId),
+    buildPrivateKey(uid, LIST_NAMES.rink, rinkId),
     query(buildOpenQuery(firebase, maxCount), where('rinkId', '==', rinkId)),
     openingSchema,
   );
@@ -54,7 +58,7 @@ export function createMyOpeningsSource(
 ): LiveSource<Opening[]> {
   const openings = collection(firestore, COLLECTIONS.benchOpenings);
   return createListSource(
-    buildPrivateKey(uid, 'myOpenings'),
+    buildPrivateKey(uid, LIST_NAMES.own),
     query(openings, where('userId', '==', uid), orderBy('startsAt', 'desc'), limit(maxCount)),
     openingSchema,
   );
@@ -65,12 +69,15 @@ export function createOpeningSource(
   uid: string,
   openingId: string,
 ): LiveSource<Opening | null> {
-  return createDocumentSource(
-    buildPrivateKey(uid, 'opening', openingId),
-
-    doc(firestore, COLLECTIONS.benchOpenings, openingId),
-    openingSchema,
-  );
+  const reference = doc(firestore, COLLECTIONS.benchOpenings, openingId);
+  const listKeys = Object.values(LIST_NAMES).map((listName) => buildPrivateKey(uid, listName));
+  return {
+    ...createDocumentSource(buildPrivateKey(uid, 'opening', openingId), reference, openingSchema),
+    findListedCopy: (queryClient) =>
+      findListedCopy(queryClient, listKeys, (openings: Opening[]) =>
+        openings.find(({ id }) => id === openingId),
+      ),
+  };
 }
 
 export function createOpeningContactSource(

@@ -13,6 +13,7 @@ import {
 } from '@fresh-sheet/domain/free-agency/nearestListings';
 import type { Bounds } from '@fresh-sheet/domain/geo/bounds';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
+import type { QueryKey } from '@tanstack/react-query';
 import {
   collection,
   documentId,
@@ -26,6 +27,7 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
+import { buildPrivateKey } from '@/lib/offline/queryKeys';
 import type { FirebaseClient } from './firebaseClient';
 
 const PAGE_SIZE = 20;
@@ -36,6 +38,11 @@ export interface PlayerSearch {
   origin: Coordinates;
   filters: BoardFilters;
   excludedUserIds: string[];
+}
+
+/** The prefix of the query key of every player search by `uid`. */
+export function buildPlayersKey(uid: string): QueryKey {
+  return buildPrivateKey(uid, 'players');
 }
 
 function buildListingQuery(

@@ -3,10 +3,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { OpeningFallback } from '@/components/openings/OpeningFallback';
 import { OpeningLoader } from '@/components/openings/OpeningLoader';
+import { OpeningWithoutOffers } from '@/components/openings/OpeningWithoutOffers';
 import { PlayerView } from '@/components/openings/PlayerView';
 import { PosterView } from '@/components/openings/PosterView';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useUid } from '@/hooks/auth/useUid';
+import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
 import { useOpeningOffers } from '@/hooks/openings/useOpeningOffers';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
@@ -16,19 +18,19 @@ interface OpeningContentProps {
 }
 
 function OpeningContent({ opening, openingQuery }: OpeningContentProps): ReactElement {
-  const uid = useUid();
+  const isPoster = opening.userId === useUid();
+  const isPosterBlocked = useBlockedUserIds().has(opening.userId);
   const offersQuery = useOpeningOffers(opening);
-  const OpeningView = opening.userId === uid ? PosterView : PlayerView;
+  const OpeningView = isPoster ? PosterView : PlayerView;
+  const viewProps = {
+    opening,
+    offlineBanner: <OfflineBanner subject="details" query={openingQuery} />,
+    onRefresh: (): Promise<unknown> => Promise.all([openingQuery.refetch(), offersQuery.refetch()]),
+  };
 
-  if (!offersQuery.data) return <OpeningFallback query={offersQuery} />;
-  return (
-    <OpeningView
-      opening={opening}
-      offers={offersQuery.data}
-      offlineBanner={<OfflineBanner subject="details" query={openingQuery} />}
-      onRefresh={() => Promise.all([openingQuery.refetch(), offersQuery.refetch()])}
-    />
-  );
+  if (offersQuery.data) return <OpeningView {...viewProps} offers={offersQuery.data} />;
+  if (!offersQuery.error || isPosterBlocked) return <OpeningFallback query={offersQuery} />;
+  return <OpeningWithoutOffers {...viewProps} isPoster={isPoster} offersQuery={offersQuery} />;
 }
 
 export function OpeningScreen({ route }: RootScreenProps<'Opening'>): ReactElement {

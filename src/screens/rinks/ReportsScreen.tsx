@@ -20,8 +20,9 @@ const SCREEN_TITLES = { ice: 'Ice reports', roller: 'Surface reports' };
 
 function RinkReports({ rink }: { rink: RinkDetail }): ReactElement {
   const pagedQuery = useRinkReports(rink.id);
-  const reports = useListedReports(pagedQuery.query.data, rink.id);
   const { data: summary } = useRinkSummary(rink.id);
+  const summaryReports = summary?.latestReport ? [summary.latestReport] : undefined;
+  const reports = useListedReports(pagedQuery.query.data ?? summaryReports, rink.id);
   const openReportForm = useOpenReportForm(rink);
   const surfaceNoun = SURFACE_NOUNS[rink.surface];
 

@@ -16,8 +16,8 @@ import type { RootScreenProps } from '@/navigation/routeTypes';
 
 function RinkReviews({ rink }: { rink: RinkDetail }): ReactElement {
   const pagedQuery = useRinkReviews(rink.id);
-  const reviews = useListedReviews(pagedQuery.query.data, rink.id);
   const { data: summary } = useRinkSummary(rink.id);
+  const reviews = useListedReviews(pagedQuery.query.data ?? summary?.newestReviews, rink.id);
   const formAction = useReviewFormAction(rink);
 
   return (
