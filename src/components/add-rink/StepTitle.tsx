@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type TextProps, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/core/useAnnouncement';
 
 interface StepTitleProps extends Pick<TextProps, 'maxFontSizeMultiplier'> {
   title: string;
@@ -9,6 +10,8 @@ interface StepTitleProps extends Pick<TextProps, 'maxFontSizeMultiplier'> {
 }
 
 export function StepTitle({ title, hint, ...textProps }: StepTitleProps): ReactElement {
+  useAnnouncement(title);
+
   return (
     <View style={styles.lines}>
       <AppText role="heading" variant="heading" {...textProps}>

@@ -8,11 +8,14 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { SPACING } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/core/useAnnouncement';
 import { useToast } from '@/hooks/core/useToast';
 import { useServices } from '@/lib/providers/ServicesProvider';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
+
+const PROGRESS_MESSAGE = 'Checking your code…';
 
 export interface CodeEntryProps {
   /** Called at the sixth digit. Its rejection is shown below the field. */
@@ -40,6 +43,7 @@ export function CodeEntry({ onVerify, onResend, onChangeEmail }: CodeEntryProps)
   });
   const error = verification.error ?? resend.error;
   const isCodeRefused = getRefusal(verification.error) !== null;
+  useAnnouncement(verification.isPending ? PROGRESS_MESSAGE : null);
 
   function handleCodeChange(nextCode: string): void {
     if (verification.isPending) return;
@@ -57,7 +61,7 @@ export function CodeEntry({ onVerify, onResend, onChangeEmail }: CodeEntryProps)
         <View accessible role="status" style={styles.progress}>
           <ActivityIndicator aria-hidden color={colors.link} />
           <AppText variant="secondary" color="foregroundMuted">
-            Checking your code…
+            {PROGRESS_MESSAGE}
           </AppText>
         </View>
       )}

@@ -3,6 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { RADII, SPACING } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/core/useAnnouncement';
 import { useIsOffline } from '@/hooks/core/useIsOffline';
 import { useNow } from '@/hooks/core/useNow';
 import { useTheme } from '@/lib/providers/ThemeProvider';
@@ -22,8 +23,11 @@ export function OfflineBanner({ subject, query, style }: OfflineBannerProps): Re
   const now = useNow();
   const { error, dataUpdatedAt } = query;
   const isOffline = useIsOffline(error);
+  const isShown = dataUpdatedAt > 0 && (isOffline || Boolean(error));
+  const title = isOffline ? 'Offline' : 'Not updated';
+  useAnnouncement(isShown ? title : null);
 
-  if (!dataUpdatedAt || !(isOffline || error)) return null;
+  if (!isShown) return null;
 
   const pattern = isSameDay(dataUpdatedAt, now) ? "'at' h:mm a" : "'on' MMM d";
   return (
@@ -33,7 +37,7 @@ export function OfflineBanner({ subject, query, style }: OfflineBannerProps): Re
       style={[styles.banner, { backgroundColor: colors.noticeBackground }, style]}
     >
       <Icon name="cloud-offline-outline" size="sm" />
-      <AppText variant="secondaryStrong">{isOffline ? 'Offline' : 'Not updated'}</AppText>
+      <AppText variant="secondaryStrong">{title}</AppText>
       <AppText variant="secondary" style={styles.message}>
         Showing {subject} saved {format(dataUpdatedAt, pattern)}
       </AppText>

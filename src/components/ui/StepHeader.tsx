@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/core/useAnnouncement';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -17,6 +18,8 @@ interface StepHeaderProps extends PropsWithChildren {
 export function StepHeader({ icon, title, children }: StepHeaderProps): ReactElement {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  // A new step is no new screen, so a screen reader would not notice it.
+  useAnnouncement(title);
 
   return (
     <View style={styles.header}>
