@@ -48,6 +48,21 @@ export function getOccurrence(session: Session, date: LocalDate, timeZone: strin
   };
 }
 
+/**
+ * Returns what `sessions` now hold for an occurrence that was expanded earlier, or null when it is
+ * gone. A session with only one date is followed to its new date.
+ */
+export function findCurrentOccurrence(
+  sessions: readonly Session[],
+  previous: Occurrence,
+  timeZone: string,
+): Occurrence | null {
+  const session = sessions.find(({ id }) => id === previous.session.id);
+  if (!session) return null;
+  const date = session.repeatWeekly ? previous.date : session.date;
+  return expandSessions([session], timeZone, { fromDate: date, toDate: date })[0] ?? null;
+}
+
 /** Returns the occurrences that start within `range`, cancelled ones included, earliest first. */
 export function expandSessions(
   sessions: readonly Session[],

@@ -5,13 +5,10 @@ import {
   groupEvents,
   type RinkEvent,
 } from '@fresh-sheet/domain/schedules/events';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SessionList } from '@/components/schedules/SessionList';
-import { SessionSheet } from '@/components/schedules/SessionSheet';
 import { SPACING } from '@/constants/spacing';
-import { useItemSheet } from '@/hooks/core/useItemSheet';
 import type { Conditions } from '@/hooks/directory/useConditions';
 import type { EventSchedules } from '@/hooks/events/useEventSchedules';
 import { useDistanceText } from '@/hooks/location/useDistanceText';
@@ -26,6 +23,7 @@ interface EventListProps {
   conditions: Conditions;
   query: EventSchedules;
   scrollKey: string;
+  onOpenEvent: (event: RinkEvent) => void;
 }
 
 export function EventList({
@@ -34,9 +32,8 @@ export function EventList({
   conditions,
   query,
   scrollKey,
+  onOpenEvent,
 }: EventListProps): ReactElement {
-  const navigation = useNavigation();
-  const sheet = useItemSheet<RinkEvent>();
   const getDistanceText = useDistanceText(useSearchOrigin().origin);
 
   const upNextEvent = findUpNextEvent(events, day);
@@ -56,31 +53,25 @@ export function EventList({
       event,
       distanceText: getDistanceText(event.rink),
       condition: isCurrent ? condition : null,
-      onPress: sheet.open,
+      onPress: onOpenEvent,
     };
   }
 
   return (
-    <>
-      <SessionList
-        scrollKey={scrollKey}
-        sections={sections}
-        renderRow={(event) => <EventRow {...getEventProps(event)} />}
-        header={
-          upNextEvent && (
-            <View style={styles.upNext}>
-              <UpNextCard {...getEventProps(upNextEvent)} />
-            </View>
-          )
-        }
-        footer={<MoreRinksButton query={query} />}
-        onRefresh={query.refetch}
-      />
-      <SessionSheet
-        state={sheet}
-        onOpenRink={(rinkId) => navigation.navigate('RinkDetail', { rinkId })}
-      />
-    </>
+    <SessionList
+      scrollKey={scrollKey}
+      sections={sections}
+      renderRow={(event) => <EventRow {...getEventProps(event)} />}
+      header={
+        upNextEvent && (
+          <View style={styles.upNext}>
+            <UpNextCard {...getEventProps(upNextEvent)} />
+          </View>
+        )
+      }
+      footer={<MoreRinksButton query={query} />}
+      onRefresh={query.refetch}
+    />
   );
 }
 

@@ -1,5 +1,10 @@
 import type { DirectoryRink } from '@fresh-sheet/domain/directory/directoryRink';
-import { type EventDay, findEventAfter, listDayEvents } from '@fresh-sheet/domain/schedules/events';
+import {
+  type EventDay,
+  findEventAfter,
+  listDayEvents,
+  type RinkEvent,
+} from '@fresh-sheet/domain/schedules/events';
 import {
   describeSessionFilters,
   filterSessions,
@@ -12,12 +17,15 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { NoMatchingSessions } from '@/components/schedules/NoMatchingSessions';
 import { SessionListSkeleton } from '@/components/schedules/SessionRowsSkeleton';
+import { SessionSheet } from '@/components/schedules/SessionSheet';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { GUTTER, SPACING } from '@/constants/spacing';
+import { useItemSheet } from '@/hooks/core/useItemSheet';
 import { useConditions } from '@/hooks/directory/useConditions';
 import { useEventSchedules } from '@/hooks/events/useEventSchedules';
+import { useOpenRink } from '@/hooks/rinks/useOpenRink';
 import { EventList } from './EventList';
 import { MoreRinksButton } from './MoreRinksButton';
 
@@ -42,6 +50,8 @@ export function EventResults({
   onSelectDate,
   onClearFilters,
 }: EventResultsProps): ReactElement {
+  const sheet = useItemSheet<RinkEvent>();
+  const openRink = useOpenRink();
   const query = useEventSchedules(rinks);
   const { schedules, isPending, error } = query;
   // Follows every loaded rink, so that a change of day or type opens no new listener.
@@ -70,6 +80,7 @@ export function EventResults({
           conditions={conditions}
           query={query}
           scrollKey={JSON.stringify([day.date, filters])}
+          onOpenEvent={sheet.open}
         />
       ) : (
         <ScrollScreen onRefresh={query.refetch}>
@@ -83,6 +94,7 @@ export function EventResults({
           <MoreRinksButton query={query} />
         </ScrollScreen>
       )}
+      <SessionSheet state={sheet} onOpenRink={openRink} />
     </>
   );
 }

@@ -32,8 +32,10 @@ export function PhotoViewer({
 }: PhotoViewerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const [photoIndex, setPhotoIndex] = useState(initialIndex);
+  const [pageIndex, setPageIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  // A photo can be removed while the viewer is open.
+  const photoIndex = Math.min(pageIndex, photoUrls.length - 1);
   const photoUrl = photoUrls[photoIndex];
   const menuActions = photoUrl && getMenuActions ? getMenuActions(photoUrl) : [];
 
@@ -82,7 +84,7 @@ export function PhotoViewer({
                 />
               )}
               onScroll={({ nativeEvent }) =>
-                setPhotoIndex(Math.round(nativeEvent.contentOffset.x / width))
+                setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
               }
             />
             <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>

@@ -23,6 +23,7 @@ export function PhotosSection({ rink }: { rink: Rink }): ReactElement {
   const listPhotoActions = usePhotoActions(rink);
   const sheet = useItemSheet<string>();
   const photoCount = rink.photoUrls.length;
+  const isSelectionListed = sheet.item !== null && rink.photoUrls.includes(sheet.item);
   const placeholderStyle = { backgroundColor: colors.control };
 
   return (
@@ -60,7 +61,7 @@ export function PhotosSection({ rink }: { rink: Rink }): ReactElement {
           ? 'Tap a photo to move or remove it.'
           : 'Your first photo becomes the cover.'}
       </AppText>
-      <Sheet title="Photo" isOpen={sheet.isOpen} onClose={sheet.close}>
+      <Sheet title="Photo" isOpen={sheet.isOpen && isSelectionListed} onClose={sheet.close}>
         {sheet.item !== null && (
           <>
             <Photo

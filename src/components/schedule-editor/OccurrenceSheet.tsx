@@ -5,6 +5,7 @@ import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { formatLocalDate } from '@fresh-sheet/domain/time/timeFormat';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { RemovedSessionBanner } from '@/components/schedules/RemovedSessionBanner';
 import { ActionRows } from '@/components/ui/ActionRows';
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
@@ -12,6 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/spacing';
 import type { ItemSheetState } from '@/hooks/core/useItemSheet';
 import { useOccurrenceActions } from '@/hooks/manager/useOccurrenceActions';
+import { useCurrentEvent } from '@/hooks/schedules/useCurrentEvent';
 
 interface OccurrenceSheetProps {
   rinkId: string;
@@ -19,7 +21,8 @@ interface OccurrenceSheetProps {
 }
 
 export function OccurrenceSheet({ rinkId, state }: OccurrenceSheetProps): ReactElement {
-  const { item: event, isOpen, close } = state;
+  const { isOpen, close } = state;
+  const { event, isRemoved } = useCurrentEvent(state);
   const { listDateActions, listSessionActions } = useOccurrenceActions(rinkId);
 
   function renderActions(occurrence: Occurrence): ReactElement {
@@ -45,7 +48,7 @@ export function OccurrenceSheet({ rinkId, state }: OccurrenceSheetProps): ReactE
 
   return (
     <Sheet title={event?.occurrence.session.title ?? ''} isOpen={isOpen} onClose={close}>
-      {event && renderActions(event.occurrence)}
+      {isRemoved ? <RemovedSessionBanner /> : event && renderActions(event.occurrence)}
     </Sheet>
   );
 }

@@ -57,36 +57,33 @@ export function NextSessionsSection({ rink }: NextSessionsSectionProps): ReactEl
     );
   }
 
-  if (occurrences.length === 0) {
-    return (
-      <Section title={TITLE}>
-        <NoScheduleCard rink={rink} />
-      </Section>
-    );
-  }
-
+  const hasSessions = occurrences.length > 0;
   const today = getZonedTime(now, rink.timeZone).date;
+  const scheduleAction = {
+    label: 'Schedule',
+    onPress: (): void => navigation.navigate('Schedule', { rinkId: rink.id }),
+  };
   return (
-    <Section
-      title={TITLE}
-      action={{
-        label: 'Schedule',
-        onPress: () => navigation.navigate('Schedule', { rinkId: rink.id }),
-      }}
-    >
-      <RinkTimeNote timeZone={rink.timeZone} />
-      <RowGroup>
-        {occurrences.map((occurrence) => (
-          <SessionRow
-            key={occurrence.key}
-            occurrence={occurrence}
-            timeCaption={formatShortDay(occurrence.date, today)}
-            details={[occurrence.reason ?? formatDetails(occurrence)]}
-            tag={getStatusTag(occurrence, now)}
-            onPress={() => sheet.open({ rink, occurrence })}
-          />
-        ))}
-      </RowGroup>
+    <Section title={TITLE} action={hasSessions ? scheduleAction : undefined}>
+      {hasSessions ? (
+        <>
+          <RinkTimeNote timeZone={rink.timeZone} />
+          <RowGroup>
+            {occurrences.map((occurrence) => (
+              <SessionRow
+                key={occurrence.key}
+                occurrence={occurrence}
+                timeCaption={formatShortDay(occurrence.date, today)}
+                details={[occurrence.reason ?? formatDetails(occurrence)]}
+                tag={getStatusTag(occurrence, now)}
+                onPress={() => sheet.open({ rink, occurrence })}
+              />
+            ))}
+          </RowGroup>
+        </>
+      ) : (
+        <NoScheduleCard rink={rink} />
+      )}
       <SessionSheet state={sheet} />
     </Section>
   );

@@ -19,8 +19,10 @@ import { Tag, TagRow } from '@/components/ui/Tag';
 import { SPACING } from '@/constants/spacing';
 import type { ItemSheetState } from '@/hooks/core/useItemSheet';
 import { useNow } from '@/hooks/core/useNow';
+import { useCurrentEvent } from '@/hooks/schedules/useCurrentEvent';
 import { useSessionActions } from '@/hooks/schedules/useSessionActions';
 import { getTimingTag } from './occurrenceTags';
+import { RemovedSessionBanner } from './RemovedSessionBanner';
 
 interface OccurrenceProps {
   occurrence: Occurrence;
@@ -112,7 +114,8 @@ interface SessionSheetProps {
 }
 
 export function SessionSheet({ state, onOpenRink }: SessionSheetProps): ReactElement {
-  const { item: event, isOpen, close } = state;
+  const { isOpen, close } = state;
+  const { event, isRemoved } = useCurrentEvent(state);
 
   function openRink(rinkId: string): void {
     close();
@@ -121,7 +124,8 @@ export function SessionSheet({ state, onOpenRink }: SessionSheetProps): ReactEle
 
   return (
     <Sheet title={event?.occurrence.session.title ?? ''} isOpen={isOpen} onClose={close}>
-      {event && (
+      {isRemoved && <RemovedSessionBanner />}
+      {event && !isRemoved && (
         <SessionDetails
           {...event}
           onOpenRink={onOpenRink && ((): void => openRink(event.rink.id))}
