@@ -9,7 +9,7 @@ import {
   buildScheduleChangeContent,
   type NotificationContent,
 } from '@fresh-sheet/domain/notifications/notificationContent';
-import { listDueOccurrences } from '@fresh-sheet/domain/notifications/reminders';
+import { buildReminderWindow } from '@fresh-sheet/domain/notifications/reminders';
 import { reportSchema } from '@fresh-sheet/domain/reports/report';
 import { reviewSchema } from '@fresh-sheet/domain/reviews/review';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
@@ -64,7 +64,10 @@ async function listScheduleEntries(db: Firestore, rink: Rink, now: number): Prom
   }
 
   const remindedAt = now - 5 * HOUR_MS;
-  const [firstDue, ...laterDue] = listDueOccurrences(sessions, rink.timeZone, remindedAt);
+  const { occurrences } = buildReminderWindow(sessions, rink.timeZone, remindedAt);
+  const [firstDue, ...laterDue] = occurrences.filter(
+    ({ startsAt }) => startsAt <= remindedAt + DAY_MS,
+  );
   if (firstDue) {
     entries.push(buildEntry(buildReminderContent(rink, [firstDue, ...laterDue]), remindedAt));
   }

@@ -1,9 +1,10 @@
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { getFavoriteId } from '@fresh-sheet/domain/favorites/favorite';
 import { commitScheduleImportContract } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import { getUtcDate, listLocalDates } from '@fresh-sheet/domain/time/localDate';
-import { writeData } from '../support/adminClient';
+import { readData, writeData } from '../support/adminClient';
 import { buildReport, buildReview } from '../support/builders';
 import { createSignedInClient } from '../support/testClients';
 import { createTestFavorite } from '../support/testFavorites';
@@ -47,6 +48,30 @@ describe('the deployed triggers', () => {
       'A skater added your rink to their favorites.',
       'Your rink has a new 4-star review.',
     ]);
+  });
+
+  it('make the reminder job check a new follower', async () => {
+    const [rink, user] = await Promise.all([
+      createTestRink({ hasSchedule: true }),
+      createTestUser(),
+    ]);
+
+    await createTestFavorite(user.id, rink.id);
+
+    await waitUntil(async () => {
+      const state = await readData(COLLECTIONS.reminderStates, getFavoriteId(user.id, rink.id));
+      expect(state).toMatchObject({ dueAt: 0 });
+    });
+  });
+
+  it('make the reminder job rescan a restored rink', async () => {
+    const rink = await createTestRink({ hasSchedule: true, status: 'hidden' });
+
+    await writeData(COLLECTIONS.rinks, rink.id, { ...rink, status: 'active' });
+
+    await waitUntil(async () => {
+      expect(await readData(COLLECTIONS.reminderRescans, rink.id)).toBeDefined();
+    });
   });
 
   it('send a follower one notification for an import of 60 sessions', async () => {

@@ -158,6 +158,19 @@ describe('retryPushes', () => {
     expect(scenario.listPushBodies()).toEqual([]);
   });
 
+  it("does not repeat a push because another user's entry was deleted during it", async () => {
+    const deletedUser = await scenario.createUser();
+    const send = jest.spyOn(context.pushSender, 'send').mockImplementation(async () => {
+      await deleteNotificationData(context, deletedUser.id);
+      return 'sent';
+    });
+    await sendNotifications(context, [user.id, deletedUser.id], buildNotification());
+
+    await runJobAfter(2 * MINUTE_MS);
+
+    expect(send).toHaveBeenCalledTimes(2);
+  });
+
   it('stops when the user has blocked the actor since', async () => {
     await sendWithOneFailure();
     await createTestBlock(user.id, actor.id, context.db);

@@ -5,16 +5,19 @@ import { epochMsSchema } from '../fields/timestamps';
 import type { Occurrence } from '../schedules/expandSessions';
 import type { Session } from '../schedules/session';
 import { listUpcomingOccurrences } from '../schedules/upcomingOccurrences';
-import { HOUR_MS, MINUTES_PER_HOUR } from '../time/durations';
+import { DAY_MS, HOUR_MS, MINUTES_PER_HOUR } from '../time/durations';
+import { addLocalDays } from '../time/localDate';
 import { getInstant, getZonedTime } from '../time/zonedTime';
 import { isFollowingSessionType } from './followedSessionTypes';
 
 const REMINDER_LEAD_TIME_MS = 24 * HOUR_MS;
 const MIN_REMINDER_INTERVAL_MS = 12 * HOUR_MS;
+/** Bounds the occurrences that one run expands, and so the time between two checks of a follower. */
+const LOOKAHEAD_MS = 8 * DAY_MS;
 const QUIET_HOURS_START_MINUTE = 22 * MINUTES_PER_HOUR;
 const QUIET_HOURS_END_MINUTE = 7 * MINUTES_PER_HOUR;
 
-/** `reminderStates/{userId}_{rinkId}`, which only the server reads. */
+/** A follower's last reminder for one rink. */
 export const reminderStateSchema = z.object({
   userId: documentIdSchema,
   remindedAt: epochMsSchema,
@@ -34,17 +37,35 @@ export function getQuietHoursStart(now: number, timeZone: string): number {
   return getInstant(getZonedTime(now, timeZone).date, QUIET_HOURS_START_MINUTE, timeZone);
 }
 
-/** Returns the occurrences that start within the next 24 hours and are not cancelled. */
-export function listDueOccurrences(
+/** Returns `instant`, or the 07:00 after it when it is in the quiet hours of `timeZone`. */
+function skipQuietHours(instant: number, timeZone: string): number {
+  if (!isInQuietHours(instant, timeZone)) return instant;
+  const { date, minuteOfDay } = getZonedTime(instant, timeZone);
+  const endDate = minuteOfDay < QUIET_HOURS_END_MINUTE ? date : addLocalDays(date, 1);
+  return getInstant(endDate, QUIET_HOURS_END_MINUTE, timeZone);
+}
+
+/** What the reminder rules need to know about a rink at `now`. */
+export interface ReminderWindow {
+  /** Those that start within `LOOKAHEAD_MS` and are not cancelled, in order of start. */
+  occurrences: Occurrence[];
+  timeZone: string;
+  now: number;
+}
+
+type Follower = Pick<Favorite, 'userId' | 'sessionTypes'>;
+
+export function buildReminderWindow(
   sessions: readonly Session[],
   timeZone: string,
   now: number,
-): Occurrence[] {
-  const latestStart = now + REMINDER_LEAD_TIME_MS;
+): ReminderWindow {
+  const latestStart = now + LOOKAHEAD_MS;
   const toDate = getZonedTime(latestStart, timeZone).date;
-  return listUpcomingOccurrences(sessions, timeZone, now, toDate).filter(
+  const occurrences = listUpcomingOccurrences(sessions, timeZone, now, toDate).filter(
     ({ startsAt, isCancelled }) => !isCancelled && startsAt > now && startsAt <= latestStart,
   );
+  return { occurrences, timeZone, now };
 }
 
 export interface ReminderPlan {
@@ -53,20 +74,24 @@ export interface ReminderPlan {
   nextState: ReminderState;
 }
 
-/** Returns null within 12 hours of the follower's last reminder, or when nothing is new to them. */
+/**
+ * Returns null in the quiet hours, within 12 hours of the follower's last reminder, or when nothing
+ * in the next 24 hours is new to them.
+ */
 export function planReminder(
-  dueOccurrences: Occurrence[],
-  follower: Pick<Favorite, 'userId' | 'sessionTypes'>,
+  { occurrences, timeZone, now }: ReminderWindow,
+  follower: Follower,
   state: ReminderState | null,
-  now: number,
 ): ReminderPlan | null {
+  if (isInQuietHours(now, timeZone)) return null;
   if (state && now - state.remindedAt < MIN_REMINDER_INTERVAL_MS) return null;
 
   const announcedKeys = new Set(state?.occurrenceKeys);
-  const followedOccurrences = dueOccurrences.filter(({ session }) =>
-    isFollowingSessionType(follower, session.type),
+  const dueOccurrences = occurrences.filter(
+    ({ session, startsAt }) =>
+      startsAt <= now + REMINDER_LEAD_TIME_MS && isFollowingSessionType(follower, session.type),
   );
-  const [firstOccurrence, ...laterOccurrences] = followedOccurrences.filter(
+  const [firstOccurrence, ...laterOccurrences] = dueOccurrences.filter(
     ({ key }) => !announcedKeys.has(key),
   );
   if (!firstOccurrence) return null;
@@ -76,7 +101,28 @@ export function planReminder(
     nextState: {
       userId: follower.userId,
       remindedAt: now,
-      occurrenceKeys: followedOccurrences.map(({ key }) => key),
+      occurrenceKeys: dueOccurrences.map(({ key }) => key),
     },
   };
+}
+
+/**
+ * Returns an instant before which `planReminder` returns null for `follower` and `state`, as long
+ * as the rink's sessions and time zone stay the same.
+ */
+export function getNextDueTime(
+  { occurrences, timeZone, now }: ReminderWindow,
+  follower: Follower,
+  state: ReminderState | null,
+): number {
+  const earliestTime = Math.max(now, state ? state.remindedAt + MIN_REMINDER_INTERVAL_MS : now);
+  const announcedKeys = new Set(state?.occurrenceKeys);
+  const nextOccurrence = occurrences.find(
+    ({ key, session, startsAt }) =>
+      startsAt > earliestTime &&
+      !announcedKeys.has(key) &&
+      isFollowingSessionType(follower, session.type),
+  );
+  const nextStart = nextOccurrence?.startsAt ?? now + LOOKAHEAD_MS;
+  return skipQuietHours(Math.max(earliestTime, nextStart - REMINDER_LEAD_TIME_MS), timeZone);
 }

@@ -9,7 +9,7 @@ import { createKeyedHash } from '../core/keyedHash';
 import type { ServerContext } from '../core/serverContext';
 import type { AddressedNotification } from './notificationRequest';
 
-export const INBOX_RETENTION_MS = 90 * DAY_MS;
+const INBOX_RETENTION_MS = 90 * DAY_MS;
 
 /** An inbox entry with the delivery state that only the server reads. */
 export const storedEntrySchema = inboxEntrySchema.extend({
@@ -51,12 +51,13 @@ export async function writeInboxEntries(
   transaction: Transaction,
   notifications: AddressedNotification[],
 ): Promise<StoredEntry[]> {
-  if (notifications.length === 0) return [];
-
   const inbox = context.db.collection(COLLECTIONS.notifications);
   const entries = notifications.map((notification) => buildEntry(context, notification));
 
-  const snapshots = await transaction.getAll(...entries.map(({ id }) => inbox.doc(id)));
+  const references = entries
+    .filter((_, index) => !notifications[index]?.isKeyUnique)
+    .map(({ id }) => inbox.doc(id));
+  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
   const storedRevisions = new Map<string, number | undefined>(
     snapshots.map((snapshot) => [snapshot.id, snapshot.get('revision')]),
   );

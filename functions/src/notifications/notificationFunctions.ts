@@ -6,11 +6,13 @@ import {
 import { createPublicCallable, createUserCallable } from '../core/callables';
 import type { FunctionGroup } from '../core/functionGroup';
 import type { ServerContext } from '../core/serverContext';
-import { createCreationTrigger } from '../core/triggers';
+import { createCreationTrigger, createUpdateTrigger, createWriteTrigger } from '../core/triggers';
 import { registerDevice, unregisterDevice } from './deviceTokens';
 import { notifyFavorite, notifyReview } from './notifyManager';
 import { notifyReport } from './notifyReport';
 import { notifyScheduleChange } from './notifyScheduleChange';
+import { requestRescanOnRinkChange } from './reminderRescans';
+import { resetFollowerDueTime } from './reminderStates';
 
 export function createNotificationFunctions(context: ServerContext): FunctionGroup {
   return {
@@ -23,6 +25,12 @@ export function createNotificationFunctions(context: ServerContext): FunctionGro
     ),
     notifyScheduleChange: createCreationTrigger(COLLECTIONS.scheduleChanges, ({ id }) =>
       notifyScheduleChange(context, id),
+    ),
+    resetFollowerDueTime: createWriteTrigger(COLLECTIONS.favorites, ({ after }) =>
+      resetFollowerDueTime(context, after),
+    ),
+    requestReminderRescan: createUpdateTrigger(COLLECTIONS.rinks, (change) =>
+      requestRescanOnRinkChange(context.db, change),
     ),
   };
 }

@@ -5,6 +5,8 @@ export interface NotificationRequest
   extends Pick<InboxEntry, 'kind' | 'title' | 'body' | 'path' | 'actorId'> {
   /** Identifies the event within `kind`. A user gets one inbox entry and one push per key. */
   key: string;
+  /** True when the sender guarantees that `key` is never repeated, which saves a read. */
+  isKeyUnique?: boolean;
   /** The content that it describes. Hiding that content deletes the inbox entries. */
   source?: ContentTarget;
   /** Pushes of one `kind` that share this key replace each other in the tray. */

@@ -1,6 +1,7 @@
 import { setTimeout as resolveAfter } from 'node:timers/promises';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { PushMessage } from '@fresh-sheet/domain/notifications/push';
+import { type Firestore, GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../core/serverContext';
 import type { PushResult, PushSender } from '../push/pushSender';
@@ -13,6 +14,11 @@ const MAX_TEXT_CHARACTER_COUNT = 240;
 interface PushAttempt {
   deviceId: string;
   result: PushResult | 'failed';
+}
+
+interface EntryOutcome {
+  entry: StoredEntry;
+  attempts: PushAttempt[];
 }
 
 function truncateText(text: string): string {
@@ -51,6 +57,29 @@ async function attemptPush(
   }
 }
 
+function ignoreMissingDocument(error: { code?: unknown }): void {
+  if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+}
+
+/** Each write succeeds on its own, so an entry that was deleted meanwhile fails no other. */
+async function recordOutcomes(db: Firestore, outcomes: EntryOutcome[], now: number): Promise<void> {
+  const writer = db.bulkWriter({ throttling: false });
+  const writes = outcomes.flatMap(({ entry, attempts }) => {
+    const settledIds = attempts
+      .filter(({ result }) => result !== 'failed')
+      .map(({ deviceId }) => deviceId);
+    const deadTokenDeletions = attempts
+      .filter(({ result }) => result === 'unregistered')
+      .map(({ deviceId }) => writer.delete(db.collection(COLLECTIONS.deviceTokens).doc(deviceId)));
+    const entryUpdate = writer.update(db.collection(COLLECTIONS.notifications).doc(entry.id), {
+      pushedAt: settledIds.length === attempts.length ? now : null,
+      settledDeviceIds: [...entry.settledDeviceIds, ...settledIds],
+    });
+    return [entryUpdate.catch(ignoreMissingDocument), ...deadTokenDeletions];
+  });
+  await Promise.all([...writes, writer.close()]);
+}
+
 /**
  * Pushes each entry to the devices of its user that do not have it yet, and deletes dead tokens.
  * An entry whose push fails or exceeds `timeoutMs` keeps a null `pushedAt`.
@@ -64,28 +93,16 @@ export async function pushEntries(
 
   const userIds = entries.map(({ userId }) => userId);
   const devices = await readDeviceTokens(db, userIds);
-  const batch = db.batch();
 
-  async function pushEntry(entry: StoredEntry): Promise<void> {
+  async function pushEntry(entry: StoredEntry): Promise<EntryOutcome> {
     const message = buildPushMessage(entry);
     const attempts = await Promise.all(
       devices
         .filter(({ id, userId }) => userId === entry.userId && !entry.settledDeviceIds.includes(id))
         .map((device) => attemptPush(pushSender, device, message, timeoutMs)),
     );
-    const settledIds = attempts
-      .filter(({ result }) => result !== 'failed')
-      .map(({ deviceId }) => deviceId);
-
-    batch.update(db.collection(COLLECTIONS.notifications).doc(entry.id), {
-      pushedAt: settledIds.length === attempts.length ? clock.now() : null,
-      settledDeviceIds: [...entry.settledDeviceIds, ...settledIds],
-    });
-    for (const { deviceId } of attempts.filter(({ result }) => result === 'unregistered')) {
-      batch.delete(db.collection(COLLECTIONS.deviceTokens).doc(deviceId));
-    }
+    return { entry, attempts };
   }
 
-  await Promise.all(entries.map(pushEntry));
-  await batch.commit();
+  await recordOutcomes(db, await Promise.all(entries.map(pushEntry)), clock.now());
 }

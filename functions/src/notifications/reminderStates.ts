@@ -1,47 +1,73 @@
+// `reminderStates/{userId}_{rinkId}` holds a follower's `ReminderState`, once they have had a
+// reminder, and `dueAt`. The reminder job reads a follower only from `dueAt` on, so whatever can
+// make a reminder due earlier must reset it.
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { type Favorite, getFavoriteId } from '@fresh-sheet/domain/favorites/favorite';
-import {
-  type ReminderState,
-  reminderStateSchema,
-} from '@fresh-sheet/domain/notifications/reminders';
-import type { Firestore } from 'firebase-admin/firestore';
-import { parseValidDocuments } from '../core/documents';
-import { INBOX_RETENTION_MS } from './inboxEntries';
+import { favoriteSchema } from '@fresh-sheet/domain/favorites/favorite';
+import type { ReminderState } from '@fresh-sheet/domain/notifications/reminders';
+import { DAY_MS } from '@fresh-sheet/domain/time/durations';
+import type { DocumentSnapshot, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { ServerContext } from '../core/serverContext';
+import { readActiveRink } from '../rinks/activeRinks';
 
-/** A state outlives its inbox entries, because without one the keys start again at 0. */
-const STATE_RETENTION_MS = 2 * INBOX_RETENTION_MS;
+/** Each check renews it, and checks are about a week apart at most, so only idle states expire. */
+const STATE_RETENTION_MS = 90 * DAY_MS;
 
-/** Returns the states of one rink's `followers`, by uid. */
-export async function readReminderStates(
-  db: Firestore,
-  followers: Favorite[],
-): Promise<Map<string, ReminderState>> {
-  const collection = db.collection(COLLECTIONS.reminderStates);
-  const snapshots = await db.getAll(
-    ...followers.map(({ userId, rinkId }) => collection.doc(getFavoriteId(userId, rinkId))),
-  );
-  const states = parseValidDocuments(snapshots, reminderStateSchema);
-  return new Map(states.map((state) => [state.userId, state]));
+export interface StateUpdate extends Partial<ReminderState> {
+  /** Null while the favorite is muted or deleted, or its rink is not active or has no schedule. */
+  dueAt: number | null;
 }
 
-/** Skips a user whose favorite is gone, so that a concurrent account deletion leaves no state. */
-export async function writeReminderStates(
-  db: Firestore,
-  rinkId: string,
-  states: ReminderState[],
-): Promise<void> {
-  const favoriteReferences = states.map(({ userId }) =>
-    db.collection(COLLECTIONS.favorites).doc(getFavoriteId(userId, rinkId)),
-  );
+/** The followers of one rink that became due at the same instant are adjacent. */
+export function buildDueStatesQuery(db: Firestore, now: number): Query {
+  return db
+    .collection(COLLECTIONS.reminderStates)
+    .where('dueAt', '<=', now)
+    .orderBy('dueAt')
+    .orderBy('rinkId');
+}
 
+/** The commit fails if the state was reset, deleted or updated by another run since `snapshot`. */
+export function updateReminderState(
+  transaction: Transaction,
+  snapshot: DocumentSnapshot,
+  update: StateUpdate,
+  now: number,
+): void {
+  const fields = { ...update, deleteAt: new Date(now + STATE_RETENTION_MS) };
+  transaction.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
+}
+
+/**
+ * Makes the job's next run check the followers with `favoriteIds`. It skips a favorite that is
+ * gone, so that a concurrent account deletion leaves no state.
+ */
+export async function resetDueTimes(
+  db: Firestore,
+  favoriteIds: string[],
+  now: number,
+): Promise<void> {
+  const deleteAt = new Date(now + STATE_RETENTION_MS);
   await db.runTransaction(async (transaction) => {
-    const favorites = await transaction.getAll(...favoriteReferences);
-    for (const [index, state] of states.entries()) {
-      const favorite = favorites[index];
-      if (!favorite?.exists) continue;
-      const deleteAt = new Date(state.remindedAt + STATE_RETENTION_MS);
-      const reference = db.collection(COLLECTIONS.reminderStates).doc(favorite.id);
-      transaction.set(reference, { ...state, deleteAt });
+    const snapshots = await transaction.getAll(
+      ...favoriteIds.map((id) => db.collection(COLLECTIONS.favorites).doc(id)),
+    );
+    for (const snapshot of snapshots) {
+      const { data: favorite } = favoriteSchema.safeParse(snapshot.data());
+      if (!favorite) continue;
+      const { userId, rinkId } = favorite;
+      const reference = db.collection(COLLECTIONS.reminderStates).doc(snapshot.id);
+      transaction.set(reference, { userId, rinkId, dueAt: 0, deleteAt }, { merge: true });
     }
   });
+}
+
+/** Handles a write to a favorite. The job itself notices one that is muted or deleted. */
+export async function resetFollowerDueTime(
+  { db, clock }: ServerContext,
+  snapshot: DocumentSnapshot,
+): Promise<void> {
+  const { data: favorite } = favoriteSchema.safeParse(snapshot.data());
+  if (!favorite?.notify) return;
+  const rink = await readActiveRink(db, favorite.rinkId);
+  if (rink?.hasSchedule) await resetDueTimes(db, [snapshot.id], clock.now());
 }

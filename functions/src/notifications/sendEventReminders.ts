@@ -1,73 +1,122 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import type { Favorite } from '@fresh-sheet/domain/favorites/favorite';
+import { favoriteSchema } from '@fresh-sheet/domain/favorites/favorite';
+import { splitIntoChunks } from '@fresh-sheet/domain/lists/splitIntoChunks';
 import { buildReminderContent } from '@fresh-sheet/domain/notifications/notificationContent';
 import {
+  buildReminderWindow,
+  getNextDueTime,
   getQuietHoursStart,
-  isInQuietHours,
-  listDueOccurrences,
   planReminder,
-  type ReminderState,
+  type ReminderWindow,
+  reminderStateSchema,
 } from '@fresh-sheet/domain/notifications/reminders';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
-import type { Occurrence } from '@fresh-sheet/domain/schedules/expandSessions';
-import { processDocuments } from '../core/processDocuments';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import { iteratePages } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 import { readActiveRink } from '../rinks/activeRinks';
 import { readSchedule } from '../schedules/scheduleStore';
-import { iterateFollowers } from './followers';
 import type { AddressedNotification } from './notificationRequest';
-import { readReminderStates, writeReminderStates } from './reminderStates';
-import { deliverNotifications } from './sendNotifications';
+import { migrateReminderStates, processRescans } from './reminderRescans';
+import { buildDueStatesQuery, type StateUpdate, updateReminderState } from './reminderStates';
+import { deliverNotifications, NOTIFICATION_PAGE_SIZE } from './sendNotifications';
 
-async function remindFollowers(
-  context: ServerContext,
-  followers: Favorite[],
-  { rink, dueOccurrences, now }: { rink: Rink; dueOccurrences: Occurrence[]; now: number },
-): Promise<void> {
-  const { db } = context;
-  const statesByUserId = await readReminderStates(db, followers);
-  const notifications: AddressedNotification[] = [];
-  const nextStates: ReminderState[] = [];
+const CONCURRENT_RINK_COUNT = 20;
 
-  for (const follower of followers) {
-    const state = statesByUserId.get(follower.userId) ?? null;
-    const plan = planReminder(dueOccurrences, follower, state, now);
-    if (!plan) continue;
-
-    notifications.push({
-      ...buildReminderContent(rink, plan.occurrences),
-      userId: follower.userId,
-      // A run that dies before it stores the states repeats this key, and so revises one entry.
-      key: `${rink.id}:${state?.remindedAt ?? 0}`,
-      revision: now,
-      actorId: null,
-      pushExpiresAt: getQuietHoursStart(now, rink.timeZone),
-    });
-    nextStates.push(plan.nextState);
-  }
-  if (notifications.length === 0) return;
-
-  await deliverNotifications(context, notifications);
-  await writeReminderStates(db, rink.id, nextStates);
+interface ScheduledRink {
+  rink: Rink;
+  window: ReminderWindow;
 }
 
-async function sendRinkReminders(
-  context: ServerContext,
+interface FollowerCheck {
+  stateSnapshot: DocumentSnapshot;
+  update: StateUpdate;
+  notification?: AddressedNotification;
+}
+
+async function readScheduledRink(
+  db: Firestore,
   rinkId: string,
   now: number,
-): Promise<void> {
-  const rink = await readActiveRink(context.db, rinkId);
-  if (!rink || isInQuietHours(now, rink.timeZone)) return;
-  const schedule = await readSchedule(context.db, rinkId);
-  const dueOccurrences = listDueOccurrences(schedule?.sessions ?? [], rink.timeZone, now);
-  if (dueOccurrences.length === 0) return;
+): Promise<ScheduledRink | null> {
+  const [rink, schedule] = await Promise.all([
+    readActiveRink(db, rinkId),
+    readSchedule(db, rinkId),
+  ]);
+  if (!rink || !schedule) return null;
+  return { rink, window: buildReminderWindow(schedule.sessions, rink.timeZone, now) };
+}
 
-  for await (const followers of iterateFollowers(context.db, rink.id)) {
-    await remindFollowers(context, followers, { rink, dueOccurrences, now });
-  }
+function checkFollower(
+  scheduledRink: ScheduledRink | null,
+  stateSnapshot: DocumentSnapshot,
+  favoriteSnapshot: DocumentSnapshot | undefined,
+): FollowerCheck {
+  const { data: follower } = favoriteSchema.safeParse(favoriteSnapshot?.data());
+  if (!scheduledRink || !follower?.notify) return { stateSnapshot, update: { dueAt: null } };
+
+  const { rink, window } = scheduledRink;
+  const state = reminderStateSchema.safeParse(stateSnapshot.data()).data ?? null;
+  const plan = planReminder(window, follower, state);
+  const dueAt = getNextDueTime(window, follower, plan?.nextState ?? state);
+  if (!plan) return { stateSnapshot, update: { dueAt } };
+
+  return {
+    stateSnapshot,
+    update: { ...plan.nextState, dueAt },
+    notification: {
+      ...buildReminderContent(rink, plan.occurrences),
+      userId: follower.userId,
+      key: `${rink.id}:${window.now}`,
+      // The entry is committed with the state, and only one run can update that.
+      isKeyUnique: true,
+      actorId: null,
+      pushExpiresAt: getQuietHoursStart(window.now, rink.timeZone),
+    },
+  };
+}
+
+/** Stores the inbox entries and the states in one commit, so a failure leaves the followers due. */
+async function remindFollowers(
+  context: ServerContext,
+  rinkId: string,
+  stateSnapshots: DocumentSnapshot[],
+  now: number,
+): Promise<void> {
+  const { db } = context;
+  const [scheduledRink, favoriteSnapshots] = await Promise.all([
+    readScheduledRink(db, rinkId, now),
+    db.getAll(...stateSnapshots.map(({ id }) => db.collection(COLLECTIONS.favorites).doc(id))),
+  ]);
+  const checks = stateSnapshots.map((stateSnapshot, index) =>
+    checkFollower(scheduledRink, stateSnapshot, favoriteSnapshots[index]),
+  );
+
+  const notifications = checks.flatMap(({ notification }) => notification ?? []);
+  await deliverNotifications(context, notifications, (transaction) => {
+    for (const { stateSnapshot, update } of checks) {
+      updateReminderState(transaction, stateSnapshot, update, now);
+    }
+  });
 }
 
 export async function sendEventReminders(context: ServerContext, now: number): Promise<void> {
-  const scheduleIds = context.db.collection(COLLECTIONS.schedules).select();
-  await processDocuments(scheduleIds, ({ id: rinkId }) => sendRinkReminders(context, rinkId, now));
+  const { db } = context;
+  await migrateReminderStates(db, now);
+  await processRescans(db, now);
+
+  for await (const page of iteratePages(buildDueStatesQuery(db, now), NOTIFICATION_PAGE_SIZE)) {
+    const rinkIds = [...new Set<string>(page.map((state) => state.get('rinkId')))];
+    for (const chunk of splitIntoChunks(rinkIds, CONCURRENT_RINK_COUNT)) {
+      await Promise.all(
+        chunk.map((rinkId) => {
+          const stateSnapshots = page.filter((state) => state.get('rinkId') === rinkId);
+          return remindFollowers(context, rinkId, stateSnapshots, now).catch((error) =>
+            logger.error(`reminders for rinkId "${rinkId}" failed and will be retried`, error),
+          );
+        }),
+      );
+    }
+  }
 }

@@ -1,5 +1,6 @@
 import { splitIntoChunks } from '@fresh-sheet/domain/lists/splitIntoChunks';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
+import type { Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../core/serverContext';
 import { filterAllowedNotifications } from './allowedNotifications';
@@ -15,21 +16,22 @@ const FIRST_PUSH_TIMEOUT_MS = 2 * SECOND_MS;
 /**
  * Every notification passes through this function, at most `NOTIFICATION_PAGE_SIZE` at a time.
  * It rejects only when the inbox entries cannot be written, never because of a push.
+ * `addWrites` adds the caller's own writes to the commit of those entries.
  */
 export async function deliverNotifications(
   context: ServerContext,
   notifications: AddressedNotification[],
+  addWrites?: (transaction: Transaction) => void,
 ): Promise<number> {
   const { db } = context;
-  if (notifications.length === 0) return 0;
+  if (notifications.length === 0 && !addWrites) return 0;
 
   // One transaction, so that a concurrent account deletion leaves no entry for or about its user.
   const { recipientCount, createdEntries } = await db.runTransaction(async (transaction) => {
     const allowed = await filterAllowedNotifications(db, notifications, transaction);
-    return {
-      recipientCount: allowed.length,
-      createdEntries: await writeInboxEntries(context, transaction, allowed),
-    };
+    const entries = await writeInboxEntries(context, transaction, allowed);
+    addWrites?.(transaction);
+    return { recipientCount: allowed.length, createdEntries: entries };
   });
   // Only the call that created an entry pushes it, so concurrent duplicates push once.
   await pushEntries(context, createdEntries, FIRST_PUSH_TIMEOUT_MS).catch((error) =>

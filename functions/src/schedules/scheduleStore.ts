@@ -7,9 +7,10 @@ import type { ScheduleChange } from '@fresh-sheet/domain/schedules/scheduleChang
 import { type Session, sessionSchema } from '@fresh-sheet/domain/schedules/session';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
-import { requireActiveRink } from '../core/authorization';
+import { requireActiveRink, requireActiveUser } from '../core/authorization';
 import { readRink } from '../core/documentReaders';
 import { readDocument, readDocuments } from '../core/documents';
+import { requestRescan } from '../notifications/reminderRescans';
 import { pruneSessions } from './pruneSessions';
 import type { EditResult, ScheduleState } from './scheduleEdit';
 import { checkScheduleLimits } from './scheduleLimits';
@@ -31,8 +32,12 @@ interface ScheduleWrite {
   updatedAt: number;
 }
 
+function getScheduleReference(db: Firestore, rinkId: string): DocumentReference {
+  return db.collection(COLLECTIONS.schedules).doc(rinkId);
+}
+
 export function readSchedule(db: Firestore, rinkId: string): Promise<Schedule | null> {
-  return readDocument(db.collection(COLLECTIONS.schedules).doc(rinkId), scheduleSchema);
+  return readDocument(getScheduleReference(db, rinkId), scheduleSchema);
 }
 
 export function readSessions(
@@ -42,6 +47,21 @@ export function readSessions(
 ): Promise<Session[]> {
   const query = db.collection(COLLECTIONS.sessions).where('rinkId', '==', rinkId);
   return readDocuments(query, sessionSchema, transaction);
+}
+
+/**
+ * Returns the same sessions as `readSessions` in one read, because the read model is committed
+ * with them. It reads the session documents only when the read model is missing or malformed.
+ */
+export async function readCurrentSessions(
+  db: Firestore,
+  rinkId: string,
+  transaction?: Transaction,
+): Promise<Session[]> {
+  const reference = getScheduleReference(db, rinkId);
+  const snapshot = await (transaction ? transaction.get(reference) : reference.get());
+  const { data: schedule } = scheduleSchema.safeParse(snapshot.data());
+  return schedule?.sessions ?? readSessions(db, rinkId, transaction);
 }
 
 /** Returns the `sessions` that `baseline` lacks or holds with other values. */
@@ -68,7 +88,7 @@ function writeSchedule(db: Firestore, transaction: Transaction, write: ScheduleW
   }
 
   const hasSchedule = sessions.length > 0;
-  const scheduleReference = db.collection(COLLECTIONS.schedules).doc(rinkId);
+  const scheduleReference = getScheduleReference(db, rinkId);
   const schedule: ScheduleDocument = { rinkId, sessionsJson: JSON.stringify(sessions), updatedAt };
   if (hasSchedule) transaction.set(scheduleReference, schedule);
   else transaction.delete(scheduleReference);
@@ -88,8 +108,10 @@ export function editSchedule<Result extends EditResult>(
   edit: (state: ScheduleState) => Result,
 ): Promise<Result> {
   return db.runTransaction(async (transaction) => {
+    // Read again, so that a concurrent account deletion leaves no `actorId` behind.
+    if (actorId) await requireActiveUser(db, actorId, transaction);
     const rink = await requireActiveRink(db, rinkId, transaction);
-    const storedSessions = await readSessions(db, rinkId, transaction);
+    const storedSessions = await readCurrentSessions(db, rinkId, transaction);
     const currentSessions = pruneSessions(storedSessions, rink.timeZone, now);
 
     const result = edit({ rink, sessions: currentSessions, now });
@@ -102,6 +124,7 @@ export function editSchedule<Result extends EditResult>(
 
     checkScheduleLimits(rinkId, sessions);
     writeSchedule(db, transaction, { rink, storedSessions, sessions, updatedAt: now });
+    requestRescan(db, transaction, rinkId);
     if (!announcement) return result;
 
     const changeReference = db.collection(COLLECTIONS.scheduleChanges).doc();
@@ -120,14 +143,22 @@ export function editSchedule<Result extends EditResult>(
   });
 }
 
-/** Deletes a rink's ended sessions and derives its read model again. Followers hear nothing. */
-export function refreshSchedule(db: Firestore, rinkId: string, now: number): Promise<void> {
+/**
+ * Deletes a rink's ended sessions and derives its read model again from what `readStoredSessions`
+ * returns. Followers hear nothing.
+ */
+export function refreshSchedule(
+  db: Firestore,
+  rinkId: string,
+  now: number,
+  readStoredSessions: typeof readSessions,
+): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const rink = await readRink(db, rinkId, transaction);
     if (!rink) return;
 
-    const storedSessions = await readSessions(db, rinkId, transaction);
-    const schedule = await transaction.get(db.collection(COLLECTIONS.schedules).doc(rinkId));
+    const storedSessions = await readStoredSessions(db, rinkId, transaction);
+    const schedule = await transaction.get(getScheduleReference(db, rinkId));
     writeSchedule(db, transaction, {
       rink,
       storedSessions,
