@@ -63,6 +63,17 @@ describe('issueEmailCode', () => {
     });
   });
 
+  it('refuses a send when the service has sent 960 codes within a minute', async () => {
+    const useTimes = Array(60).fill(context.clock.now());
+    for (const shard of '0123456789abcdef') {
+      await context.db.doc(`${COLLECTIONS.rateLimits}/serviceCodes_${shard}`).set({ useTimes });
+    }
+
+    await expect(issueCode()).rejects.toMatchObject({
+      details: { errorCode: 'too_many_codes', retryAfterSeconds: 60 },
+    });
+  });
+
   describe('when SMTP fails', () => {
     beforeEach(() => {
       jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation();
