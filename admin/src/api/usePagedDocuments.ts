@@ -19,6 +19,6 @@ export function usePagedDocuments<Item>(
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const list = useDocuments(collectionId, schema, [...constraints, limit(maxCount)]);
 
-  if (list.data?.length !== maxCount) return list;
+  if (list.documentCount < maxCount) return list;
   return { ...list, loadMore: () => setMaxCount(maxCount + PAGE_SIZE) };
 }

@@ -21,7 +21,8 @@ export function LiveList<Item>({
   getKey,
   renderItem,
 }: LiveListProps<Item>): ReactElement {
-  if (!list.data) return <UnloadedState hasError={list.hasError} />;
+  // A failed listener gets no more changes, so its last items would pass for the current ones.
+  if (!list.data || list.hasError) return <UnloadedState hasError={list.hasError} />;
   if (list.data.length === 0) return <EmptyState {...emptyState} />;
 
   return (
