@@ -1,4 +1,4 @@
-import type { User } from '@fresh-sheet/domain/accounts/user';
+import { buildNewUser, type User } from '@fresh-sheet/domain/accounts/user';
 import { CITY_CENTERS } from './cityCenters';
 import type { Sample, SampleCity } from './sample';
 import { TEST_LOGINS, type TestLoginName } from './testLogins';
@@ -27,20 +27,10 @@ function buildUser(
 ): User {
   const { lat, lng, ...homeTown } = CITY_CENTERS[homeCity];
   return {
-    ...identity,
-    authSubject: identity.id,
+    ...buildNewUser({ ...identity, referredBy: null }, createdAt),
     homeTown,
     homeLat: lat,
     homeLng: lng,
-    disabledNotificationKinds: [],
-    referredBy: null,
-    points: 0,
-    reportCount: 0,
-    reviewCount: 0,
-    rewardedReferralCount: 0,
-    status: 'active',
-    termsAcceptedAt: createdAt,
-    createdAt,
   };
 }
 

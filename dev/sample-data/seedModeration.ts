@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { getUserBlockId } from '@fresh-sheet/domain/moderation/userBlock';
 import { getPhotoId } from '@fresh-sheet/domain/photos/photoUrl';
-import { DAY_MS, HOUR_MS } from '@fresh-sheet/domain/time/durations';
+import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import { requireActiveRink } from '@fresh-sheet/functions/core/authorization';
 import type { ServerContext } from '@fresh-sheet/functions/core/serverContext';
 import { hideContent } from '@fresh-sheet/functions/moderation/contentVisibility';
@@ -9,13 +9,10 @@ import { correctRink } from '@fresh-sheet/functions/moderation/correctRink';
 import { flagContent, flagRink } from '@fresh-sheet/functions/moderation/flagSubmission';
 import { hideRink } from '@fresh-sheet/functions/moderation/rinkVisibility';
 import { suspendUser } from '@fresh-sheet/functions/moderation/userSuspension';
+import { createPastContext } from './pastContext';
 import { getCyclicItem, type Sample } from './sample';
 import { buildSampleAbuse, type SampleAbuse } from './sampleAbuse';
 import { seedUsers } from './seedUsers';
-
-function createPastContext(context: ServerContext, ageHours: number): ServerContext {
-  return { ...context, clock: { now: () => context.clock.now() - ageHours * HOUR_MS } };
-}
 
 async function writeAbuse(
   context: ServerContext,

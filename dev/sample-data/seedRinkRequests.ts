@@ -1,8 +1,9 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { RinkRequest } from '@fresh-sheet/domain/rinks/rinkRequest';
-import { DAY_MS, HOUR_MS } from '@fresh-sheet/domain/time/durations';
+import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import type { ServerContext } from '@fresh-sheet/functions/core/serverContext';
 import { addRink } from '@fresh-sheet/functions/rinks/addRink';
+import { createPastContext } from './pastContext';
 import { getCyclicItem, type Sample } from './sample';
 
 const OUTDOOR_ICE = { surface: 'ice', setting: 'outdoor', access: 'public' } as const;
@@ -11,13 +12,8 @@ const OUTDOOR_ICE = { surface: 'ice', setting: 'outdoor', access: 'public' } as 
 async function addPendingRinks(
   context: ServerContext,
   { users, members, rinks }: Sample,
-  now: number,
 ): Promise<void> {
-  function createPastContext(ageHours: number): ServerContext {
-    return { ...context, clock: { now: () => now - ageHours * HOUR_MS } };
-  }
-
-  await addRink(createPastContext(3), users.skater, {
+  await addRink(createPastContext(context, 3), users.skater, {
     ...OUTDOOR_ICE,
     rinkId: 'sample-pending-alder-green',
     name: 'Alder Green Natural Rink',
@@ -25,7 +21,7 @@ async function addPendingRinks(
     lat: 43.6889,
     lng: -79.3412,
   });
-  await addRink(createPastContext(30), getCyclicItem(members.minneapolis, 2), {
+  await addRink(createPastContext(context, 30), getCyclicItem(members.minneapolis, 2), {
     ...OUTDOOR_ICE,
     rinkId: 'sample-pending-heron-marsh',
     name: 'Heron Marsh Pond Rink',
@@ -34,7 +30,7 @@ async function addPendingRinks(
     lng: -93.2471,
   });
   // A near duplicate, about 30 m from a listed rink.
-  await addRink(createPastContext(9), getCyclicItem(members.toronto, 7), {
+  await addRink(createPastContext(context, 9), getCyclicItem(members.toronto, 7), {
     ...OUTDOOR_ICE,
     setting: 'indoor',
     rinkId: 'sample-pending-maplegate',
@@ -73,7 +69,7 @@ export async function seedRinkRequests(
   sample: Sample,
   now: number,
 ): Promise<void> {
-  await addPendingRinks(context, sample, now);
+  await addPendingRinks(context, sample);
   for (const request of listDecidedRequests(sample, now)) {
     await context.db.collection(COLLECTIONS.rinkRequests).doc(request.rinkId).set(request);
   }
