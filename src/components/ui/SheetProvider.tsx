@@ -4,44 +4,58 @@ import {
   type Dispatch,
   type PropsWithChildren,
   type ReactElement,
-  type ReactNode,
   type SetStateAction,
   useContext,
   useEffect,
+  useId,
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const SheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+/** The ids of the provider's sheets that are on screen, the topmost last. */
+type SheetIdsState = [string[], Dispatch<SetStateAction<string[]>>?];
+
+const SheetIdsContext = createContext<SheetIdsState>([[]]);
 
 /** Draws sheets above `children`, and hides `children` from screen readers while one is shown. */
 export function SheetProvider({ children }: PropsWithChildren): ReactElement {
-  const [sheetCount, setSheetCount] = useState(0);
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
 
   return (
-    <SheetCountContext value={setSheetCount}>
+    <SheetIdsContext value={[sheetIds, setSheetIds]}>
       <BottomSheetModalProvider>
         {/* A collapsable view would reattach its native children whenever `aria-hidden` changes. */}
-        <View aria-hidden={sheetCount > 0} collapsable={false} style={styles.content}>
+        <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.content}>
           {children}
         </View>
       </BottomSheetModalProvider>
-    </SheetCountContext>
+    </SheetIdsContext>
   );
 }
 
-/** Wraps a sheet for as long as it is on screen, so that its provider can count it. */
-export function SheetContainer({ children }: PropsWithChildren): ReactNode {
-  const setSheetCount = useContext(SheetCountContext);
+/** Wraps a sheet while it is on screen, and hides it from screen readers while another covers it. */
+export function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  const sheetId = useId();
+  const [sheetIds, setSheetIds] = useContext(SheetIdsContext);
+  const isCovered = sheetIds.slice(0, -1).includes(sheetId);
 
   useEffect(() => {
-    setSheetCount?.((count) => count + 1);
-    return (): void => setSheetCount?.((count) => count - 1);
-  }, [setSheetCount]);
+    setSheetIds?.((ids) => [...ids, sheetId]);
+    return (): void => setSheetIds?.((ids) => ids.filter((id) => id !== sheetId));
+  }, [sheetId, setSheetIds]);
 
-  return children;
+  return (
+    <View
+      aria-hidden={isCovered}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  container: { pointerEvents: 'box-none' },
 });

@@ -1,3 +1,4 @@
+import { Portal } from '@gorhom/portal';
 import { useNavigation } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
@@ -72,5 +73,31 @@ describe('SheetProvider', () => {
     await screen.rerenderAsync(buildContent(false));
 
     expect(screen.getByRole('heading', { name: 'Events' })).toBeOnTheScreen();
+  });
+});
+
+describe('stacked sheets', () => {
+  function buildSheets(titles: string[]) {
+    return titles.map((title) => (
+      <Portal key={title}>
+        <SheetContainer>
+          <Text role="heading">{title}</Text>
+        </SheetContainer>
+      </Portal>
+    ));
+  }
+
+  it('expose only the upper sheet to screen readers', async () => {
+    await renderWithProviders(buildSheets(['Lower', 'Upper']));
+
+    expect(await screen.findByRole('heading')).toHaveTextContent('Upper');
+  });
+
+  it('expose the lower sheet again once the upper one is gone', async () => {
+    await renderWithProviders(buildSheets(['Lower', 'Upper']));
+
+    await screen.rerenderAsync(buildSheets(['Lower']));
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Lower');
   });
 });
