@@ -1,5 +1,3 @@
-import type { DirectoryRink } from '@fresh-sheet/domain/directory/directoryRink';
-import { decodeShardPayload } from '@fresh-sheet/domain/directory/shardPayload';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { markBulkWrite } from '@fresh-sheet/functions/directory/bulkWrite';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
@@ -11,6 +9,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { createIsolatedDb, db as sharedDb } from '../support/adminClient';
 import { buildRink } from '../support/builders';
 import { silenceFunctionLogs } from '../support/silenceFunctionLogs';
+import { readListedRinks } from '../support/testDirectory';
 import { waitUntil } from '../support/waitUntil';
 
 const NOW = Date.parse('2027-01-08T14:00:00Z');
@@ -26,13 +25,6 @@ async function writeRink(id: string, overrides: Partial<Rink> = {}): Promise<voi
   await db.doc(`rinks/${id}`).set(buildRink({ id, ...overrides }));
 }
 
-async function readListedRinks(database: Firestore = db): Promise<DirectoryRink[]> {
-  const { docs } = await database.collection('directoryShards').get();
-  return docs
-    .filter(({ id }) => id !== 'manifest')
-    .flatMap((shard) => decodeShardPayload(shard.get('payload')));
-}
-
 beforeEach(silenceFunctionLogs);
 
 describe('rebuildDirectoryShards', () => {
@@ -43,7 +35,7 @@ describe('rebuildDirectoryShards', () => {
 
     await rebuildDirectoryShards(db, NOW);
 
-    expect(await readListedRinks()).toMatchObject([{ id: 'active' }]);
+    expect(await readListedRinks(db)).toMatchObject([{ id: 'active' }]);
   });
 
   it('leaves out a malformed rink and keeps the others', async () => {
@@ -52,7 +44,7 @@ describe('rebuildDirectoryShards', () => {
 
     await rebuildDirectoryShards(db, NOW);
 
-    expect(await readListedRinks()).toMatchObject([{ id: 'valid' }]);
+    expect(await readListedRinks(db)).toMatchObject([{ id: 'valid' }]);
   });
 
   it("takes the star average from the rink's summary", async () => {
@@ -61,7 +53,18 @@ describe('rebuildDirectoryShards', () => {
 
     await rebuildDirectoryShards(db, NOW);
 
-    expect(await readListedRinks()).toMatchObject([{ averageRating: 4.3 }]);
+    expect(await readListedRinks(db)).toMatchObject([{ averageRating: 4.3 }]);
+  });
+
+  it('changes only the ratings shard when star averages change', async () => {
+    await writeRink('r1');
+    await rebuildDirectoryShards(db, NOW);
+    const rinkShard = (await db.doc('directoryShards/s').get()).data();
+    await db.doc('rinkSummaries/r1').set({ id: 'r1', starCounts: STAR_COUNTS });
+
+    await rebuildDirectoryShards(db, NOW);
+
+    expect((await db.doc('directoryShards/s').get()).data()).toEqual(rinkShard);
   });
 
   it('restores a shard that the manifest lists but that is missing', async () => {
@@ -71,7 +74,7 @@ describe('rebuildDirectoryShards', () => {
 
     await rebuildDirectoryShards(db, NOW);
 
-    expect(await readListedRinks()).toMatchObject([{ id: 'r1' }]);
+    expect(await readListedRinks(db)).toMatchObject([{ id: 'r1' }]);
   });
 
   it('writes nothing when no rink has changed', async () => {
@@ -80,7 +83,7 @@ describe('rebuildDirectoryShards', () => {
 
     const result = await rebuildDirectoryShards(db, NOW + 1);
 
-    expect(result).toEqual({ rinkCount: 1, shardCount: 1, writtenShardCount: 0 });
+    expect(result).toEqual({ rinkCount: 1, shardCount: 2, writtenShardCount: 0 });
   });
 });
 
@@ -92,7 +95,7 @@ describe('syncDirectoryRink', () => {
 
     await syncDirectoryRink(db, 'r1', NOW);
 
-    expect(await readListedRinks()).toMatchObject([{ name: 'Renamed Rink' }]);
+    expect(await readListedRinks(db)).toMatchObject([{ name: 'Renamed Rink' }]);
   });
 
   it('takes the current star average from the summary', async () => {
@@ -102,7 +105,18 @@ describe('syncDirectoryRink', () => {
 
     await syncDirectoryRink(db, 'r1', NOW);
 
-    expect(await readListedRinks()).toMatchObject([{ averageRating: 4.3 }]);
+    expect(await readListedRinks(db)).toMatchObject([{ averageRating: 4.3 }]);
+  });
+
+  it('drops the star average of a rink that has too few reviews left', async () => {
+    await writeRink('r1');
+    await db.doc('rinkSummaries/r1').set({ id: 'r1', starCounts: STAR_COUNTS });
+    await rebuildDirectoryShards(db, NOW);
+    await db.doc('rinkSummaries/r1').update({ starCounts: { ...STAR_COUNTS, 4: 0 } });
+
+    await syncDirectoryRink(db, 'r1', NOW);
+
+    expect(await readListedRinks(db)).toMatchObject([{ averageRating: null }]);
   });
 
   it('removes a hidden rink', async () => {
@@ -112,7 +126,7 @@ describe('syncDirectoryRink', () => {
 
     await syncDirectoryRink(db, 'r1', NOW);
 
-    expect(await readListedRinks()).toEqual([]);
+    expect(await readListedRinks(db)).toEqual([]);
   });
 
   it('loses no rink when several are synced at once', async () => {
@@ -121,7 +135,7 @@ describe('syncDirectoryRink', () => {
 
     await Promise.all(rinkIds.map((rinkId) => syncDirectoryRink(db, rinkId, NOW)));
 
-    expect(await readListedRinks()).toHaveLength(5);
+    expect(await readListedRinks(db)).toHaveLength(5);
   });
 
   it('replaces a shard that outgrows its limit with smaller ones', async () => {
@@ -135,7 +149,7 @@ describe('syncDirectoryRink', () => {
     expect((await db.doc('directoryShards/manifest').get()).get('shardHashes')).not.toHaveProperty(
       's',
     );
-    expect(await readListedRinks()).toHaveLength(2);
+    expect(await readListedRinks(db)).toHaveLength(2);
   });
 });
 

@@ -1,5 +1,4 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { decodeShardPayload } from '@fresh-sheet/domain/directory/shardPayload';
 import {
   hideContentContract,
   hideRinkContract,
@@ -14,6 +13,7 @@ import { db, readData, writeData } from '../support/adminClient';
 import { buildReport, buildReview } from '../support/builders';
 import { FUNCTIONS_BASE_URL } from '../support/emulatorAddresses';
 import { createSignedInClient, type SignedInClient } from '../support/testClients';
+import { readListedRinks } from '../support/testDirectory';
 import { createTestRink } from '../support/testRinks';
 import { createTestModerator } from '../support/testUsers';
 import { waitUntil } from '../support/waitUntil';
@@ -21,8 +21,7 @@ import { waitUntil } from '../support/waitUntil';
 let client: SignedInClient;
 
 async function readDirectoryRink(rinkId: string) {
-  const shards = await db.collection(COLLECTIONS.directoryShards).orderBy('hash').get();
-  const rinks = shards.docs.flatMap((shard) => decodeShardPayload(shard.get('payload')));
+  const rinks = await readListedRinks(db);
   return rinks.find(({ id }) => id === rinkId);
 }
 

@@ -6,6 +6,9 @@ export const DIRECTORY_FORMAT_VERSION = 1;
 
 export const DIRECTORY_MANIFEST_ID = 'manifest';
 
+/** This shard holds every star average and no rink, so that new reviews change no other shard. */
+export const RATINGS_SHARD_ID = 'ratings';
+
 /** `directoryShards/manifest`: one read tells a phone which shards have changed. */
 export const directoryManifestSchema = z.object({
   id: z.literal(DIRECTORY_MANIFEST_ID),
@@ -21,7 +24,7 @@ export const directoryShardSchema = z.object({
   formatVersion: z.literal(DIRECTORY_FORMAT_VERSION),
   /** A digest of `payload`. */
   hash: z.string(),
-  /** The output of `encodeShardPayload`. */
+  /** The output of `encodeShardPayload` or `encodeRatingsPayload`. */
   payload: z.string(),
 });
 export type DirectoryShard = z.infer<typeof directoryShardSchema>;

@@ -25,6 +25,7 @@ type RinkRow = [
   dayIndexes: DayIndexes | null,
   hasSchedule: boolean,
   photoUrl: string | null,
+  // Null in new shards. Those that version 1.0.0 wrote have no ratings shard beside them.
   averageRating: number | null,
 ];
 
@@ -34,14 +35,25 @@ interface ShardPayload {
   rows: RinkRow[];
 }
 
+/** The star average of each rink that has one, by rink id. */
+export type AverageRatings = Record<string, number>;
+
+interface RatingsPayload extends ShardPayload {
+  averageRatings: AverageRatings;
+}
+
 const AMENITIES = amenitySchema.options;
+
+/** Rinks with the same amenities share one list. */
+const amenitiesByBitmask: Record<number, Amenity[]> = {};
 
 function encodeAmenities(amenities: Amenity[]): number {
   return amenities.reduce((bitmask, amenity) => bitmask | (1 << AMENITIES.indexOf(amenity)), 0);
 }
 
 function decodeAmenities(bitmask: number): Amenity[] {
-  return AMENITIES.filter((_, bitIndex) => bitmask & (1 << bitIndex));
+  amenitiesByBitmask[bitmask] ??= AMENITIES.filter((_, bitIndex) => bitmask & (1 << bitIndex));
+  return amenitiesByBitmask[bitmask];
 }
 
 /** Adds the days of `hours` that are new to `dayIndexesByJson`. */
@@ -136,4 +148,23 @@ export function encodeShardPayload(rinks: DirectoryRink[]): string {
 export function decodeShardPayload(payload: string): DirectoryRink[] {
   const { days, rows }: ShardPayload = JSON.parse(payload);
   return rows.map((row) => decodeRow(row, days));
+}
+
+/** Packs `averageRatings` as a shard without rinks. The same ratings give the same text. */
+export function encodeRatingsPayload(averageRatings: AverageRatings): string {
+  const entries = Object.entries(averageRatings).sort(([first], [second]) =>
+    first < second ? -1 : 1,
+  );
+  const payload: RatingsPayload = {
+    days: [],
+    rows: [],
+    averageRatings: Object.fromEntries(entries),
+  };
+  return JSON.stringify(payload);
+}
+
+/** Throws when `payload` is corrupt. */
+export function decodeRatingsPayload(payload: string): AverageRatings {
+  const { averageRatings }: RatingsPayload = JSON.parse(payload);
+  return averageRatings;
 }

@@ -5,8 +5,13 @@ import type { DirectoryRink } from '@fresh-sheet/domain/directory/directoryRink'
 import {
   DIRECTORY_FORMAT_VERSION,
   type DirectoryShard,
+  RATINGS_SHARD_ID,
 } from '@fresh-sheet/domain/directory/directoryShard';
-import { encodeShardPayload } from '@fresh-sheet/domain/directory/shardPayload';
+import {
+  type AverageRatings,
+  encodeRatingsPayload,
+  encodeShardPayload,
+} from '@fresh-sheet/domain/directory/shardPayload';
 
 export const ROOT_SHARD_ID = 's';
 const MAX_PAYLOAD_BYTES = 250_000;
@@ -18,6 +23,15 @@ export function getShardPath(rinkId: string): string {
   return ROOT_SHARD_ID + bits.padStart(PATH_BIT_COUNT, '0');
 }
 
+function buildShard(id: string, payload: string): DirectoryShard {
+  const formatVersion = DIRECTORY_FORMAT_VERSION;
+  return { id, formatVersion, hash: hash('sha256', payload, 'base64url'), payload };
+}
+
+export function buildRatingsShard(averageRatings: AverageRatings): DirectoryShard {
+  return buildShard(RATINGS_SHARD_ID, encodeRatingsPayload(averageRatings));
+}
+
 /** Packs `rinks` into the shard `shardId` or, when they do not fit, into its descendants. */
 export function buildShards(
   rinks: DirectoryRink[],
@@ -25,8 +39,7 @@ export function buildShards(
 ): DirectoryShard[] {
   const payload = encodeShardPayload(rinks);
   if (Buffer.byteLength(payload) <= MAX_PAYLOAD_BYTES || rinks.length === 1) {
-    const formatVersion = DIRECTORY_FORMAT_VERSION;
-    return [{ id: shardId, formatVersion, hash: hash('sha256', payload, 'base64url'), payload }];
+    return [buildShard(shardId, payload)];
   }
   return [`${shardId}0`, `${shardId}1`].flatMap((childId) => {
     const childRinks = rinks.filter((rink) => getShardPath(rink.id).startsWith(childId));

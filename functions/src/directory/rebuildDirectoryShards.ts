@@ -1,11 +1,10 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import {
-  buildDirectoryRink,
-  type DirectoryRink,
-} from '@fresh-sheet/domain/directory/directoryRink';
-import type { Firestore } from 'firebase-admin/firestore';
+import { buildDirectoryRink } from '@fresh-sheet/domain/directory/directoryRink';
+import type { AverageRatings } from '@fresh-sheet/domain/directory/shardPayload';
+import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import type { Firestore, QuerySnapshot } from 'firebase-admin/firestore';
 import { readActiveRinks } from '../rinks/activeRinks';
-import { buildShards } from './buildShards';
+import { buildRatingsShard, buildShards } from './buildShards';
 import { parseAverageRating } from './parseAverageRating';
 import { replaceShards } from './replaceShards';
 
@@ -15,14 +14,14 @@ interface RebuildResult {
   writtenShardCount: number;
 }
 
-async function readAverageRatings(db: Firestore): Promise<Map<string, number | null>> {
-  const summaries = await db.collection(COLLECTIONS.rinkSummaries).select('starCounts').get();
-  return new Map(summaries.docs.map((summary) => [summary.id, parseAverageRating(summary)]));
-}
-
-async function readDirectoryRinks(db: Firestore): Promise<DirectoryRink[]> {
-  const [rinks, averageRatings] = await Promise.all([readActiveRinks(db), readAverageRatings(db)]);
-  return rinks.map((rink) => buildDirectoryRink(rink, averageRatings.get(rink.id) ?? null));
+function listAverageRatings(rinks: Rink[], summaries: QuerySnapshot): AverageRatings {
+  const rinkIds = new Set(rinks.map(({ id }) => id));
+  const averageRatings: AverageRatings = {};
+  for (const summary of summaries.docs.filter(({ id }) => rinkIds.has(id))) {
+    const averageRating = parseAverageRating(summary);
+    if (averageRating !== null) averageRatings[summary.id] = averageRating;
+  }
+  return averageRatings;
 }
 
 /** Derives every shard from the rinks and their summaries. Unchanged shards are not written. */
@@ -31,8 +30,14 @@ export async function rebuildDirectoryShards(db: Firestore, now: number): Promis
   let totals = { rinkCount: 0, shardCount: 0 };
   const writtenShardCount = await replaceShards(db, now, async (shardIds) => {
     const oldShards = await Promise.all(shardIds.map((shardId) => shards.doc(shardId).get()));
-    const rinks = await readDirectoryRinks(db);
-    const newShards = buildShards(rinks);
+    const [rinks, summaries] = await Promise.all([
+      readActiveRinks(db),
+      db.collection(COLLECTIONS.rinkSummaries).select('starCounts').get(),
+    ]);
+    const newShards = [
+      ...buildShards(rinks.map((rink) => buildDirectoryRink(rink, null))),
+      buildRatingsShard(listAverageRatings(rinks, summaries)),
+    ];
     totals = { rinkCount: rinks.length, shardCount: newShards.length };
     return { oldShards, newShards };
   });

@@ -1,11 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { buildDirectoryRink } from '@fresh-sheet/domain/directory/directoryRink';
-import { directoryShardSchema } from '@fresh-sheet/domain/directory/directoryShard';
-import { decodeShardPayload } from '@fresh-sheet/domain/directory/shardPayload';
+import {
+  type DirectoryShard,
+  directoryShardSchema,
+  RATINGS_SHARD_ID,
+} from '@fresh-sheet/domain/directory/directoryShard';
+import {
+  decodeRatingsPayload,
+  decodeShardPayload,
+} from '@fresh-sheet/domain/directory/shardPayload';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { parseActiveRink } from '../rinks/activeRinks';
-import { buildShards, getShardPath, ROOT_SHARD_ID } from './buildShards';
+import { buildRatingsShard, buildShards, getShardPath, ROOT_SHARD_ID } from './buildShards';
 import { isBulkWrite } from './bulkWrite';
 import { parseAverageRating } from './parseAverageRating';
 import { replaceShards, type ShardReplacement } from './replaceShards';
@@ -19,14 +26,27 @@ export function isDirectoryChange(before: DocumentSnapshot, after: DocumentSnaps
   return !isDeepStrictEqual(rowBefore, rowAfter);
 }
 
+function replaceAverageRating(
+  ratingsSnapshot: DocumentSnapshot,
+  rinkId: string,
+  averageRating: number | null,
+): DirectoryShard {
+  const payload = directoryShardSchema.safeParse(ratingsSnapshot.data()).data?.payload;
+  const averageRatings = payload ? decodeRatingsPayload(payload) : {};
+  if (averageRating === null) delete averageRatings[rinkId];
+  else averageRatings[rinkId] = averageRating;
+  return buildRatingsShard(averageRatings);
+}
+
 async function planRinkUpdate(
   db: Firestore,
   rinkId: string,
   shardIds: string[],
 ): Promise<ShardReplacement> {
   const shardId = shardIds.find((id) => getShardPath(rinkId).startsWith(id)) ?? ROOT_SHARD_ID;
-  const [shardSnapshot, rinkSnapshot, summarySnapshot] = await Promise.all([
+  const [shardSnapshot, ratingsSnapshot, rinkSnapshot, summarySnapshot] = await Promise.all([
     db.collection(COLLECTIONS.directoryShards).doc(shardId).get(),
+    db.collection(COLLECTIONS.directoryShards).doc(RATINGS_SHARD_ID).get(),
     db.collection(COLLECTIONS.rinks).doc(rinkId).get(),
     db.collection(COLLECTIONS.rinkSummaries).doc(rinkId).get(),
   ]);
@@ -37,11 +57,17 @@ async function planRinkUpdate(
   const listedRinks = shard ? decodeShardPayload(shard.payload) : [];
   const updatedRinks = listedRinks.filter(({ id }) => id !== rinkId);
   const rink = parseActiveRink(rinkSnapshot);
-  if (rink) updatedRinks.push(buildDirectoryRink(rink, parseAverageRating(summarySnapshot)));
-  return { oldShards: [shardSnapshot], newShards: buildShards(updatedRinks, shardId) };
+  if (rink) updatedRinks.push(buildDirectoryRink(rink, null));
+  return {
+    oldShards: [shardSnapshot, ratingsSnapshot],
+    newShards: [
+      ...buildShards(updatedRinks, shardId),
+      replaceAverageRating(ratingsSnapshot, rinkId, rink && parseAverageRating(summarySnapshot)),
+    ],
+  };
 }
 
-/** Brings the one shard that holds `rinkId` up to date with the rink's current state. */
+/** Brings the row and the star average of `rinkId` up to date with the rink's current state. */
 export async function syncDirectoryRink(db: Firestore, rinkId: string, now: number): Promise<void> {
   const writtenShardCount = await replaceShards(db, now, (shardIds) =>
     planRinkUpdate(db, rinkId, shardIds),
