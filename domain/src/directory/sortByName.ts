@@ -4,6 +4,6 @@ import { foldText } from '../text/foldText';
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
   return items
     .map((item) => ({ item, key: foldText(item.name) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
     .map(({ item }) => item);
 }

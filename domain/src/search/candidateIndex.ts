@@ -15,10 +15,12 @@ export interface IndexedWords {
 /** For each field, the indexes of the entries that have one word in that field. */
 type Postings = Record<keyof IndexedWords, number[]>;
 
+export type PostingsByWord = Map<string, Postings>;
+
 /** An inverted index from words to the entries that contain them. */
 export interface CandidateIndex {
   entryCount: number;
-  postingsByWord: Map<string, Postings>;
+  postingsByWord: PostingsByWord;
   vocabulary: Vocabulary;
 }
 
@@ -27,27 +29,37 @@ interface ScoredPostings {
   score: number;
 }
 
-export function buildCandidateIndex(entries: IndexedWords[]): CandidateIndex {
-  const postingsByWord = new Map<string, Postings>();
-
-  function addPosting(word: string, field: keyof IndexedWords, entryIndex: number): void {
-    let postings = postingsByWord.get(word);
-    if (!postings) {
-      postings = { nameWords: [], locationWords: [] };
-      postingsByWord.set(word, postings);
-    }
-    postings[field].push(entryIndex);
-
-    const canonicalWord = getCanonicalWord(word);
-    if (canonicalWord !== word) addPosting(canonicalWord, field, entryIndex);
+function addPosting(
+  postingsByWord: PostingsByWord,
+  word: string,
+  field: keyof IndexedWords,
+  entryIndex: number,
+): void {
+  let postings = postingsByWord.get(word);
+  if (!postings) {
+    postings = { nameWords: [], locationWords: [] };
+    postingsByWord.set(word, postings);
   }
+  postings[field].push(entryIndex);
 
-  entries.forEach(({ nameWords, locationWords }, entryIndex) => {
-    for (const word of nameWords) addPosting(word, 'nameWords', entryIndex);
-    for (const word of locationWords) addPosting(word, 'locationWords', entryIndex);
-  });
-  const vocabulary = buildVocabulary([...postingsByWord.keys()]);
-  return { entryCount: entries.length, postingsByWord, vocabulary };
+  const canonicalWord = getCanonicalWord(word);
+  if (canonicalWord !== word) addPosting(postingsByWord, canonicalWord, field, entryIndex);
+}
+
+export function addPostings(
+  postingsByWord: PostingsByWord,
+  { nameWords, locationWords }: IndexedWords,
+  entryIndex: number,
+): void {
+  for (const word of nameWords) addPosting(postingsByWord, word, 'nameWords', entryIndex);
+  for (const word of locationWords) addPosting(postingsByWord, word, 'locationWords', entryIndex);
+}
+
+export function buildCandidateIndex(
+  postingsByWord: PostingsByWord,
+  entryCount: number,
+): CandidateIndex {
+  return { entryCount, postingsByWord, vocabulary: buildVocabulary([...postingsByWord.keys()]) };
 }
 
 /** Returns the entries that match `queryWord`, highest score first. */

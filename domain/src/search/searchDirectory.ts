@@ -43,24 +43,25 @@ function buildPhrase(words: string[]): string {
 }
 
 /** Puts Saint Paul above a nearer Saint Paul Park for "st paul". */
-function isWholeNameTyped(nameWords: string[], queryWords: string[]): boolean {
-  if (nameWords.length > queryWords.length) return false;
-  return buildPhrase(nameWords) === buildPhrase(queryWords.slice(0, nameWords.length));
+function isWholeNameTyped(nameWords: string[], canonicalQueryWords: string[]): boolean {
+  if (nameWords.length > canonicalQueryWords.length) return false;
+  return nameWords.every((word, index) => getCanonicalWord(word) === canonicalQueryWords[index]);
 }
 
-/** Returns the entries that match, in groups of equal score, best group first. */
+/** Returns the first entries that match, in groups of equal score, best group first. */
 function groupCandidates<Item extends TownName>(
   entries: SearchEntry<Item>[],
   scores: Uint16Array,
   { words, region }: SearchQuery,
 ): SearchEntry<Item>[][] {
+  const canonicalWords = words.map(getCanonicalWord);
   const groupsByScore: SearchEntry<Item>[][] = [];
   for (const entry of entries.filter(({ entryIndex }) => scores[entryIndex])) {
     if (region && entry.item.region !== region) continue;
-    const score =
-      (scores[entry.entryIndex] ?? 0) + Number(isWholeNameTyped(entry.nameWords, words));
+    const bonus = isWholeNameTyped(entry.nameWords, canonicalWords) ? 1 : 0;
+    const score = (scores[entry.entryIndex] ?? 0) + bonus;
     groupsByScore[score] ??= [];
-    groupsByScore[score].push(entry);
+    if (groupsByScore[score].length < MAX_RESULT_COUNT) groupsByScore[score].push(entry);
   }
   return Object.values(groupsByScore).reverse();
 }

@@ -3,8 +3,17 @@ import { type DirectoryTown, listDirectoryTowns } from '../directory/directoryTo
 import type { Coordinates } from '../geo/coordinates';
 import { sortByDistance } from '../geo/nearest';
 import { REGION_NAMES } from '../geo/regionNames';
-import { buildCandidateIndex, type CandidateIndex, type IndexedWords } from './candidateIndex';
+import {
+  addPostings,
+  buildCandidateIndex,
+  type CandidateIndex,
+  type IndexedWords,
+  type PostingsByWord,
+} from './candidateIndex';
 import { splitWords } from './searchWords';
+
+/** A step then takes a fraction of a frame. */
+const RINKS_PER_STEP = 500;
 
 export interface SearchEntry<Item> extends IndexedWords, Coordinates {
   item: Item;
@@ -20,10 +29,12 @@ export interface SearchIndex {
   candidateIndex: CandidateIndex;
 }
 
-export function buildSearchIndex(rinks: DirectoryRink[]): SearchIndex {
-  const entries: IndexedWords[] = [];
+/** Yields between short steps, so that the caller can let other work run. */
+export function* buildSearchIndexInSteps(rinks: DirectoryRink[]): Generator<void, SearchIndex> {
+  const postingsByWord: PostingsByWord = new Map();
   const townEntries: SearchEntry<DirectoryTown>[] = [];
   const rinkEntries: SearchEntry<DirectoryRink>[] = [];
+  let entryCount = 0;
 
   function addEntry<Item extends Coordinates>(
     item: Item,
@@ -31,8 +42,9 @@ export function buildSearchIndex(rinks: DirectoryRink[]): SearchIndex {
     locationWords: string[],
   ): SearchEntry<Item> {
     const { lat, lng } = item;
-    const entry = { item, entryIndex: entries.length, lat, lng, nameWords, locationWords };
-    entries.push(entry);
+    const entry = { item, entryIndex: entryCount, lat, lng, nameWords, locationWords };
+    addPostings(postingsByWord, entry, entryCount);
+    entryCount += 1;
     return entry;
   }
 
@@ -42,11 +54,23 @@ export function buildSearchIndex(rinks: DirectoryRink[]): SearchIndex {
     const townWords = [...cityWords, ...regionWords];
     townEntries.push(addEntry(town, cityWords, regionWords));
     for (const rink of town.rinks) {
-      const nameWords = splitWords(`${rink.name} ${rink.alternateNames.join(' ')}`);
+      if (rinkEntries.length % RINKS_PER_STEP === 0) yield;
+      const nameWords = splitWords([rink.name, ...rink.alternateNames].join(' '));
       rinkEntries.push(addEntry(rink, nameWords, townWords));
     }
   }
-  return { townEntries, rinkEntries, candidateIndex: buildCandidateIndex(entries) };
+  return {
+    townEntries,
+    rinkEntries,
+    candidateIndex: buildCandidateIndex(postingsByWord, entryCount),
+  };
+}
+
+export function buildSearchIndex(rinks: DirectoryRink[]): SearchIndex {
+  const steps = buildSearchIndexInSteps(rinks);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }
 
 /** Returns a copy of `index` that ranks the nearer of two equally good matches first. */

@@ -6,6 +6,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useBackButton } from '@/hooks/core/useBackButton';
 import { useIsScreenVisible } from '@/hooks/core/useIsScreenVisible';
+import { useSearchIndex } from '@/hooks/directory/useSearchIndex';
 import { getFittingCamera, type MapCamera } from '@/lib/map/camera';
 import { MapSearchResults } from './MapSearchResults';
 
@@ -41,6 +42,8 @@ export function MapSearch({
     [closeSearch, onCameraChange],
   );
 
+  // Starts the build once the map has drawn, so that the first keystroke does not wait for it.
+  useSearchIndex();
   useBackButton(isActive && isScreenVisible, closeSearch);
 
   return (
