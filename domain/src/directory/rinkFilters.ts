@@ -1,8 +1,8 @@
 import { type Condition, getConditionLevel } from '../reports/condition';
 import { getReportFreshness } from '../reports/freshness';
-import { isRinkOpen } from '../rinks/openStatus';
+import { createOpenTest, type OpenTest } from '../rinks/openStatus';
 import type { Access, Amenity, Setting, Surface } from '../rinks/rink';
-import { getZonedTime, type ZonedTime } from '../time/zonedTime';
+import { getZonedTime } from '../time/zonedTime';
 import type { DirectoryRink } from './directoryRink';
 
 /** A rink must have one value of each list that is not empty, and all of `amenities`. */
@@ -28,29 +28,36 @@ export function countActiveFilters(filters: RinkFilters): number {
   return Object.values(filters).flat().filter(Boolean).length;
 }
 
-function isAllowed(value: string | null, allowedValues: string[]): boolean {
-  return allowedValues.length === 0 || (value !== null && allowedValues.includes(value));
+function filterByField(
+  rinks: DirectoryRink[],
+  field: 'surface' | 'setting' | 'access',
+  allowedValues: (string | null)[],
+): DirectoryRink[] {
+  if (allowedValues.length === 0) return rinks;
+  return rinks.filter((rink) => allowedValues.includes(rink[field]));
 }
 
-/** Applies the filters that do not depend on the time. An unknown setting matches neither. */
+/**
+ * Applies the filters that do not depend on the time. An unknown setting matches neither. A filter
+ * that is off costs nothing, so the result may be `rinks` itself.
+ */
 export function filterByAttributes(rinks: DirectoryRink[], filters: RinkFilters): DirectoryRink[] {
-  return rinks.filter(
-    (rink) =>
-      isAllowed(rink.surface, filters.surfaces) &&
-      isAllowed(rink.setting, filters.settings) &&
-      isAllowed(rink.access, filters.accessTypes) &&
-      filters.amenities.every((amenity) => rink.amenities.includes(amenity)),
-  );
+  let matches = filterByField(rinks, 'surface', filters.surfaces);
+  matches = filterByField(matches, 'setting', filters.settings);
+  matches = filterByField(matches, 'access', filters.accessTypes);
+  for (const amenity of filters.amenities) {
+    matches = matches.filter((rink) => rink.amenities.includes(amenity));
+  }
+  return matches;
 }
 
 /** Keeps the rinks that are open at `now` in their own zone. Unknown hours do not count as open. */
 export function filterOpenRinks(rinks: DirectoryRink[], now: number): DirectoryRink[] {
-  const timesByZone = new Map<string, ZonedTime>();
+  const openTestsByZone: Record<string, OpenTest> = {};
   return rinks.filter(({ hours, timeZone }) => {
     if (!hours) return false;
-    const rinkTime = timesByZone.get(timeZone) ?? getZonedTime(now, timeZone);
-    timesByZone.set(timeZone, rinkTime);
-    return isRinkOpen(hours, rinkTime);
+    openTestsByZone[timeZone] ??= createOpenTest(getZonedTime(now, timeZone));
+    return openTestsByZone[timeZone](hours);
   });
 }
 

@@ -17,14 +17,22 @@ function shiftWeekday(weekday: Weekday, dayOffset: number): Weekday {
   return WEEKDAYS.at((WEEKDAYS.indexOf(weekday) + dayOffset) % WEEKDAYS.length) ?? weekday;
 }
 
-export function isRinkOpen(hours: WeeklyHours, { weekday, minuteOfDay }: ZonedTime): boolean {
-  const isInTodayInterval = hours[weekday].some(
-    ({ openMinute, closeMinute }) => openMinute <= minuteOfDay && minuteOfDay < closeMinute,
-  );
-  if (isInTodayInterval) return true;
-  return hours[shiftWeekday(weekday, -1)].some(
-    ({ closeMinute }) => minuteOfDay + MINUTES_PER_DAY < closeMinute,
-  );
+export type OpenTest = (hours: WeeklyHours) => boolean;
+
+/** Returns a function that tells whether a rink is open at one local time, for use on many rinks. */
+export function createOpenTest({ weekday, minuteOfDay }: ZonedTime): OpenTest {
+  const previousWeekday = shiftWeekday(weekday, -1);
+
+  function isOpenSinceToday({ openMinute, closeMinute }: OpenInterval): boolean {
+    return openMinute <= minuteOfDay && minuteOfDay < closeMinute;
+  }
+
+  function isOpenSinceYesterday({ closeMinute }: OpenInterval): boolean {
+    return minuteOfDay + MINUTES_PER_DAY < closeMinute;
+  }
+
+  return (hours) =>
+    hours[weekday].some(isOpenSinceToday) || hours[previousWeekday].some(isOpenSinceYesterday);
 }
 
 /** Returns the intervals around `today` in minutes after its midnight, sorted and merged. */

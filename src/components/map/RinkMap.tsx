@@ -35,7 +35,11 @@ export function RinkMap({
   const { colors, colorScheme } = useTheme();
   const { position } = useUserLocation();
   const bestIce = useBestIce(mapRinks, mapCamera.bounds);
-  const { pins, highlightedPin } = usePins(mapRinks, bestIce.items[bestIce.activeIndex]?.rink);
+  const { pins, highlightedPin } = usePins(
+    mapRinks,
+    mapCamera.camera.zoom,
+    bestIce.items[bestIce.activeIndex]?.rink,
+  );
   const notice = useMapNotice(mapRinks, mapCamera);
   const { handleClusterPress, sheetProps } = useClusterPress(mapCamera);
   const openRink = useOpenRink();

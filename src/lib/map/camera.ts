@@ -6,6 +6,7 @@ import { z } from 'zod';
 export const ZOOM_LEVELS = {
   min: 1,
   region: 6,
+  metro: 9,
   city: 11,
   neighborhood: 13,
   street: 15,

@@ -41,14 +41,23 @@ export function getReportedPinProperties(
   return propertiesByRinkId;
 }
 
-/** `loadedBounds` is the area whose reports are followed, or null when the map is zoomed far out. */
+export interface PinArea {
+  /** The area whose reports are followed, or null when the map is zoomed far out. */
+  loadedBounds: Bounds | null;
+  /** True when the view is so much smaller than `loadedBounds` that it needs no pin beyond them. */
+  isZoomedIn: boolean;
+}
+
+/** Mapbox serializes, parses and clusters the whole collection on each change, so it is kept small. */
 export function buildPins(
   rinks: DirectoryRink[],
   reportedProperties: Record<string, PinProperties>,
-  loadedBounds: Bounds | null,
+  { loadedBounds, isZoomedIn }: PinArea,
 ): PinCollection {
+  const pinnedRinks =
+    loadedBounds && isZoomedIn ? rinks.filter((rink) => isWithinBounds(rink, loadedBounds)) : rinks;
   return buildFeatureCollection(
-    rinks.map((rink): Pin => {
+    pinnedRinks.map((rink): Pin => {
       const level = loadedBounds && isWithinBounds(rink, loadedBounds) ? 'none' : 'unloaded';
       return buildPointFeature(rink, reportedProperties[rink.id] ?? { rinkId: rink.id, level });
     }),

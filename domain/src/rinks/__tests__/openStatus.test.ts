@@ -1,7 +1,7 @@
 import { WEEKDAYS } from '../../time/localDate';
 import { getZonedTime, type ZonedTime } from '../../time/zonedTime';
 import { type OpenInterval, type WeeklyHours, weeklyHoursSchema } from '../hours';
-import { getOpenStatus, isRinkOpen } from '../openStatus';
+import { createOpenTest, getOpenStatus } from '../openStatus';
 
 function buildInterval(openHour: number, closeHour: number): OpenInterval {
   return { openMinute: openHour * 60, closeMinute: closeHour * 60 };
@@ -78,7 +78,7 @@ describe('getOpenStatus', () => {
   });
 });
 
-describe('isRinkOpen', () => {
+describe('createOpenTest', () => {
   const hours = buildHours({ sun: [buildInterval(18, 25)], mon: [buildInterval(9, 22)] });
 
   it.each([
@@ -89,12 +89,12 @@ describe('isRinkOpen', () => {
     ['2027-01-04T22:00', false],
     ['2027-01-05T12:00', false],
   ])('at %s returns %s', (wallClockTime, expected) => {
-    expect(isRinkOpen(hours, parseRinkTime(wallClockTime))).toBe(expected);
+    expect(createOpenTest(parseRinkTime(wallClockTime))(hours)).toBe(expected);
   });
 
   it('is still open in Vancouver at 23:00 Toronto time', () => {
     const rinkTime = getZonedTime(Date.parse('2027-01-04T23:00-05:00'), 'America/Vancouver');
 
-    expect(isRinkOpen(hours, rinkTime)).toBe(true);
+    expect(createOpenTest(rinkTime)(hours)).toBe(true);
   });
 });
