@@ -67,6 +67,18 @@ test('player', async ({ app, page, capture }) => {
   await capture('rink section');
 });
 
+test('seen only as a card', async ({ app, page, capture }) => {
+  await app.open('free-agency', { login: 'goalie' });
+  await page.getByText('Bench openings').click();
+  const card = page.getByText('Fits your listing').first();
+  await card.waitFor();
+  await app.setNetwork('offline');
+
+  await card.click();
+  await page.getByText("We couldn't load offers to play").waitFor();
+  await capture('offline');
+});
+
 test('my games', async ({ app, page, capture }) => {
   await app.open('my/games', { login: 'skater', pushPermission: 'undetermined' });
   await page.getByText('Upcoming').waitFor();
