@@ -6,7 +6,7 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { Keyboard, StyleSheet, type Text, View } from 'react-native';
+import { Keyboard, StyleSheet, type Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useBackButton } from '@/hooks/core/useBackButton';
@@ -19,7 +19,7 @@ import type { LabelledAction } from './labelledAction';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { SheetContainer } from './SheetProvider';
 
-const TALL_SNAP_POINTS = ['82%'];
+const TALL_SNAP_POINTS = ['88%'];
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -44,6 +44,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { focusScreenReader } = useServices();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<Text>(null);
   const isPresented = useRef(false);
@@ -76,7 +77,8 @@ export function Sheet({
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
-      topInset={insets.top + SPACING.sm}
+      // With `topInset` instead, an open sheet is misplaced after the window is resized.
+      maxDynamicContentSize={windowHeight - insets.top - SPACING.sm}
       enableContentPanningGesture={canDragContent}
       enableDynamicSizing={!footer}
       snapPoints={footer ? TALL_SNAP_POINTS : undefined}
@@ -100,7 +102,7 @@ export function Sheet({
               {title}
             </AppText>
             {action ? (
-              <LinkButton {...action} />
+              <LinkButton {...action} style={styles.action} />
             ) : (
               <IconButton icon="close" label="Close" variant="filled" onPress={onClose} />
             )}
@@ -117,4 +119,5 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingHorizontal: GUTTER },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
+  action: { alignItems: 'flex-end' },
 });
