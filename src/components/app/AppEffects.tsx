@@ -6,6 +6,7 @@ import { useAuthStateSync } from '@/hooks/auth/useAuthStateSync';
 import { useDeletedAccountSignOut } from '@/hooks/auth/useDeletedAccountSignOut';
 import { useClockOffsetSync } from '@/hooks/core/useClockOffsetSync';
 import { useDeviceStateSync } from '@/hooks/core/useDeviceStateSync';
+import { useListenerPoolSync } from '@/hooks/core/useListenerPoolSync';
 import { useFavorites } from '@/hooks/favorites/useFavorites';
 import { useBlocks } from '@/hooks/moderation/useBlocks';
 import { useDeviceRegistrationSync } from '@/hooks/notifications/useDeviceRegistrationSync';
@@ -17,6 +18,7 @@ import { useSubmissionQueueSync } from '@/hooks/submissions/useSubmissionQueueSy
 export function AppEffects(): ReactElement {
   useDeviceStateSync();
   useClockOffsetSync();
+  useListenerPoolSync();
   useAuthStateSync();
   useDeletedAccountSignOut();
   useSubmissionQueueSync();

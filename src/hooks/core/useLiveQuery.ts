@@ -1,6 +1,8 @@
 import { skipToken, type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import type { LiveSource } from '@/lib/api/liveSource';
+import { listenerPoolAtom } from '@/lib/stores/listenerPool';
 import { useIsScreenVisible } from './useIsScreenVisible';
 
 const DISABLED_QUERY_KEY = ['disabled'];
@@ -14,6 +16,7 @@ export function useLiveQuery<Data>(
   { isPaused = false } = {},
 ): UseQueryResult<Data> {
   const queryClient = useQueryClient();
+  const listenerPool = useAtomValue(listenerPoolAtom);
   const isListening = useIsScreenVisible() && !isPaused;
   // The listener supplies the data. `queryFn` runs only on refetch, to avoid a second billed read.
   const query = useQuery<Data>({
@@ -27,7 +30,7 @@ export function useLiveQuery<Data>(
 
   useEffect(() => {
     if (!source || !isListening) return;
-    return source.subscribe({
+    return listenerPool.subscribe(source, {
       onData: (data) => {
         // A fetch that is still in flight must not overwrite this newer snapshot.
         queryClient.cancelQueries({ queryKey: source.queryKey, exact: true });
@@ -36,7 +39,7 @@ export function useLiveQuery<Data>(
       // A fetch turns the cause into query state: an offline error, null data or fresh data.
       onInterruption: () => refetch({ cancelRefetch: false }),
     });
-  }, [source, isListening, queryClient, refetch]);
+  }, [source, isListening, listenerPool, queryClient, refetch]);
 
   return query;
 }

@@ -4,6 +4,8 @@ import type { LiveSource } from '@/lib/api/liveSource';
 import { useLiveQuery } from './useLiveQuery';
 
 const PAGE_SIZE = 20;
+/** Two screens of tall cards, for a list of which most visitors see only the start. */
+export const SHORT_FIRST_PAGE_SIZE = 10;
 
 export interface PagedQuery<Item> {
   query: UseQueryResult<Item[]>;
@@ -17,15 +19,16 @@ export interface PagedQuery<Item> {
  */
 export function usePagedLiveQuery<Item>(
   createSource: (maxCount: number) => LiveSource<Item[]> | null,
+  firstPageSize: number = PAGE_SIZE,
 ): PagedQuery<Item> {
-  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const [maxCount, setMaxCount] = useState(firstPageSize);
   const source = useMemo(() => createSource(maxCount), [createSource, maxCount]);
   const query = useLiveQuery(source);
 
   function loadNextPage(): void {
     const itemCount = query.data?.length ?? 0;
     // A page that is mostly full counts as full, because malformed documents are left out.
-    if (itemCount > maxCount - PAGE_SIZE / 4) setMaxCount(maxCount + PAGE_SIZE);
+    if (itemCount > maxCount - firstPageSize / 4) setMaxCount(maxCount + PAGE_SIZE);
   }
 
   return { query, loadNextPage };

@@ -1,29 +1,21 @@
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import type { Condition } from '@fresh-sheet/domain/reports/condition';
 import { type ConditionCell, getConditionCellId } from '@fresh-sheet/domain/reports/conditionCell';
-import {
-  type QueryKey,
-  queryOptions,
-  skipToken,
-  useQueries,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { queryOptions, skipToken, useQueries, useQueryClient } from '@tanstack/react-query';
+import { useAtomValue } from 'jotai';
 import { useEffect, useMemo } from 'react';
 import { useIsScreenVisible } from '@/hooks/core/useIsScreenVisible';
 import { useStableValue } from '@/hooks/core/useStableValue';
-import { MAX_CONDITION_CELL_COUNT, subscribeToConditionCells } from '@/lib/api/conditionCells';
-import { buildPublicKey } from '@/lib/offline/queryKeys';
+import { buildConditionCellKey, createConditionCellSource } from '@/lib/api/conditionCells';
 import { useServices } from '@/lib/providers/ServicesProvider';
+import { listenerPoolAtom } from '@/lib/stores/listenerPool';
+
+const MAX_CONDITION_CELL_COUNT = 30;
 
 export interface Conditions {
   conditionsByRinkId: Map<string, Condition>;
   /** Returns null when the rink has no report, and undefined when its cell is not loaded. */
   getCondition(rink: Coordinates & { id: string }): Condition | null | undefined;
-}
-
-// Each cell is cached alone, so that a pan keeps the colors of the cells that stay in view.
-function buildCellKey(cellId: string): QueryKey {
-  return buildPublicKey('conditionCell', cellId);
 }
 
 function listLoadedCells(queries: { data?: ConditionCell }[]): ConditionCell[] {
@@ -45,21 +37,30 @@ function buildConditions(cells: ConditionCell[]): Conditions {
 export function useConditions(points: readonly Coordinates[]): Conditions {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
+  const listenerPool = useAtomValue(listenerPoolAtom);
   const isScreenVisible = useIsScreenVisible();
   const cellIds = useStableValue(
     [...new Set(points.map(getConditionCellId))].slice(0, MAX_CONDITION_CELL_COUNT).sort(),
   );
 
   useEffect(() => {
-    if (!isScreenVisible || cellIds.length === 0) return;
-    return subscribeToConditionCells(firebase, cellIds, (cells) => {
-      for (const cell of cells) queryClient.setQueryData(buildCellKey(cell.id), cell);
+    if (!isScreenVisible) return;
+    const unsubscribers = cellIds.map((id) => {
+      const source = createConditionCellSource(firebase, id);
+      return listenerPool.subscribe(source, {
+        onData: (cell) => queryClient.setQueryData(source.queryKey, cell ?? { id, conditions: {} }),
+        // The cached cell stays and ages, and the listener reconnects by itself.
+        onInterruption: () => {},
+      });
     });
-  }, [firebase, queryClient, isScreenVisible, cellIds]);
+    return (): void => {
+      for (const unsubscribe of unsubscribers) unsubscribe();
+    };
+  }, [firebase, queryClient, listenerPool, isScreenVisible, cellIds]);
 
   const cells = useQueries({
     queries: cellIds.map((cellId) =>
-      queryOptions<ConditionCell>({ queryKey: buildCellKey(cellId), queryFn: skipToken }),
+      queryOptions<ConditionCell>({ queryKey: buildConditionCellKey(cellId), queryFn: skipToken }),
     ),
     combine: listLoadedCells,
   });

@@ -1,6 +1,10 @@
 import type { Report } from '@fresh-sheet/domain/reports/report';
 import { useCallback } from 'react';
-import { type PagedQuery, usePagedLiveQuery } from '@/hooks/core/usePagedLiveQuery';
+import {
+  type PagedQuery,
+  SHORT_FIRST_PAGE_SIZE,
+  usePagedLiveQuery,
+} from '@/hooks/core/usePagedLiveQuery';
 import { createRinkReportsSource } from '@/lib/api/reports';
 import { useServices } from '@/lib/providers/ServicesProvider';
 
@@ -13,5 +17,6 @@ export function useRinkReports(rinkId: string): PagedQuery<Report> {
       (maxCount) => createRinkReportsSource(firebase, rinkId, maxCount),
       [firebase, rinkId],
     ),
+    SHORT_FIRST_PAGE_SIZE,
   );
 }

@@ -1,6 +1,10 @@
 import type { Review } from '@fresh-sheet/domain/reviews/review';
 import { useCallback } from 'react';
-import { type PagedQuery, usePagedLiveQuery } from '@/hooks/core/usePagedLiveQuery';
+import {
+  type PagedQuery,
+  SHORT_FIRST_PAGE_SIZE,
+  usePagedLiveQuery,
+} from '@/hooks/core/usePagedLiveQuery';
 import { createRinkReviewsSource } from '@/lib/api/reviews';
 import { useServices } from '@/lib/providers/ServicesProvider';
 
@@ -13,5 +17,6 @@ export function useRinkReviews(rinkId: string): PagedQuery<Review> {
       (maxCount) => createRinkReviewsSource(firebase, rinkId, maxCount),
       [firebase, rinkId],
     ),
+    SHORT_FIRST_PAGE_SIZE,
   );
 }

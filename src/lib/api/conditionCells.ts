@@ -1,34 +1,20 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { type ConditionCell, conditionCellSchema } from '@fresh-sheet/domain/reports/conditionCell';
-import { collection, documentId, limit, query, type Unsubscribe, where } from 'firebase/firestore';
+import type { QueryKey } from '@tanstack/react-query';
+import { doc } from 'firebase/firestore';
 import { buildPublicKey } from '@/lib/offline/queryKeys';
 import type { FirebaseClient } from './firebaseClient';
-import { createListSource } from './liveSource';
+import { createDocumentSource, type LiveSource } from './liveSource';
 
-/** Firestore's limit on the values of an `in` filter. */
-export const MAX_CONDITION_CELL_COUNT = 30;
+export function buildConditionCellKey(cellId: string): QueryKey {
+  return buildPublicKey('conditionCell', cellId);
+}
 
-/** Follows `cellIds` with one listener. A cell that has no document is reported as empty. */
-export function subscribeToConditionCells(
+/** Each cell has its own listener, so that a pan or another screen pays only for new cells. */
+export function createConditionCellSource(
   firebase: FirebaseClient,
-  cellIds: string[],
-  onCells: (cells: ConditionCell[]) => void,
-): Unsubscribe {
-  const cellsQuery = query(
-    collection(firebase.firestore, COLLECTIONS.conditionCells),
-    where(documentId(), 'in', cellIds),
-    limit(cellIds.length),
-  );
-  const source = createListSource(
-    buildPublicKey('conditionCells'),
-    cellsQuery,
-    conditionCellSchema,
-  );
-
-  return source.subscribe({
-    onData: (cells) =>
-      onCells(cellIds.map((id) => cells.find((cell) => cell.id === id) ?? { id, conditions: {} })),
-    // The cached cells stay and age, and the listener reconnects by itself.
-    onInterruption: () => {},
-  });
+  cellId: string,
+): LiveSource<ConditionCell | null> {
+  const reference = doc(firebase.firestore, COLLECTIONS.conditionCells, cellId);
+  return createDocumentSource(buildConditionCellKey(cellId), reference, conditionCellSchema);
 }

@@ -15,7 +15,7 @@ import type { z } from 'zod';
 import type { ListedCopy } from '@/lib/offline/listedCopy';
 import { subscribeWithRetry } from './subscribeWithRetry';
 
-interface LiveObserver<Data> {
+export interface LiveObserver<Data> {
   /** Receives only data that the server has confirmed. */
   onData(data: Data): void;
   /** The listener lost the server, was refused, or received a malformed document. */
