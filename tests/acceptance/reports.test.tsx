@@ -1,5 +1,6 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
+import { submitReportContract } from '@fresh-sheet/domain/reports/reportContracts';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
@@ -10,6 +11,8 @@ import { db, writeData } from '../support/adminClient';
 import { buildReport } from '../support/builders';
 import { fillField, getHeaderTitle, pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { buildReportRequest } from '../support/submissionRequests';
+import { createSignedInClient } from '../support/testClients';
 import { TEST_JPEG_BASE64 } from '../support/testFiles';
 import { createTestRink, reserveLocation } from '../support/testRinks';
 import { createTestUser, deleteTestUser } from '../support/testUsers';
@@ -79,11 +82,27 @@ it('check 5: a second report after 10 minutes is refused with a wait message', a
   expect(await readReports(rink)).toHaveLength(1);
 });
 
-it("explains the server's refusal when the phone does not know of the earlier report", async () => {
+it('warns of the cooldown of a deleted report, also after a restart', async () => {
   const { app, path } = await openReports();
   await fileReport();
   await screen.findByText(POSTED_MESSAGE);
+  await pressButton('More options: Your report');
+  await pressButton('Delete report');
+  await screen.findByText('Your report is deleted.');
   await app.restart({ path });
+
+  await pressButton('File report');
+
+  expect(await screen.findByText('You just reported here')).toBeOnTheScreen();
+});
+
+it("explains the server's refusal when the phone does not know of the earlier report", async () => {
+  const { app, rink, user } = await openReports();
+  const otherPhone = await createSignedInClient(user);
+  await otherPhone.call(
+    submitReportContract,
+    buildReportRequest({ expectedUid: user.id, rinkId: rink.id }),
+  );
 
   await fileReport();
 

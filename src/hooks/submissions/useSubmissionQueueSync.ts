@@ -2,6 +2,7 @@ import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useCallback, useEffect } from 'react';
 import { useUid } from '@/hooks/auth/useUid';
 import { useToast } from '@/hooks/core/useToast';
+import { useRecordCooldown } from '@/hooks/reports/useReportCooldown';
 import { sendSubmission } from '@/lib/api/submissions';
 import type { QueuedSubmission } from '@/lib/offline/queuedSubmission';
 import { SubmissionQueue } from '@/lib/offline/submissionQueue';
@@ -39,6 +40,7 @@ export function useSubmissionQueueSync(): void {
   const [queue, setQueue] = useAtom(submissionQueueAtom);
   const setSubmissions = useSetAtom(queuedSubmissionsAtom);
   const announceResult = useAnnounceResult();
+  const recordCooldown = useRecordCooldown();
 
   useEffect(() => {
     if (!uid) return;
@@ -48,7 +50,10 @@ export function useSubmissionQueueSync(): void {
       sendSubmission: (submission, photoBase64) =>
         sendSubmission(firebase, submission, photoBase64, clock.now()),
       onChange: setSubmissions,
-      onSettled: announceResult,
+      onSettled: (submission) => {
+        recordCooldown(submission);
+        announceResult(submission);
+      },
     });
     setQueue(accountQueue);
 
@@ -57,7 +62,7 @@ export function useSubmissionQueueSync(): void {
       setQueue(null);
       setSubmissions([]);
     };
-  }, [uid, firebase, fileStore, clock, announceResult, setQueue, setSubmissions]);
+  }, [uid, firebase, fileStore, clock, recordCooldown, announceResult, setQueue, setSubmissions]);
 
   useEffect(() => {
     if (isForeground) queue?.flush();

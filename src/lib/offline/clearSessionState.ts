@@ -7,6 +7,7 @@ import { pickedTownAtom } from '@/lib/stores/location';
 import { recentSearchKeysAtom } from '@/lib/stores/map';
 import { reportDraftAtom } from '@/lib/stores/reportDraft';
 import type { AtomStore } from '@/lib/stores/storedAtom';
+import { postedReportsAtom } from '@/lib/stores/submissions';
 
 /** Clears what a signed-out account leaves on the phone outside its private queries. */
 export function clearSessionState(store: AtomStore, queryClient: QueryClient): void {
@@ -14,6 +15,7 @@ export function clearSessionState(store: AtomStore, queryClient: QueryClient): v
   store.set(pickedTownAtom, null);
   store.set(boardFiltersAtom, DEFAULT_BOARD_FILTERS);
   store.set(reportDraftAtom, null);
+  store.set(postedReportsAtom, []);
 
   // Rinks have public keys, but only its creator or a moderator may read one that is not active.
   const cachedRinks = queryClient.getQueriesData<Rink | null>({ queryKey: RINKS_QUERY_KEY });

@@ -1,9 +1,23 @@
+import { documentIdSchema } from '@fresh-sheet/domain/fields/documentId';
+import { epochMsSchema } from '@fresh-sheet/domain/fields/timestamps';
 import { atom } from 'jotai';
+import { z } from 'zod';
 import type { QueuedSubmission } from '@/lib/offline/queuedSubmission';
 import type { SubmissionQueue } from '@/lib/offline/submissionQueue';
+import { createStoredAtom } from './storedAtom';
 
 /** The signed-in user's queue, or null for a guest. */
 export const submissionQueueAtom = atom<SubmissionQueue | null>(null);
 
 /** The content of that queue, oldest first. */
 export const queuedSubmissionsAtom = atom<QueuedSubmission[]>([]);
+
+/**
+ * The reports lately posted from this phone, at its own clock's time. A cooldown outlasts both a
+ * restart and the deletion of its report.
+ */
+export const postedReportsAtom = createStoredAtom(
+  'postedReports',
+  z.array(z.object({ rinkId: documentIdSchema, filedAt: epochMsSchema })),
+  [],
+);
