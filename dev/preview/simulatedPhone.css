@@ -15,9 +15,11 @@ textarea {
 .status-bar,
 .home-indicator {
   position: fixed;
+  /* Above react-native-web's modals. */
+  z-index: 10000;
   pointer-events: none;
-  /* Black over a light screen, white over a dark one. */
-  backdrop-filter: blur(12px) grayscale(1) invert(1) contrast(100);
+  /* Black over a light screen, white over a dark or dimmed one. */
+  backdrop-filter: blur(12px) grayscale(1) invert(1) brightness(1.2) contrast(100);
 }
 .status-bar {
   inset: 0 0 auto;

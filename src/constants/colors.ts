@@ -15,7 +15,8 @@ export {
 /** Colors that lie over photos and art, so they are the same in both themes. */
 export const OVERLAY_COLORS = {
   backdrop: '#000000',
-  control: '#0B1117B8',
+  control: '#0B1117CC',
+  border: '#FFFFFF2E',
   foreground: '#FFFFFF',
 };
 

@@ -2,16 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AVATAR_COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/spacing';
+import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 const AVATAR_SIZES = {
-  small: { diameter: 40, textVariant: 'controlStrong' },
-  medium: { diameter: 56, textVariant: 'subheading' },
-  large: { diameter: 88, textVariant: 'title' },
+  small: { diameter: 40, textVariant: 'controlStrong', iconSize: 'md' },
+  medium: { diameter: 56, textVariant: 'subheading', iconSize: 'lg' },
+  large: { diameter: 88, textVariant: 'title', iconSize: 'xxl' },
 } as const;
 
 interface AvatarProps {
-  name: string;
+  /** Null draws the neutral avatar of a deleted account. */
+  name: string | null;
   size?: keyof typeof AVATAR_SIZES;
 }
 
@@ -29,19 +32,22 @@ function getAvatarColor(name: string): string | undefined {
 }
 
 export function Avatar({ name, size = 'medium' }: AvatarProps): ReactElement {
-  const { diameter, textVariant } = AVATAR_SIZES[size];
+  const { colors } = useTheme();
+  const { diameter, textVariant, iconSize } = AVATAR_SIZES[size];
+  const backgroundColor = name === null ? colors.control : getAvatarColor(name);
 
   return (
     <View
       aria-hidden
-      style={[
-        styles.avatar,
-        { width: diameter, height: diameter, backgroundColor: getAvatarColor(name) },
-      ]}
+      style={[styles.avatar, { width: diameter, height: diameter, backgroundColor }]}
     >
-      <AppText variant={textVariant} color="onAccent" allowFontScaling={false}>
-        {getInitials(name)}
-      </AppText>
+      {name === null ? (
+        <Icon name="person" size={iconSize} color="foregroundMuted" />
+      ) : (
+        <AppText variant={textVariant} color="onAccent" allowFontScaling={false}>
+          {getInitials(name)}
+        </AppText>
+      )}
     </View>
   );
 }

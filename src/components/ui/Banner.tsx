@@ -29,13 +29,18 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isNeutral = variant === 'neutral';
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[VARIANT_BACKGROUNDS[variant]] }]}>
-      <Icon name={icon} color={variant === 'neutral' ? 'link' : 'foreground'} />
+      <Icon name={icon} color={isNeutral ? 'link' : 'foreground'} />
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
-        {message ? <AppText variant="secondary">{message}</AppText> : null}
+        {message ? (
+          <AppText variant="secondary" color={isNeutral ? 'foregroundMuted' : 'foreground'}>
+            {message}
+          </AppText>
+        ) : null}
         {action && <LinkButton {...action} style={styles.action} />}
       </View>
     </View>

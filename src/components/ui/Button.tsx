@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
-import { OPACITY, RADII, SIZES, SPACING } from '@/constants/spacing';
+import { RADII, SIZES, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -12,6 +12,8 @@ const VARIANT_COLORS = {
   secondary: { background: 'control', content: 'foreground' },
   danger: { background: 'dangerBackground', content: 'danger' },
 } satisfies Record<string, { background: ColorToken; content: ColorToken }>;
+
+const DISABLED_COLORS = { background: 'control', content: 'foregroundMuted' } as const;
 
 interface ButtonProps extends Pick<TouchableProps, 'aria-label' | 'style'> {
   label: string;
@@ -35,7 +37,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { background, content } = VARIANT_COLORS[variant];
+  const { background, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
 
   return (
     <Touchable
@@ -46,7 +48,7 @@ export function Button({
         styles.button,
         styles[size],
         { backgroundColor: colors[background] },
-        isDisabled && styles.disabled,
+
         style,
       ]}
       {...touchableProps}
@@ -82,6 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   pill: { minHeight: SIZES.touchTarget, borderRadius: RADII.round, paddingHorizontal: SPACING.lg },
-  disabled: { opacity: OPACITY.disabled },
+
   label: { flexShrink: 1 },
 });

@@ -7,12 +7,13 @@ import { RADII } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 const MARKER_SIZES = {
-  tiny: { diameter: 20, ringWidth: 2, textVariant: 'tabLabel' },
-  small: { diameter: 26, ringWidth: 2, textVariant: 'secondaryStrong' },
-  medium: { diameter: 40, ringWidth: 3, textVariant: 'subheading' },
-  large: { diameter: 52, ringWidth: 4, textVariant: 'heading' },
+  tiny: { diameter: 20, ringWidth: 2, textVariant: 'tabLabel', iconSize: 'xs' },
+  small: { diameter: 26, ringWidth: 2, textVariant: 'secondaryStrong', iconSize: 'sm' },
+  medium: { diameter: 40, ringWidth: 3, textVariant: 'subheading', iconSize: 'lg' },
+  large: { diameter: 52, ringWidth: 4, textVariant: 'heading', iconSize: 'xl' },
 } as const;
 
 interface ConditionMarkerProps {
@@ -25,7 +26,7 @@ interface ConditionMarkerProps {
 export function ConditionMarker({ condition, size }: ConditionMarkerProps): ReactElement {
   const { colors } = useTheme();
   const now = useNow();
-  const { diameter, ringWidth, textVariant } = MARKER_SIZES[size];
+  const { diameter, ringWidth, textVariant, iconSize } = MARKER_SIZES[size];
   const shapeStyle = [styles.marker, { width: diameter, height: diameter }];
 
   if (!condition) return <View style={[shapeStyle, { backgroundColor: CONDITION_COLORS.none }]} />;
@@ -34,19 +35,20 @@ export function ConditionMarker({ condition, size }: ConditionMarkerProps): Reac
   const hue = CONDITION_COLORS[freshness === 'stale' ? 'none' : getConditionLevel(condition)];
   const isSolid = freshness === 'fresh';
   const backgroundColor = isSolid ? hue : colors.background;
+  const contentColor = isSolid ? 'onAccent' : 'foreground';
 
   return (
     <View
       aria-hidden
       style={[shapeStyle, { backgroundColor, borderColor: hue, borderWidth: ringWidth }]}
     >
-      <AppText
-        variant={textVariant}
-        color={isSolid ? 'onAccent' : 'foreground'}
-        allowFontScaling={false}
-      >
-        {condition.isClosed ? '×' : condition.rating}
-      </AppText>
+      {condition.isClosed ? (
+        <Icon name="close" size={iconSize} color={contentColor} />
+      ) : (
+        <AppText variant={textVariant} color={contentColor} allowFontScaling={false}>
+          {condition.rating}
+        </AppText>
+      )}
     </View>
   );
 }

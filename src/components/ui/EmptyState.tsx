@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { GUTTER, RADII, SPACING } from '@/constants/spacing';
+import { GUTTER, RADII, SIZES, SPACING } from '@/constants/spacing';
+import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -9,7 +10,8 @@ import { LinkButton } from './LinkButton';
 import type { LabelledAction } from './labelledAction';
 import { RinkArt } from './RinkArt';
 
-const ART_DIAMETER = 100;
+const ART_DIAMETERS = { regular: 100, narrow: 72 };
+const ACTION_MIN_WIDTH = 152;
 
 interface EmptyStateProps {
   title: string;
@@ -28,6 +30,8 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
+  const artDiameter = ART_DIAMETERS[isNarrow ? 'narrow' : 'regular'];
 
   return (
     // It scrolls when large text overflows it. Otherwise an enclosing list gets the drag.
@@ -36,9 +40,19 @@ export function EmptyState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      <View style={[styles.art, { backgroundColor: colors.card }]}>
+      <View
+        style={[
+          styles.art,
+          {
+            width: artDiameter,
+            height: artDiameter,
+            backgroundColor: colors.card,
+            borderColor: icon ? colors.card : colors.divider,
+          },
+        ]}
+      >
         {icon ? (
-          <Icon name={icon} size="xxl" color="link" />
+          <Icon name={icon} size={isNarrow ? 'xl' : 'xxl'} color="link" />
         ) : (
           <RinkArt tint="indoor" crop="thumbnail" />
         )}
@@ -65,13 +79,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxl,
   },
   art: {
-    width: ART_DIAMETER,
-    height: ART_DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: SPACING.sm,
     borderRadius: RADII.round,
+    borderWidth: SIZES.borderThick,
     overflow: 'hidden',
   },
-  action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xxl },
+  action: { minWidth: ACTION_MIN_WIDTH, marginTop: SPACING.md, paddingHorizontal: SPACING.xxl },
 });

@@ -37,6 +37,6 @@ export function HighlightCard({ style, children }: HighlightCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADII.card, overflow: 'hidden', backgroundColor: HIGHLIGHT_GRADIENT[1] },
+  card: { borderRadius: RADII.card, overflow: 'hidden' },
   content: { gap: SPACING.md, padding: SPACING.lg },
 });

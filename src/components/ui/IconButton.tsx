@@ -30,7 +30,7 @@ export function IconButton({
   const variantStyles = {
     plain: null,
     filled: { backgroundColor: colors.card },
-    overlay: { backgroundColor: OVERLAY_COLORS.control },
+    overlay: styles.overlay,
     floating: { backgroundColor: colors.floating, boxShadow: FLOATING_SHADOW },
   };
 
@@ -56,6 +56,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  // The border keeps the button's shape visible over a dark photo.
+  overlay: {
+    backgroundColor: OVERLAY_COLORS.control,
+    borderColor: OVERLAY_COLORS.border,
+    borderWidth: SIZES.border,
   },
   disabled: { opacity: OPACITY.disabled },
 });

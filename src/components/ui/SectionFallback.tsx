@@ -32,7 +32,7 @@ export function SectionFallback({
       variant="neutral"
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={`We couldn't load ${subject}`}
-      message={isOffline ? "They'll load when you reconnect." : undefined}
+      message={isOffline ? "They'll load when you reconnect." : 'Something went wrong on our side.'}
       action={{ label: 'Retry', onPress: refetch }}
     />
   );

@@ -17,7 +17,9 @@ const TOAST_VARIANTS = {
   error: { icon: 'alert-circle', color: 'danger', durationMs: 6 * SECOND_MS },
 } as const;
 
-/** Shows the current toast at the top of the screen, where the keyboard cannot cover it. */
+const HEADER_HEIGHT = 56;
+
+/** Shows the current toast below the header, clear of both the Back button and the keyboard. */
 export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useAtom(toastAtom);
@@ -37,7 +39,7 @@ export function ToastHost(): ReactElement | null {
       <Animated.View
         entering={FadeInUp}
         exiting={FadeOut}
-        style={[styles.toast, { top: insets.top + SPACING.sm }]}
+        style={[styles.toast, { top: insets.top + HEADER_HEIGHT + SPACING.sm }]}
       >
         <Icon name={icon} color={color} />
         <AppText role="alert" variant="control" style={styles.message}>
