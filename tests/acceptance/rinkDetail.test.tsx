@@ -4,7 +4,8 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { HOUR_MS } from '@fresh-sheet/domain/time/durations';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import { screen, waitFor } from '@testing-library/react-native';
-import { db } from '../support/adminClient';
+import { db, writeData } from '../support/adminClient';
+import { buildReport } from '../support/builders';
 import { FUNCTIONS_BASE_URL } from '../support/emulatorAddresses';
 import { pressButton, pressByRole } from '../support/interactions';
 import { renderApp, type TestApp } from '../support/renderApp';
@@ -114,6 +115,20 @@ describe('Rink detail', () => {
 
     expect(await screen.findByRole('heading', { name: 'Cedar Park Rink' })).toBeOnTheScreen();
     expect(screen.getByText(/Showing details saved/)).toBeOnTheScreen();
+  });
+
+  it("shows offline the condition that a rink's pin had", async () => {
+    const { app, rink } = await openMapWithRink();
+    const report = buildReport({ rinkId: rink.id, rating: 2 });
+    await writeData(COLLECTIONS.reports, report.id, report);
+    const name = `Pin ${rink.id}`;
+    await screen.findByRole('button', { name, value: { text: 'poor 2 solid' } });
+    await app.setNetwork('offline');
+
+    await app.restart({ path: `rinks/${rink.id}` });
+
+    expect(await screen.findByRole('button', { name: 'All reports' })).toBeOnTheScreen();
+    expect(screen.getByText('Poor')).toBeOnTheScreen();
   });
 
   it('says that a rink is no longer listed when it is hidden while open', async () => {

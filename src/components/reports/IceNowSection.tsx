@@ -1,21 +1,26 @@
+import type { Condition } from '@fresh-sheet/domain/reports/condition';
 import { getRatingHistory } from '@fresh-sheet/domain/reports/dailyRatings';
+import { getReportFreshness } from '@fresh-sheet/domain/reports/freshness';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { SURFACE_NOUNS } from '@fresh-sheet/domain/rinks/rinkLabels';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { SectionFallback } from '@/components/ui/SectionFallback';
 import { useNow } from '@/hooks/core/useNow';
+import { useCachedCondition } from '@/hooks/directory/useCachedCondition';
 import { useListedReports } from '@/hooks/reports/useListedReports';
 import { useOpenReportForm } from '@/hooks/reports/useOpenReportForm';
 import { useRinkSummary } from '@/hooks/summaries/useRinkSummary';
+import { ConditionSummary } from './ConditionSummary';
 import { LatestReportCard } from './LatestReportCard';
 
 const SECTION_TITLES = { ice: 'Ice right now', roller: 'Surface right now' };
 
 interface IceNowSectionProps {
-  rink: Pick<Rink, 'id' | 'name' | 'surface' | 'timeZone'>;
+  rink: Pick<Rink, 'id' | 'name' | 'surface' | 'timeZone' | 'lat' | 'lng'>;
 }
 
 /** The latest report on Rink detail. */
@@ -27,7 +32,12 @@ export function IceNowSection({ rink }: IceNowSectionProps): ReactElement {
   const { latestReport, dailyRatings = [] } = summaryQuery.data ?? {};
   const storedReports = useMemo(() => (latestReport ? [latestReport] : []), [latestReport]);
   const [report] = useListedReports(storedReports, rink.id);
+  const pinCondition = useCachedCondition(rink);
   const title = SECTION_TITLES[rink.surface];
+
+  function getTitle({ observedAt }: Pick<Condition, 'observedAt'>): string {
+    return getReportFreshness(observedAt, now) === 'stale' ? 'Latest report' : title;
+  }
 
   function openReports(): void {
     navigation.navigate('Reports', { rinkId: rink.id });
@@ -36,7 +46,7 @@ export function IceNowSection({ rink }: IceNowSectionProps): ReactElement {
   if (report) {
     const today = getRatingHistory(dailyRatings, now, rink.timeZone).at(-1);
     return (
-      <Section title={title} action={{ label: 'All reports', onPress: openReports }}>
+      <Section title={getTitle(report)} action={{ label: 'All reports', onPress: openReports }}>
         <LatestReportCard
           report={report}
           todayReportCount={today?.reportCount ?? 0}
@@ -46,6 +56,18 @@ export function IceNowSection({ rink }: IceNowSectionProps): ReactElement {
     );
   }
 
+  if (summaryQuery.data === undefined && pinCondition) {
+    return (
+      <Section
+        title={getTitle(pinCondition)}
+        action={{ label: 'All reports', onPress: openReports }}
+      >
+        <Card onPress={openReports}>
+          <ConditionSummary condition={pinCondition} />
+        </Card>
+      </Section>
+    );
+  }
   if (latestReport) {
     return (
       <Section title={title}>
