@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { CONDITION_COLORS, CONDITION_TEXT_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import { playTapHaptic } from '@/lib/device/haptics';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
@@ -63,6 +64,8 @@ export function RatingInput({
   errorMessage,
   onChange,
 }: RatingInputProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
+
   function selectRating(rating: Rating): void {
     playTapHaptic();
     onChange(rating);
@@ -73,7 +76,11 @@ export function RatingInput({
       <AppText role="heading" variant="title">
         {question}
       </AppText>
-      <View role="radiogroup" aria-label="Rating" style={styles.tiles}>
+      <View
+        role="radiogroup"
+        aria-label="Rating"
+        style={[styles.tiles, isNarrow && styles.narrowTiles]}
+      >
         {RATINGS.map((rating) => (
           <RatingTile
             key={rating}
@@ -91,6 +98,7 @@ export function RatingInput({
 const styles = StyleSheet.create({
   field: { gap: SPACING.md },
   tiles: { flexDirection: 'row', gap: SPACING.sm },
+  narrowTiles: { gap: SPACING.xs },
   tile: {
     flex: 1,
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { getConditionLabel, getReportCondition } from '@fresh-sheet/domain/repor
 import type { ReactElement } from 'react';
 import { ContributionHeader } from '@/components/submissions/ContributionHeader';
 import { ContributionNotice } from '@/components/submissions/ContributionNotice';
+import { PostedTime } from '@/components/submissions/PostedTime';
 import { RinkLink } from '@/components/submissions/RinkLink';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -31,8 +32,7 @@ export function ReportCard({ report, hasRinkLink = false }: ReportCardProps): Re
       {hasRinkLink && <RinkLink rinkId={rinkId} rinkName={rinkName} />}
       <ContributionHeader
         leading={<ConditionMarker condition={condition} size="medium" />}
-        postedAt={report.observedAt}
-        submission={submission}
+        trailing={<PostedTime postedAt={report.observedAt} submission={submission} />}
         menuTitle={isOwnReport ? 'Your report' : `Report by ${getAuthorLabel(report)}`}
         menuActions={menuActions}
       >
@@ -49,11 +49,11 @@ export function ReportCard({ report, hasRinkLink = false }: ReportCardProps): Re
       </ContributionHeader>
       <ReportTags report={report} />
       {note ? <AppText>{note}</AppText> : null}
+      <ContributionNotice contribution={report} />
       {photoUrl && (
         <ReportPhoto photoUrl={photoUrl} rinkName={rinkName} menuActions={menuActions} />
       )}
       {submission?.hasPhoto && <QueuedReportPhoto submission={submission} />}
-      <ContributionNotice contribution={report} />
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
 import { useTheme } from '@/lib/providers/ThemeProvider';
+import { ReviewBody } from './ReviewBody';
 
 interface ManagerReplyProps {
   text: string;
@@ -29,7 +30,7 @@ export function ManagerReply({ text, replyAt }: ManagerReplyProps): ReactElement
           </AppText>
         )}
       </View>
-      <AppText>{text}</AppText>
+      <ReviewBody text={text} />
     </View>
   );
 }

@@ -2,17 +2,21 @@ import { getAuthorLabel } from '@fresh-sheet/domain/accounts/author';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { formatLocalDate } from '@fresh-sheet/domain/time/timeFormat';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ContributionHeader } from '@/components/submissions/ContributionHeader';
 import { ContributionNotice } from '@/components/submissions/ContributionNotice';
+import { PostedTime } from '@/components/submissions/PostedTime';
 import { RinkLink } from '@/components/submissions/RinkLink';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { SPACING } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useReviewMenuActions } from '@/hooks/reviews/useReviewMenuActions';
 import { useIsOwnContent } from '@/hooks/submissions/useIsOwnContent';
 import type { ListedReview } from '@/lib/offline/mergeSubmissions';
 import { ManagerReply } from './ManagerReply';
+import { ReviewBody } from './ReviewBody';
 import { StarRow } from './StarRow';
 
 function formatReviewDetails(review: ListedReview): string {
@@ -51,19 +55,24 @@ export function ReviewCard({
       {hasRinkLink && <RinkLink rinkId={review.rinkId} rinkName={review.rinkName} />}
       <ContributionHeader
         leading={
-          review.submission ? <CurrentUserAvatar /> : <Avatar name={authorLabel} size="small" />
+          review.submission ? (
+            <CurrentUserAvatar />
+          ) : (
+            <Avatar name={review.authorName} size="small" />
+          )
         }
-        postedAt={review.createdAt}
-        submission={review.submission}
         menuTitle={isOwnReview ? 'Your review' : `Review by ${authorLabel}`}
         menuActions={menuActions}
       >
         <AppText role="heading" variant="rowTitle" numberOfLines={1}>
           {isOwnReview ? 'You' : authorLabel}
         </AppText>
-        <StarRow rating={review.stars} />
+        <View style={styles.rating}>
+          <StarRow rating={review.stars} />
+          <PostedTime postedAt={review.createdAt} submission={review.submission} />
+        </View>
       </ContributionHeader>
-      <AppText selectable={isOwnReview}>{review.body}</AppText>
+      <ReviewBody text={review.body} isSelectable={isOwnReview} />
       {details ? (
         <AppText variant="secondary" color="foregroundMuted">
           {details}
@@ -77,3 +86,7 @@ export function ReviewCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  rating: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+});

@@ -31,9 +31,7 @@ export function ReviewsSection({ rink }: { rink: Pick<Rink, 'id' | 'name'> }): R
       action={hasReviews ? { label: 'All reviews', onPress: openReviews } : undefined}
     >
       {summary && <StarDistributionCard starCounts={summary.starCounts} />}
-      {reviews.map((review) => (
-        <ReviewCard key={review.id} review={review} />
-      ))}
+
       {summary === undefined && <SectionFallback subject="reviews" query={summaryQuery} />}
       {summary !== undefined && !hasReviews && (
         <Banner
@@ -43,9 +41,13 @@ export function ReviewsSection({ rink }: { rink: Pick<Rink, 'id' | 'name'> }): R
           message="Reviews tell the next skater what to expect."
         />
       )}
+      {/* Above the reviews, so that a review just posted appears in view. */}
       {formAction && (
         <Button {...formAction} icon="create-outline" variant="secondary" size="medium" />
       )}
+      {reviews.map((review) => (
+        <ReviewCard key={review.id} review={review} />
+      ))}
     </Section>
   );
 }

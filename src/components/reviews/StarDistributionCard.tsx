@@ -74,7 +74,7 @@ export function StarDistributionCard({
       </View>
       {averageRating === null && (
         <AppText variant="secondary" color="foregroundMuted">
-          The average shows once there are {AVERAGE_MIN_REVIEW_COUNT} reviews.
+          The average shows after {AVERAGE_MIN_REVIEW_COUNT} reviews.
         </AppText>
       )}
     </Card>

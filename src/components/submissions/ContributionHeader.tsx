@@ -2,10 +2,12 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type MenuAction, MenuButton } from '@/components/ui/MenuButton';
 import { SPACING } from '@/constants/spacing';
-import { PostedTime, type PostedTimeProps } from './PostedTime';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 
-interface ContributionHeaderProps extends PropsWithChildren<PostedTimeProps> {
+interface ContributionHeaderProps extends PropsWithChildren {
   leading: ReactNode;
+  /** Shown before the menu, or below `children` when the user has large text. */
+  trailing?: ReactNode;
   menuTitle: string;
   menuActions: MenuAction[];
 }
@@ -13,18 +15,20 @@ interface ContributionHeaderProps extends PropsWithChildren<PostedTimeProps> {
 /** The top row of a report or review card. `children` are its two lines of text. */
 export function ContributionHeader({
   leading,
+  trailing,
   menuTitle,
   menuActions,
   children,
-  ...timeProps
 }: ContributionHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
       {leading}
-      <View style={styles.details}>
-        <View style={styles.lines}>{children}</View>
-        <PostedTime {...timeProps} />
+      <View style={styles.lines}>
+        {children}
+        {isLargeText && <View style={styles.inlineTrailing}>{trailing}</View>}
       </View>
+      {!isLargeText && trailing}
       <MenuButton title={menuTitle} actions={menuActions} style={styles.menuButton} />
     </View>
   );
@@ -32,15 +36,7 @@ export function ContributionHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  details: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xxs,
-  },
-  // The time wraps below a name that it would otherwise truncate.
-  lines: { flexGrow: 1, maxWidth: '100%' },
+  lines: { flex: 1 },
+  inlineTrailing: { flexDirection: 'row' },
   menuButton: { marginHorizontal: -SPACING.md, marginVertical: -SPACING.xxs },
 });

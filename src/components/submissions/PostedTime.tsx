@@ -5,7 +5,7 @@ import { Tag } from '@/components/ui/Tag';
 import { useNow } from '@/hooks/core/useNow';
 import { isPending, type QueuedSubmission } from '@/lib/offline/queuedSubmission';
 
-export interface PostedTimeProps {
+interface PostedTimeProps {
   postedAt: number;
   submission: QueuedSubmission | undefined;
 }

@@ -29,7 +29,7 @@ export function useQueuedForm(hasUnsavedChanges: boolean): QueuedForm {
       setStorageErrorMessage(STORAGE_ERROR_MESSAGE);
       return;
     }
-    closeForm(isOffline ? "Saved. We'll post it when you're back online." : null);
+    closeForm(isOffline ? "Saved. It posts once you're online." : null);
   }
 
   return { saveAndClose, storageErrorMessage };
