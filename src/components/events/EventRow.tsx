@@ -36,6 +36,8 @@ export const EventRow = memo(function EventRow({
         rink.name,
         joinDetails(distanceText, formatAgeRange(session), session.priceNote),
         getRinkTimeLabel(rink.timeZone, startsAt),
+        // The marker alone would read as a cancellation of this session.
+        condition?.isClosed ? 'Reported closed in the last day' : null,
       ]}
       tag={getChangeTag(occurrence)}
       accessory={isCancelled ? null : conditionAccessory}

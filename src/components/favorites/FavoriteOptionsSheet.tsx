@@ -1,5 +1,6 @@
 import type { Favorite } from '@fresh-sheet/domain/favorites/favorite';
-import { SESSION_TYPE_LABELS, sessionTypeSchema } from '@fresh-sheet/domain/schedules/sessionType';
+import { FILTER_SESSION_TYPES } from '@fresh-sheet/domain/schedules/sessionFilters';
+import { SESSION_TYPE_LABELS } from '@fresh-sheet/domain/schedules/sessionType';
 import type { ReactElement } from 'react';
 import { MultiSelectChips } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
@@ -40,7 +41,7 @@ export function FavoriteOptionsSheet({
       {options.notify && (
         <Field label="Session types" hint={sessionTypesHint}>
           <MultiSelectChips
-            options={sessionTypeSchema.options}
+            options={FILTER_SESSION_TYPES}
             getLabel={(sessionType) => SESSION_TYPE_LABELS[sessionType]}
             values={options.sessionTypes}
             onChange={(sessionTypes) => changeOptions({ sessionTypes })}

@@ -12,7 +12,7 @@ import { useTheme } from '@/lib/providers/ThemeProvider';
 
 /** Half the gap between two tiles. It belongs to each tile's touch target. */
 const TILE_INSET = 3;
-const EDGE_PADDING = GUTTER - TILE_INSET;
+const MIN_WEEK_WIDTH = DAYS_PER_WEEK * SIZES.touchTarget;
 
 interface DayTileProps {
   date: LocalDate;
@@ -69,12 +69,10 @@ export function DayStrip({ dates, selectedDate, onSelect }: DayStripProps): Reac
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
 
-  const visibleWidth = windowWidth - 2 * EDGE_PADDING;
-  const tileWidth = Math.max(SIZES.touchTarget, visibleWidth / DAYS_PER_WEEK);
-  const selectedIndex = dates.indexOf(selectedDate);
-  const weekStartOffset = (selectedIndex - (selectedIndex % DAYS_PER_WEEK)) * tileWidth;
-  // A narrow phone shows less than a week, so the week's last day needs a further scroll.
-  const scrollOffset = Math.max(weekStartOffset, (selectedIndex + 1) * tileWidth - visibleWidth);
+  // On a narrow phone the week takes part of the gutter, so that no tile is cut off.
+  const weekWidth = Math.max(MIN_WEEK_WIDTH, windowWidth - 2 * (GUTTER - TILE_INSET));
+  const tileWidth = weekWidth / DAYS_PER_WEEK;
+  const scrollOffset = Math.floor(dates.indexOf(selectedDate) / DAYS_PER_WEEK) * weekWidth;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
@@ -89,7 +87,7 @@ export function DayStrip({ dates, selectedDate, onSelect }: DayStripProps): Reac
       snapToInterval={tileWidth}
       decelerationRate="fast"
       style={styles.scroller}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingHorizontal: (windowWidth - weekWidth) / 2 }}
     >
       {dates.map((date) => (
         <DayTile
@@ -106,7 +104,7 @@ export function DayStrip({ dates, selectedDate, onSelect }: DayStripProps): Reac
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: EDGE_PADDING },
+
   touchTarget: { paddingHorizontal: TILE_INSET },
   tile: {
     alignItems: 'center',

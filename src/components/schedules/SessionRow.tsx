@@ -1,4 +1,5 @@
 import type { Occurrence } from '@fresh-sheet/domain/schedules/expandSessions';
+import { formatTimeRange } from '@fresh-sheet/domain/schedules/sessionFormat';
 import { formatClockTime } from '@fresh-sheet/domain/time/timeFormat';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,11 +10,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SESSION_TYPE_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/core/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 
 /** Fits "10:00 AM" at the default font size. */
 export const TIME_COLUMN_WIDTH = 68;
-/** Below this window width, divided by the font scale, a tag at the end would crush the title. */
-const TRAILING_TAG_MIN_WIDTH = 360;
 
 interface SessionRowProps {
   occurrence: Occurrence;
@@ -35,13 +35,14 @@ export function SessionRow({
   accessory,
   onPress,
 }: SessionRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
+  const hasTimeColumn = !useIsNarrowScreen() && !isLargeText;
   const { session, startMinute, durationMinutes, isCancelled } = occurrence;
   const startTime = formatClockTime(startMinute);
   const endTime = formatClockTime(startMinute + durationMinutes);
   const detailText = details.filter(Boolean).join('\n');
-  const isTagTrailing = !accessory && width / fontScale >= TRAILING_TAG_MIN_WIDTH;
+  const isTagTrailing = !accessory && !isLargeText;
 
   const timeText = timeCaption ? `${timeCaption} ${startTime}` : `${startTime} to ${endTime}`;
   const spokenLabel = [session.title, tag?.label, timeText, ...details, accessory?.spokenLabel]
@@ -50,7 +51,7 @@ export function SessionRow({
 
   return (
     <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={styles.row}>
-      {!isLargeText && (
+      {hasTimeColumn && (
         <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
           <AppText variant="controlStrong" numberOfLines={1}>
             {startTime}
@@ -67,7 +68,11 @@ export function SessionRow({
       )}
       <View style={[styles.typeBar, { backgroundColor: SESSION_TYPE_COLORS[session.type] }]} />
       <View style={styles.text}>
-        {isLargeText && <AppText variant="secondary">{timeText}</AppText>}
+        {!hasTimeColumn && (
+          <AppText variant="secondaryStrong" color="link">
+            {timeCaption ? timeText : formatTimeRange(occurrence)}
+          </AppText>
+        )}
         <AppText variant="bodyStrong" style={isCancelled && styles.cancelled}>
           {session.title}
         </AppText>
