@@ -25,6 +25,7 @@ export function getDistanceKm(origin: Coordinates, destination: Coordinates): nu
 export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
   const distance = unit === 'km' ? distanceKm : distanceKm / KM_PER_MILE;
   const roundedDistance = Math.round(distance * 10) / 10;
+  if (roundedDistance === 0) return `<0.1 ${unit}`;
   if (roundedDistance < 10) return `${roundedDistance.toFixed(1)} ${unit}`;
   return `${formatNumber(Math.round(distance))} ${unit}`;
 }

@@ -40,6 +40,7 @@ export const RinkCard = memo(function RinkCard({
   const { colors } = useTheme();
   const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
+  const hasThumbnail = !isLargeText && !(isNarrow && accessory);
   const isConditionKnown = condition !== undefined;
   const details = joinDetails(
     formatRinkType(rink),
@@ -56,8 +57,11 @@ export const RinkCard = memo(function RinkCard({
         isFloating && styles.floating,
       ]}
     >
-      <Touchable onPress={() => onPress(rink.id)} style={styles.content}>
-        {!isLargeText && (
+      <Touchable
+        onPress={() => onPress(rink.id)}
+        style={[styles.content, !hasThumbnail && styles.textOnlyContent]}
+      >
+        {hasThumbnail && (
           <RinkThumbnail
             rink={rink}
             photoUrl={rink.photoUrl}
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.md,
   },
+  textOnlyContent: { paddingLeft: SPACING.lg },
   lines: { flex: 1, gap: SPACING.xxs },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   rating: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },

@@ -50,8 +50,8 @@ export function ConditionLine({ condition }: { condition: Condition | null }): R
   );
 }
 
-function formatOpenStatus({ hours, timeZone }: DirectoryRink, now: number): string {
-  if (!hours) return 'Hours not listed';
+function formatOpenStatus({ hours, timeZone, hasSchedule }: DirectoryRink, now: number): string {
+  if (!hours) return hasSchedule ? 'See schedule for times' : 'Hours not listed';
   const { isOpen, detail } = getOpenStatus(hours, getZonedTime(now, timeZone));
   return `${isOpen ? 'Open' : 'Closed'} ${detail}`.trim();
 }

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+
 import { ResultIcon } from '@/components/search/SearchResultRows';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
+import { useOpenAddRink } from '@/hooks/rinks/useOpenAddRink';
 
 interface AddRinkRowProps {
   /** Fills in the form's name field. */
@@ -11,23 +10,14 @@ interface AddRinkRowProps {
 }
 
 export function AddRinkRow({ name }: AddRinkRowProps): ReactElement {
-  const navigation = useNavigation();
-  const requireSignIn = useRequireSignIn();
-
-  function openForm(): void {
-    Keyboard.dismiss();
-    requireSignIn({
-      description: 'help you add the rink',
-      run: () => navigation.navigate('AddRink', { name }),
-    });
-  }
+  const openAddRink = useOpenAddRink(name);
 
   return (
     <ListRow
       leading={<ResultIcon name="add" />}
       label="Add a rink"
       description="Know one we missed?"
-      onPress={openForm}
+      onPress={openAddRink}
     />
   );
 }

@@ -13,12 +13,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SIZES, SPACING } from '@/constants/spacing';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useDistanceText } from '@/hooks/location/useDistanceText';
 import { useUserLocation } from '@/hooks/location/useUserLocation';
 import type { MapRinks } from '@/hooks/map/useMapRinks';
 import { useNoRinksNotice } from '@/hooks/map/useNoRinksNotice';
+import { useOpenAddRink } from '@/hooks/rinks/useOpenAddRink';
 import { useOpenRink } from '@/hooks/rinks/useOpenRink';
 import { rinkFiltersAtom } from '@/lib/stores/map';
 import { AddRinkRow } from './AddRinkRow';
@@ -35,6 +37,7 @@ export function RinkList({ mapRinks }: RinkListProps): ReactElement {
   const getDistanceText = useDistanceText();
   const openRink = useOpenRink();
   const noRinksNotice = useNoRinksNotice(mapRinks);
+  const openAddRink = useOpenAddRink();
   const store = useStore();
   const listRef = useRef<FlashListRef<DirectoryRink>>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -51,6 +54,16 @@ export function RinkList({ mapRinks }: RinkListProps): ReactElement {
   );
 
   if (!directoryQuery.data) return <DirectoryFallback />;
+  if (rinks.length === 0) {
+    return (
+      <ScrollScreen onRefresh={directoryQuery.refetch}>
+        <EmptyState
+          {...noRinksNotice}
+          secondaryAction={{ label: 'Add a rink', onPress: openAddRink }}
+        />
+      </ScrollScreen>
+    );
+  }
 
   return (
     <CardList
@@ -67,16 +80,13 @@ export function RinkList({ mapRinks }: RinkListProps): ReactElement {
         />
       )}
       ListHeaderComponent={
-        rinks.length > 0 ? (
-          <AppText role="heading" variant="label" color="foregroundMuted" style={styles.header}>
-            {joinDetails(
-              formatCount(sortedRinks.length, 'rink'),
-              position ? 'Nearest first' : 'A to Z',
-            )}
-          </AppText>
-        ) : null
+        <AppText role="heading" variant="label" color="foregroundMuted" style={styles.header}>
+          {joinDetails(
+            formatCount(sortedRinks.length, 'rink'),
+            position ? 'Nearest first' : 'A to Z',
+          )}
+        </AppText>
       }
-      ListEmptyComponent={<EmptyState {...noRinksNotice} />}
       ListFooterComponent={
         <View style={styles.footer}>
           {position && listedRinks.length < rinks.length && (

@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapSearch } from '@/components/map/MapSearch';
+import { OpenNowNotice } from '@/components/map/OpenNowNotice';
 import { RinkFilterChips } from '@/components/map/RinkFilterChips';
 import { RinkFilterSheet } from '@/components/map/RinkFilterSheet';
 import { RinkList } from '@/components/map/RinkList';
@@ -56,10 +57,13 @@ export function MapScreen(): ReactElement {
           onCameraChange={mapCamera.moveCamera}
         />
         {!isSearching && (
-          <RinkFilterChips
-            isFloating={!isMapCovered}
-            onOpenSheet={() => setIsFilterSheetOpen(true)}
-          />
+          <>
+            <RinkFilterChips
+              isFloating={!isMapCovered}
+              onOpenSheet={() => setIsFilterSheetOpen(true)}
+            />
+            <OpenNowNotice isFloating={!isMapCovered} />
+          </>
         )}
         <OfflineBanner subject="rinks" query={{ error, dataUpdatedAt }} style={styles.banner} />
         {isListShown && !isSearching && (

@@ -10,6 +10,7 @@ it('measures Toronto to Montreal as 504 km', () => {
 it.each([
   [1.23, 'km', '1.2 km'],
   [9.97, 'km', '10 km'],
+  [0.04, 'km', '<0.1 km'],
   [40.2, 'mi', '25 mi'],
   [3400, 'km', '3,400 km'],
 ])('formats %d km in %s as %s', (distanceKm, unit, expected) => {
