@@ -47,7 +47,7 @@ export function AddressStep({ form, onContinue }: AddressStepProps): ReactElemen
         {...fieldProps}
         name="name"
         label="Rink name"
-        placeholder="Memorial Arena"
+        placeholder="e.g. Memorial Arena"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('address')}
@@ -56,7 +56,7 @@ export function AddressStep({ form, onContinue }: AddressStepProps): ReactElemen
         {...fieldProps}
         name="address"
         label="Street address"
-        placeholder="120 Lakeshore Road"
+        placeholder="e.g. 120 Lakeshore Road"
         hint="A park's name works too."
         returnKeyType="next"
         submitBehavior="submit"
@@ -66,7 +66,7 @@ export function AddressStep({ form, onContinue }: AddressStepProps): ReactElemen
         {...fieldProps}
         name="town"
         label="City and state or province"
-        placeholder="Duluth, MN"
+        placeholder="e.g. Duluth, MN"
         returnKeyType="search"
         onSubmitEditing={findAddress}
       />

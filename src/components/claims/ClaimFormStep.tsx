@@ -57,7 +57,7 @@ export function ClaimFormStep({
         control={control}
         name="roleStatement"
         label="Your role"
-        placeholder="I'm the facility manager and I look after ice bookings."
+        placeholder="e.g. I'm the facility manager and I look after ice bookings."
         multiline
         characterLimit={ROLE_STATEMENT_MAX_LENGTH}
       />
@@ -65,6 +65,7 @@ export function ClaimFormStep({
         control={control}
         name="businessEmail"
         label="Business e-mail"
+        placeholder="name@example.com"
         hint={`An address at ${domainName} is easiest to approve. Only moderators see it.`}
         keyboardType="email-address"
         autoComplete="email"

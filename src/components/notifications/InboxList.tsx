@@ -37,7 +37,7 @@ export function InboxList({ entries, header, ...listProps }: InboxListProps): Re
     if (previousEntry && getSectionTitle(previousEntry, now) === title) return card;
 
     return (
-      <View style={styles.section}>
+      <View style={previousEntry ? styles.section : styles.firstSection}>
         <Section
           title={title}
           action={hasUnreadEntries && !previousEntry ? markAllAction : undefined}
@@ -60,5 +60,6 @@ export function InboxList({ entries, header, ...listProps }: InboxListProps): Re
 }
 
 const styles = StyleSheet.create({
+  firstSection: { paddingTop: SPACING.xs },
   section: { paddingTop: SPACING.md },
 });

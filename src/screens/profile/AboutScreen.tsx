@@ -8,8 +8,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
-import { RADII, SPACING } from '@/constants/spacing';
+import { RADII, SIZES, SPACING } from '@/constants/spacing';
 import { useOpenUrl } from '@/hooks/core/useOpenUrl';
+import { useTheme } from '@/lib/providers/ThemeProvider';
 
 const APP_ICON = require('../../../assets/icon.png');
 const APP_ICON_SIZE = 88;
@@ -29,12 +30,17 @@ const DATA_CREDITS = [
 ];
 
 export function AboutScreen(): ReactElement {
+  const { colors } = useTheme();
   const openUrl = useOpenUrl();
 
   return (
     <ScrollScreen>
       <View style={styles.identity}>
-        <Image source={APP_ICON} aria-hidden style={styles.icon} />
+        <Image
+          source={APP_ICON}
+          aria-hidden
+          style={[styles.icon, { borderColor: colors.divider }]}
+        />
         <AppText role="heading" variant="heading">
           Fresh Sheet
         </AppText>
@@ -73,5 +79,6 @@ const styles = StyleSheet.create({
     height: APP_ICON_SIZE,
     marginBottom: SPACING.sm,
     borderRadius: RADII.sheet,
+    borderWidth: SIZES.border,
   },
 });
