@@ -10,9 +10,13 @@ interface DevServerOptions extends BackendOptions {
   appUrl: string;
 }
 
+/** Offline, Expo cannot resolve the manifest's icon. Metro still serves the app's icons and fonts. */
+const METRO_NOISE_PATTERN =
+  /^$|^Skipping web setup|^Waiting on|^Logs for|Unable to resolve manifest assets/;
+
 /** Prints bundling results and errors, and what the app logs. */
 function printMetroLog(line: string): void {
-  if (!/^$|^Skipping web setup|^Waiting on|^Logs for/.test(line)) printLine(line);
+  if (!METRO_NOISE_PATTERN.test(line)) printLine(line);
 }
 
 /** Runs the emulators, the mail inbox, the jobs, the admin view and Metro until `signal` aborts. */

@@ -3,7 +3,8 @@ const { createMetroConfig } = require('../createMetroConfig');
 
 const config = createMetroConfig(__dirname);
 
-// Inline requires change the order in which modules are evaluated, so this matches the release.
+// These decide which build of a package loads and when it is evaluated, so they match the release.
+config.resolver.resolverMainFields = productionConfig.resolver.resolverMainFields;
 config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
 
 module.exports = config;
