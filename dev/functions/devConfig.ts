@@ -6,6 +6,8 @@ export function buildDevConfig({ functionsBaseUrl }: StackAddress): ServerConfig
     hashSecret: 'dev-hash-secret',
     functionsBaseUrl,
     supportEmail: 'support@freshsheet.example',
+    appStoreUrl: 'https://app-store.example/fresh-sheet',
+    googlePlayUrl: 'https://google-play.example/fresh-sheet',
     webApiKey: FIREBASE_OPTIONS.apiKey,
     projectId: FIREBASE_OPTIONS.projectId,
   };

@@ -56,6 +56,8 @@ module.exports = createFunctions({
     hashSecret: readParameter(SECRETS.hashSecret),
     functionsBaseUrl: readParameter(REQUIRED_PARAMETERS.functionsBaseUrl).replace(/\/$/, ''),
     supportEmail: readParameter(REQUIRED_PARAMETERS.supportEmail),
+    appStoreUrl: OPTIONAL_PARAMETERS.appStoreUrl.value(),
+    googlePlayUrl: OPTIONAL_PARAMETERS.googlePlayUrl.value(),
     webApiKey: readParameter(REQUIRED_PARAMETERS.webApiKey),
     projectId: projectID.value(),
   }),

@@ -15,6 +15,8 @@ export const REQUIRED_PARAMETERS = {
 export const OPTIONAL_PARAMETERS = {
   smtpPort: defineInt('SMTP_PORT', { default: 587 }),
   geocoderUrl: defineString('GEOCODER_URL', { default: '' }),
+  appStoreUrl: defineString('APP_STORE_URL', { default: '' }),
+  googlePlayUrl: defineString('GOOGLE_PLAY_URL', { default: '' }),
   apnsBundleId: defineString('APNS_BUNDLE_ID', { default: 'app.freshsheet.mobile' }),
 };
 

@@ -44,6 +44,20 @@ describe('public pages', () => {
     },
   );
 
+  it('links to the app in both stores', async () => {
+    const { html } = await requestPage('/');
+
+    expect(html).toContain('href="https://app-store.example/fresh-sheet">App Store');
+    expect(html).toContain('href="https://google-play.example/fresh-sheet">Google Play');
+  });
+
+  it('does not name a store whose address is not set', async () => {
+    const config = { ...context.getConfig(), googlePlayUrl: '' };
+    context = createTestContext({ getConfig: () => config });
+
+    expect((await requestPage('/')).html).not.toContain('Google Play');
+  });
+
   it('links to other pages through functionsBaseUrl', async () => {
     expect((await requestPage('/terms')).html).toContain(
       `href="${FUNCTIONS_BASE_URL}/web/privacy"`,

@@ -10,6 +10,9 @@ export interface ServerConfig {
   /** The address under which the HTTP functions are served, without a trailing slash. */
   functionsBaseUrl: string;
   supportEmail: string;
+  /** The app's page in each store, or an empty string while it is not listed there. */
+  appStoreUrl: string;
+  googlePlayUrl: string;
   /** What the admin view needs to reach Firebase from a browser. */
   webApiKey: string;
   projectId: string;

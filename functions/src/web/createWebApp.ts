@@ -8,7 +8,7 @@ import { createDeletionRoutes, type WebEnvironment } from './deletionRoutes';
 import { renderPage } from './layout';
 import { createPageHeaders } from './pageHeaders';
 import { loadInvitationPage } from './pages/invitationPage';
-import { ERROR_PAGE, HOME_PAGE, NOT_FOUND_PAGE } from './pages/messagePages';
+import { buildMessagePage } from './pages/messagePages';
 import { loadOpeningPage } from './pages/openingPage';
 import { buildPrivacyPage } from './pages/privacyPage';
 import { loadRinkPage } from './pages/rinkPage';
@@ -29,7 +29,7 @@ export function createWebApp(context: ServerContext): Hono<WebEnvironment> {
   app.route('/admin', createAdminRoutes(context, path.join(__dirname, 'admin')));
 
   app.use(createPageHeaders(context));
-  app.get('/', ({ html }) => html(renderPage(getConfig(), HOME_PAGE)));
+  app.get('/', ({ html }) => html(renderPage(getConfig(), buildMessagePage(getConfig(), 'home'))));
   app.get('/terms', ({ html }) => html(renderPage(getConfig(), buildTermsPage(getConfig()))));
   app.get('/privacy', ({ html }) => html(renderPage(getConfig(), buildPrivacyPage(getConfig()))));
   app.get('/support', ({ html }) => html(renderPage(getConfig(), buildSupportPage(getConfig()))));
@@ -48,10 +48,12 @@ export function createWebApp(context: ServerContext): Hono<WebEnvironment> {
     return page ? html(renderPage(getConfig(), page)) : notFound();
   });
 
-  app.notFound(({ html }) => html(renderPage(getConfig(), NOT_FOUND_PAGE), 404));
+  app.notFound(({ html }) =>
+    html(renderPage(getConfig(), buildMessagePage(getConfig(), 'notFound')), 404),
+  );
   app.onError((error, { req, html }) => {
     logger.error(`${req.method} ${req.path} failed`, error);
-    return html(renderPage(getConfig(), ERROR_PAGE), 500);
+    return html(renderPage(getConfig(), buildMessagePage(getConfig(), 'error')), 500);
   });
   return app;
 }

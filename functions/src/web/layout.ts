@@ -22,10 +22,21 @@ const FOOTER_LINKS = [
   { path: 'delete-account', label: 'Delete account' },
 ];
 
-export const INSTALL_HINT = html`
-  <p class="secondary centered">
-    No app yet? Fresh Sheet is free in the App Store and on Google Play.
-  </p>`;
+/** Links each store whose address is configured. */
+export function renderStoreLinks({ appStoreUrl, googlePlayUrl }: ServerConfig): Markup | null {
+  if (!appStoreUrl && !googlePlayUrl) return null;
+  return html`
+    <section class="card">
+      <hgroup>
+        <h2>No app yet?</h2>
+        <p class="secondary">Fresh Sheet is free, and you can look around without an account.</p>
+      </hgroup>
+      <div class="buttons">
+        ${appStoreUrl && html`<a class="button store" href="${appStoreUrl}">App Store</a>`}
+        ${googlePlayUrl && html`<a class="button store" href="${googlePlayUrl}">Google Play</a>`}
+      </div>
+    </section>`;
+}
 
 export function renderOpenAppButton(appPath: string): Markup {
   return html`<a class="button primary" href="${APP_SCHEME}://${appPath}">Open in app</a>`;

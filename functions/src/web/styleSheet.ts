@@ -49,7 +49,9 @@ svg.hero { background: linear-gradient(#17466B, #0C2135); }
 .highlight { --foreground-muted: #C5D6E3; gap: 2px; background: linear-gradient(135deg, #17466B, #0E2438); color: #F3F8FB; }
 .code { font-size: 2rem; font-weight: 700; letter-spacing: 0.15em; text-align: center; }
 p.code { -webkit-user-select: all; user-select: all; }
-.alert { padding: 12px 16px; border-radius: 12px; background: var(--danger-background); color: var(--danger); }
+.alert, .notice { padding: 12px 16px; border-radius: 12px; }
+.notice { background: var(--notice-background); }
+.alert { background: var(--danger-background); color: var(--danger); }
 .tags { display: flex; flex-wrap: wrap; gap: 8px; }
 .tags > * { padding: 3px 8px; border-radius: 8px; background: var(--control); font-size: 0.75rem; }
 .marker { display: grid; place-items: center; width: 52px; height: 52px; border-radius: 50%; color: var(--on-accent); font-size: 1.375rem; }
@@ -65,6 +67,7 @@ p.code { -webkit-user-select: all; user-select: all; }
 }
 .button:active { opacity: 0.65; }
 .button.primary { background: var(--accent); color: var(--on-accent); }
+.button.store { flex-basis: 6rem; background: var(--foreground); color: var(--background); }
 .button.danger { background: var(--danger-background); color: var(--danger); }
 input { font: inherit; accent-color: var(--link); }
 .field { outline-offset: -1px; width: 100%; padding: 13px 16px; border: 1px solid var(--divider); border-radius: 12px; background: var(--card); color: inherit; }

@@ -4,14 +4,14 @@ import { html } from 'hono/html';
 import type { ServerContext } from '../../core/serverContext';
 import { findReferralCodeOwner } from '../../rewards/referralCodes';
 import { RINK_ART } from '../artwork';
-import { INSTALL_HINT, type Page, renderOpenAppButton } from '../layout';
+import { type Page, renderOpenAppButton, renderStoreLinks } from '../layout';
 
 const DESCRIPTION =
   'Find rinks near you, check the ice before you go, and get into more games with Fresh Sheet.';
 
 /** Returns null unless `pathParameter` is the referral code of an active user. */
 export async function loadInvitationPage(
-  { db }: ServerContext,
+  { db, getConfig }: ServerContext,
   pathParameter: string,
 ): Promise<Page | null> {
   const referralCode = parseReferralCode(pathParameter);
@@ -31,6 +31,7 @@ export async function loadInvitationPage(
       <p class="code">${referralCode}</p>
       <p class="secondary">Enter it when you create your account.</p>
     </section>
-    <section>${renderOpenAppButton(buildAppPath('invitation', referralCode))} ${INSTALL_HINT}</section>`;
+    <section>${renderOpenAppButton(buildAppPath('invitation', referralCode))}</section>
+    ${renderStoreLinks(getConfig())}`;
   return { title, description: DESCRIPTION, content };
 }

@@ -23,11 +23,11 @@ import type { ServerContext } from '../../core/serverContext';
 import { getOpeningReference } from '../../openings/openingStore';
 import { RINK_ART } from '../artwork';
 import {
-  INSTALL_HINT,
   type Markup,
   type Page,
   renderOpenAppButton,
   renderPageLink,
+  renderStoreLinks,
 } from '../layout';
 
 function renderDetail(title: Markup | string, description: string): Markup {
@@ -49,7 +49,7 @@ function buildOpeningPage({ clock, getConfig }: ServerContext, opening: Opening)
       <h1>${title}</h1>
       <p class="muted">${joinDetails(availability, formatTownName(opening))}</p>
     </hgroup>
-    ${!isOpen && html`<p class="alert">${getRefusalMessage({ errorCode: `opening_${status}` })}</p>`}
+    ${!isOpen && html`<p class="notice">${getRefusalMessage({ errorCode: `opening_${status}` })}</p>`}
     <div class="card rows">
       ${renderDetail(formatGameStart(opening), 'Local time at the rink')}
       ${renderDetail(rinkLink, opening.address ?? formatTownName(opening))}
@@ -61,8 +61,8 @@ function buildOpeningPage({ clock, getConfig }: ServerContext, opening: Opening)
         ${renderOpenAppButton(buildAppPath('opening', opening.id))}
         <a class="button" href="${buildGoogleDirectionsUrl(opening)}">Directions</a>
       </div>
-      ${INSTALL_HINT}
-    </section>`;
+    </section>
+    ${renderStoreLinks(getConfig())}`;
   const description = joinDetails(formatGameStart(opening), opening.rinkName, availability);
   return { title, description, content };
 }

@@ -18,7 +18,7 @@ import type { ServerContext } from '../../core/serverContext';
 import { readActiveRink } from '../../rinks/activeRinks';
 import { readSchedule } from '../../schedules/scheduleStore';
 import { RINK_ART } from '../artwork';
-import { INSTALL_HINT, type Page, renderOpenAppButton } from '../layout';
+import { type Page, renderOpenAppButton, renderStoreLinks } from '../layout';
 import {
   renderContactDetails,
   renderDataCredits,
@@ -60,7 +60,7 @@ function buildRinkPage(
       <a class="button" href="${buildGoogleDirectionsUrl(rink)}">Directions</a>
     </div>
     <section>
-      <h2 class="label">${SURFACE_NOUNS[rink.surface]} now</h2>
+      <h2 class="label">${SURFACE_NOUNS[rink.surface]} right now</h2>
       ${renderLatestReport(summary?.latestReport ?? null, now)}
     </section>
     <section>
@@ -71,7 +71,7 @@ function buildRinkPage(
       <h2 class="label">Getting there</h2>
       ${renderContactDetails(rink)} ${renderDataCredits(rink)}
     </section>
-    ${INSTALL_HINT}`;
+    ${renderStoreLinks(getConfig())}`;
   return { title: rink.name, description, imageUrl, content };
 }
 
