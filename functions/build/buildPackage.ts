@@ -52,12 +52,16 @@ async function writeManifests(outputDirectory: string): Promise<void> {
   );
 }
 
+export function buildAdminBundle(outputDirectory: string): void {
+  execFileSync('npx', ['vite', 'build', `--outDir=${outputDirectory}`, '--logLevel=error'], {
+    cwd: ADMIN_DIRECTORY,
+  });
+}
+
 /** Replaces `outputDirectory` with a package that installs and loads outside the checkout. */
 export async function buildPackage(outputDirectory: string): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   await build(getBundleOptions(ENTRY_PATH, path.join(outputDirectory, 'index.js')));
   await writeManifests(outputDirectory);
-  execFileSync('npx', ['vite', 'build', `--outDir=${path.join(outputDirectory, 'admin')}`], {
-    cwd: ADMIN_DIRECTORY,
-  });
+  buildAdminBundle(path.join(outputDirectory, 'admin'));
 }

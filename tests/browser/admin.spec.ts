@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { SAMPLE_RINK_IDS } from '../../dev/sample-data/sample';
 import { OFFENDER_IDS } from '../../dev/sample-data/sampleAbuse';
 import { db, readData, writeData } from '../support/adminClient';
@@ -10,12 +9,7 @@ import { createPendingRink, createVerifiedClaim } from '../support/testModeratio
 import { createTestRink } from '../support/testRinks';
 import { createTestManager, createTestUser } from '../support/testUsers';
 import { test } from './adminTest';
-
-async function listViolations(page: Page) {
-  // The default mode opens a second page for each analysis, which only cross-origin frames need.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
+import { listViolations } from './axeViolations';
 
 test('refuses a skater who enters the right code', async ({ admin, page }) => {
   const skater = await createTestUser();
@@ -165,6 +159,8 @@ const LOADED_TEXTS = {
   claims: 'Contested',
   'new-rinks': 'Possible duplicate',
   'rinks?q=harbourview': 'Harbourview Arena',
+  'rinks/unknown': 'No such rink',
+  content: 'Hide report',
   'content?feed=hidden': 'PRO SKATES',
   users: 'Discount Skates',
   [`users/${OFFENDER_IDS.spammer}`]: 'only to post ads',

@@ -14,17 +14,17 @@ import { createTestModerator, type TestUser } from '../support/testUsers';
 export const DESKTOP_VIEWPORT = { width: 1180, height: 860 };
 
 /** Drives the admin view on the test stack. */
-class AdminView {
+export class AdminView {
   private readonly page: Page;
-  private readonly origin: string;
+  private readonly url: string;
 
-  constructor(page: Page, origin: string) {
+  constructor(page: Page, url: string) {
     this.page = page;
-    this.origin = origin;
+    this.url = url;
   }
 
   async open(path = ''): Promise<void> {
-    await this.page.goto(`${this.origin}/#/${path}`);
+    await this.page.goto(`${this.url}#/${path}`);
   }
 
   async requestCode(email: string): Promise<void> {
@@ -62,6 +62,14 @@ class AdminView {
   }
 }
 
+/** Serves `app` on a free loopback port while `use` runs with its origin. */
+export async function serveApp(app: Hono, use: (origin: string) => Promise<void>): Promise<void> {
+  const server = serve({ fetch: app.fetch, hostname: LOOPBACK_HOST, port: 0 });
+  await once(server, 'listening');
+  await use(`http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`);
+  server.close();
+}
+
 export const test = baseTest.extend<{ admin: AdminView }, { adminOrigin: string }>({
   viewport: DESKTOP_VIEWPORT,
   // Tests use a build, because Vite allows one dev server and `npm run dev` may be running it.
@@ -69,10 +77,7 @@ export const test = baseTest.extend<{ admin: AdminView }, { adminOrigin: string 
     // biome-ignore lint/correctness/noEmptyPattern: Playwright requires a destructured parameter.
     async ({}, use) => {
       const app = new Hono().use(serveStatic({ root: getAdminBuildDirectory(TEST_STACK_ADDRESS) }));
-      const server = serve({ fetch: app.fetch, hostname: LOOPBACK_HOST, port: 0 });
-      await once(server, 'listening');
-      await use(`http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`);
-      server.close();
+      await serveApp(app, use);
     },
     { scope: 'worker', auto: true },
   ],

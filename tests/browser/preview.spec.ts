@@ -40,6 +40,20 @@ test.describe('a narrow window', () => {
       .toEqual([expect.stringContaining('destination=43.6449,-79.3921')]);
   });
 
+  test('moves an open sheet to the top when the window gets too short for it', async ({
+    app,
+    page,
+  }) => {
+    await app.open('free-agency', { login: 'captain' });
+    await page.getByRole('button', { name: 'Day: Any day' }).click();
+    const firstOption = page.getByRole('radio', { name: 'Any day' });
+    await expect(page.getByRole('radio', { name: 'Sunday' })).toBeInViewport({ ratio: 1 });
+
+    await page.setViewportSize({ width: 390, height: 300 });
+
+    await expect(firstOption).toBeInViewport({ ratio: 1 });
+  });
+
   test('loads no photo while offline', async ({ app, page }) => {
     const photoResponse = page.waitForResponse(/\/photo\//);
     await app.open(RINK_PATH);
