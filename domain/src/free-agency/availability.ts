@@ -49,16 +49,31 @@ export function getDayPart(minuteOfDay: number): DayPart {
   return minuteOfDay < EVENING_START_MINUTE ? 'afternoon' : 'evening';
 }
 
-export function toggleAvailability(
+/** Each of `dayParts` on each of `weekdays`. */
+export interface SlotRange {
+  weekdays: readonly Weekday[];
+  dayParts: readonly DayPart[];
+}
+
+export function includesSlotRange(
   availability: Availability,
-  weekday: Weekday,
-  dayPart: DayPart,
-): Availability {
-  const dayParts = availability[weekday];
-  const toggledDayParts = dayParts.includes(dayPart)
-    ? dayParts.filter((otherDayPart) => otherDayPart !== dayPart)
-    : [...dayParts, dayPart];
-  return { ...availability, [weekday]: toggledDayParts };
+  { weekdays, dayParts }: SlotRange,
+): boolean {
+  return weekdays.every((weekday) =>
+    dayParts.every((dayPart) => availability[weekday].includes(dayPart)),
+  );
+}
+
+/** Removes `range` when `availability` includes all of it, and adds it otherwise. */
+export function toggleSlotRange(availability: Availability, range: SlotRange): Availability {
+  const isAdding = !includesSlotRange(availability, range);
+  const toggledAvailability = { ...availability };
+  for (const weekday of range.weekdays) {
+    toggledAvailability[weekday] = DAY_PARTS.filter((dayPart) =>
+      range.dayParts.includes(dayPart) ? isAdding : availability[weekday].includes(dayPart),
+    );
+  }
+  return toggledAvailability;
 }
 
 /** Names the days, and the time of day when there is only one: "Tue, Thu · evenings". */

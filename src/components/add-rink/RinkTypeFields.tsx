@@ -7,10 +7,20 @@ import {
 } from '@fresh-sheet/domain/rinks/rinkLabels';
 import type { ReactElement } from 'react';
 import { type Control, Controller } from 'react-hook-form';
-import { SingleSelectChips } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
+import type { IconName } from '@/components/ui/Icon';
+import { OptionTiles } from '@/components/ui/OptionTiles';
 
 const OPTION_LABELS = { ...SURFACE_LABELS, ...SETTING_LABELS, ...ACCESS_LABELS };
+
+const OPTION_ICONS: Record<keyof typeof OPTION_LABELS, IconName> = {
+  ice: 'snow-outline',
+  roller: 'disc-outline',
+  indoor: 'home-outline',
+  outdoor: 'partly-sunny-outline',
+  public: 'people-outline',
+  private: 'lock-closed-outline',
+};
 
 const FIELDS = [
   { name: 'surface', label: 'Surface', options: surfaceSchema.options },
@@ -26,11 +36,13 @@ export function RinkTypeFields({ control }: { control: Control<RinkTypeForm> }):
       name={name}
       render={({ field, fieldState }) => (
         <Field label={label} errorMessage={fieldState.error?.message}>
-          <SingleSelectChips
+          <OptionTiles
+            role="radio"
             options={options}
+            icons={OPTION_ICONS}
             getLabel={(option) => OPTION_LABELS[option]}
-            value={field.value}
-            onChange={(option) => field.onChange(option)}
+            isSelected={(option) => option === field.value}
+            onPress={(option) => field.onChange(option)}
           />
         </Field>
       )}

@@ -2,7 +2,9 @@ import {
   type Availability,
   DAY_PART_LABELS,
   DAY_PARTS,
-  toggleAvailability,
+  includesSlotRange,
+  type SlotRange,
+  toggleSlotRange,
 } from '@fresh-sheet/domain/free-agency/availability';
 import { WEEKDAYS } from '@fresh-sheet/domain/time/localDate';
 import { WEEKDAY_LABELS } from '@fresh-sheet/domain/time/timeFormat';
@@ -11,10 +13,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
+import { OptionTiles } from '@/components/ui/OptionTiles';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/spacing';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { AvailabilitySlot } from './AvailabilitySlot';
+
+const PRESET_NAMES = ['Weeknights', 'Weekends', 'Any time'] as const;
+
+const PRESETS: Record<(typeof PRESET_NAMES)[number], SlotRange> = {
+  Weeknights: { weekdays: ['mon', 'tue', 'wed', 'thu', 'fri'], dayParts: ['evening'] },
+  Weekends: { weekdays: ['sat', 'sun'], dayParts: DAY_PARTS },
+  'Any time': { weekdays: WEEKDAYS, dayParts: DAY_PARTS },
+};
 
 const LABEL_PROPS = {
   variant: 'secondaryStrong',
@@ -39,6 +50,13 @@ export function AvailabilityField({
 }: AvailabilityFieldProps): ReactElement {
   return (
     <Field label="When you can play" hint="Evening starts at 5 PM." errorMessage={errorMessage}>
+      <OptionTiles
+        role="checkbox"
+        options={PRESET_NAMES}
+        getLabel={String}
+        isSelected={(name) => includesSlotRange(value, PRESETS[name])}
+        onPress={(name) => onChange(toggleSlotRange(value, PRESETS[name]))}
+      />
       <Card style={styles.grid}>
         <View style={[styles.row, styles.headings]}>
           {DAY_PARTS.map((dayPart) => (
@@ -58,7 +76,9 @@ export function AvailabilityField({
                 role="checkbox"
                 aria-label={`${WEEKDAY_LABELS[weekday].long} ${dayPart}`}
                 aria-checked={value[weekday].includes(dayPart)}
-                onPress={() => onChange(toggleAvailability(value, weekday, dayPart))}
+                onPress={() =>
+                  onChange(toggleSlotRange(value, { weekdays: [weekday], dayParts: [dayPart] }))
+                }
                 style={styles.cell}
               >
                 <AvailabilitySlot isAvailable={value[weekday].includes(dayPart)} />

@@ -1,10 +1,11 @@
 import type { ListingFormValues } from '@fresh-sheet/domain/free-agency/listing';
 import { POSITION_LABELS, POSITIONS } from '@fresh-sheet/domain/free-agency/position';
 import { formatRadius, RADIUS_OPTIONS_KM } from '@fresh-sheet/domain/free-agency/radius';
+import { toggleItem } from '@fresh-sheet/domain/lists/toggleItem';
 import type { ReactElement } from 'react';
 import { type Control, useController, useFormState } from 'react-hook-form';
-import { MultiSelectChips, SingleSelectChips } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
+import { OptionTiles } from '@/components/ui/OptionTiles';
 import { useDistanceUnit } from '@/hooks/location/useDistanceUnit';
 import { AdultConfirmationField } from './AdultConfirmationField';
 import { AvailabilityField } from './AvailabilityField';
@@ -34,11 +35,12 @@ export function ListingFields({ control }: ListingFieldsProps): ReactElement {
         hint="Skater means forward or defense."
         errorMessage={errors.positions?.message}
       >
-        <MultiSelectChips
+        <OptionTiles
+          role="checkbox"
           options={POSITIONS}
           getLabel={(position) => POSITION_LABELS[position]}
-          values={positions.value}
-          onChange={positions.onChange}
+          isSelected={(position) => positions.value.includes(position)}
+          onPress={(position) => positions.onChange(toggleItem(positions.value, position))}
         />
       </Field>
       <SkillField
@@ -57,11 +59,12 @@ export function ListingFields({ control }: ListingFieldsProps): ReactElement {
         errorMessage={errors.town?.message}
       />
       <Field label="How far you'll travel">
-        <SingleSelectChips
+        <OptionTiles
+          role="radio"
           options={RADIUS_OPTIONS_KM}
           getLabel={(option) => formatRadius(option, unit)}
-          value={radiusKm.value}
-          onChange={radiusKm.onChange}
+          isSelected={(option) => option === radiusKm.value}
+          onPress={radiusKm.onChange}
         />
       </Field>
       <ContactMethodsField

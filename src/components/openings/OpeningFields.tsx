@@ -8,9 +8,9 @@ import { type Control, useController, useFormState } from 'react-hook-form';
 import { AdultConfirmationField } from '@/components/free-agency/AdultConfirmationField';
 import { ContactMethodsField } from '@/components/free-agency/ContactMethodsField';
 import { SkillField } from '@/components/free-agency/SkillField';
-import { SingleSelectChips } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { OptionTiles } from '@/components/ui/OptionTiles';
 import { PositionField } from './PositionField';
 import { RinkTimeFields } from './RinkTimeFields';
 
@@ -44,11 +44,12 @@ export function OpeningFields({ control }: OpeningFieldsProps): ReactElement {
         errorMessage={errors.position?.message}
       />
       <Field label="Spots to fill">
-        <SingleSelectChips
+        <OptionTiles
+          role="radio"
           options={SPOT_COUNTS}
           getLabel={String}
-          value={spots.value}
-          onChange={spots.onChange}
+          isSelected={(option) => option === spots.value}
+          onPress={spots.onChange}
         />
       </Field>
       <SkillField

@@ -4,8 +4,8 @@ import {
   type Position,
 } from '@fresh-sheet/domain/free-agency/position';
 import type { ReactElement } from 'react';
-import { SingleSelectChips } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
+import { OptionTiles } from '@/components/ui/OptionTiles';
 
 interface PositionFieldProps {
   value: Position | undefined;
@@ -13,13 +13,15 @@ interface PositionFieldProps {
   errorMessage?: string;
 }
 
-export function PositionField({ errorMessage, ...chipProps }: PositionFieldProps): ReactElement {
+export function PositionField({ value, onChange, errorMessage }: PositionFieldProps): ReactElement {
   return (
     <Field label="Position" hint="Skater means forward or defense." errorMessage={errorMessage}>
-      <SingleSelectChips
+      <OptionTiles
+        role="radio"
         options={POSITIONS}
         getLabel={(position) => POSITION_LABELS[position]}
-        {...chipProps}
+        isSelected={(position) => position === value}
+        onPress={onChange}
       />
     </Field>
   );

@@ -1,9 +1,9 @@
 import { WEEKDAYS, type Weekday } from '@fresh-sheet/domain/time/localDate';
 import { WEEKDAY_LABELS } from '@fresh-sheet/domain/time/timeFormat';
 import { type ReactElement, useState } from 'react';
+import { WeekdayTiles } from '@/components/schedule-editor/WeekdayTiles';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { MultiSelectChips } from '@/components/ui/ChipGroup';
 import { Sheet } from '@/components/ui/Sheet';
 
 interface CopyHoursButtonProps {
@@ -35,12 +35,7 @@ export function CopyHoursButton({ source, onCopy }: CopyHoursButtonProps): React
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       >
-        <MultiSelectChips
-          options={otherDays}
-          getLabel={(weekday) => WEEKDAY_LABELS[weekday].long}
-          values={targets}
-          onChange={setTargets}
-        />
+        <WeekdayTiles options={otherDays} values={targets} onChange={setTargets} />
         <ButtonRow>
           <Button variant="secondary" label="Every day" onPress={() => copyHours(otherDays)} />
           <Button

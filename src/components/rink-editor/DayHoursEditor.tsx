@@ -12,8 +12,8 @@ import { formatClockTime } from '@fresh-sheet/domain/time/timeFormat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { SingleSelectChips } from '@/components/ui/ChipGroup';
 import { LinkButton } from '@/components/ui/LinkButton';
+import { OptionTiles } from '@/components/ui/OptionTiles';
 import { TimeField } from '@/components/ui/TimeField';
 
 const MODE_LABELS: Record<DayMode, string> = { open: 'Open', allDay: '24 hours', closed: 'Closed' };
@@ -76,11 +76,12 @@ export function DayHoursEditor({ intervals, onChange }: DayHoursEditorProps): Re
 
   return (
     <>
-      <SingleSelectChips
+      <OptionTiles
+        role="radio"
         options={DAY_MODES}
         getLabel={(option) => MODE_LABELS[option]}
-        value={mode}
-        onChange={changeMode}
+        isSelected={(option) => option === mode}
+        onPress={changeMode}
       />
       {mode === 'open' && intervals.map(renderInterval)}
     </>

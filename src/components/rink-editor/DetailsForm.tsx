@@ -4,12 +4,11 @@ import { formatTimeZone, listTimeZoneChoices } from '@fresh-sheet/domain/rinks/t
 import { formatClockTime } from '@fresh-sheet/domain/time/timeFormat';
 import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Field } from '@/components/ui/Field';
-import { FilterChip } from '@/components/ui/FilterChip';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SelectField } from '@/components/ui/SelectField';
 import { useNow } from '@/hooks/core/useNow';
 import { RinkEditForm } from './RinkEditForm';
 
@@ -22,6 +21,7 @@ const formSchema = editableRinkSchema.pick({
 
 export function DetailsForm({ rink }: { rink: Rink }): ReactElement {
   const now = useNow();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { name, address, city, timeZone } = rink;
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -48,22 +48,24 @@ export function DetailsForm({ rink }: { rink: Rink }): ReactElement {
         autoCapitalize="words"
         textContentType="addressCity"
       />
-      <Field label="Time zone" hint="Hours and sessions keep their clock times.">
-        <View style={styles.chip}>
-          <FilterChip
-            name="Time zone"
-            options={listTimeZoneChoices(timeZone)}
-            getLabel={formatTimeZone}
-            getDescription={(zone) => `${formatClockTime(getZonedTime(now, zone).minuteOfDay)} now`}
-            value={timeZoneField.value}
-            onChange={(zone) => timeZoneField.onChange(zone)}
-          />
-        </View>
-      </Field>
+      <SelectField
+        label="Time zone"
+        hint="Hours and sessions keep their clock times."
+        icon="globe-outline"
+        placeholder="Choose"
+        valueText={formatTimeZone(timeZoneField.value)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ChoiceSheet
+        title="Time zone"
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        options={listTimeZoneChoices(timeZone)}
+        getLabel={formatTimeZone}
+        getDescription={(zone) => `${formatClockTime(getZonedTime(now, zone).minuteOfDay)} now`}
+        value={timeZoneField.value}
+        onChange={(zone) => timeZoneField.onChange(zone)}
+      />
     </RinkEditForm>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { alignItems: 'flex-start' },
-});

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   summary: { flex: 1 },
-  editor: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  editor: { gap: SPACING.md, paddingBottom: SPACING.lg },
 });

@@ -1,9 +1,7 @@
 import { getWeekday, type LocalDate, WEEKDAYS } from '@fresh-sheet/domain/time/localDate';
-import { WEEKDAY_LABELS } from '@fresh-sheet/domain/time/timeFormat';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { MultiSelectChips } from '@/components/ui/ChipGroup';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -11,6 +9,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/spacing';
 import type { SessionForm } from '@/hooks/manager/useSessionForm';
+import { WeekdayTiles } from './WeekdayTiles';
 
 /** The errors of these two fields also depend on the start date and on the repeat switch. */
 const REPEAT_RULES = { deps: ['details.weekdays' as const, 'details.endDate' as const] };
@@ -51,9 +50,8 @@ export function SessionDateFields({
       {isWeekly && (
         <>
           <Field label="Repeats on" errorMessage={weekdays.fieldState.error?.message}>
-            <MultiSelectChips
+            <WeekdayTiles
               options={WEEKDAYS}
-              getLabel={(weekday) => WEEKDAY_LABELS[weekday].short}
               values={weekdays.field.value}
               onChange={(values) => weekdays.field.onChange(values)}
             />

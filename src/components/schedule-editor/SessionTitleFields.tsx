@@ -5,12 +5,14 @@ import {
 } from '@fresh-sheet/domain/schedules/sessionType';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { SingleSelectChips } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { OptionTiles } from '@/components/ui/OptionTiles';
+import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import type { SessionForm } from '@/hooks/manager/useSessionForm';
 
 export function SessionTitleFields({ form }: { form: SessionForm }): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const { field: typeField } = useController({ control: form.control, name: 'details.type' });
 
   /** The title follows the type until the manager writes one of their own. */
@@ -26,11 +28,13 @@ export function SessionTitleFields({ form }: { form: SessionForm }): ReactElemen
   return (
     <>
       <Field label="Type">
-        <SingleSelectChips
+        <OptionTiles
+          role="radio"
           options={sessionTypeSchema.options}
+          columnCount={isNarrow ? 2 : 3}
           getLabel={(type) => SESSION_TYPE_LABELS[type]}
-          value={typeField.value}
-          onChange={changeType}
+          isSelected={(option) => option === typeField.value}
+          onPress={changeType}
         />
       </Field>
       <FormTextField control={form.control} name="details.title" label="Title" />

@@ -1,42 +1,27 @@
 import { type ReactElement, useState } from 'react';
 import { Chip } from './Chip';
-import { ChoiceRow } from './ChoiceRow';
+import { type ChoiceProps, ChoiceSheet } from './ChoiceSheet';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import type { LabelledAction } from './labelledAction';
 import { RowGroup } from './RowGroup';
-import { Sheet } from './Sheet';
 
-interface FilterChipProps<Value> {
+interface FilterChipProps<Value> extends ChoiceProps<Value> {
   name: string;
   sheetTitle?: string;
-  /** Null stands for "any", which leaves the chip unselected and labelled with `name`. */
-  options: readonly Value[];
-  getLabel: (option: Value) => string;
-  getDescription?: (option: Value) => string | null;
-  value: Value;
-  onChange: (value: Value) => void;
   /** A row below the options that closes the sheet and opens a related setting. */
   relatedSetting?: LabelledAction & { icon: IconName; value: string };
 }
 
-/** A chip that opens a sheet with one choice. */
+/** A chip that opens a sheet with one choice. The option null, for "any", shows as `name`. */
 export function FilterChip<Value extends string | number | null>({
   name,
   sheetTitle = name,
-  options,
-  getLabel,
-  getDescription,
-  value,
-  onChange,
   relatedSetting,
+  ...choiceProps
 }: FilterChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectOption(option: Value): void {
-    setIsOpen(false);
-    onChange(option);
-  }
+  const { value, getLabel } = choiceProps;
 
   function openRelatedSetting(): void {
     setIsOpen(false);
@@ -53,25 +38,18 @@ export function FilterChip<Value extends string | number | null>({
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={sheetTitle} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <RowGroup>
-          {options.map((option) => (
-            <ChoiceRow
-              key={getLabel(option)}
-              role="radio"
-              label={getLabel(option)}
-              description={getDescription?.(option)}
-              isChecked={option === value}
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </RowGroup>
+      <ChoiceSheet
+        title={sheetTitle}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        {...choiceProps}
+      >
         {relatedSetting && (
           <RowGroup>
             <ListRow {...relatedSetting} onPress={openRelatedSetting} />
           </RowGroup>
         )}
-      </Sheet>
+      </ChoiceSheet>
     </>
   );
 }
