@@ -7,12 +7,13 @@ import { type ListingFormData, useListingForm } from '@/hooks/free-agency/useLis
 import { ListingFields } from './ListingFields';
 
 export function ListingForm(formData: ListingFormData): ReactElement {
-  const { control, submitForm, isSaving, errorMessage } = useListingForm(formData);
+  const { control, submitForm, submitCount, isSaving, errorMessage } = useListingForm(formData);
   // Fixed on opening, because a new listing exists a moment before its form closes.
   const [isEditing] = useState(formData.listing !== null);
 
   return (
     <FormScreen
+      submitCount={submitCount}
       footer={
         <ActionBar errorMessage={errorMessage}>
           <Button

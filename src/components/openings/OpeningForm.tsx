@@ -7,11 +7,12 @@ import { type OpeningFormOptions, useOpeningForm } from '@/hooks/openings/useOpe
 import { OpeningFields } from './OpeningFields';
 
 export function OpeningForm(options: OpeningFormOptions): ReactElement {
-  const { control, submitForm, isSaving, errorMessage } = useOpeningForm(options);
+  const { control, submitForm, submitCount, isSaving, errorMessage } = useOpeningForm(options);
   const isEditing = options.editedOpeningId !== null;
 
   return (
     <FormScreen
+      submitCount={submitCount}
       footer={
         <ActionBar errorMessage={errorMessage}>
           <Button

@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, use, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/spacing';
+import { InvalidFieldsContext } from '@/hooks/core/useInvalidFieldScroll';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
@@ -17,8 +18,20 @@ export function Field({
   errorMessage,
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
+  const invalidFields = use(InvalidFieldsContext);
+  const viewRef = useRef<View>(null);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!errorMessage || !view) return;
+    invalidFields?.add(view);
+    return (): void => {
+      invalidFields?.delete(view);
+    };
+  }, [errorMessage, invalidFields]);
+
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <AppText variant="label" color="foregroundMuted">
         {label}
       </AppText>

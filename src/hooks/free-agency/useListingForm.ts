@@ -33,6 +33,7 @@ export interface ListingFormData {
 interface ListingFormState {
   control: Control<ListingFormValues>;
   submitForm(): void;
+  submitCount: number;
   isSaving: boolean;
   errorMessage: string | null;
 }
@@ -80,5 +81,11 @@ export function useListingForm(formData: ListingFormData): ListingFormState {
   });
 
   const errorMessage = getFormErrorMessage(formState.errors, error);
-  return { control, submitForm, isSaving: isPending, errorMessage };
+  return {
+    control,
+    submitForm,
+    submitCount: formState.submitCount,
+    isSaving: isPending,
+    errorMessage,
+  };
 }

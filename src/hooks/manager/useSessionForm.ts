@@ -43,6 +43,8 @@ export function useSessionForm(rink: Rink, draft: SessionDraft): SessionFormStat
   const [sessionId] = useState(() => draft.sessionId ?? randomUUID());
   const form: SessionForm = useForm({
     resolver: zodResolver(sessionFormSchema),
+    // `FormScreen` scrolls to the first error, which may be above the first invalid text input.
+    shouldFocusError: false,
     defaultValues: {
       details: { ...buildDefaultDetails(today), ...draft.initialDetails },
       reason: '',

@@ -25,6 +25,7 @@ export interface OpeningFormOptions {
 interface OpeningFormState {
   control: Control<OpeningFormValues>;
   submitForm(): void;
+  submitCount: number;
   isSaving: boolean;
   errorMessage: string | null;
 }
@@ -38,6 +39,8 @@ export function useOpeningForm({
   const [openingId] = useState(() => editedOpeningId ?? randomUUID());
   const { control, formState, handleSubmit, setError } = useForm<OpeningFormValues>({
     resolver: zodResolver(openingFormSchema),
+    // `FormScreen` scrolls to the first error, which may be above the first invalid text input.
+    shouldFocusError: false,
     defaultValues,
   });
   const closeForm = useCloseForm(formState.isDirty);
@@ -59,5 +62,11 @@ export function useOpeningForm({
   });
 
   const errorMessage = getFormErrorMessage(formState.errors, error);
-  return { control, submitForm, isSaving: isPending, errorMessage };
+  return {
+    control,
+    submitForm,
+    submitCount: formState.submitCount,
+    isSaving: isPending,
+    errorMessage,
+  };
 }

@@ -36,7 +36,7 @@ function OfferForm({ opening }: OfferFormProps): ReactElement {
       isAdult: false,
     },
   });
-  const { errors, isDirty } = formState;
+  const { errors, isDirty, submitCount } = formState;
   const { mutate, error, isPending } = useFormCallable(submitOfferContract, {
     hasUnsavedChanges: isDirty,
     successMessage: 'Offer sent',
@@ -50,6 +50,7 @@ function OfferForm({ opening }: OfferFormProps): ReactElement {
 
   return (
     <FormScreen
+      submitCount={submitCount}
       footer={
         <ActionBar errorMessage={getFormErrorMessage(errors, error)}>
           <Button label="Send offer" isLoading={isPending} onPress={submitForm} />

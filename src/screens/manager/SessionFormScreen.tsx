@@ -29,6 +29,7 @@ function SessionEditor({ rink, draft }: SessionEditorProps): ReactElement {
 
   return (
     <FormScreen
+      submitCount={form.formState.submitCount}
       footer={
         <SubmitBar
           label={isEditing ? 'Save changes' : 'Publish session'}
