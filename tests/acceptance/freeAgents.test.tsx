@@ -11,7 +11,7 @@ import { buildTown } from '../support/listingBuilders';
 import { renderApp } from '../support/renderApp';
 import { createSignedInClient } from '../support/testClients';
 import { createTestListing } from '../support/testListings';
-import { readInbox } from '../support/testNotifications';
+import { createTestBlock, readInbox } from '../support/testNotifications';
 import { reserveLocation } from '../support/testRinks';
 import { createTestUser, type TestUser } from '../support/testUsers';
 
@@ -278,6 +278,14 @@ describe('notes', () => {
       );
       expect(conversation).toMatchObject({ isRead: true });
     });
+  });
+
+  it('names a blocked person in a thread that a link opens', async () => {
+    await createTestBlock(user.id, 'blocked-user');
+
+    await renderApp({ user, path: 'notes/blocked-user' });
+
+    expect(await screen.findByRole('heading', { name: 'Blocked Skater' })).toBeOnTheScreen();
   });
 
   it('shows a note once when it is sent again after a lost reply', async () => {

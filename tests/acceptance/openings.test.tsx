@@ -249,6 +249,7 @@ describe('a confirmed game', () => {
     await pressButton("I can't make it");
 
     expect(await screen.findByRole('button', { name: 'I can play' })).toBeOnTheScreen();
+    expect(await screen.findByText('You withdrew')).toBeOnTheScreen();
     await waitForNotification(captain, 'Jordan Okafor can no longer play');
   });
 

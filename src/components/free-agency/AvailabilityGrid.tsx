@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   grid: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   heading: { flex: 1, paddingBottom: SPACING.xxs },
-  cell: { flex: 1, height: SPACING.xxxl },
+  cell: { flex: 1, aspectRatio: 1 },
 });

@@ -31,6 +31,7 @@ export function BoardFilterChips({ town, onChooseTown }: BoardFilterChipsProps):
           label={town.city}
           icon="location"
           iconColor="link"
+          hasChevron
           onPress={onChooseTown}
         />
       )}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useOpenContact } from '@/hooks/free-agency/useOpenContact';
 import { CONTACT_KIND_LABELS } from './contactKindLabels';
 
@@ -27,6 +28,9 @@ export function ContactButtons({
   const navigation = useNavigation();
   const { openContact, pendingKind } = useOpenContact({ userId, openingId });
   const orderedKinds = CONTACT_KINDS.filter((kind) => kinds.includes(kind));
+  const isLargeText = useIsLargeText();
+  // More than two buttons fit in one row only with each icon above its label.
+  const isCompact = orderedKinds.length > 2 && !isLargeText;
 
   function startContact(kind: ContactKind): void {
     if (kind === 'note') navigation.navigate('Conversation', { userId, userName });
@@ -44,7 +48,7 @@ export function ContactButtons({
           variant={isProminent && kind === orderedKinds.at(-1) ? 'primary' : 'secondary'}
           isLoading={kind === pendingKind}
           onPress={() => startContact(kind)}
-          style={styles.button}
+          style={isCompact ? styles.compactButton : styles.button}
         />
       ))}
     </View>
@@ -54,4 +58,11 @@ export function ContactButtons({
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, flexBasis: '40%' },
+  compactButton: {
+    flex: 1,
+    flexDirection: 'column',
+    gap: SPACING.xxs,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
+  },
 });

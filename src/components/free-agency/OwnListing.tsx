@@ -1,6 +1,6 @@
 import { buildContactLink } from '@fresh-sheet/domain/free-agency/contactLink';
 import type { Listing } from '@fresh-sheet/domain/free-agency/listing';
-import { getListingState, isListed } from '@fresh-sheet/domain/free-agency/listingState';
+import { getListingState } from '@fresh-sheet/domain/free-agency/listingState';
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -47,11 +47,34 @@ interface OwnListingProps {
 export function OwnListing({ listing, query }: OwnListingProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const { renewListing, pauseListing, removeListing, isPending } = useListingActions(
+  const { renewListing, resumeListing, pauseListing, removeListing, isPending } = useListingActions(
     listing.userId,
   );
   const state = getListingState(listing, now);
   const canChange = state !== 'hidden';
+
+  function renderStateButton(): ReactElement {
+    if (state === 'active') {
+      return (
+        <Button
+          variant="secondary"
+          icon="pause-outline"
+          label="Pause"
+          aria-label="Pause listing"
+          isLoading={isPending}
+          onPress={pauseListing}
+        />
+      );
+    }
+    if (state === 'paused') {
+      return (
+        <Button icon="play-outline" label="Resume" isLoading={isPending} onPress={resumeListing} />
+      );
+    }
+    return (
+      <Button icon="refresh-outline" label="Renew" isLoading={isPending} onPress={renewListing} />
+    );
+  }
 
   const actionBar = (
     <ActionBar>
@@ -61,12 +84,7 @@ export function OwnListing({ listing, query }: OwnListingProps): ReactElement {
         label="Edit"
         onPress={() => navigation.navigate('ListingForm')}
       />
-      <Button
-        icon={state === 'paused' ? 'play-outline' : 'refresh-outline'}
-        label={state === 'paused' ? 'Resume' : 'Renew'}
-        isLoading={isPending}
-        onPress={renewListing}
-      />
+      {renderStateButton()}
     </ActionBar>
   );
 
@@ -78,7 +96,15 @@ export function OwnListing({ listing, query }: OwnListingProps): ReactElement {
       <OwnContactMethodsSection />
       {canChange && (
         <RowGroup>
-          {isListed(listing, now) && (
+          {state === 'active' && (
+            <ListRow
+              icon="refresh-outline"
+              label="Renew listing"
+              trailingIcon={null}
+              onPress={renewListing}
+            />
+          )}
+          {state === 'expiring' && (
             <ListRow
               icon="pause-circle-outline"
               label="Pause listing"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -5,11 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
+import { useCachedAccountData } from '@/hooks/auth/useCachedAccountData';
 import { useBlockMenuAction } from '@/hooks/moderation/useBlockMenuAction';
 import { useMarkNoteEntriesRead } from '@/hooks/notes/useMarkNoteEntriesRead';
 import { useNotes } from '@/hooks/notes/useNotes';
 import { useOpenedConversation } from '@/hooks/notes/useOpenedConversation';
+import { createBlocksSource } from '@/lib/api/blocks';
 import { NoteComposer } from './NoteComposer';
 import { NoteList } from './NoteList';
 
@@ -21,16 +23,21 @@ interface NoteThreadProps {
 }
 
 export function NoteThread({ uid, otherUserId, initialName }: NoteThreadProps): ReactElement {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const notes = useNotes(uid, otherUserId);
-  const otherUserName = useOpenedConversation(otherUserId)?.otherUserName ?? initialName ?? null;
+  const conversation = useOpenedConversation(otherUserId);
+  const block = useCachedAccountData(createBlocksSource, (blocks) =>
+    blocks.find(({ blockedUserId }) => blockedUserId === otherUserId),
+  );
+  const otherUserName =
+    conversation?.otherUserName ?? initialName ?? block?.blockedUserName ?? null;
   const blockAction = useBlockMenuAction({ userId: otherUserId, authorName: otherUserName });
-  const isBlocked = useBlockedUserIds().has(otherUserId);
   const title = otherUserName ?? 'Notes';
   useMarkNoteEntriesRead(otherUserId);
 
   function renderContent(): ReactElement {
-    if (isBlocked) {
+    if (block) {
       return (
         <EmptyState
           icon="ban-outline"
@@ -48,6 +55,7 @@ export function NoteThread({ uid, otherUserId, initialName }: NoteThreadProps): 
           icon="paper-plane-outline"
           title="These notes are gone"
           message="The other person may have left Fresh Sheet."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
         />
       );
     }
@@ -69,7 +77,9 @@ export function NoteThread({ uid, otherUserId, initialName }: NoteThreadProps): 
     <>
       <ScreenHeader
         title={title}
-        action={blockAction && <MenuButton title={title} actions={[blockAction]} />}
+        action={
+          otherUserName && blockAction && <MenuButton title={title} actions={[blockAction]} />
+        }
       />
       {renderContent()}
     </>

@@ -15,9 +15,10 @@ const TEXT_PROPS = { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
 
 interface GameTimeTileProps {
   game: Game;
+  backgroundColor?: string;
 }
 
-export function GameTimeTile({ game }: GameTimeTileProps): ReactElement {
+export function GameTimeTile({ game, backgroundColor }: GameTimeTileProps): ReactElement {
   const { colors } = useTheme();
   const now = useNow();
   const { minuteOfDay } = getZonedTime(game.startsAt, game.timeZone);
@@ -25,7 +26,7 @@ export function GameTimeTile({ game }: GameTimeTileProps): ReactElement {
   const dayColor = isUpcoming(game, now) ? 'link' : 'foregroundMuted';
 
   return (
-    <View style={[styles.tile, { backgroundColor: colors.control }]}>
+    <View style={[styles.tile, { backgroundColor: backgroundColor ?? colors.control }]}>
       <AppText variant="tabLabel" color={dayColor} style={styles.day} {...TEXT_PROPS}>
         {formatGameDay(game, now)}
       </AppText>

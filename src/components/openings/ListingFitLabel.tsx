@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/spacing';
+import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 
-/** Goes last in a `TagRow`, where it aligns to the right. */
+/** Goes last in a `TagRow`, where it aligns to the right unless it has to wrap. */
 export function ListingFitLabel(): ReactElement {
+  const isNarrow = useIsNarrowScreen();
+
   return (
-    <View style={styles.label}>
+    <View style={[styles.label, !isNarrow && styles.alignedRight]}>
       <Icon name="flash" size="xs" color="link" />
       <AppText variant="secondaryStrong" color="link">
         Fits your listing
@@ -17,5 +20,6 @@ export function ListingFitLabel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs, marginLeft: 'auto' },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+  alignedRight: { marginLeft: 'auto' },
 });

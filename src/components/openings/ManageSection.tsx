@@ -2,7 +2,6 @@ import type { Offer } from '@fresh-sheet/domain/openings/offer';
 import { isUpcoming, type Opening } from '@fresh-sheet/domain/openings/opening';
 import { setOpeningStatusContract } from '@fresh-sheet/domain/openings/openingContracts';
 import { countConfirmedOffers } from '@fresh-sheet/domain/openings/openingState';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -22,7 +21,6 @@ export function ManageSection({
   offers,
   onPostAgain,
 }: ManageSectionProps): ReactElement | null {
-  const navigation = useNavigation();
   const now = useNow();
   const { sendRequest, pendingRequest } = useCallableAction(setOpeningStatusContract);
   const { id: openingId, status, isHidden } = opening;
@@ -55,13 +53,6 @@ export function ManageSection({
   return (
     <Section title="Manage">
       <RowGroup>
-        {!isHidden && (
-          <ListRow
-            icon="create-outline"
-            label="Edit opening"
-            onPress={() => navigation.navigate('EditOpening', { openingId })}
-          />
-        )}
         {status === 'open' && !isHidden && (
           <ListRow icon="copy-outline" label="Post again" onPress={onPostAgain} />
         )}

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { HighlightCard } from '@/components/ui/HighlightCard';
+import { OVERLAY_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
 import { GameButtons } from './GameButtons';
@@ -29,7 +30,7 @@ export function OpeningHero({ opening, viewer }: OpeningHeroProps): ReactElement
   return (
     <HighlightCard style={styles.card}>
       <View style={styles.summary}>
-        <GameTimeTile game={opening} />
+        <GameTimeTile game={opening} backgroundColor={OVERLAY_COLORS.control} />
         <View style={styles.text}>
           <AppText variant="label" color={isPlaying ? 'positive' : statusColor}>
             {isPlaying ? "You're confirmed" : getOpeningStatusTag(opening, now).label}

@@ -21,8 +21,14 @@ const BANNERS = {
   declined: {
     variant: 'neutral',
     icon: 'information-circle-outline',
-    title: "The team doesn't need you this time",
+    title: 'The team went another way',
     message: 'Thanks for offering to play.',
+  },
+  withdrawn: {
+    variant: 'neutral',
+    icon: 'arrow-undo-outline',
+    title: 'You withdrew',
+    message: 'If your plans change, you can offer again.',
   },
   pending: {
     icon: 'hourglass-outline',
@@ -63,7 +69,8 @@ function getStateBannerName(
   if (opening.startsAt <= now) return 'started';
   if (offer?.status === 'declined') return 'declined';
   if (offer?.status === 'pending') return status === 'filled' ? 'pendingWhileFilled' : 'pending';
-  return status === 'filled' ? 'filled' : null;
+  if (status === 'filled') return 'filled';
+  return offer?.status === 'withdrawn' ? 'withdrawn' : null;
 }
 
 /** Tells a player where they stand. The hero does that for a confirmed one. */

@@ -1,12 +1,14 @@
-import { isOnBoard } from '@fresh-sheet/domain/openings/opening';
+import { isOnBoard, isUpcoming } from '@fresh-sheet/domain/openings/opening';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useNow } from '@/hooks/core/useNow';
+import { useOpenWebPage } from '@/hooks/core/useOpenWebPage';
 import { useShareOpening } from '@/hooks/openings/useShareOpening';
 import { GameDetailsSection } from './GameDetailsSection';
 import { ManageSection } from './ManageSection';
@@ -24,11 +26,21 @@ export function PosterView({
   const navigation = useNavigation();
   const now = useNow();
   const shareOpening = useShareOpening(opening);
+  const openWebPage = useOpenWebPage();
   const isOpen = isOnBoard(opening, now);
+  const canEdit = isUpcoming(opening, now) && !opening.isHidden;
 
   function postAgain(): void {
     navigation.navigate('RepostOpening', { openingId: opening.id });
   }
+
+  const editButton = (
+    <IconButton
+      icon="create-outline"
+      label="Edit opening"
+      onPress={() => navigation.navigate('EditOpening', { openingId: opening.id })}
+    />
+  );
 
   const actionBar = (
     <ActionBar>
@@ -42,7 +54,7 @@ export function PosterView({
 
   return (
     <ScrollScreen footer={!opening.isHidden && actionBar} onRefresh={onRefresh}>
-      <ScreenHeader title="Your opening" />
+      <ScreenHeader title="Your opening" action={canEdit && editButton} />
       {offlineBanner}
       <OpeningHero opening={opening} viewer="poster" />
       {opening.isHidden && (
@@ -50,11 +62,12 @@ export function PosterView({
           variant="danger"
           icon="eye-off-outline"
           title="Hidden by a moderator"
-          message="Only you can see this opening. Contact support if you think that's a mistake."
+          message="Only you can see this opening."
+          action={{ label: 'Contact support', onPress: () => openWebPage('support') }}
         />
       )}
-      {isOpen && <MatchingBanner notifiedCount={opening.notifiedCount} />}
       <OfferSections opening={opening} offers={offers} />
+      {isOpen && <MatchingBanner notifiedCount={opening.notifiedCount} />}
       <GameDetailsSection opening={opening} />
       <ManageSection opening={opening} offers={offers} onPostAgain={postAgain} />
     </ScrollScreen>

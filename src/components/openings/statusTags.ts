@@ -6,7 +6,7 @@ import type { TagProps } from '@/components/ui/Tag';
 export const OFFER_OUTCOME_TAGS: Record<OfferOutcome, TagProps> = {
   pending: { label: 'Waiting for an answer', variant: 'notice', icon: 'hourglass-outline' },
   confirmed: { label: 'Confirmed', variant: 'accent', icon: 'checkmark-circle' },
-  declined: { label: 'Not needed' },
+  declined: { label: 'Not this time' },
   withdrawn: { label: 'You withdrew' },
   filled: { label: 'Game is full' },
   expired: { label: 'No answer' },

@@ -7,6 +7,7 @@ import { type ListingWrite, useListingMutation } from './useListingMutation';
 
 interface ListingActions {
   renewListing(): Promise<void>;
+  resumeListing(): Promise<void>;
   pauseListing(): Promise<void>;
   removeListing(): Promise<void>;
   isPending: boolean;
@@ -33,6 +34,12 @@ export function useListingActions(uid: string): ListingActions {
     );
   }
 
+  function resumeListing(): Promise<void> {
+    return runWrite("You're back on the board", (firebase) =>
+      setListingActive(firebase, uid, true),
+    );
+  }
+
   function pauseListing(): Promise<void> {
     return runWrite('Listing paused', (firebase) => setListingActive(firebase, uid, false));
   }
@@ -47,5 +54,5 @@ export function useListingActions(uid: string): ListingActions {
     if (isConfirmed) await runWrite('Listing removed', (firebase) => deleteListing(firebase, uid));
   }
 
-  return { renewListing, pauseListing, removeListing, isPending };
+  return { renewListing, resumeListing, pauseListing, removeListing, isPending };
 }

@@ -22,7 +22,10 @@ function MyGames(): ReactElement {
       history={history}
       renderCard={(offer) => (
         <GameCard openingId={offer.openingId} game={offer.game} title={formatSpotTitle(offer.game)}>
-          <Tag {...OFFER_OUTCOME_TAGS[getOfferOutcome(offer, now)]} />
+          <Tag
+            {...OFFER_OUTCOME_TAGS[getOfferOutcome(offer, now)]}
+            {...(offer.game.startsAt <= now && { variant: 'neutral' })}
+          />
         </GameCard>
       )}
       emptyState={
