@@ -94,6 +94,15 @@ textarea {
   border-radius: var(--radius-control);
   background: var(--card);
   font-size: 1rem;
+  /* The browser's own arrow ignores the padding and touches the border. */
+  &:is(select) {
+    padding-right: calc(2 * var(--space-md) + 10px);
+    background-image: conic-gradient(from -45deg at bottom, currentcolor 90deg, transparent 0);
+    background-position: right var(--space-md) center;
+    background-size: 10px 5px;
+    background-repeat: no-repeat;
+    appearance: none;
+  }
   &:focus-visible {
     outline-offset: -1px;
   }

@@ -7,13 +7,14 @@ import {
 import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { SectionFallback } from '@/components/ui/SectionFallback';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { StatTile, StatTileRow } from '@/components/ui/StatTile';
-import { SIZES, SPACING } from '@/constants/spacing';
+import { SPACING } from '@/constants/spacing';
 import { DailyChart, PLOT_HEIGHT } from './DailyChart';
 
 const METRIC_LABELS: Record<MetricKind, string> = {
@@ -75,7 +76,14 @@ function Analytics({ metrics, today }: AnalyticsProps): ReactElement {
 function AnalyticsSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <SkeletonBlock height={2 * SIZES.touchTarget} radius="card" />
+      <View style={styles.tiles}>
+        {metricKindSchema.options.map((kind) => (
+          <Card key={kind} style={styles.tile}>
+            <SkeletonBlock width="70%" height={SPACING.md} />
+            <SkeletonBlock height={SPACING.xxxl} radius="tag" />
+          </Card>
+        ))}
+      </View>
       <Card>
         <SkeletonBlock width="40%" height={SPACING.xl} />
         <SkeletonBlock height={PLOT_HEIGHT} radius="tag" />
@@ -101,3 +109,8 @@ export function AnalyticsSection({ query, today }: AnalyticsSectionProps): React
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tile: { flex: 1 },
+});

@@ -17,10 +17,10 @@ export function InboxReviewCard({ review }: { review: Review }): ReactElement {
   const formLabel = hasReply ? 'Edit reply' : 'Reply';
 
   function removeReply(): void {
-    sendRequest({ rinkId: review.rinkId, reviewId: review.id }, 'Reply removed', {
-      title: 'Remove your reply?',
+    sendRequest({ rinkId: review.rinkId, reviewId: review.id }, 'Reply deleted', {
+      title: 'Delete your reply?',
       message: 'The review stays, and goes back to those waiting for a reply.',
-      confirmLabel: 'Remove',
+      confirmLabel: 'Delete',
       isDestructive: true,
     });
   }
@@ -40,8 +40,8 @@ export function InboxReviewCard({ review }: { review: Review }): ReactElement {
           <Button
             variant="secondary"
             size="medium"
-            label="Remove"
-            aria-label={`Remove reply to ${authorLabel}`}
+            label="Delete reply"
+            aria-label={`Delete reply to ${authorLabel}`}
             isLoading={pendingRequest?.reviewId === review.id}
             onPress={removeReply}
           />

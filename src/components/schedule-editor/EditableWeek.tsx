@@ -111,7 +111,9 @@ export function EditableWeek({
 
   return (
     <>
-      <WeekPicker today={day.today} selectedDate={day.date} onSelect={onSelectDate} />
+      <View style={styles.weekPicker}>
+        <WeekPicker today={day.today} selectedDate={day.date} onSelect={onSelectDate} />
+      </View>
       <SessionList
         scrollKey={day.date}
         sections={sections}
@@ -125,6 +127,7 @@ export function EditableWeek({
 }
 
 const styles = StyleSheet.create({
+  weekPicker: { paddingBottom: SPACING.sm },
   header: { gap: SPACING.xs, paddingBottom: SPACING.xs },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   status: { flex: 1 },

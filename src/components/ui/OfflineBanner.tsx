@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '@fresh-sheet/domain/text/preventLineBreaks';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
@@ -39,7 +40,7 @@ export function OfflineBanner({ subject, query, style }: OfflineBannerProps): Re
       <Icon name="cloud-offline-outline" size="sm" />
       <AppText variant="secondaryStrong">{title}</AppText>
       <AppText variant="secondary" style={styles.message}>
-        Showing {subject} saved {format(dataUpdatedAt, pattern)}
+        Showing {subject} saved {preventLineBreaks(format(dataUpdatedAt, pattern))}
       </AppText>
     </View>
   );

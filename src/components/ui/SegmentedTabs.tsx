@@ -1,19 +1,23 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
-import { RADII, SIZES, SPACING } from '@/constants/spacing';
+import { GUTTER, RADII, SIZES, SPACING } from '@/constants/spacing';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
-/** The largest scale at which four labels fit a screen 360 points wide. */
 const MAX_LABEL_FONT_SCALE = 1.15;
+/** The largest font size, as a fraction of a segment's width, at which a label has a margin. */
+const MAX_FONT_SIZE_RATIO = 0.175;
 
 // The iOS control finds a font only by its PostScript name, and drops the color along with a miss.
 const fontFamily = Platform.OS === 'ios' ? 'Inter-SemiBold' : TYPOGRAPHY.controlStrong.fontFamily;
 
 /** The control has no limit on text scaling. iOS never scales its text, and Android always does. */
-function getFontSize(fontScale: number): number {
-  const shownSize = TYPOGRAPHY.controlStrong.fontSize * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
+function getFontSize(fontScale: number, segmentWidth: number): number {
+  const shownSize = Math.min(
+    TYPOGRAPHY.controlStrong.fontSize * Math.min(fontScale, MAX_LABEL_FONT_SCALE),
+    segmentWidth * MAX_FONT_SIZE_RATIO,
+  );
   return Platform.OS === 'ios' ? shownSize : shownSize / fontScale;
 }
 
@@ -31,7 +35,8 @@ export function SegmentedTabs<Value extends string>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
   const { colors, colorScheme } = useTheme();
-  const fontSize = getFontSize(useWindowDimensions().fontScale);
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = getFontSize(fontScale, (width - 2 * GUTTER) / options.length);
   const labels = options.map(getLabel);
 
   return (

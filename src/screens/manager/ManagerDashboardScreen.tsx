@@ -8,7 +8,6 @@ import { RinkChooser } from '@/components/manager/RinkChooser';
 import { ScheduleTab } from '@/components/schedule-editor/ScheduleTab';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { GUTTER, SPACING } from '@/constants/spacing';
-import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import type { RootScreenProps } from '@/navigation/routeTypes';
 
 const TABS = ['overview', 'schedule', 'reviews', 'listing'] as const;
@@ -25,7 +24,6 @@ export function ManagerDashboardScreen({
   route,
   navigation,
 }: RootScreenProps<'ManagerDashboard'>): ReactElement {
-  const isNarrow = useIsNarrowScreen();
   const { rinkId } = route.params;
   // A deep link can carry any text as its tab.
   const tab = TABS.find((candidate) => candidate === route.params.tab) ?? 'overview';
@@ -43,7 +41,7 @@ export function ManagerDashboardScreen({
       <ManagedRinkLoader rinkId={rinkId}>
         {(rink) => (
           <>
-            <View style={[styles.tabs, isNarrow && styles.narrowTabs]}>
+            <View style={styles.tabs}>
               <SegmentedTabs
                 options={TABS}
                 getLabel={(option) => TAB_LABELS[option]}
@@ -66,5 +64,4 @@ export function ManagerDashboardScreen({
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
-  narrowTabs: { paddingHorizontal: SPACING.sm },
 });

@@ -23,7 +23,7 @@ function BlockedUsers(): ReactElement {
         <EmptyState
           icon="ban-outline"
           title="You haven't blocked anyone"
-          message="To block someone, open the … menu on anything they posted."
+          message="To block someone, tap ••• on anything they posted."
         />
       </ScrollScreen>
     );
