@@ -9,7 +9,7 @@ import { notifyScheduleChange } from '@fresh-sheet/functions/notifications/notif
 import { buildReport, buildUser, createUniqueId } from '../support/builders';
 import { NotificationScenario } from '../support/notificationScenario';
 import type { TestServerContext } from '../support/serverContext';
-import { readInbox } from '../support/testNotifications';
+import { createTestBlock, readInbox } from '../support/testNotifications';
 import { createUserDocument } from '../support/userDocuments';
 
 let scenario: NotificationScenario;
@@ -130,6 +130,23 @@ describe('a schedule change', () => {
     await publishChange('Third.');
 
     expect(scenario.listPushBodies()).toEqual(['First.', 'Third.']);
+  });
+
+  it('reaches a follower who has blocked the manager', async () => {
+    const follower = await scenario.createFollower();
+    await createTestBlock(follower.id, actor.id, context.db);
+
+    await publishChange('Cancelled.', { isCancellation: true });
+
+    expect(scenario.listPushBodies()).toEqual(['Cancelled.']);
+  });
+
+  it('does not reach the manager who made it', async () => {
+    const follower = await scenario.createFollower();
+
+    await publishChange('First.', { actorId: follower.id });
+
+    expect(await scenario.readInboxBodies(follower)).toEqual([]);
   });
 
   it('pushes a cancellation within the 10 minutes', async () => {

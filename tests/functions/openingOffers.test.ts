@@ -11,6 +11,7 @@ import {
   withdrawOffer,
 } from '@fresh-sheet/functions/openings/offerHandlers';
 import { readGameContactMethods } from '@fresh-sheet/functions/openings/openingContacts';
+import { notifyOfferChange } from '@fresh-sheet/functions/openings/openingTriggers';
 import { saveOpening } from '@fresh-sheet/functions/openings/saveOpening';
 import { setOpeningStatus } from '@fresh-sheet/functions/openings/setOpeningStatus';
 import type { DocumentData } from 'firebase-admin/firestore';
@@ -28,6 +29,7 @@ const EMAIL_ONLY: ContactMethods = { kinds: ['email'], phone: null, email: 'jord
 let context: TestServerContext;
 let poster: User;
 let player: User;
+let openingRequest: ReturnType<typeof buildOpeningRequest>;
 
 function sendOffer(user: User, contactMethods: ContactMethods | null = EMAIL_ONLY): Promise<null> {
   return submitOffer(context, user, {
@@ -58,7 +60,8 @@ beforeEach(async () => {
   poster = await createUserDocument(context.db);
   player = await createUserDocument(context.db);
   await context.db.collection(COLLECTIONS.rinks).doc(rink.id).set(rink);
-  await saveOpening(context, poster, buildOpeningRequest({ openingId, rinkId: rink.id }));
+  openingRequest = buildOpeningRequest({ openingId, rinkId: rink.id });
+  await saveOpening(context, poster, openingRequest);
 });
 
 describe('submitOffer', () => {
@@ -208,6 +211,53 @@ describe('readGameContactMethods', () => {
 
       expect(await readContactMethods(player, poster)).toBeNull();
     });
+  });
+});
+
+describe('a block between the poster and a confirmed player', () => {
+  /** Runs the offer's trigger for the write that `changeOffer` makes. */
+  async function runTrigger(changeOffer: () => Promise<unknown>) {
+    const reference = context.db.doc(`${COLLECTIONS.openingOffers}/${openingId}_${player.id}`);
+    const before = await reference.get();
+    await changeOffer();
+    await notifyOfferChange(context, { before, after: await reference.get() }, 'event');
+  }
+
+  function editOpening(fields: object) {
+    return saveOpening(context, poster, { ...openingRequest, ...fields });
+  }
+
+  beforeEach(async () => {
+    await sendOffer(player);
+    await confirmPlayer(player);
+    await createTestBlock(player.id, poster.id, context.db);
+  });
+
+  it.each<[string, () => Promise<unknown>]>([
+    ['Game cancelled', () => setOpeningStatus(context, poster, { openingId, status: 'cancelled' })],
+    ['Game updated: new time', () => editOpening({ startMinute: openingRequest.startMinute + 30 })],
+    [
+      "You're no longer in this game",
+      () => answerOffer(context, poster, { openingId, playerId: player.id, status: 'declined' }),
+    ],
+  ])('still tells the player "%s"', async (title, changeOffer) => {
+    await runTrigger(changeOffer);
+
+    expect(await readInbox(player.id, context.db)).toMatchObject([{ title, actorId: null }]);
+  });
+
+  it('tells the poster about a withdrawal, without the name', async () => {
+    await runTrigger(() => withdrawOffer(context, player, { openingId }));
+
+    expect(await readInbox(poster.id, context.db)).toMatchObject([
+      { title: 'A player can no longer play', actorId: null },
+    ]);
+  });
+
+  it('stops the notice of a new note', async () => {
+    await runTrigger(() => editOpening({ note: 'Answer me.' }));
+
+    expect(await readInbox(player.id, context.db)).toEqual([]);
   });
 });
 

@@ -32,6 +32,11 @@ export function isActiveOffer({ status }: Offer): boolean {
   return status === 'pending' || status === 'confirmed';
 }
 
+/** Its game stays on screen despite a block, for the player to withdraw or see it cancelled. */
+export function isOfferAwaitingStart(offer: Offer, now: number): boolean {
+  return isActiveOffer(offer) && now < offer.game.startsAt;
+}
+
 /** The two parties can reach each other from the confirmation until a day after the start. */
 export function canExchangeContacts({ status, game }: Offer, now: number): boolean {
   if (game.isHidden || game.status === 'cancelled') return false;

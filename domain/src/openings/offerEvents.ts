@@ -47,3 +47,10 @@ export function getOfferEvent(before: Offer | null, after: Offer): OfferEvent | 
   if (after.status === 'pending' && newGameStatus === 'open') return 'game_reopened';
   return listGameChanges(before.game, after.game).length > 0 ? 'game_changed' : null;
 }
+
+/** Returns true when a write changes whether, when or where a confirmed player is to play. */
+export function isAttendanceChange(before: Offer | null, { status, game }: Offer): boolean {
+  if (before?.status !== 'confirmed') return false;
+  const isOff = status !== 'confirmed' || game.status === 'cancelled' || game.isHidden;
+  return isOff || game.startsAt !== before.game.startsAt || game.rinkId !== before.game.rinkId;
+}

@@ -9,7 +9,7 @@ import type { AddressedNotification } from './notificationRequest';
 import { type ChangeGroup, joinChangeGroup } from './scheduleChangeGroups';
 import { deliverNotifications } from './sendNotifications';
 
-/** Returns null when no change in `group` concerns a session type that `follower` follows. */
+/** Returns null when `follower` made the changes, or follows none of their session types. */
 function buildNotification(
   rink: Rink,
   group: ChangeGroup,
@@ -19,13 +19,14 @@ function buildNotification(
     sessionTypes.some((type) => isFollowingSessionType(follower, type)),
   );
   const latestChange = changes.at(-1);
-  if (!latestChange) return null;
+  if (!latestChange || follower.userId === group.actorId) return null;
 
   return {
     ...buildScheduleChangeContent(rink, latestChange, changes.length),
     userId: follower.userId,
     key: group.id,
-    actorId: group.actorId,
+    // It comes from the rink, so a block with its manager must not silence a cancellation.
+    actorId: null,
     revision: changes.length,
   };
 }

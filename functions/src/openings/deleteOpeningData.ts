@@ -8,7 +8,7 @@ import { deleteDocuments, readDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 import type { AddressedNotification } from '../notifications/notificationRequest';
 import { deliverNotifications } from '../notifications/sendNotifications';
-import { GAME_CANCELLED_TITLE } from './offerNotifications';
+import { GAME_CANCELLED_TITLE, UNNAMED_WITHDRAWAL_TITLE } from './offerNotifications';
 import { updateOpeningState } from './openingStore';
 
 /** Names nobody and has no actor, because the inbox entry outlives the deleted account. */
@@ -56,7 +56,7 @@ async function withdrawOffers(context: ServerContext, uid: string): Promise<void
     await notifyOtherParty(context, offer, {
       userId: offer.posterId,
       kind: 'opening_offer',
-      title: 'A player can no longer play',
+      title: UNNAMED_WITHDRAWAL_TITLE,
     });
     await updateOpeningState(db, offer.openingId, (state) =>
       applyPlayerDeletion(state, uid, clock.now()),

@@ -4,6 +4,7 @@ import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
 import type { Offer } from '@fresh-sheet/domain/openings/offer';
 import {
   getOfferEvent,
+  isAttendanceChange,
   listGameChanges,
   type OfferEvent,
 } from '@fresh-sheet/domain/openings/offerEvents';
@@ -12,6 +13,7 @@ import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import type { AddressedNotification } from '../notifications/notificationRequest';
 
 export const GAME_CANCELLED_TITLE = 'Game cancelled';
+export const UNNAMED_WITHDRAWAL_TITLE = 'A player can no longer play';
 
 function getTitle(event: OfferEvent, before: Offer | null, { playerName, game }: Offer): string {
   const changes = before ? listGameChanges(before.game, game) : [];
@@ -19,7 +21,7 @@ function getTitle(event: OfferEvent, before: Offer | null, { playerName, game }:
     offered: `${playerName} can play`,
     withdrawn: `${playerName} can no longer play`,
     confirmed: "You're confirmed",
-    declined: "The team doesn't need you this time",
+    declined: 'The team went another way',
     removed: "You're no longer in this game",
     game_filled: 'This game is full',
     game_reopened: 'A spot opened up',
@@ -40,10 +42,14 @@ function getBody(event: OfferEvent, { position, skill, game }: Offer): string {
     : formatGameSummary(game);
 }
 
-/** Returns what to tell the other party about a write to an offer, or null if nothing. */
+/**
+ * Returns what to tell the other party about a write to an offer, or null if nothing. A change of
+ * attendance must arrive despite a block, which stops only notifications that have an actor.
+ */
 export function buildOfferNotification(
   before: Offer | null,
   after: Offer,
+  isBlocked: boolean,
 ): Omit<AddressedNotification, 'key'> | null {
   const event = getOfferEvent(before, after);
   if (!event) return null;
@@ -58,7 +64,17 @@ export function buildOfferNotification(
     collapseKey: after.id,
     pushExpiresAt: game.startsAt,
   };
-  return event === 'offered' || event === 'withdrawn'
-    ? { ...content, kind: 'opening_offer', userId: posterId, actorId: playerId }
-    : { ...content, kind: 'game_update', userId: playerId, actorId: posterId };
+  const isEssential = isAttendanceChange(before, after);
+  if (event !== 'offered' && event !== 'withdrawn') {
+    return {
+      ...content,
+      kind: 'game_update',
+      userId: playerId,
+      actorId: isEssential ? null : posterId,
+    };
+  }
+  const notification = { ...content, kind: 'opening_offer', userId: posterId } as const;
+  return isEssential && isBlocked
+    ? { ...notification, title: UNNAMED_WITHDRAWAL_TITLE, actorId: null }
+    : { ...notification, actorId: playerId };
 }

@@ -3,6 +3,7 @@ import { openingSchema } from '@fresh-sheet/domain/openings/opening';
 import { buildOpeningState } from '@fresh-sheet/domain/openings/openingState';
 import type { ServerContext } from '../core/serverContext';
 import type { DocumentChange } from '../core/triggers';
+import { isBlockedBetween } from '../moderation/blocks';
 import { deliverNotifications } from '../notifications/sendNotifications';
 import { notifyFittingPlayers } from './notifyFittingPlayers';
 import { buildOfferNotification } from './offerNotifications';
@@ -33,7 +34,8 @@ export async function notifyOfferChange(
   const before = offerSchema.safeParse(change.before.data()).data ?? null;
   const after = offerSchema.safeParse(change.after.data()).data;
   if (!after || after.game.startsAt <= context.clock.now()) return;
-  const notification = buildOfferNotification(before, after);
+  const isBlocked = await isBlockedBetween(context.db, after.posterId, after.playerId);
+  const notification = buildOfferNotification(before, after, isBlocked);
   if (!notification) return;
 
   // Events can arrive out of order, and "You're confirmed" must not follow a removal.

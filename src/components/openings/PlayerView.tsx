@@ -1,4 +1,8 @@
-import { canExchangeContacts, isActiveOffer } from '@fresh-sheet/domain/openings/offer';
+import {
+  canExchangeContacts,
+  isActiveOffer,
+  isOfferAwaitingStart,
+} from '@fresh-sheet/domain/openings/offer';
 import { getOpeningStatus, isUpcoming } from '@fresh-sheet/domain/openings/opening';
 import { type ReactElement, useEffect } from 'react';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -42,7 +46,7 @@ export function PlayerView({
     return isAvailable ? <OfferButton opening={opening} /> : <Button {...browseAction} />;
   }
 
-  if (isPosterBlocked && !canWithdraw) {
+  if (isPosterBlocked && !(offer && isOfferAwaitingStart(offer, now))) {
     return (
       <ScrollScreen>
         <PlayerHeader opening={opening} />

@@ -14,9 +14,13 @@ function buildOffer(status: OfferStatus, gameOverrides: Partial<Game> = {}): Off
   return buildTestOffer({ ...OPENING, ...gameOverrides }, { playerId: 'player', status });
 }
 
+function buildNotification(before: Offer | null, after: Offer) {
+  return buildOfferNotification(before, after, false);
+}
+
 describe('buildOfferNotification', () => {
   it('tells the poster who can play', () => {
-    expect(buildOfferNotification(null, buildOffer('pending'))).toMatchObject({
+    expect(buildNotification(null, buildOffer('pending'))).toMatchObject({
       userId: 'poster',
       kind: 'opening_offer',
       title: 'Jordan Okafor can play',
@@ -26,11 +30,11 @@ describe('buildOfferNotification', () => {
 
   it.each<[OfferStatus, OfferStatus, string, string]>([
     ['pending', 'confirmed', 'player', "You're confirmed"],
-    ['pending', 'declined', 'player', "The team doesn't need you this time"],
+    ['pending', 'declined', 'player', 'The team went another way'],
     ['confirmed', 'declined', 'player', "You're no longer in this game"],
     ['confirmed', 'withdrawn', 'poster', 'Jordan Okafor can no longer play'],
   ])('from %s to %s tells the %s "%s"', (beforeStatus, afterStatus, userId, title) => {
-    const notification = buildOfferNotification(buildOffer(beforeStatus), buildOffer(afterStatus));
+    const notification = buildNotification(buildOffer(beforeStatus), buildOffer(afterStatus));
 
     expect(notification).toMatchObject({ userId, title });
   });
@@ -41,13 +45,13 @@ describe('buildOfferNotification', () => {
     ['confirmed', { status: 'cancelled' }, 'Game cancelled'],
     ['confirmed', { startsAt: 0, rinkId: 'other' }, 'Game updated: new time, rink'],
   ])('tells a %s player about %j', (status, gameChange, title) => {
-    const notification = buildOfferNotification(buildOffer(status), buildOffer(status, gameChange));
+    const notification = buildNotification(buildOffer(status), buildOffer(status, gameChange));
 
     expect(notification).toMatchObject({ userId: 'player', kind: 'game_update', title });
   });
 
   it('tells a pending player that a spot reopened', () => {
-    const notification = buildOfferNotification(
+    const notification = buildNotification(
       buildOffer('pending', { status: 'filled' }),
       buildOffer('pending'),
     );
@@ -56,7 +60,7 @@ describe('buildOfferNotification', () => {
   });
 
   it('leaves the team name out of the notice of a hidden opening', () => {
-    const notification = buildOfferNotification(
+    const notification = buildNotification(
       buildOffer('confirmed'),
       buildOffer('confirmed', { isHidden: true }),
     );
@@ -69,6 +73,6 @@ describe('buildOfferNotification', () => {
     ['pending', { status: 'expired' }],
     ['withdrawn', { status: 'cancelled' }],
   ])('tells a %s player nothing about %j', (status, gameChange) => {
-    expect(buildOfferNotification(buildOffer(status), buildOffer(status, gameChange))).toBeNull();
+    expect(buildNotification(buildOffer(status), buildOffer(status, gameChange))).toBeNull();
   });
 });
