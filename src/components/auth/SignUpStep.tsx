@@ -63,7 +63,7 @@ export function SignUpStep({
         control={control}
         name="displayName"
         label="Name"
-        hint="Shown on your reports, reviews and listing."
+        hint="Anyone can see it on your reports and reviews."
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}

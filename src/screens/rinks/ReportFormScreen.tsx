@@ -8,6 +8,7 @@ import { Controller } from 'react-hook-form';
 import { RatingInput } from '@/components/reports/RatingInput';
 import { ReportPhotoField } from '@/components/reports/ReportPhotoField';
 import { ActiveRinkLoader } from '@/components/rinks/ActiveRinkLoader';
+import { PublicPostNotice } from '@/components/submissions/PublicPostNotice';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -80,6 +81,7 @@ function ReportForm({ rink, recoveredValues }: ReportFormProps): ReactElement {
         characterLimit={REPORT_NOTE_MAX_LENGTH}
       />
       <ReportPhotoField rinkId={rink.id} form={form} isRecovered={Boolean(recoveredValues)} />
+      <PublicPostNotice />
     </FormScreen>
   );
 }
