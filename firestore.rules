@@ -47,7 +47,8 @@ service cloud.firestore {
       return getData('rinks', rinkId).status == 'active';
     }
 
-    // The rink lookup makes a query name its rink, so nobody can list where a person has skated.
+    // The rink lookup makes a query name each of its rinks, and Firestore's limit on lookups bounds
+    // their number. So no one query lists everywhere that a person has skated.
     function canReadContribution(data) {
       return (data.status == 'visible' && isActiveRink(data.rinkId))
         || isOwner(data.userId)
@@ -142,6 +143,8 @@ service cloud.firestore {
           && blockId == data.userId + '_' + data.blockedUserId
           && data.blockedUserId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
           && data.blockedUserId != data.userId
+          // A cached screen can still show a deleted account, whose name must not be stored again.
+          && getData('users', data.blockedUserId).status != 'deleting'
           && isText(data.blockedUserName, 240)
           && data.createdAt == request.time;
       }

@@ -23,6 +23,7 @@ async function readOwnFlags() {
 async function openReviewMenu(viewer?: TestUser) {
   const review = buildReview({
     rinkId,
+    userId: (await createTestUser()).id,
     authorName: 'Rick Dalton',
     body: 'The staff are clowns.',
     managerReply: 'Go skate elsewhere.',

@@ -2,7 +2,7 @@ import { DISPLAY_NAME_MAX_LENGTH } from '@fresh-sheet/domain/accounts/user';
 import { notificationKindSchema } from '@fresh-sheet/domain/notifications/notification';
 import { sessionTypeSchema } from '@fresh-sheet/domain/schedules/sessionType';
 import { type DocumentData, deleteField } from 'firebase/firestore';
-import { buildBlock, buildFavorite, RINK_ID } from './support/documents';
+import { buildAccount, buildBlock, buildFavorite, RINK_ID } from './support/documents';
 import { PERMISSION_DENIED } from './support/rulesClient';
 import { getClient, seedDocuments } from './support/rulesProject';
 
@@ -167,6 +167,15 @@ describe('userBlocks', () => {
     const write = setBlock({ blockedUserId }, `userBlocks/owner_${blockedUserId}`);
 
     await expect(write).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it.each([
+    ['deleted', null],
+    ['being deleted', buildAccount('other', { status: 'deleting' })],
+  ])('rejects blocking an account that is %s', async (_, account) => {
+    await seedDocuments({ 'users/other': account });
+
+    await expect(setBlock()).rejects.toMatchObject(PERMISSION_DENIED);
   });
 
   it("rejects replacing another user's block", async () => {

@@ -1,3 +1,4 @@
+import { and, collection, collectionGroup, documentId, or, query, where } from 'firebase/firestore';
 import { ACTIVE_USERS } from './support/actors';
 import { listReaders } from './support/allowedActors';
 import { buildAccount, buildListingWrites, RINK_ID } from './support/documents';
@@ -55,6 +56,44 @@ describe.each(['reports', 'reviews'])('%s', (collectionId) => {
     const readers = await listQueryReaders(collectionId, OWNER_FILTER, ['status', '==', 'visible']);
 
     expect(readers).toEqual(['owner', 'moderator']);
+  });
+
+  it.each([
+    ['a range of rinkId', where('rinkId', '>=', RINK_ID)],
+    ['every rinkId but one', where('rinkId', '!=', RINK_ID)],
+    ['a range of document ids', where(documentId(), '>=', 'a')],
+    ['a rink or an author', or(where('rinkId', '==', RINK_ID), where('userId', '==', 'someone'))],
+  ])('lets only moderators list by %s', async (_, filter) => {
+    const visibleFilter = and(where('status', '==', 'visible'), filter);
+
+    const readers = await listReaders((client) =>
+      client.runQuery((firestore) => query(collection(firestore, collectionId), visibleFilter)),
+    );
+
+    expect(readers).toEqual(['moderator']);
+  });
+
+  it('lets nobody list them as a collection group', async () => {
+    const readers = await listReaders((client) =>
+      client.runQuery((firestore) => collectionGroup(firestore, collectionId)),
+    );
+
+    expect(readers).toEqual([]);
+  });
+
+  it('refuses a list of 30 named rinks at once', async () => {
+    const rinkIds = Array.from({ length: 30 }, (_, index) => `rink-${index}`);
+    await seedDocuments(
+      Object.fromEntries(rinkIds.map((id) => [`rinks/${id}`, { status: 'active' }])),
+    );
+
+    const read = getClient('other').list(
+      collectionId,
+      ['rinkId', 'in', rinkIds],
+      ['status', '==', 'visible'],
+    );
+
+    await expect(read).rejects.toMatchObject(PERMISSION_DENIED);
   });
 
   it("lets only moderators list a rink's without a status filter", async () => {

@@ -1,5 +1,5 @@
 import type { RulesTestContext } from '@firebase/rules-unit-testing';
-import type { DocumentData } from 'firebase/firestore';
+import { type DocumentData, getDocsFromServer, type Query } from 'firebase/firestore';
 import type { Writes } from './documents';
 
 type TestFirestore = ReturnType<RulesTestContext['firestore']>;
@@ -12,6 +12,7 @@ export const PERMISSION_DENIED = { code: 'permission-denied' };
 export interface RulesClient {
   get(path: string): Promise<DocumentData | undefined>;
   list(collectionId: string, ...filters: Filter[]): Promise<unknown>;
+  runQuery(buildQuery: (firestore: TestFirestore) => Query): Promise<unknown>;
   update(path: string, fields: DocumentData): Promise<void>;
   /** Commits `writes` in one batch. */
   commit(writes: Writes): Promise<void>;
@@ -28,6 +29,9 @@ export function createRulesClient(firestore: TestFirestore): RulesClient {
       let query = firestore.collection(collectionId).limit(1);
       for (const filter of filters) query = query.where(...filter);
       return query.get({ source: 'server' });
+    },
+    runQuery(buildQuery) {
+      return getDocsFromServer(buildQuery(firestore));
     },
     update(path, fields) {
       return firestore.doc(path).update(fields);
