@@ -4,7 +4,7 @@ import { getFavoriteId } from '@fresh-sheet/domain/favorites/favorite';
 import { commitScheduleImportContract } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import { getUtcDate, listLocalDates } from '@fresh-sheet/domain/time/localDate';
-import { readData, writeData } from '../support/adminClient';
+import { db, readData, writeData } from '../support/adminClient';
 import { buildReport, buildReview } from '../support/builders';
 import { createSignedInClient } from '../support/testClients';
 import { createTestFavorite } from '../support/testFavorites';
@@ -36,6 +36,25 @@ describe('the deployed triggers', () => {
 
     await waitForInbox(follower, ['New ice report: Poor · Slushy']);
   });
+
+  it.each([
+    [COLLECTIONS.reports, buildReport, 'follower', 'ice_report'],
+    [COLLECTIONS.reviews, buildReview, 'manager', 'manager_review'],
+  ] as const)(
+    'remove the inbox entry after a deletion in %s',
+    async (collectionId, buildPost, recipient, kind) => {
+      const scenario = await createFollowedRink();
+      const post = buildPost({ rinkId: scenario.rinkId, userId: (await createTestUser()).id });
+      const readKinds = async () =>
+        (await readInbox(scenario[recipient].id)).map((entry) => entry.kind);
+      await writeData(collectionId, post.id, post);
+      await waitUntil(async () => expect(await readKinds()).toContain(kind));
+
+      await db.collection(collectionId).doc(post.id).delete();
+
+      await waitUntil(async () => expect(await readKinds()).not.toContain(kind));
+    },
+  );
 
   it('tell the manager about a favorite and a review', async () => {
     const { rinkId, manager } = await createFollowedRink();

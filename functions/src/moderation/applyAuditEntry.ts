@@ -1,9 +1,8 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { type AuditEntry, auditEntrySchema } from '@fresh-sheet/domain/moderation/auditEntry';
-import { getTargetKey } from '@fresh-sheet/domain/moderation/contentTarget';
-import { deleteDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 import { syncDirectoryRink } from '../directory/syncDirectoryRink';
+import { deleteSourceNotifications } from '../notifications/deleteNotificationData';
 import { sendNotifications } from '../notifications/sendNotifications';
 import { refreshReviewSummary } from '../summaries/reviewSummary';
 import { buildDecisionNotification } from './decisionNotification';
@@ -17,15 +16,6 @@ async function notifyDecision(context: ServerContext, entry: AuditEntry): Promis
     key: entry.id,
     actorId: null,
   });
-}
-
-async function deleteQuotingNotifications(
-  { db }: ServerContext,
-  { action, target }: AuditEntry,
-): Promise<void> {
-  if (action !== 'content_hidden' || !target) return;
-  const inbox = db.collection(COLLECTIONS.notifications);
-  await deleteDocuments(inbox.where('sourceKey', '==', getTargetKey(target)));
 }
 
 /** The directory's star averages otherwise wait for the daily rebuild. */
@@ -46,6 +36,8 @@ export async function applyAuditEntry(context: ServerContext, entryId: string): 
   if (!entry) return;
 
   await notifyDecision(context, entry);
-  await deleteQuotingNotifications(context, entry);
+  if (entry.action === 'content_hidden' && entry.target) {
+    await deleteSourceNotifications(context.db, entry.target);
+  }
   await refreshAverageRating(context, entry);
 }

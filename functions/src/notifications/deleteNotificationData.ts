@@ -1,4 +1,6 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { type FlagTarget, getTargetKey } from '@fresh-sheet/domain/moderation/contentTarget';
+import type { Firestore } from 'firebase-admin/firestore';
 import { deleteDocuments } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 
@@ -9,4 +11,10 @@ export async function deleteNotificationData({ db }: ServerContext, uid: string)
     await deleteDocuments(db.collection(collectionId).where('userId', '==', uid));
   }
   await deleteDocuments(db.collection(notifications).where('actorId', '==', uid));
+}
+
+/** Deletes the inbox entries about `source`, which quote it or name its author. */
+export function deleteSourceNotifications(db: Firestore, source: FlagTarget): Promise<void> {
+  const inbox = db.collection(COLLECTIONS.notifications);
+  return deleteDocuments(inbox.where('sourceKey', '==', getTargetKey(source)));
 }

@@ -7,6 +7,7 @@ import { createUserCallable } from '../core/callables';
 import type { FunctionGroup } from '../core/functionGroup';
 import type { ServerContext } from '../core/serverContext';
 import { createWriteTrigger } from '../core/triggers';
+import { deleteSourceNotifications } from '../notifications/deleteNotificationData';
 import { getChangedRinkId } from '../summaries/changedRinkId';
 import { refreshReviewSummary } from '../summaries/reviewSummary';
 import { deleteReview } from './deleteReview';
@@ -18,6 +19,8 @@ export function createReviewFunctions(context: ServerContext): FunctionGroup {
     submitReview: createUserCallable(context, submitReviewContract, submitReview),
     deleteReview: createUserCallable(context, deleteReviewContract, deleteReview),
     refreshReviewSummary: createWriteTrigger(COLLECTIONS.reviews, async (change) => {
+      const { exists, id } = change.after;
+      if (!exists) await deleteSourceNotifications(context.db, { kind: 'review', id });
       const rinkId = getChangedRinkId(change);
       if (rinkId) await refreshReviewSummary(context.db, rinkId);
     }),
