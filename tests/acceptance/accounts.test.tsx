@@ -71,6 +71,18 @@ describe('sign-in', () => {
     expect(await screen.findByText('Robin Park')).toBeOnTheScreen();
   });
 
+  it('signs in on Retry after the reply to the code was lost', async () => {
+    const { email } = await createTestUser({ displayName: 'Robin Park' });
+    const app = await openSignIn();
+    const code = await requestCode(email);
+    app.dropNextReply();
+    await fillField('6-digit code', code);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Robin Park')).toBeOnTheScreen();
+  });
+
   it('sends a new code after the countdown', async () => {
     const app = await openSignIn();
     await requestCode(createUniqueEmail());

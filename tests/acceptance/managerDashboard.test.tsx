@@ -120,7 +120,7 @@ describe('reviews', () => {
     await openDashboard('reviews');
 
     await pressByRole('radio', 'Replied');
-    await pressButton('Remove reply to Maya Chen');
+    await pressButton('Delete reply to Maya Chen');
     await pressByRole('radio', 'Waiting');
 
     expect(await screen.findByRole('button', { name: 'Reply to Maya Chen' })).toBeVisible();
@@ -193,6 +193,17 @@ describe('listing', () => {
     await pressButton('Choose photo');
 
     expect(await screen.findByRole('button', { name: 'Photo 3 of 3' })).toBeVisible();
+  });
+
+  it('adds a photo once on Retry after a lost reply', async () => {
+    const app = await openDashboard('listing');
+    await pressButton('Add photo');
+    app.dropNextReply();
+
+    await pressButton('Choose photo');
+    await screen.findByText('Photo added');
+
+    expect((await readData(COLLECTIONS.rinks, rinkId))?.photoUrls).toHaveLength(3);
   });
 
   it('makes another photo the cover', async () => {

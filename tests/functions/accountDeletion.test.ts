@@ -12,6 +12,7 @@ import { requireActiveUser } from '@fresh-sheet/functions/core/authorization';
 import { saveOpening } from '@fresh-sheet/functions/openings/saveOpening';
 import { submitReport } from '@fresh-sheet/functions/reports/submitReport';
 import { submitReview } from '@fresh-sheet/functions/reviews/submitReview';
+import { WriteBatch } from 'firebase-admin/firestore';
 import { createIsolatedDb } from '../support/adminClient';
 import { buildRink } from '../support/builders';
 import { createUniqueEmail } from '../support/emailCodes';
@@ -136,9 +137,7 @@ describe('deleteAccount', () => {
 
 describe('finishInterruptedDeletions', () => {
   it('completes a deletion with the option that the user chose', async () => {
-    jest.spyOn(context.db, 'batch').mockImplementationOnce(() => {
-      throw new Error('connection reset');
-    });
+    jest.spyOn(WriteBatch.prototype, 'commit').mockRejectedValueOnce(new Error('connection reset'));
     await expect(deleteOwnAccount(true)).rejects.toThrow('connection reset');
 
     await finishInterruptedDeletions(context);

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { SignUpTicket } from '@fresh-sheet/domain/accounts/accountContracts';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { getRefusal } from '@fresh-sheet/domain/refusals/refusal';
 import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { deleteAccountByUid } from '@fresh-sheet/functions/accounts/accountDeletion';
 import { findUidByEmail, findUserByEmail } from '@fresh-sheet/functions/accounts/findAccount';
@@ -7,11 +9,13 @@ import { requestSignInCode, verifySignInCode } from '@fresh-sheet/functions/acco
 import { signUp } from '@fresh-sheet/functions/accounts/signUp';
 import { createSignUpTicket } from '@fresh-sheet/functions/accounts/signUpTicket';
 import { updateDisplayName } from '@fresh-sheet/functions/accounts/updateDisplayName';
+import { reinstateUser } from '@fresh-sheet/functions/moderation/userSuspension';
 import { readData, writeData } from '../support/adminClient';
 import { buildReport, buildReview } from '../support/builders';
-import { createUniqueEmail, getLastSentCode } from '../support/emailCodes';
+import { createUniqueEmail, createWrongCode, getLastSentCode } from '../support/emailCodes';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
-import { createTestUser } from '../support/testUsers';
+import { createTestModerator, createTestUser } from '../support/testUsers';
+import { interceptWrites, pauseAfterWrites } from './scenarios/writeBarrier';
 
 const GUEST = { uid: null, ipAddress: '192.0.2.7' };
 const DELETION_OPTIONS = { shouldDeleteContributions: false };
@@ -70,6 +74,42 @@ describe('verifySignInCode', () => {
     await confirmEmail(email);
 
     expect(await readData(COLLECTIONS.users, user.id)).toBeUndefined();
+  });
+});
+
+describe('a used sign-in code', () => {
+  const clientNonce = randomUUID();
+  let code: string;
+
+  function sendCode(overrides = {}) {
+    const request = { email, code, clientNonce, ...overrides };
+    return verifySignInCode(context, GUEST, request).catch(getRefusal);
+  }
+
+  beforeEach(async () => {
+    await requestSignInCode(context, GUEST, { email });
+    code = getLastSentCode(context);
+    await sendCode();
+  });
+
+  it('is accepted again from the client that used it', async () => {
+    expect(await sendCode()).toMatchObject({ status: 'sign_up_required' });
+  });
+
+  it.each([randomUUID(), null])('is refused from another client (%#)', async (otherNonce) => {
+    expect(await sendCode({ clientNonce: otherNonce })).toEqual({ errorCode: 'code_expired' });
+  });
+
+  it('still expires after 10 minutes', async () => {
+    context.clock.advance(10 * MINUTE_MS);
+
+    expect(await sendCode()).toEqual({ errorCode: 'code_expired' });
+  });
+
+  it('still allows only 5 wrong attempts', async () => {
+    for (let index = 0; index < 5; index += 1) await sendCode({ code: createWrongCode(code) });
+
+    expect(await sendCode()).toMatchObject({ errorCode: 'code_attempts_exceeded' });
   });
 });
 
@@ -145,6 +185,18 @@ describe('signUp', () => {
     expect(await signUpUser()).not.toBe(firstUid);
   });
 
+  it('does not suspend again an address that a moderator has reinstated', async () => {
+    const user = await createTestUser({ email, status: 'suspended' });
+    await deleteAccountByUid(context, user.id, DELETION_OPTIONS);
+    const userId = await signUpUser();
+    await reinstateUser(context, await createTestModerator(), { userId });
+    await deleteAccountByUid(context, userId, DELETION_OPTIONS);
+
+    await signUpUser();
+
+    expect(await findUserByEmail(context, email)).toMatchObject({ status: 'active' });
+  });
+
   it('suspends the new account of an address that was deleted while suspended', async () => {
     const user = await createTestUser({ email, status: 'suspended' });
     await deleteAccountByUid(context, user.id, DELETION_OPTIONS);
@@ -167,6 +219,22 @@ describe('updateDisplayName', () => {
     await updateDisplayName(context, user, { displayName: 'Robin Park' });
 
     expect(await readData(collectionId, contribution.id)).toMatchObject({
+      authorName: 'Robin Park',
+    });
+  });
+
+  it('renames a report that is filed during the change', async () => {
+    const user = await createTestUser();
+    const report = buildReport({ userId: user.id });
+    interceptWrites();
+    const resumeRename = await pauseAfterWrites(2, () =>
+      updateDisplayName(context, user, { displayName: 'Robin Park' }),
+    );
+
+    await writeData(COLLECTIONS.reports, report.id, report);
+    await resumeRename();
+
+    expect(await readData(COLLECTIONS.reports, report.id)).toMatchObject({
       authorName: 'Robin Park',
     });
   });

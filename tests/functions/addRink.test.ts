@@ -90,6 +90,26 @@ describe('addRink', () => {
     expect(await readCollection('rinks')).toMatchObject([{ status: 'active' }]);
   });
 
+  it('applies what the user corrected before a resend', async () => {
+    const request = buildRequest();
+    await addRink(context, user, request);
+
+    await addRink(context, user, { ...request, name: 'Hilltop Rink' });
+
+    expect(await readCollection('rinks')).toMatchObject([{ name: 'Hilltop Rink' }]);
+  });
+
+  it("keeps a moderator's edit after a resend", async () => {
+    const request = buildRequest();
+    await addRink(context, user, request);
+    const edit = { name: 'Hillside Park Rink', editedFields: ['name'] };
+    await context.db.doc(`rinks/${request.rinkId}`).update(edit);
+
+    await addRink(context, user, request);
+
+    expect(await readCollection('rinks')).toMatchObject([{ name: 'Hillside Park Rink' }]);
+  });
+
   it('refuses the id of an existing rink', async () => {
     const rink = buildRink({ id: randomUUID() });
     await context.db.doc(`rinks/${rink.id}`).set(rink);

@@ -1,17 +1,19 @@
+import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import { DAY_MS, SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import { geocodeAddress } from '@fresh-sheet/functions/geocoding/geocodeAddress';
 import { createIsolatedDb } from '../support/adminClient';
-import { buildUser } from '../support/builders';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { silenceFunctionLogs } from '../support/silenceFunctionLogs';
+import { createUserDocument } from '../support/userDocuments';
 
 const DULUTH = { lat: 46.78, lng: -92.1 };
 
 const geocode = jest.fn<Promise<Coordinates | null>, [string]>();
 let context: TestServerContext;
 
-function lookUpAddress(address: string, user = buildUser()): Promise<Coordinates> {
+async function lookUpAddress(address: string, givenUser?: User): Promise<Coordinates> {
+  const user = givenUser ?? (await createUserDocument(context.db));
   return geocodeAddress(context, user, { address, town: 'Duluth, MN' });
 }
 
@@ -67,7 +69,7 @@ describe('geocodeAddress', () => {
   });
 
   it("refuses a user's 21st uncached address in an hour", async () => {
-    const user = buildUser();
+    const user = await createUserDocument(context.db);
     for (let streetNumber = 1; streetNumber <= 20; streetNumber++) {
       await lookUpAddress(`${streetNumber} Lake Ave`, user);
       context.clock.advance(SECOND_MS);

@@ -7,15 +7,19 @@ import {
   saveReplyContract,
   updateRinkContract,
 } from '@fresh-sheet/domain/managers/managerContracts';
+import { getPhotoId } from '@fresh-sheet/domain/photos/photoUrl';
 import type { Review } from '@fresh-sheet/domain/reviews/review';
+import { addRinkPhoto } from '@fresh-sheet/functions/managers/rinkPhotos';
+import { hideContent } from '@fresh-sheet/functions/moderation/contentVisibility';
 import { readVisiblePhoto } from '@fresh-sheet/functions/photos/photoStore';
 import { db, readData, writeData } from '../support/adminClient';
 import { buildReview } from '../support/builders';
+import { createTestContext } from '../support/serverContext';
 import { createSignedInClient, type SignedInClient } from '../support/testClients';
 import { TEST_JPEG_BASE64 } from '../support/testFiles';
 import { readInbox } from '../support/testNotifications';
 import { createTestRink } from '../support/testRinks';
-import { createTestManager, createTestUser } from '../support/testUsers';
+import { createTestManager, createTestModerator, createTestUser } from '../support/testUsers';
 
 let rinkId: string;
 let client: SignedInClient;
@@ -66,6 +70,30 @@ describe('photos', () => {
     const photoUrl = await addPhoto();
 
     expect(await readVisiblePhoto(db, photoUrl, 'full')).not.toBeNull();
+  });
+
+  it('stores one photo for two overlapping uploads of it', async () => {
+    const request = { rinkId, photoBase64: TEST_JPEG_BASE64 };
+
+    await Promise.all([1, 2].map(() => addRinkPhoto(createTestContext(), client.user, request)));
+
+    expect(await readPhotoUrls()).toHaveLength(1);
+  });
+
+  it('accepts a photo again after its manager removed it', async () => {
+    const photoUrl = await addPhoto();
+    await client.call(removeRinkPhotoContract, { rinkId, photoUrl });
+
+    await addPhoto();
+
+    expect(await readPhotoUrls()).toEqual([photoUrl]);
+  });
+
+  it('refuses a photo that a moderator has hidden', async () => {
+    const id = getPhotoId(await addPhoto());
+    await hideContent(createTestContext(), await createTestModerator(), { kind: 'photo', id });
+
+    await expect(addPhoto()).rejects.toMatchObject({ details: { errorCode: 'photo_hidden' } });
   });
 
   it('refuses an eleventh photo', async () => {

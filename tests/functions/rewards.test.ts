@@ -1,5 +1,6 @@
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { runUserTransaction } from '@fresh-sheet/functions/core/userTransaction';
 import { prepareRewards, revokeRewards } from '@fresh-sheet/functions/rewards/contributionRewards';
 import { db, readData } from '../support/adminClient';
 import { createTestContext } from '../support/serverContext';
@@ -9,8 +10,8 @@ import { createTestUser } from '../support/testUsers';
 const context = createTestContext();
 
 function rewardContribution(user: User, kind: 'report' | 'review') {
-  return db.runTransaction(async (transaction) => {
-    const grantRewards = await prepareRewards(context, transaction, user.id, kind);
+  return runUserTransaction(db, user.id, async (transaction, author) => {
+    const grantRewards = await prepareRewards(context, transaction, author, kind);
     grantRewards();
   });
 }

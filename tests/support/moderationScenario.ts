@@ -14,6 +14,8 @@ export const moderator = buildUser({ displayName: 'Priya Nair' });
 
 const { db } = context;
 
+beforeAll(() => storeDocument(COLLECTIONS.users, moderator));
+
 export async function storeDocument<Data extends { id: string }>(
   collectionId: string,
   data: Data,

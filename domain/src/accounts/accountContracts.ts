@@ -54,7 +54,12 @@ export const requestSignInCodeContract = {
 /** A new address gets no token until `signUp`, so a signed-in user always has a document. */
 export const verifySignInCodeContract = {
   name: 'verifySignInCode',
-  request: z.object({ email: emailSchema, code: emailCodeSchema }),
+  request: z.object({
+    email: emailSchema,
+    code: emailCodeSchema,
+    /** A random secret of the client, with which it can repeat the request after a lost reply. */
+    clientNonce: z.uuid().nullish(),
+  }),
   response: z.discriminatedUnion('status', [
     z.object({ status: z.literal('signed_in'), customToken: z.string() }),
     z.object({ status: z.literal('sign_up_required'), signUpTicket: signUpTicketSchema }),

@@ -23,14 +23,18 @@ async function markAccountDeleting(
   options: DeletionOptions,
 ): Promise<void> {
   const userReference = context.db.collection(COLLECTIONS.users).doc(uid);
-  const state = await readDocument(userReference, deletionStateSchema);
-  if (!state || state.status === 'deleting') return;
 
-  if (state.status === 'suspended') {
-    const { email = '' } = await context.auth.getUser(uid);
-    await getEmailHistoryReference(context, email).set({ isSuspended: true }, { merge: true });
-  }
-  await userReference.update({ status: 'deleting', ...options });
+  await context.db.runTransaction(async (transaction) => {
+    const state = await readDocument(userReference, deletionStateSchema, transaction);
+    if (!state || state.status === 'deleting') return;
+
+    if (state.status === 'suspended') {
+      const { email = '' } = await context.auth.getUser(uid);
+      const historyReference = getEmailHistoryReference(context, email);
+      transaction.set(historyReference, { isSuspended: true }, { merge: true });
+    }
+    transaction.update(userReference, { status: 'deleting', ...options });
+  });
 }
 
 /** Does nothing unless the account of `uid` has status "deleting". */

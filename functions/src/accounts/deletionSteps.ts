@@ -18,8 +18,12 @@ type DeletionStep = (
   options: DeletionOptions,
 ) => Promise<void>;
 
-/** Run in order. Every area that stores a uid, a name or an address has a step here. */
+/**
+ * Every area that stores a uid, a name or an address has a step here. They run in order: a flag or
+ * a moderator's action copies a uid from a role or from content, so moderation follows those.
+ */
 export const DELETION_STEPS: DeletionStep[] = [
+  deleteRoleData,
   deleteOpeningData,
   deleteFreeAgencyData,
   deleteSubmissionData,
@@ -28,6 +32,5 @@ export const DELETION_STEPS: DeletionStep[] = [
   deleteRewardData,
   deleteModerationData,
   deleteNotificationData,
-  deleteRoleData,
   deleteRateLimitData,
 ];

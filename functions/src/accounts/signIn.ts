@@ -25,9 +25,9 @@ export async function requestSignInCode(
 export async function verifySignInCode(
   context: ServerContext,
   _caller: PublicCaller,
-  { email, code }: CallableRequest<typeof verifySignInCodeContract>,
+  { email, code, clientNonce }: CallableRequest<typeof verifySignInCodeContract>,
 ): Promise<CallableResponse<typeof verifySignInCodeContract>> {
-  await verifyEmailCode(context, { purpose: 'sign_in', email }, code);
+  await verifyEmailCode(context, { purpose: 'sign_in', email }, code, clientNonce);
 
   const user = await findUserByEmail(context, email);
   if (user?.status === 'deleting') {

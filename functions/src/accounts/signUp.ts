@@ -4,6 +4,7 @@ import type { CallableRequest, CallableResponse } from '@fresh-sheet/domain/call
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { buildPendingReferral } from '@fresh-sheet/domain/rewards/referral';
 import type { PublicCaller } from '../core/callables';
+import { readUser } from '../core/documentReaders';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
 import { createUnusedReferralCode, requireReferrer } from '../rewards/referralCodes';
@@ -37,11 +38,14 @@ async function createAccount(context: ServerContext, request: SignUpRequest): Pr
   // A suspension outlives its account. A moderator can lift it from the new one.
   const status = history.isSuspended ? 'suspended' : 'active';
   // Checked first, so that a refused sign-up leaves no address in Auth.
-  const referredBy = await checkReferral(context, request, history);
+  const referrerId = await checkReferral(context, request, history);
   const existingUid = await findUidByEmail(auth, email);
   const id = existingUid ?? (await auth.createUser({ email, emailVerified: true })).uid;
 
   await db.runTransaction(async (transaction) => {
+    // A referrer who has deleted their account since the check is left out.
+    const referrer = referrerId ? await readUser(db, referrerId, transaction) : null;
+    const referredBy = referrer?.status === 'active' ? referrer.id : null;
     const referralCode = await createUnusedReferralCode(db, transaction);
     const user = buildNewUser({ id, displayName, referralCode, referredBy }, clock.now());
 

@@ -3,9 +3,11 @@ import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { CallableRequest } from '@fresh-sheet/domain/callableContract';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
+import type { Firestore } from 'firebase-admin/firestore';
 import { updateDocuments } from '../core/documents';
-import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
+import type { RateLimit } from '../core/rateLimit';
 import type { ServerContext } from '../core/serverContext';
+import { consumeUserRateLimit, runUserTransaction } from '../core/userTransaction';
 
 const NAME_CHANGE_LIMIT: RateLimit = { name: 'nameChanges', maxCount: 5, windowMs: DAY_MS };
 
@@ -20,21 +22,28 @@ const NAME_COPIES = [
   { collection: COLLECTIONS.openingOffers, uidField: 'playerId', nameField: 'playerName' },
 ];
 
+async function updateNameCopies(db: Firestore, uid: string, displayName: string): Promise<void> {
+  for (const { collection, uidField, nameField } of NAME_COPIES) {
+    const copies = db.collection(collection).where(uidField, '==', uid);
+    await updateDocuments(copies, { [nameField]: displayName });
+  }
+}
+
 export async function updateDisplayName(
   context: ServerContext,
   user: User,
   { displayName }: CallableRequest<typeof updateDisplayNameContract>,
 ): Promise<null> {
   const { db } = context;
-  await consumeRateLimit(context, NAME_CHANGE_LIMIT, user.id);
+  if (displayName === user.displayName) return null;
 
-  await Promise.all(
-    NAME_COPIES.map(({ collection, uidField, nameField }) => {
-      const copies = db.collection(collection).where(uidField, '==', user.id);
-      return updateDocuments(copies, { [nameField]: displayName });
-    }),
-  );
-  // Written last, so that an interrupted change looks unsaved and the user repeats it.
-  await db.collection(COLLECTIONS.users).doc(user.id).update({ displayName });
+  await consumeUserRateLimit(context, NAME_CHANGE_LIMIT, user.id);
+  // The copies are first, so that an interrupted change looks unsaved and the user repeats it.
+  await updateNameCopies(db, user.id, displayName);
+  await runUserTransaction(db, user.id, async (transaction) => {
+    transaction.update(db.collection(COLLECTIONS.users).doc(user.id), { displayName });
+  });
+  // A post or note that committed between the two steps above copied the earlier name.
+  await updateNameCopies(db, user.id, displayName);
   return null;
 }

@@ -4,10 +4,11 @@ import { type Claim, claimSchema, getClaimId } from '@fresh-sheet/domain/claims/
 import type { startClaimContract } from '@fresh-sheet/domain/claims/claimContracts';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { getManagerUid, requireActiveRink, requireActiveUser } from '../core/authorization';
+import { getManagerUid, requireActiveRink } from '../core/authorization';
 import { readDocument } from '../core/documents';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { runUserTransaction } from '../core/userTransaction';
 import { issueEmailCode } from '../email-codes/issueEmailCode';
 
 async function requireClaimable(
@@ -51,9 +52,8 @@ export async function startClaim(
     { requesterId: user.id, rinkName: rink.name },
   );
 
-  // While the e-mail was being sent, an earlier code may have been verified or the account deleted.
-  await db.runTransaction(async (transaction) => {
-    await requireActiveUser(db, user.id, transaction);
+  // While the e-mail was being sent, an earlier code may have been verified.
+  await runUserTransaction(db, user.id, async (transaction) => {
     await requireClaimable(db, claim, transaction);
     transaction.set(db.collection(COLLECTIONS.claims).doc(claim.id), claim);
   });

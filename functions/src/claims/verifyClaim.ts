@@ -7,6 +7,7 @@ import { getManagerUid, requireActiveRink } from '../core/authorization';
 import { readDocument } from '../core/documents';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { runUserTransaction } from '../core/userTransaction';
 import { verifyEmailCode } from '../email-codes/verifyEmailCode';
 
 /** Checks the e-mailed code and passes the claim to the moderators. */
@@ -26,9 +27,9 @@ export async function verifyClaim(
   }
 
   const email = claim.businessEmail;
-  await verifyEmailCode(context, { purpose: 'claim', email, scopeId: claim.id }, code);
+  await verifyEmailCode(context, { purpose: 'claim', email, scopeId: claim.id }, code, user.id);
 
-  return db.runTransaction(async (transaction) => {
+  return runUserTransaction(db, user.id, async (transaction) => {
     const isContested = (await getManagerUid(db, rinkId, transaction)) !== null;
     const verifiedClaim: Claim = { ...claim, status: 'verified', isContested };
     // Writing every field replaces an unconfirmed address from a concurrent `startClaim`.

@@ -75,14 +75,23 @@ export async function deleteDocuments(query: Query): Promise<void> {
   }
 }
 
-/** Sets `fields` on every match of `query`. Safe to run again after an interruption. */
+/**
+ * Sets `fields` on every match of `query`. Safe to run again after an interruption. Each page is a
+ * transaction, so a document that is deleted or stops matching meanwhile is not written.
+ */
 export async function updateDocuments(
   query: Query,
   fields: Record<string, unknown>,
 ): Promise<void> {
-  for await (const page of iteratePages(query)) {
-    const batch = query.firestore.batch();
-    for (const document of page) batch.update(document.ref, fields);
-    await batch.commit();
+  let pageQuery = query.limit(PAGE_SIZE);
+
+  while (true) {
+    const page = await query.firestore.runTransaction(async (transaction) => {
+      const { docs } = await transaction.get(pageQuery);
+      for (const document of docs) transaction.update(document.ref, fields);
+      return docs;
+    });
+    if (page.length < PAGE_SIZE) return;
+    pageQuery = pageQuery.startAfter(page.at(-1));
   }
 }

@@ -19,6 +19,8 @@ export const storedEmailCodeSchema = z.object({
   codeHash: z.string(),
   attemptCount: z.number().int(),
   expiresAt: epochMsSchema,
+  /** Set once the code is used: the keyed hash of the only client that may present it again. */
+  redeemerHash: z.string().optional(),
 });
 
 export function getEmailCodeReference(

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { readDocument } from '../core/documents';
 import { isSameHash } from '../core/isSameHash';
+import { createKeyedHash } from '../core/keyedHash';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
 import {
@@ -20,25 +22,32 @@ function createAttemptRefusal(attemptCount: number): RefusalError {
   );
 }
 
-/** Consumes the code issued for `target`, or throws a refusal that says why `code` is invalid. */
+/**
+ * Consumes the code issued for `target`, or throws a refusal that says why `code` is invalid. Until
+ * it expires, a consumed code is accepted again only with the same `redeemerId`, which must be a
+ * secret of the client or an authenticated uid. Without one, it is never accepted again.
+ */
 export async function verifyEmailCode(
   context: ServerContext,
   target: EmailCodeTarget,
   code: string,
+  redeemerId?: string | null,
 ): Promise<void> {
   const reference = getEmailCodeReference(context, target);
+  const redeemerHash = createKeyedHash(context, 'redeemer', redeemerId ?? randomUUID());
 
   // The refusal is returned, because throwing it would roll back the attempt count.
   const refusal = await context.db.runTransaction(async (transaction) => {
     const storedCode = await readDocument(reference, storedEmailCodeSchema, transaction);
-    if (!storedCode || context.clock.now() >= storedCode.expiresAt) {
+    const isUsedByAnother = !isSameHash(storedCode?.redeemerHash ?? redeemerHash, redeemerHash);
+    if (!storedCode || isUsedByAnother || context.clock.now() >= storedCode.expiresAt) {
       return new RefusalError('code_expired', `no current code for purpose "${target.purpose}"`);
     }
     const { codeHash, attemptCount } = storedCode;
     if (attemptCount >= MAX_ATTEMPT_COUNT) return createAttemptRefusal(attemptCount);
 
     if (isSameHash(codeHash, hashEmailCode(context, target, code))) {
-      transaction.delete(reference);
+      transaction.update(reference, { redeemerHash });
       return null;
     }
     transaction.update(reference, { attemptCount: attemptCount + 1 });

@@ -5,6 +5,7 @@ import { readDocument } from '../core/documents';
 import { createKeyedHash } from '../core/keyedHash';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import type { ServerContext } from '../core/serverContext';
+import { runUserTransaction } from '../core/userTransaction';
 
 const CONTACT_LIMIT: RateLimit = {
   name: 'contacts',
@@ -26,7 +27,7 @@ export async function consumeContactLimit(
   const lookupId = createKeyedHash(context, 'contactLookup', callerUid, targetUid);
   const lookupReference = db.collection(COLLECTIONS.rateLimits).doc(lookupId);
 
-  await db.runTransaction(async (transaction) => {
+  await runUserTransaction(db, callerUid, async (transaction) => {
     const now = clock.now();
     const lookup = await readDocument(lookupReference, lookupSchema, transaction);
     if (lookup && lookup.countedAt > now - CONTACT_LIMIT.windowMs) return;

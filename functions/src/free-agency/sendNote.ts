@@ -11,11 +11,11 @@ import {
 import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
 import { HOUR_MS } from '@fresh-sheet/domain/time/durations';
 import type { Transaction } from 'firebase-admin/firestore';
-import { requireActiveUser } from '../core/authorization';
 import { readDocument } from '../core/documents';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { runUserTransaction } from '../core/userTransaction';
 import { sendNotifications } from '../notifications/sendNotifications';
 import { canSendNote } from './canSendNote';
 import { readReachableUser } from './readReachableUser';
@@ -28,10 +28,11 @@ type SendNoteRequest = CallableRequest<typeof sendNoteContract>;
 async function storeNote(
   context: ServerContext,
   transaction: Transaction,
-  senderId: string,
+  sender: User,
   { noteId, recipientId, text }: SendNoteRequest,
 ): Promise<Note> {
   const { db, clock } = context;
+  const senderId = sender.id;
   const note = buildNote({ id: noteId, senderId, text, createdAt: clock.now() }, recipientId);
   const noteReference = db.collection(COLLECTIONS.directMessages).doc(noteId);
 
@@ -39,7 +40,6 @@ async function storeNote(
   if (storedNote?.senderId === senderId && storedNote.threadId === note.threadId) return storedNote;
   if (storedNote) throw new RefusalError('invalid_request', `noteId "${noteId}" is already in use`);
 
-  const sender = await requireActiveUser(db, senderId, transaction);
   const recipient = await readReachableUser(db, senderId, recipientId, transaction);
   if (!recipient || !(await canSendNote(context, senderId, recipientId))) {
     throw new RefusalError(
@@ -62,8 +62,8 @@ export async function sendNote(
   sender: User,
   request: SendNoteRequest,
 ): Promise<null> {
-  const note = await context.db.runTransaction((transaction) =>
-    storeNote(context, transaction, sender.id, request),
+  const note = await runUserTransaction(context.db, sender.id, (transaction, currentSender) =>
+    storeNote(context, transaction, currentSender, request),
   );
   await sendNotifications(context, [request.recipientId], {
     key: note.id,

@@ -12,6 +12,7 @@ import { createKeyedHash } from '../core/keyedHash';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { consumeUserRateLimit } from '../core/userTransaction';
 
 const CACHE_TTL_MS = 30 * DAY_MS;
 
@@ -46,7 +47,7 @@ async function fetchCoordinates(
   uid: string,
   fullAddress: string,
 ): Promise<Coordinates | null> {
-  await consumeRateLimit(context, USER_LIMIT, uid);
+  await consumeUserRateLimit(context, USER_LIMIT, uid);
   await consumeGlobalLimit(context);
   try {
     return await context.geocoder.geocode(fullAddress);

@@ -7,14 +7,17 @@ import type {
   removeRinkPhotoContract,
 } from '@fresh-sheet/domain/managers/managerContracts';
 import { MAX_PHOTOS_PER_RINK } from '@fresh-sheet/domain/managers/managerLimits';
+import { buildPhotoUrl } from '@fresh-sheet/domain/photos/photoUrl';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import type { Transaction } from 'firebase-admin/firestore';
 import { requireActiveRink } from '../core/authorization';
-import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
+import { createKeyedHash } from '../core/keyedHash';
+import type { RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { consumeUserRateLimit } from '../core/userTransaction';
 import { encodePhoto } from '../photos/encodePhoto';
-import { deletePhoto, storePhoto } from '../photos/photoStore';
+import { deletePhoto, isPhotoStored, storePhoto } from '../photos/photoStore';
 
 const UPLOAD_RATE_LIMIT: RateLimit = { name: 'rinkPhotos', maxCount: 100, windowMs: DAY_MS };
 
@@ -22,34 +25,46 @@ const UPLOAD_RATE_LIMIT: RateLimit = { name: 'rinkPhotos', maxCount: 100, window
 async function updatePhotoUrls(
   { db, clock }: ServerContext,
   rinkId: string,
-  editPhotoUrls: (photoUrls: string[], transaction: Transaction) => string[],
+  editPhotoUrls: (photoUrls: string[], transaction: Transaction) => string[] | Promise<string[]>,
 ): Promise<null> {
   await db.runTransaction(async (transaction) => {
     const rink = await requireActiveRink(db, rinkId, transaction);
     transaction.update(db.collection(COLLECTIONS.rinks).doc(rinkId), {
-      photoUrls: editPhotoUrls(rink.photoUrls, transaction),
+      photoUrls: await editPhotoUrls(rink.photoUrls, transaction),
       updatedAt: clock.now(),
     });
   });
   return null;
 }
 
+/** The id comes from the upload, so a resend, or the same photo chosen again, adds nothing. */
 export async function addRinkPhoto(
   context: ServerContext,
   manager: User,
   { rinkId, photoBase64 }: CallableRequest<typeof addRinkPhotoContract>,
 ): Promise<null> {
-  await consumeRateLimit(context, UPLOAD_RATE_LIMIT, manager.id);
+  const { db } = context;
+  const photoId = createKeyedHash(context, 'rinkPhoto', rinkId, photoBase64);
+  const photoUrl = buildPhotoUrl(photoId);
+  const rink = await requireActiveRink(db, rinkId);
+  if (rink.photoUrls.includes(photoUrl)) return null;
+
+  await consumeUserRateLimit(context, UPLOAD_RATE_LIMIT, manager.id);
   const photo = await encodePhoto(photoBase64);
 
-  return updatePhotoUrls(context, rinkId, (photoUrls, transaction) => {
+  return updatePhotoUrls(context, rinkId, async (photoUrls, transaction) => {
+    // An attempt that timed out on the phone may have committed during the encoding.
+    if (photoUrls.includes(photoUrl)) return photoUrls;
+    if (await isPhotoStored(db, transaction, photoUrl)) {
+      throw new RefusalError('photo_hidden', `photoUrl "${photoUrl}" is hidden`);
+    }
     if (photoUrls.length >= MAX_PHOTOS_PER_RINK) {
       throw new RefusalError(
         'too_many_photos',
         `rinkId "${rinkId}" has ${photoUrls.length} photos`,
       );
     }
-    return [...photoUrls, storePhoto(context.db, transaction, photo)];
+    return [...photoUrls, storePhoto(db, transaction, photo, photoId)];
   });
 }
 

@@ -10,11 +10,12 @@ import type {
 } from '@fresh-sheet/domain/moderation/flagContracts';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { requireActiveRink, requireActiveUser } from '../core/authorization';
+import { requireActiveRink } from '../core/authorization';
 import { createKeyedHash } from '../core/keyedHash';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { runUserTransaction } from '../core/userTransaction';
 import { CONTENT_STORES } from './content/contentStores';
 import { readNote } from './content/noteStore';
 
@@ -33,8 +34,6 @@ async function storeFlag(
   const reference = context.db.collection(COLLECTIONS.contentFlags).doc(id);
   if ((await transaction.get(reference)).exists) return null;
 
-  // Read again, so that a concurrent account deletion leaves no flag behind.
-  await requireActiveUser(context.db, reporterId, transaction);
   const recordUse = await checkRateLimit(context, transaction, FLAG_RATE_LIMIT, reporterId);
   const flag: Flag = { id, targetKey, reporterId, ...fields, createdAt: context.clock.now() };
   transaction.create(reference, flag);
@@ -60,7 +59,7 @@ export function flagContent(
   { target, reason }: CallableRequest<typeof flagContentContract>,
 ): Promise<null> {
   const { db } = context;
-  return db.runTransaction(async (transaction) => {
+  return runUserTransaction(db, user.id, async (transaction) => {
     const content = await CONTENT_STORES[target.kind].readVisible(db, transaction, target.id);
     if (!content || !(await canFlag(db, transaction, user.id, target))) {
       const message = `${target.kind} "${target.id}" is not visible to uid "${user.id}"`;
@@ -76,7 +75,7 @@ export function flagRink(
   user: User,
   { rinkId, reason, details }: CallableRequest<typeof flagRinkContract>,
 ): Promise<null> {
-  return context.db.runTransaction(async (transaction) => {
+  return runUserTransaction(context.db, user.id, async (transaction) => {
     const content = buildRinkSnapshot(await requireActiveRink(context.db, rinkId, transaction));
     return storeFlag(context, transaction, user.id, { content, reason, details: details || null });
   });

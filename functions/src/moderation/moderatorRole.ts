@@ -1,4 +1,5 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { requireActiveUser } from '../core/authorization';
 import type { ServerContext } from '../core/serverContext';
 import { runAuditedAction } from './auditedAction';
 
@@ -12,6 +13,7 @@ export async function setModeratorRole(
 
   await runAuditedAction(context, null, async (transaction) => {
     if ((await transaction.get(reference)).exists === isModerator) return [];
+    if (isModerator) await requireActiveUser(context.db, userId, transaction);
     if (isModerator) transaction.create(reference, { userId, createdAt: context.clock.now() });
     else transaction.delete(reference);
     return [{ action: isModerator ? 'moderator_granted' : 'moderator_revoked', userId }];

@@ -7,6 +7,7 @@ import type {
   suspendUserContract,
 } from '@fresh-sheet/domain/moderation/moderatorContracts';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { getEmailHistoryReference } from '../accounts/emailHistory';
 import { readUser } from '../core/documentReaders';
 import { readDocuments } from '../core/documents';
 import { RefusalError } from '../core/refusalError';
@@ -85,6 +86,7 @@ export function reinstateUser(
 
   return runAuditedAction(context, moderator.id, async (transaction) => {
     await requireUserStatus(db, transaction, userId, 'suspended');
+    const { users: authUsers } = await context.auth.getUsers([{ uid: userId }]);
     const records = await readDocuments(recordQuery, hiddenContentSchema, transaction);
     const restoreFunctions = await Promise.all(
       records.map(({ content }) =>
@@ -95,6 +97,14 @@ export function reinstateUser(
     for (const restore of restoreFunctions) restore?.();
     for (const { content } of records) transaction.delete(getHiddenRecordReference(db, content));
     transaction.update(db.collection(COLLECTIONS.users).doc(userId), { status: 'active' });
+    // The suspension may come from a deleted account, and would return at the next sign-up.
+    const email = authUsers[0]?.email;
+    if (email)
+      transaction.set(
+        getEmailHistoryReference(context, email),
+        { isSuspended: false },
+        { merge: true },
+      );
     return [{ action: 'user_reinstated', userId }];
   });
 }

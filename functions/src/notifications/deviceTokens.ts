@@ -11,11 +11,11 @@ import {
 } from '@fresh-sheet/domain/notifications/push';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { requireActiveUser } from '../core/authorization';
 import type { PublicCaller } from '../core/callables';
 import { parseValidDocuments } from '../core/documents';
 import { createKeyedHash } from '../core/keyedHash';
 import type { ServerContext } from '../core/serverContext';
+import { runUserTransaction } from '../core/userTransaction';
 
 const MAX_DEVICES_PER_USER = 10;
 const MAX_IN_FILTER_VALUE_COUNT = 30;
@@ -57,8 +57,7 @@ export async function registerDevice(
     registeredAt: clock.now(),
   };
 
-  await db.runTransaction(async (transaction) => {
-    await requireActiveUser(db, user.id, transaction);
+  await runUserTransaction(db, user.id, async (transaction) => {
     const storedDevices = await transaction.get(reference.parent.where('userId', '==', user.id));
     const excessDevices = storedDevices.docs
       .filter(({ id }) => id !== device.id)

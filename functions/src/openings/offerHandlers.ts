@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { CallableRequest } from '@fresh-sheet/domain/callableContract';
 import { isListed } from '@fresh-sheet/domain/free-agency/listingState';
@@ -12,10 +13,10 @@ import type {
   withdrawOfferContract,
 } from '@fresh-sheet/domain/openings/openingContracts';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
-import { requireActiveUser } from '../core/authorization';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { runUserTransaction } from '../core/userTransaction';
 import { readListing } from '../free-agency/readListing';
 import { readReachableUser } from '../free-agency/readReachableUser';
 import { isBlockedBetween } from '../moderation/blocks';
@@ -44,20 +45,22 @@ export async function submitOffer(
     );
   }
   const hasListing = listing !== null && isListed(listing, now);
-  const player = { playerId: user.id, playerName: user.displayName, position, skill, hasListing };
 
-  await db.runTransaction(async (transaction) => {
-    // Read again, so that a concurrent account deletion leaves no offer behind.
-    await requireActiveUser(db, user.id, transaction);
+  await runUserTransaction(db, user.id, async (transaction, { displayName }) => {
     const state = await requireOpeningState(db, transaction, openingId);
     if (await isBlockedBetween(db, user.id, state.opening.userId, transaction)) {
       throw new RefusalError('opening_unavailable', `openingId "${openingId}" is unavailable`);
     }
-    const recordUse = await checkRateLimit(context, transaction, OFFER_LIMIT, user.id);
+    const player = { playerId: user.id, playerName: displayName, position, skill, hasListing };
+    const result = applyOffer(state, player, now);
+    const isResend = isDeepStrictEqual(result, state);
+    const recordUse = isResend
+      ? null
+      : await checkRateLimit(context, transaction, OFFER_LIMIT, user.id);
 
-    writeTransition(db, transaction, state, applyOffer(state, player, now));
+    writeTransition(db, transaction, state, result);
     writeGameContactMethods(db, transaction, { openingId, userId: user.id }, contactMethods);
-    recordUse();
+    recordUse?.();
   });
   return null;
 }

@@ -10,11 +10,25 @@ function getPhotoReference(db: Firestore, photoUrl: string): DocumentReference {
 }
 
 /** Stores `photo` when `transaction` commits, and returns its URL. */
-export function storePhoto(db: Firestore, transaction: Transaction, photo: EncodedPhoto): string {
-  const id = randomUUID();
+export function storePhoto(
+  db: Firestore,
+  transaction: Transaction,
+  photo: EncodedPhoto,
+  id: string = randomUUID(),
+): string {
   const photoUrl = buildPhotoUrl(id);
   transaction.create(getPhotoReference(db, photoUrl), { id, ...photo, isHidden: false });
   return photoUrl;
+}
+
+/** Returns true for a hidden photo too. */
+export async function isPhotoStored(
+  db: Firestore,
+  transaction: Transaction,
+  photoUrl: string,
+): Promise<boolean> {
+  const [photo] = await transaction.getAll(getPhotoReference(db, photoUrl), { fieldMask: [] });
+  return photo?.exists ?? false;
 }
 
 export function deletePhoto(db: Firestore, transaction: Transaction, photoUrl: string): void {

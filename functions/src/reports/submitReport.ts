@@ -49,19 +49,23 @@ export async function submitReport(
   const { submissionId, rinkId, photoBase64 } = request;
   const photo = photoBase64 ? await encodePhoto(photoBase64) : null;
 
-  async function createReport(transaction: Transaction, observedAt: number): Promise<void> {
+  async function createReport(
+    transaction: Transaction,
+    author: User,
+    observedAt: number,
+  ): Promise<void> {
     const rink = await requireActiveRink(db, rinkId, transaction);
     const managerUid = await getManagerUid(db, rinkId, transaction);
     await checkCooldown(context, transaction, { userId: user.id, rinkId, observedAt });
     const recordUse = await checkRateLimit(context, transaction, REPORT_RATE_LIMIT, user.id);
-    const grantRewards = await prepareRewards(context, transaction, user.id, 'report');
+    const grantRewards = await prepareRewards(context, transaction, author, 'report');
 
     const report: Report = {
       id: submissionId,
       rinkId,
       rinkName: rink.name,
       userId: user.id,
-      authorName: user.displayName,
+      authorName: author.displayName,
       rating: request.rating,
       subStatus: [...new Set(request.subStatus)],
       note: request.note || null,

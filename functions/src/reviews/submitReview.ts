@@ -6,7 +6,7 @@ import type { submitReviewContract } from '@fresh-sheet/domain/reviews/reviewCon
 import { HOUR_MS } from '@fresh-sheet/domain/time/durations';
 import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getManagerUid, requireActiveRink, requireActiveUser } from '../core/authorization';
+import { getManagerUid, requireActiveRink } from '../core/authorization';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
@@ -21,12 +21,12 @@ type ReviewRequest = CallableRequest<typeof submitReviewContract>;
 async function saveReview(
   context: ServerContext,
   transaction: Transaction,
-  uid: string,
+  author: User,
   { submissionId, rinkId, stars, body, visitedOn = null }: ReviewRequest,
 ): Promise<void> {
   const { db, clock } = context;
   const now = clock.now();
-  const author = await requireActiveUser(db, uid, transaction);
+  const uid = author.id;
   const rink = await requireActiveRink(db, rinkId, transaction);
   if (visitedOn && visitedOn > getZonedTime(now, rink.timeZone).date) {
     throw new RefusalError('visit_date_in_future', `visitedOn "${visitedOn}" is after today`);
@@ -44,7 +44,7 @@ async function saveReview(
   if (storedReview) {
     transaction.update(storedReview.ref, content);
   } else {
-    const grantRewards = await prepareRewards(context, transaction, uid, 'review');
+    const grantRewards = await prepareRewards(context, transaction, author, 'review');
     const review: Review = {
       id: submissionId,
       rinkId,
@@ -69,8 +69,8 @@ export async function submitReview(
   user: User,
   request: ReviewRequest,
 ): Promise<null> {
-  await commitSubmissionOnce(context, user, { ...request, kind: 'review' }, (transaction) =>
-    saveReview(context, transaction, user.id, request),
+  await commitSubmissionOnce(context, user, { ...request, kind: 'review' }, (transaction, author) =>
+    saveReview(context, transaction, author, request),
   );
   return null;
 }

@@ -8,7 +8,6 @@ import {
 import { REWARDS, type RewardKind } from '@fresh-sheet/domain/rewards/points';
 import { referralSchema } from '@fresh-sheet/domain/rewards/referral';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { requireActiveUser } from '../core/authorization';
 import { readUser } from '../core/documentReaders';
 import { readDocument } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
@@ -62,16 +61,15 @@ async function prepareReferralReward(
 }
 
 /**
- * Reads what a new report or review by `uid` earns: points, badges and the referrer's reward.
- * Returns the function that writes it; call that after the transaction's last read.
+ * Reads what a new report or review earns: points, badges and the referrer's reward. `author` must
+ * come from `transaction`. Returns the function that writes it; call that after the last read.
  */
 export async function prepareRewards(
   context: ServerContext,
   transaction: Transaction,
-  uid: string,
+  author: User,
   kind: ContributionKind,
 ): Promise<() => void> {
-  const author = await requireActiveUser(context.db, uid, transaction);
   const rewardAuthor = await prepareUserReward(context, transaction, author, kind);
   const rewardReferrer = await prepareReferralReward(context, transaction, author);
 

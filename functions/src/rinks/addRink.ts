@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { CallableRequest } from '@fresh-sheet/domain/callableContract';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
@@ -6,11 +7,12 @@ import { buildNewRink } from '@fresh-sheet/domain/rinks/rink';
 import type { addRinkContract } from '@fresh-sheet/domain/rinks/rinkContracts';
 import { type RinkRequest, rinkRequestSchema } from '@fresh-sheet/domain/rinks/rinkRequest';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
-import { requireActiveUser } from '../core/authorization';
+import { readRink } from '../core/documentReaders';
 import { readDocument } from '../core/documents';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { runUserTransaction } from '../core/userTransaction';
 import { requirePlace } from '../places/resolvePlace';
 
 const RINK_REQUEST_LIMIT: RateLimit = {
@@ -60,6 +62,13 @@ function buildRinkRequest(rink: Rink, userId: string): RinkRequest {
   };
 }
 
+/** A user whose first attempt seemed to fail can edit the form, until a moderator takes over. */
+function isCorrection(storedRink: Rink, rink: Rink): boolean {
+  const { status, editedFields, createdAt, updatedAt } = storedRink;
+  if (status !== 'pending' || editedFields.length > 0) return false;
+  return !isDeepStrictEqual(storedRink, { ...rink, createdAt, updatedAt });
+}
+
 /** Stores a pending rink and the request that a moderator will decide. */
 export async function addRink(
   context: ServerContext,
@@ -71,18 +80,18 @@ export async function addRink(
   const rinkReference = db.collection(COLLECTIONS.rinks).doc(rink.id);
   const requestReference = db.collection(COLLECTIONS.rinkRequests).doc(rink.id);
 
-  await db.runTransaction(async (transaction) => {
-    // Read again, so that a concurrent account deletion leaves no rink behind.
-    await requireActiveUser(db, user.id, transaction);
+  await runUserTransaction(db, user.id, async (transaction) => {
     const storedRequest = await readDocument(requestReference, rinkRequestSchema, transaction);
-    if (storedRequest?.userId === user.id) return;
-    if (storedRequest || (await transaction.get(rinkReference)).exists) {
+    const storedRink = await readRink(db, rink.id, transaction);
+    if (storedRequest?.userId === user.id) {
+      if (!storedRink || !isCorrection(storedRink, rink)) return;
+    } else if (storedRequest || storedRink) {
       throw new RefusalError('invalid_request', `rinkId "${rink.id}" is already in use`);
     }
 
     const recordUse = await checkRateLimit(context, transaction, RINK_REQUEST_LIMIT, user.id);
-    transaction.create(rinkReference, rink);
-    transaction.create(requestReference, buildRinkRequest(rink, user.id));
+    transaction.set(rinkReference, rink);
+    transaction.set(requestReference, buildRinkRequest(rink, user.id));
     recordUse();
   });
   return null;

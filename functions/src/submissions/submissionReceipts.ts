@@ -8,6 +8,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import { RefusalError } from '../core/refusalError';
 import type { ServerContext } from '../core/serverContext';
+import { runUserTransaction } from '../core/userTransaction';
 
 const CONTENT_COLLECTIONS = { report: COLLECTIONS.reports, review: COLLECTIONS.reviews };
 
@@ -28,7 +29,7 @@ export async function commitSubmissionOnce(
   { db, clock }: ServerContext,
   user: User,
   submission: Submission & { kind: SubmissionKind },
-  applySubmission: (transaction: Transaction, observedAt: number) => Promise<void>,
+  applySubmission: (transaction: Transaction, author: User, observedAt: number) => Promise<void>,
 ): Promise<void> {
   const { submissionId: id, expectedUid, kind, rinkId } = submission;
   if (expectedUid !== user.id) {
@@ -38,7 +39,7 @@ export async function commitSubmissionOnce(
   const receiptReference = db.collection(COLLECTIONS.submissionReceipts).doc(id);
   const contentReference = db.collection(CONTENT_COLLECTIONS[kind]).doc(id);
 
-  await db.runTransaction(async (transaction) => {
+  await runUserTransaction(db, user.id, async (transaction, author) => {
     const [storedReceipt, content] = await transaction.getAll(receiptReference, contentReference);
     if (storedReceipt?.get('userId') === user.id && storedReceipt.get('kind') === kind) return;
     // A former member's content has no receipt.
@@ -46,7 +47,7 @@ export async function commitSubmissionOnce(
       throw new RefusalError('submission_id_conflict', `submissionId "${id}" is already in use`);
     }
 
-    await applySubmission(transaction, observedAt);
+    await applySubmission(transaction, author, observedAt);
     const receipt: SubmissionReceipt = { id, kind, userId: user.id, rinkId, observedAt };
     transaction.create(receiptReference, receipt);
   });

@@ -1,4 +1,3 @@
-import { addRinkPhotoContract } from '@fresh-sheet/domain/managers/managerContracts';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ActionRows } from '@/components/ui/ActionRows';
@@ -8,39 +7,30 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SIZES, SPACING } from '@/constants/spacing';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
-import { useCallableAction } from '@/hooks/core/useCallableAction';
-import { usePickPhoto } from '@/hooks/photos/usePickPhoto';
+import { useAddRinkPhoto } from '@/hooks/manager/useAddRinkPhoto';
 import { useTheme } from '@/lib/providers/ThemeProvider';
-import type { PhotoSource } from '@/lib/services/deviceServices';
 
 /** Fills its parent. It uploads a photo from the camera or the library. */
 export function AddPhotoTile({ rinkId }: { rinkId: string }): ReactElement {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const pickPhoto = usePickPhoto();
-  const { sendRequest, pendingRequest } = useCallableAction(addRinkPhotoContract);
-  const isPending = pendingRequest !== null;
-
-  async function addPhoto(source: PhotoSource): Promise<void> {
-    const photoBase64 = await pickPhoto(source);
-    if (photoBase64) sendRequest({ rinkId, photoBase64 }, 'Photo added');
-  }
+  const { addPhoto, isUploading } = useAddRinkPhoto(rinkId);
 
   return (
     <>
       <Touchable
-        aria-busy={isPending}
-        disabled={isPending}
+        aria-busy={isUploading}
+        disabled={isUploading}
         onPress={() => setIsOpen(true)}
         style={[styles.tile, { borderColor: colors.switchTrackOff }]}
       >
-        {isPending ? (
+        {isUploading ? (
           <ActivityIndicator color={colors.link} aria-hidden />
         ) : (
           <Icon name="camera-outline" size="lg" color="link" />
         )}
         <AppText variant="secondaryStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {isPending ? 'Uploading' : 'Add photo'}
+          {isUploading ? 'Uploading' : 'Add photo'}
         </AppText>
       </Touchable>
       <Sheet title="Add a photo" isOpen={isOpen} onClose={() => setIsOpen(false)}>

@@ -3,7 +3,8 @@ import {
   type SignUpTicket,
   verifySignInCodeContract,
 } from '@fresh-sheet/domain/accounts/accountContracts';
-import { useRef, useState } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { signInWithToken } from '@/lib/api/authState';
 import { callFunction } from '@/lib/api/callFunction';
 import { useServices } from '@/lib/providers/ServicesProvider';
@@ -24,26 +25,20 @@ export function useSignInFlow(): SignInFlow {
   const { firebase } = useServices();
   const [step, setStep] = useState<SignInStep>({ name: 'email' });
   const [email, setEmail] = useState('');
-  // A code works once, so a retry after Auth was unreachable reuses the token that it earned.
-  const customTokenRef = useRef<string | null>(null);
+  // It lets this flow alone present a used code again, after a lost reply or a failure of Auth.
+  const [clientNonce] = useState(() => randomUUID());
 
   async function sendCode(recipientEmail: string): Promise<void> {
     await callFunction(firebase, requestSignInCodeContract, { email: recipientEmail });
-    customTokenRef.current = null;
     setEmail(recipientEmail);
     setStep({ name: 'code' });
   }
 
   async function verifyCode(code: string): Promise<void> {
-    if (!customTokenRef.current) {
-      const response = await callFunction(firebase, verifySignInCodeContract, { email, code });
-      if (response.status === 'sign_up_required') {
-        setStep({ name: 'signUp', signUpTicket: response.signUpTicket });
-        return;
-      }
-      customTokenRef.current = response.customToken;
-    }
-    await signInWithToken(firebase, customTokenRef.current);
+    const request = { email, code, clientNonce };
+    const response = await callFunction(firebase, verifySignInCodeContract, request);
+    if (response.status === 'signed_in') await signInWithToken(firebase, response.customToken);
+    else setStep({ name: 'signUp', signUpTicket: response.signUpTicket });
   }
 
   return { step, email, sendCode, verifyCode, returnToEmailStep: () => setStep({ name: 'email' }) };

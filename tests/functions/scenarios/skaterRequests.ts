@@ -17,7 +17,11 @@ export const SKATER_REQUESTS: RequestFactories = {
   requestSignInCode: ({ caller }) => ({ email: caller.email }),
   verifySignInCode: async ({ server, caller }) => {
     await server.call(caller, 'requestSignInCode', { email: caller.email });
-    return { email: caller.email, code: getLastSentCode(server.context) };
+    return {
+      email: caller.email,
+      code: getLastSentCode(server.context),
+      clientNonce: randomUUID(),
+    };
   },
   signUp: ({ server }) => ({
     signUpTicket: createSignUpTicket(server.context, createUniqueEmail()),
@@ -25,7 +29,7 @@ export const SKATER_REQUESTS: RequestFactories = {
     referralCode: null,
     hasAcceptedTerms: true,
   }),
-  updateDisplayName: ({ caller }) => ({ displayName: caller.user.displayName }),
+  updateDisplayName: ({ caller }) => ({ displayName: `${caller.user.displayName} Jr.` }),
   deleteAccount: () => ({ shouldDeleteContributions: false }),
   registerDevice: () => ({ platform: 'ios', token: createUniqueId('token'), isSandbox: true }),
   unregisterDevice: async ({ server, caller }) => ({

@@ -7,7 +7,7 @@ import { getErrorMessage } from '@fresh-sheet/domain/refusals/refusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { signInWithCustomToken } from 'firebase/auth';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCallFunction } from '../../api/useCallFunction';
 import { useServices } from '../../services';
@@ -25,12 +25,13 @@ interface CodeStepProps {
 export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
   const { auth } = useServices();
   const callFunction = useCallFunction();
+  const [clientNonce] = useState(() => crypto.randomUUID());
   const { register, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(verifySignInCodeContract.request.pick({ code: true })),
   });
   const verification = useMutation({
     mutationFn: async (code: string) => {
-      const result = await callFunction(verifySignInCodeContract, { email, code });
+      const result = await callFunction(verifySignInCodeContract, { email, code, clientNonce });
       if (result.status === 'signed_in') await signInWithCustomToken(auth, result.customToken);
       return result.status;
     },

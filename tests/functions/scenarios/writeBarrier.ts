@@ -1,0 +1,52 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Firestore, WriteBatch } from 'firebase-admin/firestore';
+
+const beforeWriteStorage = new AsyncLocalStorage<() => Promise<void>>();
+
+/** The SDK sends every write as a transaction or as a batch, even `set` on one document. */
+export function interceptWrites(): void {
+  const { runTransaction } = Firestore.prototype;
+  const { commit } = WriteBatch.prototype;
+
+  jest.spyOn(Firestore.prototype, 'runTransaction').mockImplementation(async function (...args) {
+    await beforeWriteStorage.getStore()?.();
+    return runTransaction.apply(this, args);
+  });
+  jest.spyOn(WriteBatch.prototype, 'commit').mockImplementation(async function () {
+    await beforeWriteStorage.getStore()?.();
+    return commit.apply(this);
+  });
+}
+
+/**
+ * Runs `operation` until it has started `writeCount` writes and is about to start another, or ends.
+ * Returns the function that resumes it and awaits its result. Call `interceptWrites` first.
+ */
+export async function pauseAfterWrites(
+  writeCount: number,
+  operation: () => Promise<unknown>,
+): Promise<() => Promise<unknown>> {
+  let startedCount = 0;
+  let signalPause = () => {};
+  let resume = () => {};
+  const pause = new Promise<void>((resolve) => {
+    signalPause = resolve;
+  });
+  const resumption = new Promise<void>((resolve) => {
+    resume = resolve;
+  });
+
+  async function waitAtBarrier() {
+    startedCount += 1;
+    if (startedCount <= writeCount) return;
+    signalPause();
+    await resumption;
+  }
+
+  const result = beforeWriteStorage.run(waitAtBarrier, operation);
+  await Promise.race([pause, result]);
+  return () => {
+    resume();
+    return result;
+  };
+}
