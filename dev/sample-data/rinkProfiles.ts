@@ -1,4 +1,5 @@
 import type { OpenInterval, WeeklyHours } from '@fresh-sheet/domain/rinks/hours';
+import { buildRegularHours } from '@fresh-sheet/domain/rinks/hours';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { MINUTES_PER_HOUR } from '@fresh-sheet/domain/time/durations';
 
@@ -13,17 +14,7 @@ function buildInterval([openHour, closeHour]: HourRange): OpenInterval {
 }
 
 function buildHours(weekdayRanges: HourRange[], weekendRanges = weekdayRanges): WeeklyHours {
-  const weekday = weekdayRanges.map(buildInterval);
-  const weekend = weekendRanges.map(buildInterval);
-  return {
-    mon: weekday,
-    tue: weekday,
-    wed: weekday,
-    thu: weekday,
-    fri: weekday,
-    sat: weekend,
-    sun: weekend,
-  };
+  return buildRegularHours(weekdayRanges.map(buildInterval), weekendRanges.map(buildInterval));
 }
 
 const UNKNOWN: RinkProfile = {

@@ -3,15 +3,20 @@ import {
   type DirectoryRink,
 } from '@fresh-sheet/domain/directory/directoryRink';
 import type { WeeklyHours } from '@fresh-sheet/domain/rinks/hours';
+import { buildRegularHours } from '@fresh-sheet/domain/rinks/hours';
 import { buildRink } from './builders';
 
 export function buildListedRink(overrides: Partial<DirectoryRink> = {}): DirectoryRink {
   return { ...buildDirectoryRink(buildRink(), null), ...overrides };
 }
 
+/** The rink is closed on each day that `days` leaves out. */
+export function buildWeeklyHours(days: Partial<WeeklyHours>): WeeklyHours {
+  return { mon: [], tue: [], wed: [], thu: [], fri: [], sat: [], sun: [], ...days };
+}
+
 export function buildDailyHours(openMinute: number, closeMinute: number): WeeklyHours {
-  const day = [{ openMinute, closeMinute }];
-  return { mon: day, tue: day, wed: day, thu: day, fri: day, sat: day, sun: day };
+  return buildRegularHours([{ openMinute, closeMinute }]);
 }
 
 /** Rinks with the ids "rink-0", "rink-1" and so on, and more detail than most real ones have. */

@@ -20,3 +20,16 @@ export const weeklyHoursSchema = z.record(
   z.array(openIntervalSchema).max(MAX_INTERVALS_PER_DAY),
 );
 export type WeeklyHours = z.infer<typeof weeklyHoursSchema>;
+
+/** Returns hours with one set of intervals from Monday to Friday and another on the weekend. */
+export function buildRegularHours(weekday: OpenInterval[], weekend = weekday): WeeklyHours {
+  return {
+    mon: weekday,
+    tue: weekday,
+    wed: weekday,
+    thu: weekday,
+    fri: weekday,
+    sat: weekend,
+    sun: weekend,
+  };
+}

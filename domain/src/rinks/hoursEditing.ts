@@ -2,6 +2,7 @@ import { countMinutesUntil } from '../time/clockSpan';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../time/durations';
 import type { Weekday } from '../time/localDate';
 import type { OpenInterval, WeeklyHours } from './hours';
+import { buildRegularHours } from './hours';
 
 export const DAY_MODES = ['open', 'allDay', 'closed'] as const;
 export type DayMode = (typeof DAY_MODES)[number];
@@ -13,16 +14,7 @@ export const DAY_MODE_INTERVALS: Record<DayMode, OpenInterval[]> = {
   closed: [],
 };
 
-const { open } = DAY_MODE_INTERVALS;
-export const DEFAULT_HOURS: WeeklyHours = {
-  mon: open,
-  tue: open,
-  wed: open,
-  thu: open,
-  fri: open,
-  sat: open,
-  sun: open,
-};
+export const DEFAULT_HOURS: WeeklyHours = buildRegularHours(DAY_MODE_INTERVALS.open);
 
 export function getDayMode([first, second]: OpenInterval[]): DayMode {
   if (!first) return 'closed';

@@ -1,14 +1,13 @@
+import { buildWeeklyHours } from '../../../../tests/support/directoryBuilders';
 import { weeklyHoursSchema } from '../hours';
 import { formatDayHours } from '../hoursFormat';
-
-const CLOSED_WEEK = { mon: [], tue: [], wed: [], thu: [], fri: [], sat: [], sun: [] };
 
 describe('weeklyHoursSchema', () => {
   it.each([
     ['closes after midnight', { openMinute: 1080, closeMinute: 1500 }],
     ['lasts exactly 24 hours', { openMinute: 0, closeMinute: 1440 }],
   ])('accepts an interval that %s', (_description, interval) => {
-    expect(weeklyHoursSchema.safeParse({ ...CLOSED_WEEK, fri: [interval] }).success).toBe(true);
+    expect(weeklyHoursSchema.safeParse(buildWeeklyHours({ fri: [interval] })).success).toBe(true);
   });
 
   it.each([
@@ -17,7 +16,7 @@ describe('weeklyHoursSchema', () => {
     ['lasts over 24 hours', { openMinute: 0, closeMinute: 1441 }],
     ['opens on the next day', { openMinute: 1440, closeMinute: 1500 }],
   ])('rejects an interval that %s', (_description, interval) => {
-    expect(weeklyHoursSchema.safeParse({ ...CLOSED_WEEK, fri: [interval] }).success).toBe(false);
+    expect(weeklyHoursSchema.safeParse(buildWeeklyHours({ fri: [interval] })).success).toBe(false);
   });
 
   it('rejects a week with a missing day', () => {

@@ -1,14 +1,10 @@
-import { WEEKDAYS } from '../../time/localDate';
+import { buildDailyHours, buildWeeklyHours } from '../../../../tests/support/directoryBuilders';
 import { getZonedTime, type ZonedTime } from '../../time/zonedTime';
-import { type OpenInterval, type WeeklyHours, weeklyHoursSchema } from '../hours';
+import type { OpenInterval } from '../hours';
 import { createOpenTest, getOpenStatus } from '../openStatus';
 
 function buildInterval(openHour: number, closeHour: number): OpenInterval {
   return { openMinute: openHour * 60, closeMinute: closeHour * 60 };
-}
-
-function buildHours(overrides: Partial<WeeklyHours>): WeeklyHours {
-  return { mon: [], tue: [], wed: [], thu: [], fri: [], sat: [], sun: [], ...overrides };
 }
 
 /** 2027-01-04 is a Monday. */
@@ -17,7 +13,7 @@ function parseRinkTime(wallClockTime: string): ZonedTime {
 }
 
 describe('getOpenStatus', () => {
-  const mondayHours = buildHours({ mon: [buildInterval(9, 22)] });
+  const mondayHours = buildWeeklyHours({ mon: [buildInterval(9, 22)] });
 
   it('is open from the opening minute', () => {
     const status = getOpenStatus(mondayHours, parseRinkTime('2027-01-04T09:00'));
@@ -38,7 +34,7 @@ describe('getOpenStatus', () => {
   });
 
   it('is closed between two intervals of one day, whatever their stored order', () => {
-    const hours = buildHours({ mon: [buildInterval(17, 21), buildInterval(9, 12)] });
+    const hours = buildWeeklyHours({ mon: [buildInterval(17, 21), buildInterval(9, 12)] });
 
     const status = getOpenStatus(hours, parseRinkTime('2027-01-04T13:00'));
 
@@ -46,7 +42,7 @@ describe('getOpenStatus', () => {
   });
 
   it("is open early on Monday during Sunday's overnight interval", () => {
-    const hours = buildHours({ sun: [buildInterval(18, 25)] });
+    const hours = buildWeeklyHours({ sun: [buildInterval(18, 25)] });
 
     const status = getOpenStatus(hours, parseRinkTime('2027-01-04T00:30'));
 
@@ -54,7 +50,7 @@ describe('getOpenStatus', () => {
   });
 
   it('joins intervals that meet at midnight', () => {
-    const hours = buildHours({ mon: [buildInterval(18, 24)], tue: [buildInterval(0, 2)] });
+    const hours = buildWeeklyHours({ mon: [buildInterval(18, 24)], tue: [buildInterval(0, 2)] });
 
     const status = getOpenStatus(hours, parseRinkTime('2027-01-04T23:00'));
 
@@ -62,9 +58,7 @@ describe('getOpenStatus', () => {
   });
 
   it('gives no closing time for a rink that never closes', () => {
-    const hours = weeklyHoursSchema.parse(
-      Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, [buildInterval(0, 24)]])),
-    );
+    const hours = buildDailyHours(0, 24 * 60);
 
     const status = getOpenStatus(hours, parseRinkTime('2027-01-10T23:59'));
 
@@ -72,14 +66,14 @@ describe('getOpenStatus', () => {
   });
 
   it('gives no opening time for a rink that never opens', () => {
-    const status = getOpenStatus(buildHours({}), parseRinkTime('2027-01-04T12:00'));
+    const status = getOpenStatus(buildWeeklyHours({}), parseRinkTime('2027-01-04T12:00'));
 
     expect(status).toEqual({ isOpen: false, detail: '' });
   });
 });
 
 describe('createOpenTest', () => {
-  const hours = buildHours({ sun: [buildInterval(18, 25)], mon: [buildInterval(9, 22)] });
+  const hours = buildWeeklyHours({ sun: [buildInterval(18, 25)], mon: [buildInterval(9, 22)] });
 
   it.each([
     ['2027-01-04T00:59', true],
