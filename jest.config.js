@@ -20,6 +20,7 @@ const REACT_NATIVE_PACKAGES = [
 const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
 
 const SHARED_OPTIONS = {
+  clearMocks: true,
   modulePathIgnorePatterns: ['<rootDir>/.dev-data', '<rootDir>/[^/]+/dist'],
   // Jest's sandbox makes each lookup of a global slow, so modules receive these as parameters.
   sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
@@ -52,7 +53,11 @@ function createAppProject(platform, preset, testMatch) {
     resolver: '<rootDir>/tests/jest/appResolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/jest/setUpApp.ts'],
     transform: { ...preset.transform, [SOURCE_FILE_PATTERN]: ['babel-jest', babelOptions] },
-    transformIgnorePatterns: [`/node_modules/(?!${compiledPackages.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${compiledPackages.join('|')})`,
+      // React Native publishes its renderer already compiled, as one file of 700 KB.
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
+    ],
   };
 }
 

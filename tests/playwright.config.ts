@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import { defineConfig } from '@playwright/test';
+import { CHROMIUM_ARGS } from './browser/chromiumArgs';
 import { TEST_STACK_ADDRESS } from './support/emulatorAddresses';
 
 function findChromium(): string {
@@ -23,14 +24,7 @@ export default defineConfig({
     timezoneId: 'America/Toronto',
     actionTimeout: 30 * SECOND_MS,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        // Neither the browser nor a page can reach another machine.
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-      ],
-    },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
   projects: [
     { name: 'browser', testDir: 'browser', testMatch: '*.spec.ts' },

@@ -6,8 +6,9 @@ import {
   syncDirectoryRink,
 } from '@fresh-sheet/functions/directory/syncDirectoryRink';
 import type { Firestore } from 'firebase-admin/firestore';
-import { createIsolatedDb, db as sharedDb } from '../support/adminClient';
+import { db as sharedDb } from '../support/adminClient';
 import { buildRink } from '../support/builders';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { silenceFunctionLogs } from '../support/silenceFunctionLogs';
 import { readListedRinks } from '../support/testDirectory';
 import { waitUntil } from '../support/waitUntil';
@@ -17,8 +18,8 @@ const STAR_COUNTS = { 1: 0, 2: 0, 3: 0, 4: 2, 5: 1 };
 
 let db: Firestore;
 
-beforeEach(() => {
-  db = createIsolatedDb();
+beforeEach(async () => {
+  db = await resetIsolatedDb();
 });
 
 async function writeRink(id: string, overrides: Partial<Rink> = {}): Promise<void> {

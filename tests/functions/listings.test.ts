@@ -8,8 +8,9 @@ import {
 } from '@fresh-sheet/functions/free-agency/listingExpiry';
 import { saveListing, setListingActive } from '@/lib/api/listings';
 import { fetchPlayerPage } from '@/lib/api/players';
-import { createIsolatedDb, readData } from '../support/adminClient';
+import { readData } from '../support/adminClient';
 import { buildUser } from '../support/builders';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { buildListingFormValues, buildTown } from '../support/listingBuilders';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { createSignedInClient, type SignedInClient } from '../support/testClients';
@@ -77,7 +78,7 @@ describe('listing jobs', () => {
   let context: TestServerContext;
 
   beforeEach(async () => {
-    context = createTestContext({ db: createIsolatedDb() });
+    context = createTestContext({ db: await resetIsolatedDb() });
     await context.db.collection(COLLECTIONS.users).doc(owner.id).set(owner);
     await createTestListing(owner, {}, { updatedAt: UPDATED_AT }, context.db);
   });
@@ -85,7 +86,7 @@ describe('listing jobs', () => {
   it.each([
     [59, true],
     [60, false],
-  ])('at day %i leaves active %p', async (dayCount, isActiveExpected) => {
+  ])('at day %i gives the listing active = %p', async (dayCount, isActiveExpected) => {
     await expireListings(context, UPDATED_AT + dayCount * DAY_MS);
 
     const listing = await context.db.collection(COLLECTIONS.freeAgents).doc(owner.id).get();

@@ -37,17 +37,39 @@ export function createIsolatedDb(): Firestore {
 export async function readData(
   collectionId: string,
   id: string,
+  database: Firestore = db,
 ): Promise<DocumentData | undefined> {
-  const snapshot = await db.collection(collectionId).doc(id).get();
+  const snapshot = await database.collection(collectionId).doc(id).get();
   return snapshot.data();
+}
+
+/** Returns the documents whose field at `fieldPath` equals `value`. */
+export async function findData(
+  collectionId: string,
+  fieldPath: string,
+  value: unknown,
+  database: Firestore = db,
+): Promise<DocumentData[]> {
+  const { docs } = await database.collection(collectionId).where(fieldPath, '==', value).get();
+  return docs.map((document) => document.data());
+}
+
+/** `database` must be an isolated one, because other test files write to the shared `db`. */
+export async function readCollection(
+  collectionId: string,
+  database: Firestore,
+): Promise<DocumentData[]> {
+  const { docs } = await database.collection(collectionId).get();
+  return docs.map((document) => document.data());
 }
 
 export async function writeData(
   collectionId: string,
   id: string,
   data: DocumentData,
+  database: Firestore = db,
 ): Promise<void> {
-  const reference = db.collection(collectionId).doc(id);
+  const reference = database.collection(collectionId).doc(id);
   // The emulator applies a write that revokes an offline client's listener, then reports failure.
   await reference.set(data).catch(() => reference.set(data));
 }

@@ -2,9 +2,11 @@ import type { User } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { type FavoriteOptions, getFavoriteId } from '@fresh-sheet/domain/favorites/favorite';
 import type { NotificationRequest } from '@fresh-sheet/functions/notifications/notificationRequest';
-import { createIsolatedDb } from './adminClient';
+import type { Firestore } from 'firebase-admin/firestore';
+import { writeData } from './adminClient';
 import { buildRink, buildUser, createUniqueId } from './builders';
-import { createTestContext } from './serverContext';
+import { resetIsolatedDb } from './isolatedDb';
+import { createTestContext, type TestServerContext } from './serverContext';
 import { createTestDevice, readInbox } from './testNotifications';
 
 export function buildNotification(
@@ -23,18 +25,21 @@ export function buildNotification(
 
 /** One Toronto rink in a project without triggers, so that only the test sends notifications. */
 export class NotificationScenario {
-  readonly db = createIsolatedDb();
-  readonly context = createTestContext({ db: this.db });
+  readonly context: TestServerContext;
   readonly rink = buildRink();
 
+  private constructor(readonly db: Firestore) {
+    this.context = createTestContext({ db });
+  }
+
   static async create(): Promise<NotificationScenario> {
-    const scenario = new NotificationScenario();
+    const scenario = new NotificationScenario(await resetIsolatedDb());
     await scenario.writeData(COLLECTIONS.rinks, scenario.rink.id, scenario.rink);
     return scenario;
   }
 
-  async writeData(collectionId: string, id: string, data: object): Promise<void> {
-    await this.db.collection(collectionId).doc(id).set(data);
+  writeData(collectionId: string, id: string, data: object): Promise<void> {
+    return writeData(collectionId, id, data, this.db);
   }
 
   /** Creates a user with one device. */

@@ -1,8 +1,9 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { submitReport } from '@fresh-sheet/functions/reports/submitReport';
 import { submitReview } from '@fresh-sheet/functions/reviews/submitReview';
-import { createIsolatedDb } from './adminClient';
+import { readCollection, readData } from './adminClient';
 import { buildRink, buildUser } from './builders';
+import { resetIsolatedDb } from './isolatedDb';
 import { createTestContext } from './serverContext';
 import {
   buildReportRequest,
@@ -10,10 +11,11 @@ import {
   type ReportRequest,
   type ReviewRequest,
 } from './submissionRequests';
+import { createManagerRole } from './testUsers';
 
-/** Creates a project without triggers that holds one rink and two users. */
+/** Resets the test file's isolated project to one rink and two users. */
 export async function createSubmissionScenario() {
-  const db = createIsolatedDb();
+  const db = await resetIsolatedDb();
   const context = createTestContext({ db });
   const [user, otherUser, rink] = [buildUser(), buildUser(), buildRink()];
   const target = { expectedUid: user.id, rinkId: rink.id };
@@ -38,15 +40,9 @@ export async function createSubmissionScenario() {
       submitReport(context, caller, buildReportRequest({ ...target, ...overrides })),
     sendReview: (overrides: Partial<ReviewRequest> = {}) =>
       submitReview(context, user, buildReviewRequest({ ...target, ...overrides })),
-    assignManager: (userId: string) =>
-      db
-        .collection(COLLECTIONS.managers)
-        .doc(rink.id)
-        .set({ rinkId: rink.id, userId, createdAt: 0 }),
-    readAll: async (collectionId: string) =>
-      (await db.collection(collectionId).get()).docs.map((document) => document.data()),
-    readPoints: async () =>
-      (await db.collection(COLLECTIONS.users).doc(user.id).get()).get('points'),
+    assignManager: (userId: string) => createManagerRole(rink.id, userId, db),
+    readAll: (collectionId: string) => readCollection(collectionId, db),
+    readPoints: async () => (await readData(COLLECTIONS.users, user.id, db))?.points,
   };
 }
 

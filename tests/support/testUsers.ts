@@ -18,13 +18,18 @@ export async function createTestUser(overrides: Partial<TestUser> = {}): Promise
   return { ...user, email };
 }
 
+/** Writes the role document alone, and leaves the rink's `hasManager` unchanged. */
+export function createManagerRole(rinkId: string, userId: string, database = db): Promise<void> {
+  const manager: RinkManager = { rinkId, userId, createdAt: Date.now() };
+  return writeData(COLLECTIONS.managers, rinkId, manager, database);
+}
+
 export async function createTestManager(
   rinkId: string,
   overrides: Partial<TestUser> = {},
 ): Promise<TestUser> {
   const user = await createTestUser(overrides);
-  const manager: RinkManager = { rinkId, userId: user.id, createdAt: Date.now() };
-  await writeData(COLLECTIONS.managers, rinkId, manager);
+  await createManagerRole(rinkId, user.id);
   await db.collection(COLLECTIONS.rinks).doc(rinkId).update({ hasManager: true });
   return user;
 }
