@@ -20,7 +20,7 @@ import { readInbox } from '../support/testNotifications';
 
 let rink: Rink;
 let claim: Claim;
-let rivalClaim: Claim;
+let otherClaim: Claim;
 
 function sendApproval({ rinkId, userId }: Claim, expectedManagerId: string | null = null) {
   return approveClaim(context, moderator, { rinkId, userId, expectedManagerId });
@@ -34,7 +34,7 @@ async function readNotifications({ userId }: Claim) {
 beforeEach(async () => {
   rink = await storeRink({ name: 'Kettle Lake Arena' });
   claim = await createVerifiedClaim(rink, await storeUser(), context.db);
-  rivalClaim = await createVerifiedClaim(rink, await storeUser(), context.db);
+  otherClaim = await createVerifiedClaim(rink, await storeUser(), context.db);
 });
 
 describe('approveClaim', () => {
@@ -76,14 +76,14 @@ describe('approveClaim', () => {
   it('marks the other claims on the rink as contested', async () => {
     await sendApproval(claim);
 
-    expect(await readStored(COLLECTIONS.claims, rivalClaim.id)).toMatchObject({
+    expect(await readStored(COLLECTIONS.claims, otherClaim.id)).toMatchObject({
       status: 'verified',
       isContested: true,
     });
   });
 
   it('leaves one manager after two approvals at once', async () => {
-    await Promise.allSettled([sendApproval(claim), sendApproval(rivalClaim)]);
+    await Promise.allSettled([sendApproval(claim), sendApproval(otherClaim)]);
 
     const manager = await readStored(COLLECTIONS.managers, rink.id);
     const claims = await findStored(COLLECTIONS.claims, 'rinkId', rink.id);
@@ -94,7 +94,7 @@ describe('approveClaim', () => {
   it('refuses a transfer that the moderator did not know of', async () => {
     await sendApproval(claim);
 
-    await expect(sendApproval(rivalClaim)).rejects.toMatchObject({
+    await expect(sendApproval(otherClaim)).rejects.toMatchObject({
       details: { errorCode: 'manager_changed' },
     });
   });
@@ -120,12 +120,12 @@ describe('approveClaim', () => {
 describe('approving a contested claim', () => {
   beforeEach(async () => {
     await sendApproval(claim);
-    await sendApproval(rivalClaim, claim.userId);
+    await sendApproval(otherClaim, claim.userId);
   });
 
   it('transfers the rink', async () => {
     expect(await readStored(COLLECTIONS.managers, rink.id)).toMatchObject({
-      userId: rivalClaim.userId,
+      userId: otherClaim.userId,
     });
   });
 
@@ -168,13 +168,18 @@ describe('removeManager', () => {
 
     expect(await readStored(COLLECTIONS.managers, rink.id)).toBeUndefined();
     expect(await readStored(COLLECTIONS.rinks, rink.id)).toMatchObject({ hasManager: false });
-    expect(await readStored(COLLECTIONS.claims, rivalClaim.id)).toMatchObject({
+  });
+
+  it('marks the other claims on the rink as uncontested', async () => {
+    await removeManager(context, moderator, { ...claim, reason: 'Left the job.' });
+
+    expect(await readStored(COLLECTIONS.claims, otherClaim.id)).toMatchObject({
       isContested: false,
     });
   });
 
   it('refuses when someone else manages the rink by now', async () => {
-    await sendApproval(rivalClaim, claim.userId);
+    await sendApproval(otherClaim, claim.userId);
 
     const removal = removeManager(context, moderator, { ...claim, reason: 'Left the job.' });
 

@@ -3,9 +3,10 @@ import { getRefusal } from '@fresh-sheet/domain/refusals/refusal';
 import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { issueEmailCode } from '@fresh-sheet/functions/email-codes/issueEmailCode';
 import { verifyEmailCode } from '@fresh-sheet/functions/email-codes/verifyEmailCode';
-import { createIsolatedDb } from '../support/adminClient';
 import { createUniqueEmail, createWrongCode, getLastSentCode } from '../support/emailCodes';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
+import { silenceFunctionLogs } from '../support/silenceFunctionLogs';
 
 const TARGET = { purpose: 'sign_in', email: 'sam@example.com' } as const;
 
@@ -25,8 +26,8 @@ async function repeatCall(callCount: number, call: (callIndex: number) => Promis
   for (let callIndex = 0; callIndex < callCount; callIndex += 1) await call(callIndex);
 }
 
-beforeEach(() => {
-  context = createTestContext({ db: createIsolatedDb() });
+beforeEach(async () => {
+  context = createTestContext({ db: await resetIsolatedDb() });
 });
 
 describe('issueEmailCode', () => {
@@ -75,9 +76,7 @@ describe('issueEmailCode', () => {
   });
 
   describe('when SMTP fails', () => {
-    beforeEach(() => {
-      jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation();
-    });
+    beforeEach(silenceFunctionLogs);
 
     function failToIssueCode() {
       jest

@@ -80,7 +80,7 @@ it('defers the next reminder past the 12 hours and the quiet hours', async () =>
   expect(scenario.listPushBodies().at(-1)).toBe('Coming up: Shinny on Saturday at 3:00 PM.');
 });
 
-it('reminds in the next run when a run died before its commit', async () => {
+it('reminds in the next run when a run failed before its commit', async () => {
   await scenario.createFollower();
   await publishSessions(buildSession(), buildSession({ startMinute: 13 * 60 + 30 }));
   await runJobAt('2027-01-15T12:30');

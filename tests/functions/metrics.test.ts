@@ -4,8 +4,8 @@ import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import { recordFavoriteEvent } from '@fresh-sheet/functions/metrics/recordFavoriteEvent';
 import { recordRinkEvent } from '@fresh-sheet/functions/metrics/recordRinkEvent';
 import { rollUpMetrics } from '@fresh-sheet/functions/metrics/rollUpMetrics';
-import { createIsolatedDb } from '../support/adminClient';
 import { buildRink } from '../support/builders';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 
 /** 21:00 on January 8 in Toronto. */
@@ -30,7 +30,7 @@ async function rollUpCounts(): Promise<Record<string, number>> {
 }
 
 beforeEach(async () => {
-  context = createTestContext({ db: createIsolatedDb() });
+  context = createTestContext({ db: await resetIsolatedDb() });
   context.clock.set(NOW);
   await context.db.doc('rinks/r1').set(buildRink({ id: 'r1' }));
 });
@@ -65,15 +65,22 @@ describe('recordRinkEvent', () => {
     expect(await rollUpCounts()).toEqual({ 'r1_2027-01-08_view': 1, 'r1_2027-01-09_view': 1 });
   });
 
-  it('limits one IP address to 40 events a day on a rink, and no other address', async () => {
-    for (let eventIndex = 0; eventIndex < 40; eventIndex++) {
-      await recordGuestEvent('view', randomUUID());
-    }
-
-    await expect(recordGuestEvent('view', randomUUID())).rejects.toMatchObject({
-      details: { errorCode: 'rate_limited' },
+  describe('after 40 events from one IP address in a day', () => {
+    beforeEach(async () => {
+      for (let eventIndex = 0; eventIndex < 40; eventIndex++) {
+        await recordGuestEvent('view', randomUUID());
+      }
     });
-    await expect(recordGuestEvent('view', randomUUID(), '192.0.2.2')).resolves.toBeNull();
+
+    it('refuses that address', async () => {
+      await expect(recordGuestEvent('view', randomUUID())).rejects.toMatchObject({
+        details: { errorCode: 'rate_limited' },
+      });
+    });
+
+    it('accepts another address', async () => {
+      await expect(recordGuestEvent('view', randomUUID(), '192.0.2.2')).resolves.toBeNull();
+    });
   });
 
   it('counts the addresses of one IPv6 network against one limit', async () => {

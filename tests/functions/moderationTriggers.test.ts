@@ -9,10 +9,10 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { HOUR_MS } from '@fresh-sheet/domain/time/durations';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import { storePhoto } from '@fresh-sheet/functions/photos/photoStore';
-import { db, readData, writeData } from '../support/adminClient';
-import { buildReport, buildReview } from '../support/builders';
+import { db, readData } from '../support/adminClient';
 import { FUNCTIONS_BASE_URL } from '../support/emulatorAddresses';
 import { createSignedInClient, type SignedInClient } from '../support/testClients';
+import { createTestReport, createTestReview } from '../support/testContributions';
 import { readListedRinks } from '../support/testDirectory';
 import { createTestRink } from '../support/testRinks';
 import { createTestModerator } from '../support/testUsers';
@@ -36,14 +36,8 @@ beforeAll(async () => {
 
 it('colors the pin by the earlier report once the latest is hidden', async () => {
   const rink = await createTestRink();
-  const earlierReport = buildReport({
-    rinkId: rink.id,
-    rating: 5,
-    observedAt: Date.now() - HOUR_MS,
-  });
-  const latestReport = buildReport({ rinkId: rink.id, rating: 1 });
-  await writeData(COLLECTIONS.reports, earlierReport.id, earlierReport);
-  await writeData(COLLECTIONS.reports, latestReport.id, latestReport);
+  await createTestReport({ rinkId: rink.id, rating: 5, observedAt: Date.now() - HOUR_MS });
+  const latestReport = await createTestReport({ rinkId: rink.id, rating: 1 });
   await waitUntil(async () => expect(await readPinRating(rink)).toBe(1));
 
   await client.call(hideContentContract, { kind: 'report', id: latestReport.id });
@@ -56,8 +50,7 @@ it('stops serving the photo of a hidden report', async () => {
   const photoUrl = await db.runTransaction(async (transaction) =>
     storePhoto(db, transaction, photo),
   );
-  const report = buildReport({ rinkId: (await createTestRink()).id, photoUrl });
-  await writeData(COLLECTIONS.reports, report.id, report);
+  const report = await createTestReport({ rinkId: (await createTestRink()).id, photoUrl });
 
   await client.call(hideContentContract, { kind: 'report', id: report.id });
 
@@ -69,13 +62,10 @@ it('stops serving the photo of a hidden report', async () => {
 
 it("corrects the directory's average once a review is hidden", async () => {
   const { id: rinkId } = await createTestRink();
-  const unfairReview = buildReview({ rinkId, stars: 1 });
-  const fairReviews = Array.from({ length: 3 }, () => buildReview({ rinkId, stars: 5 }));
-  for (const review of [unfairReview, ...fairReviews]) {
-    await writeData(COLLECTIONS.reviews, review.id, review);
-  }
+  const oneStarReview = await createTestReview({ rinkId, stars: 1 });
+  for (let index = 0; index < 3; index++) await createTestReview({ rinkId, stars: 5 });
 
-  await client.call(hideContentContract, { kind: 'review', id: unfairReview.id });
+  await client.call(hideContentContract, { kind: 'review', id: oneStarReview.id });
 
   await waitUntil(async () => expect((await readDirectoryRink(rinkId))?.averageRating).toBe(5));
 });

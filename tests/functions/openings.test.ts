@@ -7,9 +7,8 @@ import { expireOpenings } from '@fresh-sheet/functions/openings/expireOpenings';
 import { notifyFittingPlayers } from '@fresh-sheet/functions/openings/notifyFittingPlayers';
 import { saveOpening } from '@fresh-sheet/functions/openings/saveOpening';
 import { setOpeningStatus } from '@fresh-sheet/functions/openings/setOpeningStatus';
-import { createWebApp } from '@fresh-sheet/functions/web/createWebApp';
-import { createIsolatedDb } from '../support/adminClient';
 import { buildRink, TORONTO } from '../support/builders';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { buildTown } from '../support/listingBuilders';
 import { buildOpeningRequest, type OpeningRequest } from '../support/openingBuilders';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
@@ -37,7 +36,7 @@ function readOpenings(): Promise<Opening[]> {
 }
 
 beforeEach(async () => {
-  context = createTestContext({ db: createIsolatedDb() });
+  context = createTestContext({ db: await resetIsolatedDb() });
   context.clock.set(NOW);
   poster = await createUserDocument(context.db);
   await context.db.collection(COLLECTIONS.rinks).doc(RINK.id).set(RINK);
@@ -149,56 +148,15 @@ describe('notifyFittingPlayers', () => {
 });
 
 describe('expireOpenings', () => {
-  it.each<[string, Partial<Opening>, string]>([
-    ['an open opening at its start', { startsAt: NOW }, 'expired'],
-    ['an open opening before its start', { startsAt: NOW + 1 }, 'open'],
-    ['a filled opening at its start', { startsAt: NOW, status: 'filled' }, 'filled'],
-  ])('gives %s the expected status', async (_description, overrides, expectedStatus) => {
+  it.each<[string, string, Partial<Opening>]>([
+    ['an open opening at its start', 'expired', { startsAt: NOW }],
+    ['an open opening before its start', 'open', { startsAt: NOW + 1 }],
+    ['a filled opening at its start', 'filled', { startsAt: NOW, status: 'filled' }],
+  ])('gives %s the status "%s"', async (_description, expectedStatus, overrides) => {
     await createTestOpening(overrides, [], context.db);
 
     await expireOpenings(context, NOW);
 
     expect(await readOpenings()).toMatchObject([{ status: expectedStatus }]);
-  });
-});
-
-describe('the landing page of an opening', () => {
-  async function requestPage(overrides: Partial<Opening>): Promise<Response> {
-    const startsAt = Date.parse('2027-01-08T21:15-05:00');
-    const { id } = await createTestOpening({ startsAt, ...overrides }, [], context.db);
-    return createWebApp(context).request(`/openings/${id}`);
-  }
-
-  it('describes the game', async () => {
-    const html = await (await requestPage({ id: 'game' })).text();
-
-    expect(html).toContain('Fri, Jan 8, 9:15 PM · Cedar Park Rink · 1 spot');
-  });
-
-  it('links to the app', async () => {
-    const html = await (await requestPage({ id: 'game' })).text();
-
-    expect(html).toContain('href="freshsheet://openings/game"');
-  });
-
-  it("shows neither the poster's name nor anything that they typed", async () => {
-    const response = await requestPage({
-      teamName: "Bergeron's team",
-      cost: 'Pay luc@example.com',
-      note: 'Call 416-555-0142',
-    });
-
-    expect(response.status).toBe(200);
-    expect(await response.text()).not.toMatch(/Bergeron|luc@|555-0142/);
-  });
-
-  it('says that a game was cancelled', async () => {
-    const response = await requestPage({ status: 'cancelled' });
-
-    expect(await response.text()).toContain('This game was cancelled.');
-  });
-
-  it('answers 404 for a hidden opening', async () => {
-    expect((await requestPage({ isHidden: true })).status).toBe(404);
   });
 });

@@ -108,19 +108,19 @@ describe('submitReport', () => {
 describe('deleteReport', () => {
   beforeEach(() => scenario.sendReport({ submissionId: 'a' }));
 
-  function deleteAs(caller = scenario.user) {
+  function deleteReportAs(caller = scenario.user) {
     return deleteReport(scenario.context, caller, { reportId: 'a' });
   }
 
   it('takes the points back once, even when it is repeated', async () => {
-    await deleteAs();
-    await deleteAs();
+    await deleteReportAs();
+    await deleteReportAs();
 
     expect(await scenario.readPoints()).toBe(0);
   });
 
   it('is not undone by a late resend', async () => {
-    await deleteAs();
+    await deleteReportAs();
 
     await scenario.sendReport({ submissionId: 'a' });
 
@@ -128,7 +128,7 @@ describe('deleteReport', () => {
   });
 
   it('does not lift the cooldown', async () => {
-    await deleteAs();
+    await deleteReportAs();
 
     await expect(scenario.sendReport()).rejects.toMatchObject({
       details: { errorCode: 'report_cooldown' },
@@ -136,7 +136,7 @@ describe('deleteReport', () => {
   });
 
   it("refuses to delete another user's report", async () => {
-    await expect(deleteAs(scenario.otherUser)).rejects.toMatchObject({
+    await expect(deleteReportAs(scenario.otherUser)).rejects.toMatchObject({
       details: { errorCode: 'content_not_found' },
     });
   });

@@ -2,10 +2,12 @@ import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Review } from '@fresh-sheet/domain/reviews/review';
 import { HOUR_MS } from '@fresh-sheet/domain/time/durations';
 import { rebuildSummaries } from '@fresh-sheet/functions/summaries/rebuildSummaries';
-import { db, readData, writeData } from '../support/adminClient';
-import { buildReport, buildReview } from '../support/builders';
+import { db, readData } from '../support/adminClient';
+import { buildReview } from '../support/builders';
 import { createSubmissionScenario, type SubmissionScenario } from '../support/submissionScenario';
+import { createTestReport, createTestReview } from '../support/testContributions';
 import { createTestRink } from '../support/testRinks';
+import { createManagerRole } from '../support/testUsers';
 import { waitUntil } from '../support/waitUntil';
 
 const TORONTO_CELL_ID = 'dpz';
@@ -19,7 +21,7 @@ describe('rebuildSummaries', () => {
     scenario.context.clock.set(Date.parse('2027-01-08T12:00:00-05:00'));
   });
 
-  async function rebuildAndRead() {
+  async function rebuildAndReadSummary() {
     await rebuildSummaries(scenario.context.db, scenario.context.clock.now());
     const [summary] = await scenario.readAll(COLLECTIONS.rinkSummaries);
     const [cell] = await scenario.readAll(COLLECTIONS.conditionCells);
@@ -29,7 +31,7 @@ describe('rebuildSummaries', () => {
   it('colors no pin for a report sent 26 h after it was filed', async () => {
     await scenario.sendReport({ rating: 5, filedAt: 0, sentAt: 26 * HOUR_MS });
 
-    const { summary, condition } = await rebuildAndRead();
+    const { summary, condition } = await rebuildAndReadSummary();
 
     expect(summary?.latestReport.observedAt).toBe(Date.parse('2027-01-07T10:00:00-05:00'));
     expect(condition).toBeUndefined();
@@ -39,7 +41,7 @@ describe('rebuildSummaries', () => {
     await scenario.sendReport({ rating: 5 });
     await scenario.sendReport({ rating: 1, sentAt: 2 * HOUR_MS });
 
-    expect((await rebuildAndRead()).condition).toMatchObject({ rating: 5 });
+    expect((await rebuildAndReadSummary()).condition).toMatchObject({ rating: 5 });
   });
 
   it('averages ratings by rink-local day', async () => {
@@ -47,7 +49,7 @@ describe('rebuildSummaries', () => {
     await scenario.sendReport({ rating: 4, sentAt: 12 * HOUR_MS });
     await scenario.sendReport({ rating: 1, sentAt: 13 * HOUR_MS });
 
-    expect((await rebuildAndRead()).summary?.dailyRatings.slice(-3)).toEqual([
+    expect((await rebuildAndReadSummary()).summary?.dailyRatings.slice(-3)).toEqual([
       { date: '2027-01-06', reportCount: 0, averageRating: null },
       { date: '2027-01-07', reportCount: 1, averageRating: 1 },
       { date: '2027-01-08', reportCount: 2, averageRating: 4.5 },
@@ -59,7 +61,7 @@ describe('rebuildSummaries', () => {
     const reviews = [1, 2, 3, 4].map((createdAt) => buildReview({ rinkId, createdAt }));
     await scenario.storeDocuments(COLLECTIONS.reviews, ...reviews);
 
-    const { summary } = await rebuildAndRead();
+    const { summary } = await rebuildAndReadSummary();
 
     expect(summary?.newestReviews.map((review: Review) => review.createdAt)).toEqual([4, 3, 2]);
   });
@@ -78,15 +80,12 @@ describe('pin conditions', () => {
 
   beforeEach(async () => {
     rinkId = (await createTestRink()).id;
-    const report = buildReport({ rinkId, rating: 2 });
-    reportId = report.id;
-    await writeData(COLLECTIONS.reports, reportId, report);
+    reportId = (await createTestReport({ rinkId, rating: 2 })).id;
     await waitForRating(2);
   });
 
   it('fall back to the previous report when the latest is hidden', async () => {
-    const olderReport = buildReport({ rinkId, rating: 5, observedAt: Date.now() - HOUR_MS });
-    await writeData(COLLECTIONS.reports, olderReport.id, olderReport);
+    await createTestReport({ rinkId, rating: 5, observedAt: Date.now() - HOUR_MS });
 
     await db.collection(COLLECTIONS.reports).doc(reportId).update({ status: 'hidden' });
 
@@ -118,8 +117,7 @@ describe('star counts', () => {
   }
 
   beforeEach(async () => {
-    review = buildReview({ rinkId: (await createTestRink()).id, stars: 5 });
-    await writeData(COLLECTIONS.reviews, review.id, review);
+    review = await createTestReview({ rinkId: (await createTestRink()).id, stars: 5 });
     await waitForFiveStarCount(1);
   });
 
@@ -130,9 +128,7 @@ describe('star counts', () => {
   });
 
   it('leave out a review whose author becomes the manager', async () => {
-    const { rinkId, userId } = review;
-
-    await writeData(COLLECTIONS.managers, rinkId, { rinkId, userId, createdAt: 0 });
+    await createManagerRole(review.rinkId, review.userId);
 
     await waitForFiveStarCount(0);
   });

@@ -10,7 +10,7 @@ import {
 } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
 import { deleteScheduleData } from '@fresh-sheet/functions/schedules/deleteScheduleData';
 import type { DocumentData } from 'firebase-admin/firestore';
-import { db, readData } from '../support/adminClient';
+import { findData, readData } from '../support/adminClient';
 import { FUNCTIONS_BASE_URL } from '../support/emulatorAddresses';
 import { createTestContext } from '../support/serverContext';
 import { buildSession, buildSessionDetails } from '../support/sessionBuilders';
@@ -39,9 +39,8 @@ async function createManagedRink() {
   };
 }
 
-async function readChanges(rinkId: string): Promise<DocumentData[]> {
-  const { docs } = await db.collection('scheduleChanges').where('rinkId', '==', rinkId).get();
-  return docs.map((document) => document.data());
+function readChanges(rinkId: string): Promise<DocumentData[]> {
+  return findData('scheduleChanges', 'rinkId', rinkId);
 }
 
 function buildUpload(rinkId: string, rows: string[]) {
@@ -54,27 +53,27 @@ function buildRows(rowCount: number): string[] {
 }
 
 describe('a session that is saved twice', () => {
-  let managed: Awaited<ReturnType<typeof createManagedRink>>;
+  let managedRink: Awaited<ReturnType<typeof createManagedRink>>;
 
   beforeAll(async () => {
-    managed = await createManagedRink();
-    await managed.saveSession();
-    await managed.saveSession();
+    managedRink = await createManagedRink();
+    await managedRink.saveSession();
+    await managedRink.saveSession();
   });
 
   it('is in the schedule once', async () => {
-    expect(await readSchedule(managed.rinkId)).toMatchObject({ sessions: [DETAILS] });
+    expect(await readSchedule(managedRink.rinkId)).toMatchObject({ sessions: [DETAILS] });
   });
 
   it('sets hasSchedule', async () => {
-    expect(await readData('rinks', managed.rinkId)).toMatchObject({ hasSchedule: true });
+    expect(await readData('rinks', managedRink.rinkId)).toMatchObject({ hasSchedule: true });
   });
 
   it('is announced once', async () => {
-    expect(await readChanges(managed.rinkId)).toMatchObject([
+    expect(await readChanges(managedRink.rinkId)).toMatchObject([
       {
         rinkName: 'Cedar Park Rink',
-        actorId: managed.client.user.id,
+        actorId: managedRink.client.user.id,
         summary: 'Stick & puck (Tuesdays, 7:00 – 8:00 PM) was added.',
         sessionTypes: ['stick_and_puck'],
         isCancellation: false,
@@ -83,12 +82,12 @@ describe('a session that is saved twice', () => {
   });
 
   it("is untouched by another rink's session with the same id", async () => {
-    const other = await createManagedRink();
+    const otherRink = await createManagedRink();
 
-    await other.saveSession();
-    await other.client.call(deleteSessionContract, other.target);
+    await otherRink.saveSession();
+    await otherRink.client.call(deleteSessionContract, otherRink.target);
 
-    expect(await readData('sessions', `${managed.rinkId}_tuesdays`)).toMatchObject(DETAILS);
+    expect(await readData('sessions', `${managedRink.rinkId}_tuesdays`)).toMatchObject(DETAILS);
   });
 });
 

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { User } from '@fresh-sheet/domain/accounts/user';
+import { buildNewUser, type User } from '@fresh-sheet/domain/accounts/user';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import type { Report } from '@fresh-sheet/domain/reports/report';
 import type { Review } from '@fresh-sheet/domain/reviews/review';
@@ -48,27 +48,13 @@ export function buildRink(overrides: Partial<Rink> = {}): Rink {
 }
 
 export function buildUser(overrides: Partial<User> = {}): User {
-  const id = overrides.id ?? createUniqueId('user');
-  const now = Date.now();
-  return {
-    id,
-    authSubject: id,
+  const fields = {
+    id: overrides.id ?? createUniqueId('user'),
     displayName: USER_NAME,
-    homeTown: null,
-    homeLat: null,
-    homeLng: null,
-    disabledNotificationKinds: [],
     referralCode: randomBytes(3).toString('hex').toUpperCase(),
     referredBy: null,
-    points: 0,
-    reportCount: 0,
-    reviewCount: 0,
-    rewardedReferralCount: 0,
-    status: 'active',
-    termsAcceptedAt: now,
-    createdAt: now,
-    ...overrides,
   };
+  return { ...buildNewUser(fields, Date.now()), ...overrides };
 }
 
 export function buildReport(overrides: Partial<Report> = {}): Report {

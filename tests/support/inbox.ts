@@ -1,3 +1,4 @@
+import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
 import type { PushMessage } from '@fresh-sheet/domain/notifications/push';
 import { readFakePushes } from '../../dev/push/fakePushChannel';
 import { type InboxMessage, readInboxMessages } from '../../dev/stack/mailInbox';
@@ -14,6 +15,10 @@ export function waitForMail(address: string): Promise<InboxMessage> {
     if (!newestMessage) throw new Error(`address "${address}" has no messages`);
     return newestMessage;
   });
+}
+
+export async function waitForEmailCode(address: string): Promise<string> {
+  return extractEmailCode((await waitForMail(address)).subject);
 }
 
 /** Returns the pushes that the emulated functions sent to the device with `token`. */

@@ -1,9 +1,8 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { once } from 'node:events';
 import type { IncomingHttpHeaders } from 'node:http';
 import { createSecureServer } from 'node:http2';
 import { Agent } from 'node:https';
-import type { AddressInfo, Socket } from 'node:net';
+import type { Socket } from 'node:net';
 import { json as readJson } from 'node:stream/consumers';
 import { connect as connectTls } from 'node:tls';
 import type { ServerContext } from '@fresh-sheet/functions/core/serverContext';
@@ -14,6 +13,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getMessaging } from 'firebase-admin/messaging';
 import { generate as generateCertificate } from 'selfsigned';
 import { createUniqueId } from './builders';
+import { listenOnLoopback } from './loopbackServer';
 
 const HOST = '127.0.0.1';
 const IP_ADDRESS_ALT_NAME_TYPE = 7;
@@ -55,14 +55,13 @@ export async function startLocalPushService(): Promise<LocalPushService> {
     response.end(JSON.stringify(nextResponse.body));
   });
   server.on('connection', (socket) => sockets.push(socket));
-  await once(server.listen(0, HOST), 'listening');
+  const port = await listenOnLoopback(server);
 
   function stopServer(): void {
     server.close();
     for (const socket of sockets) socket.destroy();
   }
 
-  const { port } = server.address() as AddressInfo;
   return { port, certificate: cert, requests, nextResponses, stop: stopServer };
 }
 

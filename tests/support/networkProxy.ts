@@ -1,8 +1,7 @@
-import { once } from 'node:events';
 import { createServer, type IncomingMessage, request, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { EMULATOR_HOST, TEST_PORTS, TEST_PROJECT_ID } from './emulatorAddresses';
+import { listenOnLoopback } from './loopbackServer';
 
 /** Stands between one app and the Auth and Functions emulators, so that a test can cut it off. */
 export class NetworkProxy {
@@ -15,9 +14,8 @@ export class NetworkProxy {
   );
 
   /** Returns the port on which it listens. */
-  async start(): Promise<number> {
-    await once(this.server.listen(0, EMULATOR_HOST), 'listening');
-    return (this.server.address() as AddressInfo).port;
+  start(): Promise<number> {
+    return listenOnLoopback(this.server);
   }
 
   stop(): void {

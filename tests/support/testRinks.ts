@@ -2,6 +2,7 @@ import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { markBulkWrite } from '@fresh-sheet/functions/directory/bulkWrite';
+import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import { db, writeData } from './adminClient';
 import { buildRink } from './builders';
 
@@ -14,7 +15,7 @@ const GRID_STEP_DEGREES = 2 * CELL_DEGREES;
 const GRID_COLUMN_COUNT = 8;
 const GRID_LOCATION_COUNT = 80;
 
-/** The directory trigger skips the rink. Call `rebuildDirectoryShards` to put it on the map. */
+/** The directory trigger skips the rink. `createListedRink` puts one on the map. */
 export async function createTestRink(overrides: Partial<Rink> = {}): Promise<Rink> {
   const rink = buildRink(overrides);
   await writeData(COLLECTIONS.rinks, rink.id, markBulkWrite(rink, rink.createdAt));
@@ -36,4 +37,12 @@ export async function reserveLocation(): Promise<Coordinates> {
     lat: GRID_ORIGIN.lat + Math.floor(index / GRID_COLUMN_COUNT) * GRID_STEP_DEGREES,
     lng: GRID_ORIGIN.lng + (index % GRID_COLUMN_COUNT) * GRID_STEP_DEGREES,
   };
+}
+
+/** Puts a rink on the map, at a reserved location unless `overrides` has coordinates. */
+export async function createListedRink(overrides: Partial<Rink> = {}): Promise<Rink> {
+  const location = overrides.lat === undefined ? await reserveLocation() : {};
+  const rink = await createTestRink({ ...location, ...overrides });
+  await rebuildDirectoryShards(db, Date.now());
+  return rink;
 }

@@ -1,5 +1,5 @@
-import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
+import { listenOnLoopback } from '../../../../tests/support/loopbackServer';
 import { runWithDatabase } from '../database';
 
 const server = createServer((socket) => socket.once('data', () => socket.destroy()));
@@ -9,8 +9,7 @@ afterAll(() => {
 });
 
 it('says how to start the emulator when nothing answers at its address', async () => {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const emulatorHost = `127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const emulatorHost = `127.0.0.1:${await listenOnLoopback(server)}`;
   process.env.FIRESTORE_EMULATOR_HOST = emulatorHost;
 
   await expect(runWithDatabase({ project: 'demo-test' }, jest.fn())).rejects.toThrow(

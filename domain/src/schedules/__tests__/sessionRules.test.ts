@@ -56,7 +56,7 @@ it.each<[string, Partial<SessionDetails>]>([
   expect(error?.issues).toMatchObject([{ message }]);
 });
 
-describe('overlaps with Saturdays from 23:00 to 00:30 on Pad A', () => {
+describe('a series on Saturdays from 23:00 to 00:30 on Pad A', () => {
   const candidate = buildSession({
     sheetName: 'Pad A',
     startMinute: 23 * 60,
@@ -65,14 +65,14 @@ describe('overlaps with Saturdays from 23:00 to 00:30 on Pad A', () => {
     weekdays: ['sat'],
   });
 
-  it.each<[string, Partial<Session>, number]>([
-    ['a later Saturday', { date: '2027-03-06' }, 1],
-    ['Sunday at midnight', { date: '2027-01-17', startMinute: 0 }, 1],
-    ['a session that ends at 23:00', { startMinute: 22 * 60 }, 0],
-    ['another sheet', { sheetName: 'Pad B' }, 0],
-    ['a cancelled session', { cancelled: true }, 0],
-    ['its own stored version', { id: candidate.id }, 0],
-  ])('%s', (_, overrides, expectedCount) => {
+  it.each<[number, string, Partial<Session>]>([
+    [1, 'a later Saturday', { date: '2027-03-06' }],
+    [1, 'Sunday at midnight', { date: '2027-01-17', startMinute: 0 }],
+    [0, 'a session that ends at 23:00', { startMinute: 22 * 60 }],
+    [0, 'another sheet', { sheetName: 'Pad B' }],
+    [0, 'a cancelled session', { cancelled: true }],
+    [0, 'its own stored version', { id: candidate.id }],
+  ])('has %i overlaps with %s', (expectedCount, _description, overrides) => {
     const session = buildSession({ sheetName: 'pad a', startMinute: 23 * 60, ...overrides });
 
     expect(findOverlaps(candidate, [session], 'America/Toronto', NOW)).toHaveLength(expectedCount);

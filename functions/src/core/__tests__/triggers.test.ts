@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { silenceFunctionLogs } from '../../../../tests/support/silenceFunctionLogs';
 import { createWriteTrigger } from '../triggers';
 
 function runFailingTrigger(error: unknown): Promise<unknown> {
@@ -12,7 +13,7 @@ describe('a trigger whose handler fails', () => {
   });
 
   it('is not retried when the cause is a malformed document', async () => {
-    jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation();
+    silenceFunctionLogs();
     const { error } = z.string().safeParse(null);
 
     await expect(runFailingTrigger(error)).resolves.toBeUndefined();

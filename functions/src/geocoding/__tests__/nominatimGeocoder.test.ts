@@ -1,6 +1,5 @@
-import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { listenOnLoopback } from '../../../../tests/support/loopbackServer';
 import type { Geocoder } from '../geocoder';
 import { createNominatimGeocoder } from '../nominatimGeocoder';
 
@@ -15,8 +14,8 @@ async function startServer(respond: (response: ServerResponse) => void): Promise
     requests.push(request);
     respond(response);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+
+  return `http://127.0.0.1:${await listenOnLoopback(server)}`;
 }
 
 function createGeocoder(baseUrl: string, timeoutMs?: number): Geocoder {

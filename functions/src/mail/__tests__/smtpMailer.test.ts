@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { type AddressInfo, createServer, type Server } from 'node:net';
+import { createServer, type Server } from 'node:net';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
+import { listenOnLoopback } from '../../../../tests/support/loopbackServer';
 import { createSmtpMailer } from '../smtpMailer';
 
 const HOST = '127.0.0.1';
@@ -15,9 +16,8 @@ function sendMessage() {
 }
 
 beforeEach(async () => {
-  silentServer = createServer((socket) => socket.resume()).listen(0, HOST);
-  await once(silentServer, 'listening');
-  port = (silentServer.address() as AddressInfo).port;
+  silentServer = createServer((socket) => socket.resume());
+  port = await listenOnLoopback(silentServer);
 });
 
 afterEach(() => {

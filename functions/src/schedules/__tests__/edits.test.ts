@@ -30,7 +30,7 @@ function listOccurrences({ sessions }: EditResult): Occurrence[] {
   return expandSessions(sessions, RINK.timeZone, { fromDate: '2027-03-01', toDate: '2027-03-31' });
 }
 
-function matchRefusal(errorCode: string): Error {
+function buildRefusalMatcher(errorCode: string): Error {
   return expect.objectContaining({ details: { errorCode } });
 }
 
@@ -58,7 +58,7 @@ describe('saveSession', () => {
     const details = buildSessionDetails({ date: '2027-02-28' });
 
     expect(() => saveSession(buildState([]), { ...TARGET, details })).toThrow(
-      matchRefusal('session_ended'),
+      buildRefusalMatcher('session_ended'),
     );
   });
 });
@@ -102,7 +102,7 @@ describe('rescheduleOccurrence', () => {
   it('refuses a date that the session does not have', () => {
     expect(() =>
       rescheduleOccurrence(buildState([SERIES]), { ...request, date: '2027-03-17' }),
-    ).toThrow(matchRefusal('session_not_found'));
+    ).toThrow(buildRefusalMatcher('session_not_found'));
   });
 });
 

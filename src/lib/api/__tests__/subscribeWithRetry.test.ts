@@ -18,15 +18,18 @@ it('subscribes again 2 s after the first failure', () => {
   expect(subscribe).toHaveBeenCalledTimes(2);
 });
 
-it('waits longer after the second failure', () => {
+it.each([
+  [7999, 2],
+  [8000, 3],
+])('%i ms after the second failure has subscribed %i times', (elapsedMs, expectedCount) => {
   const { subscribe, failListener } = startListener();
   failListener();
   jest.advanceTimersByTime(2000);
 
   failListener();
-  jest.advanceTimersByTime(7999);
+  jest.advanceTimersByTime(elapsedMs);
 
-  expect(subscribe).toHaveBeenCalledTimes(2);
+  expect(subscribe).toHaveBeenCalledTimes(expectedCount);
 });
 
 it('does not subscribe again after it is unsubscribed', () => {

@@ -19,8 +19,6 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-beforeEach(() => jest.clearAllMocks());
-
 describe('buildDirectionsUrl', () => {
   it("targets the platform's maps app", () => {
     expect(buildDirectionsUrl({ lat: 43.65, lng: -79.38 })).toBe(

@@ -52,12 +52,17 @@ it('rejects and sends nothing when the submission cannot be stored', async () =>
 
 it('doubles the retry delay after each failure', async () => {
   const { queue, sendSubmission } = createQueue();
-  sendSubmission.mockRejectedValue(NETWORK_ERROR);
+  const startTime = Date.now();
+  const attemptTimesMs: number[] = [];
+  sendSubmission.mockImplementation(async () => {
+    attemptTimesMs.push(Date.now() - startTime);
+    throw NETWORK_ERROR;
+  });
 
   await queue.enqueue(buildReportDraft('a'));
-  await jest.advanceTimersByTimeAsync(2_000 + 4_000 + 8_000);
+  await jest.advanceTimersByTimeAsync(14_000);
 
-  expect(sendSubmission).toHaveBeenCalledTimes(4);
+  expect(attemptTimesMs).toEqual([0, 2_000, 6_000, 14_000]);
 });
 
 it.each(['sign_in_required', 'account_mismatch'] as const)(
@@ -87,17 +92,28 @@ it('resends a rate-limited report only once the limit has lifted', async () => {
   expect(getAttemptedIds()).toEqual(['a', 'a']);
 });
 
-it('drops a refused report and passes on the reason', async () => {
-  const { queue, storage, sendSubmission, onSettled } = createQueue();
-  sendSubmission.mockRejectedValue(buildRefusalError({ errorCode: 'rink_not_found' }));
+describe('a refused report', () => {
+  async function sendRefusedReport() {
+    const { queue, storage, sendSubmission, onSettled } = createQueue();
+    sendSubmission.mockRejectedValue(buildRefusalError({ errorCode: 'rink_not_found' }));
+    await queue.enqueue(buildReportDraft('a'));
+    await queue.flush();
+    return { storage, onSettled };
+  }
 
-  await queue.enqueue(buildReportDraft('a'));
-  await queue.flush();
+  it('is removed from storage', async () => {
+    const { storage } = await sendRefusedReport();
 
-  expect(storage.submissions.size).toBe(0);
-  expect(onSettled.mock.calls).toMatchObject([
-    [{ refusalMessage: 'This rink is no longer listed.' }],
-  ]);
+    expect(storage.submissions.size).toBe(0);
+  });
+
+  it("is passed to onSettled with the refusal's message", async () => {
+    const { onSettled } = await sendRefusedReport();
+
+    expect(onSettled.mock.calls).toMatchObject([
+      [{ refusalMessage: 'This rink is no longer listed.' }],
+    ]);
+  });
 });
 
 it('keeps the text of a refused review across a restart without resending it', async () => {

@@ -7,10 +7,7 @@ const { fileStore } = createTestServices();
 const storage = createSubmissionStorage(fileStore, 'user-1');
 const submission = { ...buildSubmission(buildReportDraft('a'), 'sending'), hasPhoto: true };
 
-beforeEach(async () => {
-  await AsyncStorage.clear();
-  await storage.writeSubmission(submission, 'cGhvdG8=');
-});
+beforeEach(() => storage.writeSubmission(submission, 'cGhvdG8='));
 
 it("does not read another account's submissions", async () => {
   expect(await createSubmissionStorage(fileStore, 'user').readSubmissions()).toEqual([]);

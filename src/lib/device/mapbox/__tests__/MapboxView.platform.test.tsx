@@ -71,10 +71,15 @@ describe('createMapboxView', () => {
     expect(createMapboxView('')).toBeNull();
   });
 
-  it('sets the token and turns telemetry off', () => {
+  it('sets the token', () => {
     createMapboxView('pk.test');
 
     expect(NativeModules.RNMBXModule.setAccessToken).toHaveBeenCalledWith('pk.test');
+  });
+
+  it('turns telemetry off', () => {
+    createMapboxView('pk.test');
+
     expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
   });
 });
