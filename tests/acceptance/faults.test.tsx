@@ -9,14 +9,14 @@ import { db, writeData } from '../support/adminClient';
 import { buildReport, buildRink } from '../support/builders';
 import { fillField, pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { createTestReport } from '../support/testContributions';
 import { createTestListing } from '../support/testListings';
 import { createTestRink } from '../support/testRinks';
 import { createTestUser, type TestUser } from '../support/testUsers';
 
 async function createReportedRink(): Promise<Rink> {
   const rink = await createTestRink();
-  const report = buildReport({ rinkId: rink.id, observedAt: Date.now() - 90 * MINUTE_MS });
-  await writeData(COLLECTIONS.reports, report.id, report);
+  await createTestReport({ rinkId: rink.id, observedAt: Date.now() - 90 * MINUTE_MS });
   return rink;
 }
 

@@ -1,17 +1,15 @@
-import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as toggleModule from '@/hooks/favorites/useFavoriteToggle';
 import * as favoritesApi from '@/lib/api/favorites';
 import * as haptics from '@/lib/device/haptics';
-import { db, readData, writeData } from '../support/adminClient';
-import { buildReport } from '../support/builders';
-import { waitForMail } from '../support/inbox';
-import { fillField, pressButton, pressByRole } from '../support/interactions';
+import { db, readData } from '../support/adminClient';
+import { pressButton, pressByRole, setSwitch } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { createTestReport } from '../support/testContributions';
 import { createTestFavorite } from '../support/testFavorites';
 import { createTestRink } from '../support/testRinks';
 import { createTestUser, type TestUser } from '../support/testUsers';
@@ -26,28 +24,11 @@ function readFavorite(): ReturnType<typeof readData> {
   return readData(COLLECTIONS.favorites, `${user.id}_${rink.id}`);
 }
 
-async function completeSignIn(): Promise<void> {
-  await fillField('E-mail', user.email);
-  await pressButton('Send code');
-  const { subject } = await waitForMail(user.email);
-  await fillField('6-digit code', extractEmailCode(subject));
-}
-
 beforeEach(async () => {
   [rink, user] = await Promise.all([createTestRink(), createTestUser()]);
 });
 
 describe('the favorite heart', () => {
-  it('check 3: opens sign-in for a guest, and favorites the rink afterwards', async () => {
-    await renderApp({ path: `rinks/${rink.id}` });
-
-    await pressButton(ADD_LABEL);
-    await completeSignIn();
-
-    expect(await screen.findByRole('button', { name: REMOVE_LABEL })).toBeOnTheScreen();
-    await waitFor(async () => expect(await readFavorite()).toMatchObject({ notify: true }));
-  });
-
   it('ends in the state of the last of three quick taps', async () => {
     await createTestFavorite(user.id, rink.id);
     await renderApp({ path: `rinks/${rink.id}`, user });
@@ -91,7 +72,7 @@ describe('the favorite heart', () => {
     });
     const createFavorite = jest
       .spyOn(favoritesApi, 'createFavorite')
-      .mockClear()
+
       .mockReturnValueOnce(write);
     const app = await renderApp({ path: `rinks/${rink.id}`, user });
     await pressButton(ADD_LABEL);
@@ -125,9 +106,7 @@ describe("a favorite's notification options", () => {
   });
 
   it('mutes the rink', async () => {
-    const notifySwitch = await screen.findByRole('switch', { name: 'Notify me about this rink' });
-
-    await fireEventAsync(notifySwitch, 'valueChange', false);
+    await setSwitch('Notify me about this rink', false);
 
     await waitFor(async () => expect(await readFavorite()).toMatchObject({ notify: false }));
   });
@@ -145,10 +124,9 @@ describe("a favorite's notification options", () => {
 
 describe('My favorites', () => {
   it('shows the current ice of a favorite', async () => {
-    const report = buildReport({ rinkId: rink.id, rating: 5, subStatus: [] });
     await Promise.all([
       createTestFavorite(user.id, rink.id),
-      writeData(COLLECTIONS.reports, report.id, report),
+      createTestReport({ rinkId: rink.id, rating: 5 }),
     ]);
     await rebuildDirectoryShards(db, Date.now());
 

@@ -1,16 +1,15 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
 import { getMetricId, type Metric } from '@fresh-sheet/domain/metrics/metric';
-import type { Review } from '@fresh-sheet/domain/reviews/review';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { DashboardTab } from '@/screens/manager/ManagerDashboardScreen';
 import { db, readData, writeData } from '../support/adminClient';
-import { buildReview } from '../support/builders';
 import { fillField, pressButton, pressByRole, setSwitch } from '../support/interactions';
 import { renderApp, type TestApp } from '../support/renderApp';
+import { createTestReview } from '../support/testContributions';
 import { createTestRink } from '../support/testRinks';
-import { createTestManager, type TestUser } from '../support/testUsers';
+import { createManagerRole, createTestManager, type TestUser } from '../support/testUsers';
 
 const NOW = Date.parse('2027-01-08T17:41-05:00');
 
@@ -46,7 +45,7 @@ describe('access', () => {
 
   it('switches to another rink of the same manager', async () => {
     const { id } = await createTestRink({ name: 'Birch Arena' });
-    await writeData(COLLECTIONS.managers, id, { rinkId: id, userId: manager.id, createdAt: NOW });
+    await createManagerRole(id, manager.id);
     await rebuildDirectoryShards(db, Date.now());
     await openDashboard('listing');
 
@@ -97,13 +96,8 @@ describe('overview', () => {
 });
 
 describe('reviews', () => {
-  function writeReview(overrides?: Partial<Review>): Promise<void> {
-    const review = buildReview({ rinkId, authorName: 'Maya Chen', ...overrides });
-    return writeData(COLLECTIONS.reviews, review.id, review);
-  }
-
   it("shows a reply in the rink's public reviews", async () => {
-    await writeReview();
+    await createTestReview({ rinkId, authorName: 'Maya Chen' });
     const app = await openDashboard('reviews');
 
     await pressButton('Reply to Maya Chen');
@@ -116,7 +110,12 @@ describe('reviews', () => {
   });
 
   it('lists a review as waiting again after its reply is removed', async () => {
-    await writeReview({ managerReply: 'Thanks.', replyAt: NOW });
+    await createTestReview({
+      rinkId,
+      authorName: 'Maya Chen',
+      managerReply: 'Thanks.',
+      replyAt: NOW,
+    });
     await openDashboard('reviews');
 
     await pressByRole('radio', 'Replied');

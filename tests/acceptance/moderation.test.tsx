@@ -1,10 +1,10 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
 import { screen, waitFor } from '@testing-library/react-native';
-import { db, writeData } from '../support/adminClient';
-import { buildReport, buildReview } from '../support/builders';
+import { findData } from '../support/adminClient';
 import { fillField, pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { createTestReport, createTestReview } from '../support/testContributions';
 import { createTestBlock } from '../support/testNotifications';
 import { createTestRink } from '../support/testRinks';
 import { createTestManager, createTestUser, type TestUser } from '../support/testUsers';
@@ -12,16 +12,12 @@ import { createTestManager, createTestUser, type TestUser } from '../support/tes
 let user: TestUser;
 let rinkId: string;
 
-async function readOwnFlags() {
-  const flags = await db
-    .collection(COLLECTIONS.contentFlags)
-    .where('reporterId', '==', user.id)
-    .get();
-  return flags.docs.map((flag) => flag.data());
+function readOwnFlags() {
+  return findData(COLLECTIONS.contentFlags, 'reporterId', user.id);
 }
 
 async function openReviewMenu(viewer?: TestUser) {
-  const review = buildReview({
+  await createTestReview({
     rinkId,
     userId: (await createTestUser()).id,
     authorName: 'Rick Dalton',
@@ -29,7 +25,6 @@ async function openReviewMenu(viewer?: TestUser) {
     managerReply: 'Go skate elsewhere.',
     replyAt: Date.now(),
   });
-  await writeData(COLLECTIONS.reviews, review.id, review);
   const app = await renderApp({ user: viewer, path: buildAppPath('reviews', rinkId) });
   await pressButton('More options: Review by Rick Dalton');
   return app;
@@ -95,8 +90,7 @@ it("removes a blocked user's review from the list", async () => {
 });
 
 it('says so when the latest report is by a blocked user', async () => {
-  const report = buildReport({ rinkId, userId: 'blocked-reporter' });
-  await writeData(COLLECTIONS.reports, report.id, report);
+  await createTestReport({ rinkId, userId: 'blocked-reporter' });
   await createTestBlock(user.id, 'blocked-reporter');
 
   await renderApp({ user, path: buildAppPath('rink', rinkId) });

@@ -9,14 +9,15 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import * as commitWriteApi from '@/lib/api/commitWrite';
 import type { PermissionState } from '@/lib/services/deviceServices';
 import { FakePushGateway } from '../../dev/push/FakePushGateway';
-import { db, readData, writeData } from '../support/adminClient';
-import { buildReport, createUniqueId } from '../support/builders';
+import { db, readData } from '../support/adminClient';
+import { createUniqueId } from '../support/builders';
 import { createDeferred } from '../support/deferred';
 import { readPushes } from '../support/inbox';
 import { getHeaderTitle, pressButton } from '../support/interactions';
 import { buildNotification } from '../support/notificationScenario';
 import { renderApp, type TestApp } from '../support/renderApp';
 import { createTestContext } from '../support/serverContext';
+import { createTestReport } from '../support/testContributions';
 import { createTestFavorite } from '../support/testFavorites';
 import { signInWithUid } from '../support/testFirebase';
 import { createTestBlock, readInbox } from '../support/testNotifications';
@@ -83,8 +84,7 @@ describe('a push', () => {
     await openApp('profile', 'granted');
     await waitForTokens(user, [push.token]);
     const author = await createTestUser();
-    const report = buildReport({ rinkId: rink.id, userId: author.id, note: 'Flooded at noon' });
-    await writeData(COLLECTIONS.reports, report.id, report);
+    await createTestReport({ rinkId: rink.id, userId: author.id, note: 'Flooded at noon' });
     await waitFor(async () => expect(await readPushes(push.token)).toHaveLength(1));
 
     for (const message of await readPushes(push.token)) {
@@ -132,13 +132,21 @@ describe('the inbox', () => {
     expect(await screen.findByRole('button', { name: 'Inbox, 2 unread' })).toBeOnTheScreen();
   });
 
-  it('opens a tapped entry and marks it read', async () => {
+  it('opens a tapped entry', async () => {
     await notifyUser({ path: 'my/favorites' });
     await openApp('inbox', 'denied');
 
     await pressButton(/^Unread, Cedar Park Rink/);
 
     expect(getHeaderTitle()).toBe('My favorites');
+  });
+
+  it('marks a tapped entry read', async () => {
+    await notifyUser();
+    await openApp('inbox', 'denied');
+
+    await pressButton(/^Unread, Cedar Park Rink/);
+
     await waitFor(async () => expect(await readInbox(user.id)).toMatchObject([{ isRead: true }]));
   });
 
@@ -287,7 +295,7 @@ describe('signing out', () => {
     await waitFor(() => expect(push.registrations).toEqual([]));
   });
 
-  it('offline removes the device after a restart, once the phone is online', async () => {
+  it('removes the device once online, after an offline sign-out and a restart', async () => {
     await app.setNetwork('offline');
     await pressButton(/^Sign out/);
     await screen.findByLabelText('Profile');
@@ -298,7 +306,7 @@ describe('signing out', () => {
     await waitForTokens(user, []);
   });
 
-  it('on a dead connection removes the device at a later clock tick', async () => {
+  it('removes the device at a later clock tick when the connection was dead', async () => {
     await app.setNetwork('dead');
     await pressButton(/^Sign out/);
     await screen.findByLabelText('Profile');

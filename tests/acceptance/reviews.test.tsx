@@ -4,10 +4,11 @@ import type { Review } from '@fresh-sheet/domain/reviews/review';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { DAY_MS } from '@fresh-sheet/domain/time/durations';
 import { screen, waitFor } from '@testing-library/react-native';
-import { readData, writeData } from '../support/adminClient';
-import { buildReview } from '../support/builders';
-import { fillField, pressButton, pressByRole } from '../support/interactions';
+import { readData } from '../support/adminClient';
+import { fillReviewForm } from '../support/appFlows';
+import { pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { createTestReview } from '../support/testContributions';
 import { createTestRink } from '../support/testRinks';
 import { createTestManager, createTestUser } from '../support/testUsers';
 
@@ -22,16 +23,8 @@ beforeEach(async () => {
   path = buildAppPath('reviews', rink.id);
 });
 
-async function createReview(overrides: Partial<Review>) {
-  const review = buildReview({ rinkId: rink.id, ...overrides });
-  await writeData(COLLECTIONS.reviews, review.id, review);
-  return review;
-}
-
-async function fillReviewForm() {
-  await pressButton('Write a review');
-  await pressByRole('radio', '5 stars');
-  await fillField('Your review', REVIEW_BODY);
+function createReview(overrides: Partial<Review>): Promise<Review> {
+  return createTestReview({ rinkId: rink.id, ...overrides });
 }
 
 it("shows a guest the average and the manager's reply", async () => {
@@ -60,7 +53,7 @@ it('queues a review offline and posts it on reconnect', async () => {
   const app = await renderApp({ user: await createTestUser(), path });
   await screen.findByText('No reviews yet');
   await app.setNetwork('offline');
-  await fillReviewForm();
+  await fillReviewForm(REVIEW_BODY);
   await pressButton(/^Post review/);
   await screen.findByText('Pending');
 
@@ -88,7 +81,7 @@ it("opens the user's existing review for editing", async () => {
 
 it('keeps a refused review so that its author can correct and post it', async () => {
   await renderApp({ user: await createTestUser(), path, now: Date.now() + 2 * DAY_MS });
-  await fillReviewForm();
+  await fillReviewForm(REVIEW_BODY);
   await pressButton('I went today');
   await pressButton(/^Post review/);
   await screen.findByText("The visit date can't be in the future.");

@@ -1,37 +1,26 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import type { WeeklyHours } from '@fresh-sheet/domain/rinks/hours';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { HOUR_MS } from '@fresh-sheet/domain/time/durations';
-import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import { screen, waitFor } from '@testing-library/react-native';
-import { db, writeData } from '../support/adminClient';
-import { buildReport } from '../support/builders';
+import { db, findData } from '../support/adminClient';
+import { buildWeeklyHours } from '../support/directoryBuilders';
 import { FUNCTIONS_BASE_URL } from '../support/emulatorAddresses';
 import { pressButton, pressByRole } from '../support/interactions';
 import { renderApp, type TestApp } from '../support/renderApp';
-import { createTestRink, reserveLocation } from '../support/testRinks';
+import { createTestReport } from '../support/testContributions';
+import { createListedRink, createTestRink } from '../support/testRinks';
 import { createTestUser } from '../support/testUsers';
 
-const MONDAY_HOURS: WeeklyHours = {
-  mon: [{ openMinute: 9 * 60, closeMinute: 22 * 60 }],
-  tue: [],
-  wed: [],
-  thu: [],
-  fri: [],
-  sat: [],
-  sun: [],
-};
+const MONDAY_HOURS = buildWeeklyHours({ mon: [{ openMinute: 9 * 60, closeMinute: 22 * 60 }] });
 
 async function readEventKinds(rinkId: string): Promise<string[]> {
-  const events = await db.collection(COLLECTIONS.metricEvents).where('rinkId', '==', rinkId).get();
-  return events.docs.map((event) => event.get('kind')).sort();
+  const events = await findData(COLLECTIONS.metricEvents, 'rinkId', rinkId);
+  return events.map(({ kind }) => kind).sort();
 }
 
 async function openMapWithRink(): Promise<{ app: TestApp; rink: Rink }> {
-  const location = await reserveLocation();
-  const rink = await createTestRink(location);
-  await rebuildDirectoryShards(db, Date.now());
-  const app = await renderApp({ location });
+  const rink = await createListedRink();
+  const app = await renderApp({ location: rink });
   await screen.findByRole('button', { name: `Pin ${rink.id}` });
   return { app, rink };
 }
@@ -119,8 +108,7 @@ describe('Rink detail', () => {
 
   it("shows offline the condition that a rink's pin had", async () => {
     const { app, rink } = await openMapWithRink();
-    const report = buildReport({ rinkId: rink.id, rating: 2 });
-    await writeData(COLLECTIONS.reports, report.id, report);
+    await createTestReport({ rinkId: rink.id, rating: 2 });
     const name = `Pin ${rink.id}`;
     await screen.findByRole('button', { name, value: { text: 'poor 2 solid' } });
     await app.setNetwork('offline');
