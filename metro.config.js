@@ -14,4 +14,12 @@ config.transformer.getTransformOptions = async () => ({
 // copy of react-hook-form to the bundle.
 config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
 
+// libphonenumber-js publishes a smaller build for ES6 engines. domain cannot import it by name,
+// because it has no CommonJS entry, which Jest and tsx need.
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  const isPhoneNumberLibrary = moduleName === 'libphonenumber-js/min';
+  const resolvedName = isPhoneNumberLibrary ? 'libphonenumber-js/min/es6' : moduleName;
+  return context.resolveRequest(context, resolvedName, platform);
+};
+
 module.exports = config;
