@@ -6,6 +6,7 @@ import { countrySchema, townNameSchema } from '../geo/town';
 import { photoUrlSchema } from '../photos/photoUrl';
 import { timeZoneSchema } from '../time/zonedTime';
 import { weeklyHoursSchema } from './hours';
+import { createHttpUrlSchema } from './website';
 
 export const surfaceSchema = z.enum(['ice', 'roller']);
 export type Surface = z.infer<typeof surfaceSchema>;
@@ -34,7 +35,7 @@ export type Amenity = z.infer<typeof amenitySchema>;
 const rinkSourceSchema = z.object({
   /** Keys of the merged source records, such as "osm:way/42". A later import matches on them. */
   recordKeys: z.array(z.string()),
-  credits: z.array(z.object({ text: z.string(), url: z.httpUrl().nullable() })),
+  credits: z.array(z.object({ text: z.string(), url: createHttpUrlSchema().nullable() })),
 });
 
 /** `rinks/{id}`. Null means unknown, never "none" or "closed". */
@@ -56,7 +57,7 @@ export const rinkSchema = z.object({
   /** What `hours` cannot express, such as a season. */
   hoursNote: z.string().nullable(),
   phone: z.e164().nullable(),
-  website: z.httpUrl().nullable(),
+  website: createHttpUrlSchema().nullable(),
   photoUrls: z.array(photoUrlSchema),
   status: z.enum(['pending', 'active', 'hidden']),
   hasManager: z.boolean(),

@@ -9,6 +9,7 @@ import { weeklyHoursSchema } from './hours';
 import { hasOverlappingIntervals } from './hoursEditing';
 import { accessSchema, amenitySchema, settingSchema, surfaceSchema } from './rink';
 import { rinkAddressFormSchema } from './rinkContracts';
+import { createHttpUrlSchema } from './website';
 
 export const HOURS_NOTE_MAX_LENGTH = 200;
 const CITY_MAX_LENGTH = 80;
@@ -33,7 +34,7 @@ const websiteSchema = z
   .overwrite(removeLoneSurrogates)
   .transform((text) => (text.includes('://') ? text : `https://${text}`))
   .refine((url) => /^https?:\/\/[^\s/@]+(\/\S*)?$/i.test(url), INVALID_WEBSITE_MESSAGE)
-  .pipe(z.httpUrl(INVALID_WEBSITE_MESSAGE));
+  .pipe(createHttpUrlSchema(INVALID_WEBSITE_MESSAGE));
 
 const hoursSchema = weeklyHoursSchema.superRefine((hours, context) => {
   const weekday = WEEKDAYS.find((day) => hasOverlappingIntervals(hours[day]));
