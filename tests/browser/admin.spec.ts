@@ -5,6 +5,7 @@ import { OFFENDER_IDS } from '../../dev/sample-data/sampleAbuse';
 import { db, readData, writeData } from '../support/adminClient';
 import { buildReview } from '../support/builders';
 import { createUniqueEmail } from '../support/emailCodes';
+import { createTestReview } from '../support/testContributions';
 import { createPendingRink, createVerifiedClaim } from '../support/testModeration';
 import { createTestRink } from '../support/testRinks';
 import { createTestManager, createTestUser } from '../support/testUsers';
@@ -107,8 +108,7 @@ test('an edit saves only the fields that the moderator changed', async ({ admin,
 test('hiding a review changes the average', async ({ admin, page }) => {
   const rink = await createTestRink();
   for (const stars of [5, 5, 5, 1] as const) {
-    const review = buildReview({ rinkId: rink.id, stars });
-    await writeData(COLLECTIONS.reviews, review.id, review);
+    await createTestReview({ rinkId: rink.id, stars });
   }
   await admin.openAsModerator(`rinks/${rink.id}?feed=reviews`);
   await expect(page.getByText('4.0 from 4 reviews')).toBeVisible();

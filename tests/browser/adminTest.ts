@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { extractEmailCode } from '@fresh-sheet/domain/accounts/emailCode';
 import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { test as baseTest, type Locator, type Page } from '@playwright/test';
@@ -8,7 +7,7 @@ import { Hono } from 'hono';
 import { getAdminBuildDirectory } from '../../dev/stack/adminServer';
 import { LOOPBACK_HOST } from '../../dev/stack/stackAddress';
 import { TEST_STACK_ADDRESS } from '../support/emulatorAddresses';
-import { waitForMail } from '../support/inbox';
+import { waitForEmailCode } from '../support/inbox';
 import { createTestModerator, type TestUser } from '../support/testUsers';
 
 export const DESKTOP_VIEWPORT = { width: 1180, height: 860 };
@@ -39,7 +38,7 @@ export class AdminView {
 
   async signIn(email: string): Promise<void> {
     await this.requestCode(email);
-    await this.enterCode(extractEmailCode((await waitForMail(email)).subject));
+    await this.enterCode(await waitForEmailCode(email));
   }
 
   /** Uses a new account each time, because one address may be sent only a few codes. */

@@ -13,9 +13,10 @@ import { saveOpening } from '@fresh-sheet/functions/openings/saveOpening';
 import { submitReport } from '@fresh-sheet/functions/reports/submitReport';
 import { submitReview } from '@fresh-sheet/functions/reviews/submitReview';
 import { WriteBatch } from 'firebase-admin/firestore';
-import { createIsolatedDb } from '../support/adminClient';
+import { readCollection, writeData } from '../support/adminClient';
 import { buildRink } from '../support/builders';
 import { createUniqueEmail } from '../support/emailCodes';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { buildOpeningRequest } from '../support/openingBuilders';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { createTestOpening } from '../support/testOpenings';
@@ -37,7 +38,7 @@ async function signUpUser(displayName: string, referralCode?: string): Promise<T
 }
 
 function writeDocument(collectionId: string, id: string, data: object) {
-  return context.db.collection(collectionId).doc(id).set(data);
+  return writeData(collectionId, id, data, context.db);
 }
 
 /** Gives `user` data in every area that account deletion must clear. */
@@ -73,13 +74,8 @@ function deleteOwnAccount(shouldDeleteContributions = false) {
   return deleteAccount(context, { ...GUEST, uid: user.id }, { shouldDeleteContributions });
 }
 
-async function readCollection(collectionId: string) {
-  const { docs } = await context.db.collection(collectionId).get();
-  return docs.map((document) => ({ path: document.ref.path, ...document.data() }));
-}
-
 beforeEach(async () => {
-  context = createTestContext({ db: createIsolatedDb() });
+  context = createTestContext({ db: await resetIsolatedDb() });
   const referrer = await signUpUser('Referrer');
   user = await signUpUser('Robin Park', referrer.referralCode);
   await createUserData();
@@ -103,7 +99,7 @@ describe('deleteAccount', () => {
   it('keeps reviews by default, without their author', async () => {
     await deleteOwnAccount();
 
-    expect(await readCollection(COLLECTIONS.reviews)).toMatchObject([
+    expect(await readCollection(COLLECTIONS.reviews, context.db)).toMatchObject([
       { body: 'Fast ice all winter.', authorName: null },
     ]);
   });
@@ -111,7 +107,9 @@ describe('deleteAccount', () => {
   it("marks a manager's rink as unclaimed", async () => {
     await deleteOwnAccount();
 
-    expect(await readCollection(COLLECTIONS.rinks)).toMatchObject([{ hasManager: false }]);
+    expect(await readCollection(COLLECTIONS.rinks, context.db)).toMatchObject([
+      { hasManager: false },
+    ]);
   });
 
   it("ends the contest over a claim on the manager's rink", async () => {
@@ -119,7 +117,9 @@ describe('deleteAccount', () => {
 
     await deleteOwnAccount();
 
-    expect(await readCollection(COLLECTIONS.claims)).toMatchObject([{ isContested: false }]);
+    expect(await readCollection(COLLECTIONS.claims, context.db)).toMatchObject([
+      { isContested: false },
+    ]);
   });
 
   it('succeeds when it is repeated after a lost reply', async () => {
@@ -147,9 +147,9 @@ describe('finishInterruptedDeletions', () => {
     );
   });
 
-  it('leaves active accounts alone', async () => {
+  it('deletes no active account', async () => {
     await finishInterruptedDeletions(context);
 
-    expect(await readCollection(COLLECTIONS.users)).toHaveLength(3);
+    expect(await readCollection(COLLECTIONS.users, context.db)).toHaveLength(3);
   });
 });

@@ -3,8 +3,9 @@ import { getRefusal } from '@fresh-sheet/domain/refusals/refusal';
 import { deleteAccountByUid } from '@fresh-sheet/functions/accounts/accountDeletion';
 import { readEmailHistory } from '@fresh-sheet/functions/accounts/emailHistory';
 import { setModeratorRole } from '@fresh-sheet/functions/moderation/moderatorRole';
-import { auth, createIsolatedDb } from '../support/adminClient';
+import { auth } from '../support/adminClient';
 import { buildUser, TORONTO } from '../support/builders';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { createTestContext } from '../support/serverContext';
 import { createVerifiedClaim } from '../support/testModeration';
 import { type CallableScenario, type Caller, InProcessServer } from './scenarios/callableScenario';
@@ -37,7 +38,7 @@ beforeAll(interceptWrites);
 
 beforeEach(async () => {
   const geocoder = { geocode: async () => TORONTO };
-  const server = new InProcessServer(createTestContext({ db: createIsolatedDb(), geocoder }));
+  const server = new InProcessServer(createTestContext({ db: await resetIsolatedDb(), geocoder }));
   const caller = await server.createCaller(buildUser({ displayName: 'Robin Caller' }));
   const peer = await server.createCaller(buildUser({ displayName: 'Jordan Peer' }));
   for (const { user, email } of [caller, peer]) await auth.createUser({ uid: user.id, email });

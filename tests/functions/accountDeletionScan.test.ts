@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { signUp } from '@fresh-sheet/functions/accounts/signUp';
 import { createSignUpTicket } from '@fresh-sheet/functions/accounts/signUpTicket';
 import { requireActiveUser } from '@fresh-sheet/functions/core/authorization';
@@ -14,8 +13,6 @@ import { waitUntil } from '../support/waitUntil';
 import { type Caller, InProcessServer } from './scenarios/callableScenario';
 import { findDocumentsContaining } from './scenarios/documentScan';
 import { REQUEST_FACTORIES } from './scenarios/requestFactories';
-
-const TEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
 const context = createTestContext({ geocoder: { geocode: async () => TORONTO } });
 const server = new InProcessServer(context);
@@ -43,34 +40,30 @@ async function callEveryCallable(caller: Caller, peer: Caller): Promise<void> {
   }
 }
 
-it(
-  'leaves no uid, name or e-mail address of an account that used every feature',
-  async () => {
-    const peer = await signUpCaller();
-    const caller = await signUpCaller(peer.user.referralCode);
-    const { id: uid, displayName, referralCode } = caller.user;
-    const referee = await signUpCaller(referralCode);
-    await createTestBlock(uid, referee.user.id);
-    await createTestBlock(referee.user.id, uid);
-    await createTestFavorite(uid, peer.rink.id);
-    await createTestFavorite(peer.user.id, caller.rink.id);
-    await callEveryCallable(caller, peer);
-    await waitUntil(async () => {
-      expect(await readData(COLLECTIONS.rinkSummaries, peer.rink.id)).toMatchObject({
-        latestReport: { userId: uid },
-      });
-      expect(await readInbox(peer.user.id)).toContainEqual(
-        expect.objectContaining({ kind: 'schedule_change' }),
-      );
+it('leaves no uid, name or e-mail address of an account that used every feature', async () => {
+  const peer = await signUpCaller();
+  const caller = await signUpCaller(peer.user.referralCode);
+  const { id: uid, displayName, referralCode } = caller.user;
+  const referee = await signUpCaller(referralCode);
+  await createTestBlock(uid, referee.user.id);
+  await createTestBlock(referee.user.id, uid);
+  await createTestFavorite(uid, peer.rink.id);
+  await createTestFavorite(peer.user.id, caller.rink.id);
+  await callEveryCallable(caller, peer);
+  await waitUntil(async () => {
+    expect(await readData(COLLECTIONS.rinkSummaries, peer.rink.id)).toMatchObject({
+      latestReport: { userId: uid },
     });
-    // The triggers of these calls are still running during the deletion.
-    await callEveryCallable(peer, caller);
+    expect(await readInbox(peer.user.id)).toContainEqual(
+      expect.objectContaining({ kind: 'schedule_change' }),
+    );
+  });
+  // The triggers of these calls are still running during the deletion.
+  await callEveryCallable(peer, caller);
 
-    await server.call(caller, 'deleteAccount', { shouldDeleteContributions: false });
+  await server.call(caller, 'deleteAccount', { shouldDeleteContributions: false });
 
-    await waitUntil(async () => {
-      expect(await findDocumentsContaining(db, [uid, displayName, caller.email])).toEqual([]);
-    });
-  },
-  TEST_TIMEOUT_MS,
-);
+  await waitUntil(async () => {
+    expect(await findDocumentsContaining(db, [uid, displayName, caller.email])).toEqual([]);
+  });
+});

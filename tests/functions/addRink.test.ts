@@ -5,9 +5,9 @@ import { rinkSchema } from '@fresh-sheet/domain/rinks/rink';
 import type { addRinkContract } from '@fresh-sheet/domain/rinks/rinkContracts';
 import { addRink } from '@fresh-sheet/functions/rinks/addRink';
 import { deleteRinkData } from '@fresh-sheet/functions/rinks/deleteRinkData';
-import type { DocumentData } from 'firebase-admin/firestore';
-import { createIsolatedDb } from '../support/adminClient';
+import { readCollection } from '../support/adminClient';
 import { buildRink } from '../support/builders';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { createUserDocument } from '../support/userDocuments';
 
@@ -30,13 +30,8 @@ function buildRequest(overrides: Partial<AddRinkRequest> = {}): AddRinkRequest {
   };
 }
 
-async function readCollection(collectionId: string): Promise<DocumentData[]> {
-  const snapshot = await context.db.collection(collectionId).get();
-  return snapshot.docs.map((document) => document.data());
-}
-
 beforeEach(async () => {
-  context = createTestContext({ db: createIsolatedDb() });
+  context = createTestContext({ db: await resetIsolatedDb() });
   user = await createUserDocument(context.db);
 });
 
@@ -44,7 +39,7 @@ describe('addRink', () => {
   it('stores a pending rink whose town and time zone come from the pin', async () => {
     await addRink(context, user, buildRequest());
 
-    expect(rinkSchema.array().parse(await readCollection('rinks'))).toMatchObject([
+    expect(rinkSchema.array().parse(await readCollection('rinks', context.db))).toMatchObject([
       {
         status: 'pending',
         createdBy: user.id,
@@ -59,7 +54,7 @@ describe('addRink', () => {
   it('stores a request for the moderators', async () => {
     await addRink(context, user, buildRequest());
 
-    expect(await readCollection('rinkRequests')).toMatchObject([
+    expect(await readCollection('rinkRequests', context.db)).toMatchObject([
       { rinkName: 'Hillside Rink', userId: user.id, status: 'pending', decidedAt: null },
     ]);
   });
@@ -87,7 +82,7 @@ describe('addRink', () => {
 
     await addRink(context, user, request);
 
-    expect(await readCollection('rinks')).toMatchObject([{ status: 'active' }]);
+    expect(await readCollection('rinks', context.db)).toMatchObject([{ status: 'active' }]);
   });
 
   it('applies what the user corrected before a resend', async () => {
@@ -96,7 +91,7 @@ describe('addRink', () => {
 
     await addRink(context, user, { ...request, name: 'Hilltop Rink' });
 
-    expect(await readCollection('rinks')).toMatchObject([{ name: 'Hilltop Rink' }]);
+    expect(await readCollection('rinks', context.db)).toMatchObject([{ name: 'Hilltop Rink' }]);
   });
 
   it("keeps a moderator's edit after a resend", async () => {
@@ -107,7 +102,9 @@ describe('addRink', () => {
 
     await addRink(context, user, request);
 
-    expect(await readCollection('rinks')).toMatchObject([{ name: 'Hillside Park Rink' }]);
+    expect(await readCollection('rinks', context.db)).toMatchObject([
+      { name: 'Hillside Park Rink' },
+    ]);
   });
 
   it('refuses the id of an existing rink', async () => {
@@ -135,7 +132,7 @@ describe('deleteRinkData', () => {
 
     await deleteRinkData(context, user.id);
 
-    expect(await readCollection('rinks')).toEqual([]);
+    expect(await readCollection('rinks', context.db)).toEqual([]);
   });
 
   it('keeps a rink that is no longer pending', async () => {
@@ -143,7 +140,7 @@ describe('deleteRinkData', () => {
 
     await deleteRinkData(context, user.id);
 
-    expect(await readCollection('rinks')).toMatchObject([{ status: 'active' }]);
+    expect(await readCollection('rinks', context.db)).toMatchObject([{ status: 'active' }]);
   });
 
   it.each(['favorites', 'claims', 'rinkRequests'])(
@@ -154,7 +151,7 @@ describe('deleteRinkData', () => {
 
       await deleteRinkData(context, user.id);
 
-      expect(await readCollection(collectionId)).toEqual([{ userId: 'other-user' }]);
+      expect(await readCollection(collectionId, context.db)).toEqual([{ userId: 'other-user' }]);
     },
   );
 });

@@ -3,11 +3,12 @@ import type { Claim } from '@fresh-sheet/domain/claims/claim';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { startClaim } from '@fresh-sheet/functions/claims/startClaim';
 import { verifyClaim } from '@fresh-sheet/functions/claims/verifyClaim';
-import { db, readData, writeData } from '../support/adminClient';
+import { db, readData } from '../support/adminClient';
 import { getLastSentCode } from '../support/emailCodes';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { silenceFunctionLogs } from '../support/silenceFunctionLogs';
 import { createTestRink } from '../support/testRinks';
+import { createManagerRole } from '../support/testUsers';
 import { createUserDocument } from '../support/userDocuments';
 
 let context: TestServerContext;
@@ -36,10 +37,6 @@ async function rejectClaim(): Promise<void> {
   await db
     .doc(`claims/${rink.id}_${user.id}`)
     .update({ status: 'rejected', decidedAt: 1, rejectionReason: 'Use a work address.' });
-}
-
-function setManager(userId: string): Promise<void> {
-  return writeData('managers', rink.id, { rinkId: rink.id, userId, createdAt: 1 });
 }
 
 beforeEach(async () => {
@@ -90,7 +87,7 @@ describe('startClaim', () => {
   });
 
   it("refuses the rink's own manager", async () => {
-    await setManager(user.id);
+    await createManagerRole(rink.id, user.id);
 
     await expect(requestCode()).rejects.toMatchObject({
       details: { errorCode: 'already_manager' },
@@ -124,7 +121,7 @@ describe('startClaim', () => {
 describe('verifyClaim', () => {
   it('marks the claim contested when the rink has a manager', async () => {
     const code = await requestCode();
-    await setManager('other-user');
+    await createManagerRole(rink.id, 'other-user');
 
     await submitCode(code);
 

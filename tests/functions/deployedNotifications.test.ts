@@ -7,6 +7,7 @@ import { getUtcDate, listLocalDates } from '@fresh-sheet/domain/time/localDate';
 import { db, readData, writeData } from '../support/adminClient';
 import { buildReport, buildReview } from '../support/builders';
 import { createSignedInClient } from '../support/testClients';
+import { createTestReport, createTestReview } from '../support/testContributions';
 import { createTestFavorite } from '../support/testFavorites';
 import { readInbox } from '../support/testNotifications';
 import { createTestRink } from '../support/testRinks';
@@ -30,9 +31,7 @@ describe('the deployed triggers', () => {
   it('tell a follower about a report', async () => {
     const { rinkId, follower } = await createFollowedRink();
     const author = await createTestUser();
-    const report = buildReport({ rinkId, userId: author.id, rating: 2, subStatus: ['slushy'] });
-
-    await writeData(COLLECTIONS.reports, report.id, report);
+    await createTestReport({ rinkId, userId: author.id, rating: 2, subStatus: ['slushy'] });
 
     await waitForInbox(follower, ['New ice report: Poor · Slushy']);
   });
@@ -59,9 +58,7 @@ describe('the deployed triggers', () => {
   it('tell the manager about a favorite and a review', async () => {
     const { rinkId, manager } = await createFollowedRink();
     const author = await createTestUser();
-    const review = buildReview({ rinkId, userId: author.id, stars: 4 });
-
-    await writeData(COLLECTIONS.reviews, review.id, review);
+    await createTestReview({ rinkId, userId: author.id, stars: 4 });
 
     await waitForInbox(manager, [
       'A skater added your rink to their favorites.',

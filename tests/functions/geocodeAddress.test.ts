@@ -2,7 +2,7 @@ import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import { DAY_MS, SECOND_MS } from '@fresh-sheet/domain/time/durations';
 import { geocodeAddress } from '@fresh-sheet/functions/geocoding/geocodeAddress';
-import { createIsolatedDb } from '../support/adminClient';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { silenceFunctionLogs } from '../support/silenceFunctionLogs';
 import { createUserDocument } from '../support/userDocuments';
@@ -17,9 +17,9 @@ async function lookUpAddress(address: string, givenUser?: User): Promise<Coordin
   return geocodeAddress(context, user, { address, town: 'Duluth, MN' });
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   geocode.mockReset().mockResolvedValue(DULUTH);
-  context = createTestContext({ db: createIsolatedDb(), geocoder: { geocode } });
+  context = createTestContext({ db: await resetIsolatedDb(), geocoder: { geocode } });
 });
 
 beforeEach(silenceFunctionLogs);
@@ -49,13 +49,19 @@ describe('geocodeAddress', () => {
     });
   });
 
-  it('refuses on a geocoder failure without caching it', async () => {
+  it('refuses when the geocoder fails', async () => {
     geocode.mockRejectedValueOnce(new Error('geocoder responded with HTTP status 503'));
 
     await expect(lookUpAddress('12 Lake Ave')).rejects.toMatchObject({
       details: { errorCode: 'geocoder_unavailable' },
     });
+  });
+
+  it('does not cache a failure of the geocoder', async () => {
+    geocode.mockRejectedValueOnce(new Error('geocoder responded with HTTP status 503'));
+    await expect(lookUpAddress('12 Lake Ave')).rejects.toThrow();
     context.clock.advance(SECOND_MS);
+
     await expect(lookUpAddress('12 Lake Ave')).resolves.toEqual(DULUTH);
   });
 

@@ -12,10 +12,10 @@ import type { Review } from '@fresh-sheet/domain/reviews/review';
 import { addRinkPhoto } from '@fresh-sheet/functions/managers/rinkPhotos';
 import { hideContent } from '@fresh-sheet/functions/moderation/contentVisibility';
 import { readVisiblePhoto } from '@fresh-sheet/functions/photos/photoStore';
-import { db, readData, writeData } from '../support/adminClient';
-import { buildReview } from '../support/builders';
+import { db, readData } from '../support/adminClient';
 import { createTestContext } from '../support/serverContext';
 import { createSignedInClient, type SignedInClient } from '../support/testClients';
+import { createTestReview } from '../support/testContributions';
 import { TEST_JPEG_BASE64 } from '../support/testFiles';
 import { readInbox } from '../support/testNotifications';
 import { createTestRink } from '../support/testRinks';
@@ -144,8 +144,7 @@ describe('photos', () => {
 
 describe('replies', () => {
   async function createReview(overrides: Partial<Review>): Promise<string> {
-    const review = buildReview({ rinkId, ...overrides });
-    await writeData(COLLECTIONS.reviews, review.id, review);
+    const review = await createTestReview({ rinkId, ...overrides });
     return review.id;
   }
 

@@ -10,6 +10,7 @@ import { buildReport, buildUser, createUniqueId } from '../support/builders';
 import { NotificationScenario } from '../support/notificationScenario';
 import type { TestServerContext } from '../support/serverContext';
 import { createTestBlock, readInbox } from '../support/testNotifications';
+import { createManagerRole } from '../support/testUsers';
 import { createUserDocument } from '../support/userDocuments';
 
 let scenario: NotificationScenario;
@@ -67,7 +68,7 @@ describe('a new report', () => {
     expect(collapseKeys[0]).toBe(collapseKeys[1]);
   });
 
-  it('gives 260 followers one entry each when the first run dies after one page', async () => {
+  it('gives 260 followers one entry each when the first run fails after one page', async () => {
     const users = Array.from({ length: 260 }, () => buildUser());
     await Promise.all(users.map((user) => scenario.writeData(COLLECTIONS.users, user.id, user)));
     await Promise.all(users.map((user) => scenario.createFavorite(user.id)));
@@ -186,12 +187,7 @@ describe('a new favorite', () => {
 
   beforeEach(async () => {
     manager = await scenario.createUser();
-    const rinkId = scenario.rink.id;
-    await scenario.writeData(COLLECTIONS.managers, rinkId, {
-      rinkId,
-      userId: manager.id,
-      createdAt: 0,
-    });
+    await createManagerRole(scenario.rink.id, manager.id, context.db);
   });
 
   it('notifies the manager once when the heart is toggled repeatedly', async () => {

@@ -15,8 +15,9 @@ import { notifyOfferChange } from '@fresh-sheet/functions/openings/openingTrigge
 import { saveOpening } from '@fresh-sheet/functions/openings/saveOpening';
 import { setOpeningStatus } from '@fresh-sheet/functions/openings/setOpeningStatus';
 import type { DocumentData } from 'firebase-admin/firestore';
-import { createIsolatedDb } from '../support/adminClient';
+import { readCollection } from '../support/adminClient';
 import { buildRink } from '../support/builders';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { buildOpeningRequest } from '../support/openingBuilders';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { createTestListing } from '../support/testListings';
@@ -49,13 +50,8 @@ function readContactMethods(caller: User, { id: userId }: User): Promise<Contact
   return readGameContactMethods(context.db, caller.id, { openingId, userId }, context.clock.now());
 }
 
-async function readCollection(collectionId: string): Promise<DocumentData[]> {
-  const { docs } = await context.db.collection(collectionId).get();
-  return docs.map((document) => document.data());
-}
-
 beforeEach(async () => {
-  context = createTestContext({ db: createIsolatedDb() });
+  context = createTestContext({ db: await resetIsolatedDb() });
   const rink = buildRink();
   poster = await createUserDocument(context.db);
   player = await createUserDocument(context.db);
@@ -72,7 +68,9 @@ describe('submitOffer', () => {
 
     await sendOffer(player);
 
-    expect(await readCollection(COLLECTIONS.openingOffers)).toMatchObject([{ createdAt }]);
+    expect(await readCollection(COLLECTIONS.openingOffers, context.db)).toMatchObject([
+      { createdAt },
+    ]);
   });
 
   it('refuses a player with neither a listing nor contact methods', async () => {
@@ -99,7 +97,7 @@ describe('answerOffer', () => {
 
     const results = await Promise.allSettled([confirmPlayer(player), confirmPlayer(otherPlayer)]);
 
-    const offers = await readCollection(COLLECTIONS.openingOffers);
+    const offers = await readCollection(COLLECTIONS.openingOffers, context.db);
     expect(offers.map(({ status }) => status).sort()).toEqual(['confirmed', 'pending']);
     expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
       { reason: { details: { errorCode: 'opening_filled' } } },
@@ -279,15 +277,17 @@ describe('deleteOpeningData', () => {
   it("removes a deleted poster's opening with its offers and contact methods", async () => {
     await deleteOpeningData(context, poster.id);
 
-    expect(await readCollection(COLLECTIONS.benchOpenings)).toEqual([]);
-    expect(await readCollection(COLLECTIONS.openingOffers)).toEqual([]);
-    expect(await readCollection(COLLECTIONS.openingContacts)).toEqual([]);
+    expect(await readCollection(COLLECTIONS.benchOpenings, context.db)).toEqual([]);
+    expect(await readCollection(COLLECTIONS.openingOffers, context.db)).toEqual([]);
+    expect(await readCollection(COLLECTIONS.openingContacts, context.db)).toEqual([]);
   });
 
   it("reopens a deleted player's spot", async () => {
     await deleteOpeningData(context, player.id);
 
-    expect(await readCollection(COLLECTIONS.benchOpenings)).toMatchObject([{ status: 'open' }]);
+    expect(await readCollection(COLLECTIONS.benchOpenings, context.db)).toMatchObject([
+      { status: 'open' },
+    ]);
   });
 
   it('tells the poster about a deleted player', async () => {
@@ -301,8 +301,8 @@ describe('deleteOpeningData', () => {
   it("removes a deleted player's offer and contact methods", async () => {
     await deleteOpeningData(context, player.id);
 
-    expect(await readCollection(COLLECTIONS.openingOffers)).toEqual([]);
-    expect(await readCollection(COLLECTIONS.openingContacts)).toMatchObject([
+    expect(await readCollection(COLLECTIONS.openingOffers, context.db)).toEqual([]);
+    expect(await readCollection(COLLECTIONS.openingContacts, context.db)).toMatchObject([
       { userId: poster.id },
     ]);
   });

@@ -2,7 +2,7 @@ import type { User } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { runUserTransaction } from '@fresh-sheet/functions/core/userTransaction';
 import { prepareRewards, revokeRewards } from '@fresh-sheet/functions/rewards/contributionRewards';
-import { db, readData } from '../support/adminClient';
+import { db, findData, readData } from '../support/adminClient';
 import { createTestContext } from '../support/serverContext';
 import { createTestReferee } from '../support/testReferrals';
 import { createTestUser } from '../support/testUsers';
@@ -25,8 +25,8 @@ function readUser(user: User) {
 }
 
 async function readBadgeCodes(user: User) {
-  const badges = await db.collection(COLLECTIONS.badges).where('userId', '==', user.id).get();
-  return badges.docs.map((badge) => badge.get('code'));
+  const badges = await findData(COLLECTIONS.badges, 'userId', user.id);
+  return badges.map(({ code }) => code);
 }
 
 describe('rewards for the author', () => {

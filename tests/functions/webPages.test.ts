@@ -2,13 +2,15 @@ import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { HOUR_MS } from '@fresh-sheet/domain/time/durations';
 import { createWebApp } from '@fresh-sheet/functions/web/createWebApp';
-import { createIsolatedDb, readData, writeData } from '../support/adminClient';
-import { buildReport, buildReview, buildRink } from '../support/builders';
+import { readData, writeData } from '../support/adminClient';
+import { buildReport, buildRink } from '../support/builders';
 import { createUniqueEmail, createWrongCode, getLastSentCode } from '../support/emailCodes';
 import { FUNCTIONS_BASE_URL } from '../support/emulatorAddresses';
 import { waitForMail } from '../support/inbox';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
 import { buildSession } from '../support/sessionBuilders';
+import { createTestReview } from '../support/testContributions';
 import { createTestSchedule } from '../support/testSchedules';
 import { createTestUser } from '../support/testUsers';
 
@@ -75,24 +77,22 @@ describe('public pages', () => {
 describe('the rink page', () => {
   const NOW = Date.parse('2027-01-15T17:00:00Z');
 
+  function writeRink(overrides: Partial<Rink> = {}) {
+    return writeData(COLLECTIONS.rinks, 'r1', buildRink({ id: 'r1', ...overrides }), context.db);
+  }
+
   async function requestRinkPage(overrides: Partial<Rink> = {}) {
-    await context.db
-      .collection(COLLECTIONS.rinks)
-      .doc('r1')
-      .set(buildRink({ id: 'r1', ...overrides }));
+    await writeRink(overrides);
     return requestPage('/rinks/r1');
   }
 
   async function writeLatestReport(ageMs: number) {
     const latestReport = buildReport({ note: 'Smooth & fast', observedAt: NOW - ageMs });
-    await context.db
-      .collection(COLLECTIONS.rinkSummaries)
-      .doc('r1')
-      .set({ id: 'r1', latestReport });
+    await writeData(COLLECTIONS.rinkSummaries, 'r1', { id: 'r1', latestReport }, context.db);
   }
 
-  beforeEach(() => {
-    context = createTestContext({ db: createIsolatedDb() });
+  beforeEach(async () => {
+    context = createTestContext({ db: await resetIsolatedDb() });
     context.clock.set(NOW);
   });
 
@@ -119,10 +119,7 @@ describe('the rink page', () => {
   });
 
   it('shows the next sessions in rink time', async () => {
-    await context.db
-      .collection(COLLECTIONS.rinks)
-      .doc('r1')
-      .set(buildRink({ id: 'r1' }));
+    await writeRink();
     const session = buildSession({
       title: 'Family skate',
       date: '2027-01-16',
@@ -205,10 +202,9 @@ describe('the deletion page', () => {
     expect(await readData(COLLECTIONS.users, id)).toMatchObject({ status: 'active' });
   });
 
-  it('deletes reviews when the option is ticked', async () => {
+  it('deletes reviews when the option is checked', async () => {
     const { id, email } = await createTestUser();
-    const review = buildReview({ userId: id });
-    await writeData(COLLECTIONS.reviews, review.id, review);
+    const review = await createTestReview({ userId: id });
     const code = await requestDeletionCode(email);
 
     await requestPage('/delete-account/confirm', { email, code, shouldDeleteContributions: 'on' });

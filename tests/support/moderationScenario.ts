@@ -4,7 +4,7 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { applyAuditEntry } from '@fresh-sheet/functions/moderation/applyAuditEntry';
 import { storePhoto } from '@fresh-sheet/functions/photos/photoStore';
 import type { DocumentData } from 'firebase-admin/firestore';
-import { createIsolatedDb } from './adminClient';
+import { createIsolatedDb, findData, readData, writeData } from './adminClient';
 import { buildRink, buildUser } from './builders';
 import { createTestContext } from './serverContext';
 
@@ -20,7 +20,7 @@ export async function storeDocument<Data extends { id: string }>(
   collectionId: string,
   data: Data,
 ): Promise<Data> {
-  await db.collection(collectionId).doc(data.id).set(data);
+  await writeData(collectionId, data.id, data, db);
   return data;
 }
 
@@ -38,20 +38,16 @@ export function storeTestPhoto(): Promise<string> {
   return db.runTransaction(async (transaction) => storePhoto(db, transaction, photo));
 }
 
-export async function readStored(
-  collectionId: string,
-  id: string,
-): Promise<DocumentData | undefined> {
-  return (await db.collection(collectionId).doc(id).get()).data();
+export function readStored(collectionId: string, id: string): Promise<DocumentData | undefined> {
+  return readData(collectionId, id, db);
 }
 
-export async function findStored(
+export function findStored(
   collectionId: string,
   fieldPath: string,
   value: unknown,
 ): Promise<DocumentData[]> {
-  const { docs } = await db.collection(collectionId).where(fieldPath, '==', value).get();
-  return docs.map((document) => document.data());
+  return findData(collectionId, fieldPath, value, db);
 }
 
 /** Does the work of the audit log's trigger for every entry about `userId`. */
