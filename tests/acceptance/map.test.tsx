@@ -182,6 +182,15 @@ describe('filters', () => {
     expect(await screen.findByText("Many haven't listed their hours.")).toBeVisible();
   });
 
+  it('leads from Open now to the sessions of the rinks that it hides', async () => {
+    await openMap();
+    await pressByRole('checkbox', 'Open now');
+
+    await pressButton('See sessions');
+
+    expect(await screen.findByRole('heading', { name: 'Events' })).toBeVisible();
+  });
+
   it('keeps only rinks with a good current report for Good ice', async () => {
     await openMap();
 

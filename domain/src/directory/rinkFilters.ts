@@ -71,3 +71,15 @@ export function listGoodIceRinkIds(
     .filter(([, condition]) => getReportFreshness(condition.observedAt, now) !== 'stale')
     .map(([rinkId]) => rinkId);
 }
+
+/** Returns the ids of the rinks whose latest report says closed and is under 6 h old. */
+export function listClosedRinkIds(
+  conditionsByRinkId: Map<string, Condition>,
+  now: number,
+): string[] {
+  return [...conditionsByRinkId]
+    .filter(
+      ([, { isClosed, observedAt }]) => isClosed && getReportFreshness(observedAt, now) === 'fresh',
+    )
+    .map(([rinkId]) => rinkId);
+}

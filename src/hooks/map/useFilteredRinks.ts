@@ -2,6 +2,7 @@ import type { DirectoryRink } from '@fresh-sheet/domain/directory/directoryRink'
 import {
   filterByAttributes,
   filterOpenRinks,
+  listClosedRinkIds,
   listGoodIceRinkIds,
 } from '@fresh-sheet/domain/directory/rinkFilters';
 import { useAtomValue } from 'jotai';
@@ -22,10 +23,16 @@ export function useFilteredRinks({ conditionsByRinkId }: Conditions): DirectoryR
     filters.hasGoodIce ? listGoodIceRinkIds(conditionsByRinkId, now) : null,
   );
 
+  const closedRinkIds = useStableValue(
+    filters.isOpenNow ? listClosedRinkIds(conditionsByRinkId, now) : [],
+  );
+
   return useMemo(() => {
     if (!directory) return [];
     const goodIceRinks = goodIceRinkIds?.flatMap((rinkId) => directory.rinksById.get(rinkId) ?? []);
     const rinks = filterByAttributes(goodIceRinks ?? directory.rinks, filters);
-    return openAt === null ? rinks : filterOpenRinks(rinks, openAt);
-  }, [directory, filters, goodIceRinkIds, openAt]);
+    if (openAt === null) return rinks;
+    const closedIdSet = new Set(closedRinkIds);
+    return filterOpenRinks(rinks, openAt).filter(({ id }) => !closedIdSet.has(id));
+  }, [directory, filters, goodIceRinkIds, closedRinkIds, openAt]);
 }

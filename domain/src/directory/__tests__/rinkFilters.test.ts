@@ -6,6 +6,7 @@ import {
   EMPTY_RINK_FILTERS,
   filterByAttributes,
   filterOpenRinks,
+  listClosedRinkIds,
   listGoodIceRinkIds,
   type RinkFilters,
 } from '../rinkFilters';
@@ -71,6 +72,18 @@ describe('listGoodIceRinkIds', () => {
     ]);
 
     expect(listGoodIceRinkIds(conditions, NOW)).toEqual(['good']);
+  });
+});
+
+describe('listClosedRinkIds', () => {
+  it('requires a report of a closure under 6 h old', () => {
+    const conditions = new Map<string, Condition>([
+      ['closed', { rating: 1, isClosed: true, observedAt: NOW - 5 * HOUR_MS }],
+      ['aging', { rating: 1, isClosed: true, observedAt: NOW - 6 * HOUR_MS }],
+      ['open', { rating: 1, isClosed: false, observedAt: NOW }],
+    ]);
+
+    expect(listClosedRinkIds(conditions, NOW)).toEqual(['closed']);
   });
 });
 
