@@ -1,13 +1,14 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
+import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import { screen } from '@testing-library/react-native';
-import { readData, writeData } from '../support/adminClient';
+import { db, readData, writeData } from '../support/adminClient';
 import { requestSignInCode } from '../support/appFlows';
 import { createUniqueEmail, createWrongCode } from '../support/emailCodes';
 import { fillField, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createTestRink } from '../support/testRinks';
+import { createTestRink, reserveLocation } from '../support/testRinks';
 import { createTestUser, deleteTestUser } from '../support/testUsers';
 
 async function openSignIn() {
@@ -113,7 +114,7 @@ describe('referrals', () => {
   it('shares the invite card as an image', async () => {
     const app = await renderApp({ user: await createTestUser(), path: 'profile' });
 
-    await pressButton('Share your referral code');
+    await pressButton('Invite friends');
     await pressButton('Share image');
 
     expect(app.services.sharing.shareViewImage).toHaveBeenCalledTimes(1);
@@ -124,7 +125,6 @@ describe('referrals', () => {
     const app = await renderApp({ user, path: 'profile' });
 
     await pressButton('Share your referral code');
-    await pressButton('Share link');
 
     expect(app.services.sharing.shareText).toHaveBeenCalledWith(
       expect.stringMatching(/my code K7M4QX: http.*\/web\/invite\/K7M4QX$/),
@@ -191,6 +191,23 @@ describe('profile', () => {
     expect(
       await screen.findByRole('button', { name: 'Robin Park, edit profile' }),
     ).toBeOnTheScreen();
+  });
+
+  it('saves the home town that is picked in Settings', async () => {
+    await createTestRink({ ...(await reserveLocation()), city: 'Homeville', region: 'MN' });
+    await rebuildDirectoryShards(db, Date.now());
+    const user = await createTestUser();
+    await renderApp({ user, path: 'profile' });
+    await pressButton('Settings');
+
+    await pressButton(/^Home town/);
+    await fillField(/^Search/, 'Homeville');
+    await pressButton(/^Homeville/);
+
+    await screen.findByText('Home town saved');
+    expect(await readData(COLLECTIONS.users, user.id)).toMatchObject({
+      homeTown: { city: 'Homeville', region: 'MN' },
+    });
   });
 
   it('removes the home town', async () => {

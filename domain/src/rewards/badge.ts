@@ -40,7 +40,7 @@ export const BADGES: Record<BadgeCode, Badge> = {
   recruiter: {
     name: 'Recruiter',
     rule: 'Invite 3 friends who each post a report or review.',
-    congratulation: 'Three friends joined and pitched in. That is a hat trick.',
+    congratulation: 'Hat trick! Three friends joined and pitched in.',
     countField: 'rewardedReferralCount',
     requiredCount: 3,
   },

@@ -8,6 +8,10 @@ import { SelectField } from '@/components/ui/SelectField';
 
 const NO_HOME = { homeTown: null, homeLat: null, homeLng: null };
 
+export function buildHome({ city, region, lat, lng }: Town): ProfileFields['home'] {
+  return { homeTown: { city, region }, homeLat: lat, homeLng: lng };
+}
+
 interface HomeTownFieldProps {
   value: ProfileFields['home'];
   onChange: (home: ProfileFields['home']) => void;
@@ -15,10 +19,6 @@ interface HomeTownFieldProps {
 
 export function HomeTownField({ value: { homeTown }, onChange }: HomeTownFieldProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function selectTown({ city, region, lat, lng }: Town): void {
-    onChange({ homeTown: { city, region }, homeLat: lat, homeLng: lng });
-  }
 
   return (
     <View>
@@ -34,7 +34,7 @@ export function HomeTownField({ value: { homeTown }, onChange }: HomeTownFieldPr
       <TownPickerModal
         title="Home town"
         isOpen={isPickerOpen}
-        onSelect={selectTown}
+        onSelect={(town) => onChange(buildHome(town))}
         onClose={() => setIsPickerOpen(false)}
       />
     </View>

@@ -50,6 +50,7 @@ export function ProfileMenu({ user }: ProfileMenuProps): ReactElement {
           value={formatRowCount(user.reviewCount)}
           onPress={() => navigate('MyReviews')}
         />
+        <ListRow icon="gift-outline" label="Invite friends" onPress={() => navigate('Referrals')} />
       </RowGroup>
       <FreeAgencyMenu />
       <Section title="Rink directory">

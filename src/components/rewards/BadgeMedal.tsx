@@ -14,6 +14,7 @@ const BADGE_ICONS: Record<BadgeCode, IconName> = {
 };
 
 const MEDAL_SIZES = {
+  compact: { diameter: 56, iconSize: 'md' },
   small: { diameter: 64, iconSize: 'lg' },
   large: { diameter: 112, iconSize: 'xxl' },
 } as const;

@@ -1,14 +1,18 @@
 import { BADGES } from '@fresh-sheet/domain/rewards/badge';
 import type { BadgeProgress } from '@fresh-sheet/domain/rewards/badgeProgress';
+import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/core/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
+import { useOpenTab } from '@/hooks/core/useOpenTab';
 import { BadgeMedal } from './BadgeMedal';
 
 interface BadgeTileProps {
@@ -17,12 +21,20 @@ interface BadgeTileProps {
 
 /** A badge with its progress. A tap opens the sheet that explains it. */
 export function BadgeTile({ progress }: BadgeTileProps): ReactElement {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { code, completedCount, requiredCount, isEarned, earnedAt } = progress;
   const { name, rule } = BADGES[code];
   const completedFraction = completedCount / requiredCount;
   const statusText = isEarned ? 'Earned' : `${completedCount} of ${requiredCount}`;
+
+  const nextAction =
+    code === 'recruiter'
+      ? { label: 'Invite a friend', onPress: () => navigation.navigate('Referrals') }
+      : { label: 'Find a rink', onPress: () => openTab('Map') };
 
   return (
     <>
@@ -31,7 +43,11 @@ export function BadgeTile({ progress }: BadgeTileProps): ReactElement {
         onPress={() => setIsSheetOpen(true)}
         style={[styles.tile, { width: isLargeText ? '50%' : '25%' }]}
       >
-        <BadgeMedal code={code} completedFraction={completedFraction} size="small" />
+        <BadgeMedal
+          code={code}
+          completedFraction={completedFraction}
+          size={isNarrow ? 'compact' : 'small'}
+        />
         <AppText variant="captionStrong" align="center" style={styles.name}>
           {name}
         </AppText>
@@ -51,6 +67,7 @@ export function BadgeTile({ progress }: BadgeTileProps): ReactElement {
             iconColor="positive"
           />
         </View>
+        {!isEarned && <Button {...nextAction} />}
       </Sheet>
     </>
   );

@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: SPACING.lg,
-    marginHorizontal: -SPACING.md,
+    marginHorizontal: -SPACING.xs,
   },
 });

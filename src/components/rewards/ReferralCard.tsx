@@ -1,11 +1,11 @@
 import { REWARDS } from '@fresh-sheet/domain/rewards/points';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { HighlightCard } from '@/components/ui/HighlightCard';
 import { SPACING } from '@/constants/spacing';
+import { useShareInvitation } from '@/hooks/rewards/useShareInvitation';
 import { ReferralCodeText } from './ReferralCodeText';
 
 const TEXT_MIN_WIDTH = 130;
@@ -15,7 +15,7 @@ interface ReferralCardProps {
 }
 
 export function ReferralCard({ referralCode }: ReferralCardProps): ReactElement {
-  const navigation = useNavigation();
+  const { shareLink } = useShareInvitation(referralCode);
 
   return (
     <HighlightCard style={styles.card}>
@@ -30,7 +30,7 @@ export function ReferralCard({ referralCode }: ReferralCardProps): ReactElement 
         aria-label="Share your referral code"
         icon="share-outline"
         size="medium"
-        onPress={() => navigation.navigate('Referrals')}
+        onPress={shareLink}
         style={styles.button}
       />
     </HighlightCard>

@@ -7,11 +7,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { CardSkeleton } from '@/components/ui/ListSkeleton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Section } from '@/components/ui/Section';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SectionFallback } from '@/components/ui/SectionFallback';
+
 import { SPACING } from '@/constants/spacing';
 import { useReferrals } from '@/hooks/rewards/useReferrals';
 import { useShareInvitation } from '@/hooks/rewards/useShareInvitation';
@@ -39,12 +38,7 @@ export function ReferralOverview({ user }: ReferralOverviewProps): ReactElement 
         />
       );
     }
-    if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
-    return (
-      <Skeleton>
-        <CardSkeleton />
-      </Skeleton>
-    );
+    return <SectionFallback subject="your friends" query={query} />;
   }
 
   return (

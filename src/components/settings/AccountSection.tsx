@@ -1,10 +1,10 @@
-import { formatTownName } from '@fresh-sheet/domain/geo/town';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { HomeTownRow } from './HomeTownRow';
 
 /** Renders nothing unless the account is active. */
 export function AccountSection(): ReactElement | null {
@@ -22,12 +22,7 @@ export function AccountSection(): ReactElement | null {
           value={user.displayName}
           onPress={() => navigate('EditProfile')}
         />
-        <ListRow
-          icon="home-outline"
-          label="Home town"
-          value={user.homeTown ? formatTownName(user.homeTown) : 'Not set'}
-          onPress={() => navigate('EditProfile')}
-        />
+        <HomeTownRow user={user} />
         <ListRow
           icon="notifications-outline"
           label="Notifications"
