@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 export function PublicPostNotice(): ReactElement {
   return (
     <AppText variant="secondary" color="foregroundMuted">
-      Anyone can see this, with your name, the rink and the time.
+      This is public, with your name, the rink and the time.
     </AppText>
   );
 }

@@ -38,7 +38,7 @@ export function EmptyState({
     <ScrollView
       bounces={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[styles.container, isNarrow && styles.narrowContainer]}
     >
       <View
         style={[
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: SPACING.xxl,
   },
+  narrowContainer: { paddingVertical: SPACING.xs },
   art: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -26,7 +26,13 @@ export function ListRow({
   const content = (
     <RowContent {...contentProps} description={joinDetails(description, isLargeText && value)}>
       {value && !isLargeText ? (
-        <AppText variant="secondary" color="foregroundMuted" align="right" style={styles.value}>
+        <AppText
+          variant="secondary"
+          color="foregroundMuted"
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
           {value}
         </AppText>
       ) : null}

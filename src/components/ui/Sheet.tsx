@@ -117,7 +117,8 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingHorizontal: GUTTER },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  // The padding centers the first line on the button beside it.
+  title: { flex: 1, paddingVertical: SPACING.sm },
   action: { alignItems: 'flex-end' },
 });
