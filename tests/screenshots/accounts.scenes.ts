@@ -6,9 +6,8 @@ import { SAMPLE_RINK_IDS } from '../../dev/sample-data/sample';
 import { auth, db, writeData } from '../support/adminClient';
 import { createUniqueEmail, createWrongCode } from '../support/emailCodes';
 import { waitForMail } from '../support/inbox';
+import { LONG_NAME } from './longTexts';
 import { test } from './sceneTest';
-
-const LONG_NAME = 'Alexandria Wilhelmina Konstantinopoulos-Featherstonehaugh II';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -25,6 +24,11 @@ test('sign-in', async ({ app, page, capture }) => {
   await app.open(`rinks/${SAMPLE_RINK_IDS.outdoor}`);
   await pressButton(page, /to favorites/);
   await capture('e-mail');
+
+  await page.getByLabel('E-mail', { exact: true }).fill('maya@example');
+  await pressButton(page, 'Send code');
+  await page.getByRole('alert').waitFor();
+  await capture('invalid e-mail');
 
   const code = await requestCode(page, createUniqueEmail());
   await page.getByLabel('6-digit code').fill(createWrongCode(code));
@@ -44,6 +48,10 @@ test('new user', async ({ app, page, capture }) => {
   await capture('invited');
 
   await page.getByLabel('6-digit code').fill(await requestCode(page, email));
+  await pressButton(page, 'Create account');
+  await page.getByRole('alert').first().waitFor();
+  await capture('invalid sign-up');
+
   await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
   await page.getByRole('checkbox', { name: /I agree/ }).click();
   await capture('sign-up');
@@ -52,6 +60,10 @@ test('new user', async ({ app, page, capture }) => {
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByText(LONG_NAME).waitFor();
   await capture('profile');
+
+  await pressButton(page, 'Settings');
+  await capture('settings');
+  await pressButton(page, 'Back');
 
   const { uid: userId } = await auth.getUserByEmail(email);
   const id = getUserBadgeId(userId, 'first_report');
@@ -65,7 +77,7 @@ test('new user', async ({ app, page, capture }) => {
   await capture('celebration');
   await pressButton(page, 'Keep skating');
 
-  await pressButton(page, 'Share your referral code');
+  await pressButton(page, 'Invite friends');
   await page.getByText('Nobody yet').waitFor();
   await capture('no referrals');
   await pressButton(page, 'Back');
@@ -100,7 +112,7 @@ test('profile', async ({ app, page, capture }) => {
   await page.getByText('My claims and added rinks').scrollIntoViewIfNeeded();
   await capture('menu');
 
-  await pressButton(page, 'Share your referral code');
+  await pressButton(page, 'Invite friends');
   await page.getByText('No post yet').waitFor();
   await capture('referrals');
 
@@ -123,6 +135,33 @@ test('settings', async ({ app, page, capture }) => {
   await capture('about');
   await pressButton(page, 'Back');
 
+  await page.getByText('Delete account').scrollIntoViewIfNeeded();
+  await capture('end');
+
   await pressButton(page, 'Delete account');
   await capture('delete account');
+
+  await app.setNetwork('offline');
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete');
+  await page.getByRole('alert').waitFor();
+  await capture('delete account offline');
+});
+
+test('invite friends', async ({ app, page, capture }) => {
+  await app.open('profile', { login: 'skater' });
+  await page.getByText('MAYA42').waitFor();
+  await app.setNetwork('stalled');
+  await pressButton(page, 'Invite friends');
+  await page.getByRole('progressbar').waitFor();
+  await capture('loading');
+
+  await app.setNetwork('offline');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('error');
+
+  await app.setNetwork('online');
+  await page.getByText('No post yet').waitFor();
+  await app.setNetwork('offline');
+  await capture('offline');
 });

@@ -36,6 +36,10 @@ test('map', async ({ app, page, capture }) => {
   await capture('empty');
 
   await pressButton(page, 'Clear filters');
+  await page.getByRole('checkbox', { name: 'Open now' }).click();
+  await capture('open now');
+
+  await page.getByRole('checkbox', { name: 'Open now' }).click();
   await app.setNetwork('offline');
   await capture('offline');
 });
@@ -46,6 +50,14 @@ test('list', async ({ app, page, capture }) => {
   await page.getByRole('heading', { name: /Nearest first/ }).waitFor();
   await capture('content');
 
+  await page.getByRole('checkbox', { name: 'Open now' }).click();
+  await capture('open now');
+
+  await page.getByRole('checkbox', { name: 'Open now' }).click();
+  await app.setNetwork('offline');
+  await capture('offline');
+
+  await app.setNetwork('online');
   await pressButton(page, 'Filters');
   await page.getByRole('checkbox', { name: 'Sharpening' }).click();
   await page.getByRole('checkbox', { name: 'Roller' }).last().click();
@@ -101,4 +113,11 @@ test('first load', async ({ app, page, capture }) => {
   await app.open('', { network: 'dead' });
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('error');
+
+  await pressButton(page, 'List');
+  await capture('list error');
+
+  await app.open('', { network: 'stalled' });
+  await pressButton(page, 'List');
+  await capture('list loading');
 });

@@ -1,5 +1,6 @@
 import { drawRinkPhoto } from '../../dev/sample-data/photos/drawRinkPhoto';
 import { SAMPLE_RINK_IDS } from '../../dev/sample-data/sample';
+import { refuseCallable } from './refuseCallable';
 import { test } from './sceneTest';
 
 const OUTDOOR_REPORTS_PATH = `rinks/${SAMPLE_RINK_IDS.outdoor}/reports`;
@@ -53,6 +54,24 @@ test('report form', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: 'File report' }).click();
   await page.getByText('You just reported here').waitFor();
   await capture('cooldown');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await refuseCallable(page, 'submitReport', { errorCode: 'report_cooldown_elapsed' });
+  await app.setNetwork('online');
+  await page.getByText("wasn't posted").waitFor();
+  await capture('refused');
+});
+
+test('roller report form', async ({ app, page, capture }) => {
+  await refuseCallable(page, 'submitReport', { errorCode: 'rate_limited', retryAfterSeconds: 600 });
+  await app.open(`rinks/${SAMPLE_RINK_IDS.roller}`, { login: 'goalie' });
+  await page.getByRole('button', { name: 'File report' }).click();
+  await page.getByRole('radio', { name: '4, Good' }).click();
+  await capture('filled');
+
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await page.getByText('a little later').waitFor();
+  await capture('rate limited');
 });
 
 test('latest report', async ({ app, page, capture }) => {

@@ -1,4 +1,5 @@
 import { SAMPLE_RINK_IDS } from '../../dev/sample-data/sample';
+import { refuseCallable } from './refuseCallable';
 import { test } from './sceneTest';
 
 test('review list', async ({ app, page, capture }) => {
@@ -36,6 +37,18 @@ test('review form', async ({ app, page, capture }) => {
   await postButton.click();
   await page.getByText('Pending').waitFor();
   await capture('pending');
+
+  await refuseCallable(page, 'submitReview', { errorCode: 'visit_date_in_future' });
+  await app.setNetwork('online');
+  await page.getByText("wasn't posted").waitFor();
+  await capture('refused');
+
+  await page.getByRole('button', { name: 'OK' }).click();
+  await capture('not posted');
+
+  await page.getByRole('button', { name: 'Edit your review' }).click();
+  await page.getByRole('button', { name: 'Save review' }).waitFor();
+  await capture('edit');
 });
 
 test('my reviews', async ({ app, page, capture }) => {

@@ -44,6 +44,16 @@ test('sparse rink', async ({ app, page, capture }) => {
   await capture('offline');
 });
 
+test('rink known only from the map', async ({ app, page, capture }) => {
+  await app.open();
+  const rinkCard = page.getByRole('button', { name: /Cedar Park Rink/ });
+  await rinkCard.waitFor();
+  await app.setNetwork('offline');
+  await rinkCard.click();
+  await page.getByText('Showing details saved').waitFor();
+  await capture('offline');
+});
+
 test('unloaded rink', async ({ app, page, capture }) => {
   await app.open(`rinks/${SAMPLE_RINK_IDS.roller}`, { network: 'stalled' });
   await page.getByRole('button', { name: 'Back' }).waitFor();
@@ -98,6 +108,9 @@ test('add rink', async ({ app, page, capture }) => {
   await app.open('add-rink', { login: 'goalie' });
   await page.getByLabel('Rink name').waitFor();
   await capture('address');
+  await page.getByRole('button', { name: 'Find on map' }).click();
+  await page.getByRole('alert').first().waitFor();
+  await capture('invalid');
   await submitAddress(page, 'Hillside Rink', 'Xyzzyville');
   await page.getByRole('button', { name: 'Place the pin' }).waitFor();
   await capture('no match');

@@ -105,4 +105,8 @@ test('events loading', async ({ app, page, capture }) => {
   await app.open('events', { network: 'stalled' });
   await page.getByRole('progressbar').waitFor();
   await capture('skeleton');
+
+  await app.setNetwork('offline');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('error');
 });
