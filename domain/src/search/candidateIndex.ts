@@ -24,6 +24,12 @@ export interface CandidateIndex {
   vocabulary: Vocabulary;
 }
 
+interface Matches {
+  entryIndexes: number[];
+  /** By entry index. Higher is better, and 0 is no match. */
+  scores: Uint16Array;
+}
+
 interface ScoredPostings {
   entryIndexes: number[];
   score: number;
@@ -82,23 +88,25 @@ function listScoredPostings(index: CandidateIndex, queryWord: string): ScoredPos
   ];
 }
 
-/** Adds each entry's best score in `matches` to its previous score, and zeroes all other entries. */
-function intersectScores(previousScores: Uint16Array, matches: ScoredPostings[]): Uint16Array {
-  const scores = new Uint16Array(previousScores.length);
-  for (const { entryIndexes, score } of matches) {
+/** Adds each entry's best score in `postings` to its previous score, and drops all other entries. */
+function intersectMatches(previousScores: Uint16Array, postings: ScoredPostings[]): Matches {
+  const matches: Matches = { entryIndexes: [], scores: new Uint16Array(previousScores.length) };
+  for (const { entryIndexes, score } of postings) {
     for (const entryIndex of entryIndexes) {
       const previousScore = previousScores[entryIndex];
-      if (previousScore && !scores[entryIndex]) scores[entryIndex] = previousScore + score;
+      if (!previousScore || matches.scores[entryIndex]) continue;
+      matches.scores[entryIndex] = previousScore + score;
+      matches.entryIndexes.push(entryIndex);
     }
   }
-  return scores;
+  return matches;
 }
 
-/** Returns a score for each entry: higher is better, and 0 unless it matches every query word. */
-export function scoreEntries(index: CandidateIndex, queryWords: string[]): Uint16Array {
-  let scores: Uint16Array = new Uint16Array(index.entryCount).fill(1);
+/** Returns the entries that match every one of `queryWords`, which must not be empty. */
+export function matchEntries(index: CandidateIndex, queryWords: string[]): Matches {
+  let matches: Matches = { entryIndexes: [], scores: new Uint16Array(index.entryCount).fill(1) };
   for (const queryWord of queryWords) {
-    scores = intersectScores(scores, listScoredPostings(index, queryWord));
+    matches = intersectMatches(matches.scores, listScoredPostings(index, queryWord));
   }
-  return scores;
+  return matches;
 }

@@ -3,8 +3,8 @@ import type { DirectoryRink } from '../directory/directoryRink';
 import type { DirectoryTown } from '../directory/directoryTowns';
 import { REGION_NAMES } from '../geo/regionNames';
 import type { TownName } from '../geo/town';
-import { scoreEntries } from './candidateIndex';
-import type { SearchEntry, SearchIndex } from './searchIndex';
+import { matchEntries } from './candidateIndex';
+import { type SearchEntry, type SearchIndex, selectEntries } from './searchIndex';
 import { getCanonicalWord, splitWords } from './searchWords';
 
 const MAX_RESULT_COUNT = 25;
@@ -48,7 +48,7 @@ function isWholeNameTyped(nameWords: string[], canonicalQueryWords: string[]): b
   return nameWords.every((word, index) => getCanonicalWord(word) === canonicalQueryWords[index]);
 }
 
-/** Returns the first entries that match, in groups of equal score, best group first. */
+/** Returns the first of `entries` in groups of equal score, best group first. */
 function groupCandidates<Item extends TownName>(
   entries: SearchEntry<Item>[],
   scores: Uint16Array,
@@ -56,7 +56,7 @@ function groupCandidates<Item extends TownName>(
 ): SearchEntry<Item>[][] {
   const canonicalWords = words.map(getCanonicalWord);
   const groupsByScore: SearchEntry<Item>[][] = [];
-  for (const entry of entries.filter(({ entryIndex }) => scores[entryIndex])) {
+  for (const entry of entries) {
     if (region && entry.item.region !== region) continue;
     const bonus = isWholeNameTyped(entry.nameWords, canonicalWords) ? 1 : 0;
     const score = (scores[entry.entryIndex] ?? 0) + bonus;
@@ -94,10 +94,11 @@ function findBestItems<Item extends TownName>(
 function findMatches(index: SearchIndex, query: SearchQuery): SearchResults {
   if (query.words.length === 0) return { towns: [], rinks: [] };
 
-  const scores = scoreEntries(index.candidateIndex, query.words);
+  const { entryIndexes, scores } = matchEntries(index.candidateIndex, query.words);
+  const { townEntries, rinkEntries } = selectEntries(index, entryIndexes);
   return {
-    towns: findBestItems(index.townEntries, scores, query),
-    rinks: findBestItems(index.rinkEntries, scores, query),
+    towns: findBestItems(townEntries, scores, query),
+    rinks: findBestItems(rinkEntries, scores, query),
   };
 }
 

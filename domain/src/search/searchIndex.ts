@@ -22,11 +22,24 @@ export interface SearchEntry<Item> extends IndexedWords, Coordinates {
 }
 
 /** Among equally good matches, the one that is earlier in its entry list ranks first. */
-export interface SearchIndex {
+interface EntryLists {
   townEntries: SearchEntry<DirectoryTown>[];
   rinkEntries: SearchEntry<DirectoryRink>[];
+}
+
+export interface SearchIndex extends EntryLists {
+  /** By entry index: each entry's position in `townEntries` followed by `rinkEntries`. */
+  ranks: Uint32Array;
   /** Towns and rinks share it, so that a word of a rink's name is not "corrected" to a town. */
   candidateIndex: CandidateIndex;
+}
+
+function createSearchIndex(lists: EntryLists, candidateIndex: CandidateIndex): SearchIndex {
+  const ranks = new Uint32Array(candidateIndex.entryCount);
+  [...lists.townEntries, ...lists.rinkEntries].forEach(({ entryIndex }, rank) => {
+    ranks[entryIndex] = rank;
+  });
+  return { ...lists, ranks, candidateIndex };
 }
 
 /** Yields between short steps, so that the caller can let other work run. */
@@ -59,11 +72,10 @@ export function* buildSearchIndexInSteps(rinks: DirectoryRink[]): Generator<void
       rinkEntries.push(addEntry(rink, nameWords, townWords));
     }
   }
-  return {
-    townEntries,
-    rinkEntries,
-    candidateIndex: buildCandidateIndex(postingsByWord, entryCount),
-  };
+  return createSearchIndex(
+    { townEntries, rinkEntries },
+    buildCandidateIndex(postingsByWord, entryCount),
+  );
 }
 
 export function buildSearchIndex(rinks: DirectoryRink[]): SearchIndex {
@@ -75,9 +87,20 @@ export function buildSearchIndex(rinks: DirectoryRink[]): SearchIndex {
 
 /** Returns a copy of `index` that ranks the nearer of two equally good matches first. */
 export function sortSearchIndex(index: SearchIndex, origin: Coordinates): SearchIndex {
-  return {
-    ...index,
-    townEntries: sortByDistance(index.townEntries, origin),
-    rinkEntries: sortByDistance(index.rinkEntries, origin),
-  };
+  const townEntries = sortByDistance(index.townEntries, origin);
+  const rinkEntries = sortByDistance(index.rinkEntries, origin);
+  return createSearchIndex({ townEntries, rinkEntries }, index.candidateIndex);
+}
+
+/** Returns the entries at `entryIndexes` in the order of `index`, without visiting any other. */
+export function selectEntries(index: SearchIndex, entryIndexes: number[]): EntryLists {
+  const ranks = new Uint32Array(entryIndexes.map((entryIndex) => index.ranks[entryIndex] ?? 0));
+  const lists: EntryLists = { townEntries: [], rinkEntries: [] };
+  for (const rank of ranks.sort()) {
+    const townEntry = index.townEntries[rank];
+    const rinkEntry = townEntry ? undefined : index.rinkEntries[rank - index.townEntries.length];
+    if (townEntry) lists.townEntries.push(townEntry);
+    if (rinkEntry) lists.rinkEntries.push(rinkEntry);
+  }
+  return lists;
 }
