@@ -2,7 +2,7 @@ import { formatAvailability } from '@fresh-sheet/domain/free-agency/availability
 import type { Listing } from '@fresh-sheet/domain/free-agency/listing';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -15,7 +15,10 @@ interface PlayerCardProps {
   distanceText: string;
 }
 
-export function PlayerCard({ listing, distanceText }: PlayerCardProps): ReactElement {
+export const PlayerCard = memo(function PlayerCard({
+  listing,
+  distanceText,
+}: PlayerCardProps): ReactElement {
   const navigation = useNavigation();
   const { userId, displayName, town, availability } = listing;
 
@@ -36,7 +39,7 @@ export function PlayerCard({ listing, distanceText }: PlayerCardProps): ReactEle
       <ListingTags listing={listing} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

@@ -1,7 +1,7 @@
 import type { Conversation } from '@fresh-sheet/domain/free-agency/note';
 import { formatRelativeTime } from '@fresh-sheet/domain/time/timeFormat';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -14,7 +14,9 @@ interface ConversationCardProps {
   conversation: Conversation;
 }
 
-export function ConversationCard({ conversation }: ConversationCardProps): ReactElement {
+export const ConversationCard = memo(function ConversationCard({
+  conversation,
+}: ConversationCardProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const { otherUserId, otherUserName, lastSenderId, lastText, isRead, updatedAt } = conversation;
@@ -42,7 +44,7 @@ export function ConversationCard({ conversation }: ConversationCardProps): React
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },

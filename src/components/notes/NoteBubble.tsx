@@ -1,6 +1,6 @@
 import type { Note } from '@fresh-sheet/domain/free-agency/note';
 import { formatRelativeTime } from '@fresh-sheet/domain/time/timeFormat';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { MenuButton } from '@/components/ui/MenuButton';
@@ -14,7 +14,7 @@ interface NoteBubbleProps {
   isOwn: boolean;
 }
 
-export function NoteBubble({ note, isOwn }: NoteBubbleProps): ReactElement {
+export const NoteBubble = memo(function NoteBubble({ note, isOwn }: NoteBubbleProps): ReactElement {
   const { colors } = useTheme();
   const buildFlagAction = useFlagMenuAction();
   const now = useNow();
@@ -43,7 +43,7 @@ export function NoteBubble({ note, isOwn }: NoteBubbleProps): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   note: { gap: SPACING.xs, paddingVertical: SPACING.xs },

@@ -2,7 +2,7 @@ import { SKILL_LABELS } from '@fresh-sheet/domain/free-agency/skill';
 import type { Opening } from '@fresh-sheet/domain/openings/opening';
 import { formatOpeningTitle } from '@fresh-sheet/domain/openings/openingFormat';
 import { formatCount } from '@fresh-sheet/domain/text/countFormat';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Tag } from '@/components/ui/Tag';
 import { useUid } from '@/hooks/auth/useUid';
 import { GameCard } from './GameCard';
@@ -14,7 +14,7 @@ interface OpeningCardProps {
   distanceText?: string | null;
 }
 
-export function OpeningCard({
+export const OpeningCard = memo(function OpeningCard({
   opening,
   isListingFit,
   distanceText,
@@ -34,4 +34,4 @@ export function OpeningCard({
       {isListingFit && <ListingFitLabel />}
     </GameCard>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { getAuthorLabel } from '@fresh-sheet/domain/accounts/author';
 import { getConditionLabel, getReportCondition } from '@fresh-sheet/domain/reports/condition';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ContributionHeader } from '@/components/submissions/ContributionHeader';
 import { ContributionNotice } from '@/components/submissions/ContributionNotice';
 import { PostedTime } from '@/components/submissions/PostedTime';
@@ -19,7 +19,10 @@ interface ReportCardProps {
   hasRinkLink?: boolean;
 }
 
-export function ReportCard({ report, hasRinkLink = false }: ReportCardProps): ReactElement {
+export const ReportCard = memo(function ReportCard({
+  report,
+  hasRinkLink = false,
+}: ReportCardProps): ReactElement {
   const isOwnReport = useIsOwnContent(report);
   const menuActions = useReportMenuActions(report);
   const { rinkId, rinkName, note, photoUrl, submission } = report;
@@ -56,4 +59,4 @@ export function ReportCard({ report, hasRinkLink = false }: ReportCardProps): Re
       {submission?.hasPhoto && <QueuedReportPhoto submission={submission} />}
     </Card>
   );
-}
+});

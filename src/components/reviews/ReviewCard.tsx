@@ -1,7 +1,7 @@
 import { getAuthorLabel } from '@fresh-sheet/domain/accounts/author';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { formatLocalDate } from '@fresh-sheet/domain/time/timeFormat';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ContributionHeader } from '@/components/submissions/ContributionHeader';
 import { ContributionNotice } from '@/components/submissions/ContributionNotice';
@@ -39,7 +39,7 @@ interface ReviewCardProps extends PropsWithChildren {
 }
 
 /** A review with its manager's reply. `children` go at the foot of the card. */
-export function ReviewCard({
+export const ReviewCard = memo(function ReviewCard({
   review,
   hasRinkLink = false,
   children,
@@ -85,7 +85,7 @@ export function ReviewCard({
       {children}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rating: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
