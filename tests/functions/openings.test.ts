@@ -1,5 +1,6 @@
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { NO_AVAILABILITY } from '@fresh-sheet/domain/free-agency/availability';
 import type { ListingFormValues } from '@fresh-sheet/domain/free-agency/listing';
 import { type Opening, openingSchema } from '@fresh-sheet/domain/openings/opening';
 import { readDocuments } from '@fresh-sheet/functions/core/documents';
@@ -132,6 +133,18 @@ describe('notifyFittingPlayers', () => {
     await notifyFittingPlayers(context, 'game');
 
     expect(await readOpenings()).toMatchObject([{ notifiedCount: 1 }]);
+  });
+
+  it("counts a skater for a defense opening on the rink's Friday evening", async () => {
+    const availability = { ...NO_AVAILABILITY, fri: ['evening'] };
+    await createListedPlayer({ positions: ['skater'], availability });
+    await postOpening({ openingId: 'defense-game', position: 'defense' });
+
+    await notifyFittingPlayers(context, 'defense-game');
+
+    expect(await readOpenings()).toContainEqual(
+      expect.objectContaining({ id: 'defense-game', notifiedCount: 1 }),
+    );
   });
 
   it('notifies only the nearest 50', async () => {

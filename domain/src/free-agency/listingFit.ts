@@ -1,8 +1,8 @@
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceKm } from '../geo/distance';
-import { getWeekday } from '../time/localDate';
+import { getWeekday, type Weekday } from '../time/localDate';
 import { getZonedTime } from '../time/zonedTime';
-import { getDayPart } from './availability';
+import { type DayPart, getDayPart } from './availability';
 import type { Listing } from './listing';
 import { isPositionMatch, type Position } from './position';
 import { isWithinOneLevel, type Skill } from './skill';
@@ -15,13 +15,19 @@ export interface GameRequirements extends Coordinates {
   timeZone: string;
 }
 
+/** Returns the cell of the availability grid in which `game` starts, in its rink's time. */
+export function getGameSlot(game: GameRequirements): { weekday: Weekday; dayPart: DayPart } {
+  const { date, minuteOfDay } = getZonedTime(game.startsAt, game.timeZone);
+  return { weekday: getWeekday(date), dayPart: getDayPart(minuteOfDay) };
+}
+
 /** Compares position, skill, travel radius and availability. It ignores the listing's state. */
 export function isListingFit(listing: Listing, game: GameRequirements): boolean {
-  const { date, minuteOfDay } = getZonedTime(game.startsAt, game.timeZone);
+  const { weekday, dayPart } = getGameSlot(game);
   return (
     listing.positions.some((position) => isPositionMatch(position, game.position)) &&
     isWithinOneLevel(listing.skill, game.skill) &&
     getDistanceKm(listing, game) <= listing.radiusKm &&
-    listing.availability[getWeekday(date)].includes(getDayPart(minuteOfDay))
+    listing.availability[weekday].includes(dayPart)
   );
 }

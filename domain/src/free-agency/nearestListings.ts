@@ -13,6 +13,8 @@ const MAX_CELLS_PER_QUERY = 19;
 /** The queries of one ring run in parallel. */
 const MAX_CELLS_PER_RING = 12 * MAX_CELLS_PER_QUERY;
 const RING_GROWTH_FACTOR = 4;
+/** A ring is larger than the estimate, because one that falls short costs another round trip. */
+const RING_SIZE_MARGIN = 1.5;
 
 export type ListingCursor = Pick<Listing, 'cellId' | 'updatedAt' | 'id'>;
 
@@ -75,6 +77,16 @@ async function searchCells(
   return nearMatches.concat(await searchCells(search, cellIds.slice(middleIndex), remainingCount));
 }
 
+/** Grows the ring, but not beyond what its density of matches needs for `remainingCount` more. */
+function getNextRingSize(ringSize: number, matchCount: number, remainingCount: number): number {
+  const estimatedSize = matchCount > 0 ? (ringSize * remainingCount) / matchCount : Infinity;
+  return Math.min(
+    Math.ceil(estimatedSize * RING_SIZE_MARGIN),
+    ringSize * RING_GROWTH_FACTOR,
+    MAX_CELLS_PER_RING,
+  );
+}
+
 /** Searches outward in growing rings of cells, so that a city fills a page from its first few. */
 async function searchRings(
   search: ListingSearch,
@@ -94,9 +106,10 @@ async function searchRings(
         searchCells(search, group, remainingCount),
       ),
     );
-    matches.push(...groupMatches.flat());
+    const ringMatches = groupMatches.flat();
+    matches.push(...ringMatches);
     startIndex += ringSize;
-    ringSize = Math.min(ringSize * RING_GROWTH_FACTOR, MAX_CELLS_PER_RING);
+    ringSize = getNextRingSize(ringSize, ringMatches.length, maxCount - matches.length);
   }
   return matches.slice(0, maxCount);
 }

@@ -1,6 +1,10 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { type Listing, listingSchema } from '@fresh-sheet/domain/free-agency/listing';
-import { type GameRequirements, isListingFit } from '@fresh-sheet/domain/free-agency/listingFit';
+import {
+  type GameRequirements,
+  getGameSlot,
+  isListingFit,
+} from '@fresh-sheet/domain/free-agency/listingFit';
 import { isListed } from '@fresh-sheet/domain/free-agency/listingState';
 import {
   findNearestListings,
@@ -14,39 +18,53 @@ import type { Bounds } from '@fresh-sheet/domain/geo/bounds';
 import { FieldPath, type Firestore, type Query, Timestamp } from 'firebase-admin/firestore';
 import { parseValidDocuments } from '../core/documents';
 
-const SPARSE_AREA_MAX_COUNT = 1_000;
+/** About what a search by cells reads to find 50 players. */
+const SPARSE_AREA_MAX_COUNT = 500;
 const BATCH_SIZE = 200;
 
-function buildListingQuery(db: Firestore, position: Position): Query {
-  const query = db
+function buildListingQuery(db: Firestore): Query {
+  return db
     .collection(COLLECTIONS.freeAgents)
     .where('active', '==', true)
     .where('status', '==', 'visible');
-  // Any other position matches several values, which would multiply the query's disjunctions.
-  return position === 'goalie' ? query.where('positions', 'array-contains', position) : query;
 }
 
-async function fetchSparseArea(listingQuery: Query, bounds: Bounds): Promise<Listing[] | null> {
-  const { docs } = await listingQuery
+/** A query may have one array filter, so this picks the one that leaves the fewest listings. */
+function buildCandidateQuery(db: Firestore, game: GameRequirements): Query {
+  const query = buildListingQuery(db);
+  if (game.position === 'goalie') return query.where('positions', 'array-contains', 'goalie');
+  const { weekday, dayPart } = getGameSlot(game);
+  return query.where(`availability.${weekday}`, 'array-contains', dayPart);
+}
+
+async function fetchSparseArea(candidateQuery: Query, bounds: Bounds): Promise<Listing[] | null> {
+  const query = candidateQuery
     .where('lat', '>=', bounds.south)
     .where('lat', '<=', bounds.north)
     .where('lng', '>=', bounds.west)
     .where('lng', '<=', bounds.east)
-    .limit(SPARSE_AREA_MAX_COUNT + 1)
-    .get();
-  return docs.length > SPARSE_AREA_MAX_COUNT ? null : parseValidDocuments(docs, listingSchema);
+    .limit(SPARSE_AREA_MAX_COUNT + 1);
+
+  // A count this small costs one read, so a city does not pay for listings that it would discard.
+  const countSnapshot = await query.count().get();
+  if (countSnapshot.data().count > SPARSE_AREA_MAX_COUNT) return null;
+  const { docs } = await query.get();
+  return parseValidDocuments(docs, listingSchema);
 }
 
 async function fetchBatch(
-  listingQuery: Query,
+  db: Firestore,
+  position: Position,
   cellIds: string[],
   cursor: ListingCursor | null,
 ): Promise<ListingBatch> {
-  let query = listingQuery
+  let query = buildListingQuery(db)
     .where('cellId', 'in', cellIds)
     .orderBy('updatedAt', 'desc')
     .orderBy(FieldPath.documentId(), 'desc')
     .limit(BATCH_SIZE);
+  // Any other position matches several values, which would multiply the query's disjunctions.
+  if (position === 'goalie') query = query.where('positions', 'array-contains', position);
   if (cursor) query = query.startAfter(Timestamp.fromMillis(cursor.updatedAt), cursor.id);
   const { docs } = await query.get();
   return {
@@ -62,14 +80,13 @@ export async function findFittingListings(
   maxCount: number,
   now: number,
 ): Promise<Listing[]> {
-  const listingQuery = buildListingQuery(db, game.position);
   const search: ListingSearch = {
     origin: game,
     radiusKm: MAX_RADIUS_KM,
     isMatch: (listing) =>
       listing.userId !== game.userId && isListed(listing, now) && isListingFit(listing, game),
-    fetchSparseArea: (bounds) => fetchSparseArea(listingQuery, bounds),
-    fetchBatch: (cellIds, cursor) => fetchBatch(listingQuery, cellIds, cursor),
+    fetchSparseArea: (bounds) => fetchSparseArea(buildCandidateQuery(db, game), bounds),
+    fetchBatch: (cellIds, cursor) => fetchBatch(db, game.position, cellIds, cursor),
   };
   const { listings } = await findNearestListings(search, maxCount);
   return listings.slice(0, maxCount);

@@ -97,6 +97,14 @@ describe('findNearestListings', () => {
     expect(page).toMatchObject({ listings: [{ id: 'near' }, { id: 'far' }], nextCursor: null });
   });
 
+  it('fetches only one more cell when the first lacks one of three listings', async () => {
+    const search = createSearch([...buildListingsNorth(2, 0), ...buildListingsNorth(2, 1)]);
+
+    await findNearestListings(search, 3);
+
+    expect(search.fetchBatch).toHaveBeenNthCalledWith(2, [expect.any(String)], null);
+  });
+
   it('fetches one batch when the first cell fills the page', async () => {
     const search = createSearch(buildListingsNorth(100, 0));
 
