@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/core/useAnnouncement';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useIsOffline } from '@/hooks/core/useIsOffline';
 import { useNow } from '@/hooks/core/useNow';
 import { useTheme } from '@/lib/providers/ThemeProvider';
@@ -22,6 +23,7 @@ interface OfflineBannerProps {
 export function OfflineBanner({ subject, query, style }: OfflineBannerProps): ReactElement | null {
   const { colors } = useTheme();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { error, dataUpdatedAt } = query;
   const isOffline = useIsOffline(error);
   const isShown = dataUpdatedAt > 0 && (isOffline || Boolean(error));
@@ -39,7 +41,7 @@ export function OfflineBanner({ subject, query, style }: OfflineBannerProps): Re
     >
       <Icon name="cloud-offline-outline" size="sm" />
       <AppText variant="secondaryStrong">{title}</AppText>
-      <AppText variant="secondary" style={styles.message}>
+      <AppText variant="secondary" style={isLargeText ? styles.fullWidthMessage : styles.message}>
         Showing {subject} saved {preventLineBreaks(format(dataUpdatedAt, pattern))}
       </AppText>
     </View>
@@ -49,6 +51,7 @@ export function OfflineBanner({ subject, query, style }: OfflineBannerProps): Re
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   message: { flex: 1 },
+  fullWidthMessage: { width: '100%' },
 });
