@@ -4,6 +4,7 @@ import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
 import { type Opening, openingSchema } from '@fresh-sheet/domain/openings/opening';
 import { DAY_MS, HOUR_MS } from '@fresh-sheet/domain/time/durations';
 import { readDocuments } from '@fresh-sheet/functions/core/documents';
+import { setOpeningStatus } from '@fresh-sheet/functions/openings/setOpeningStatus';
 import { screen, waitFor } from '@testing-library/react-native';
 import { db } from '../support/adminClient';
 import { fillOpeningForm } from '../support/appFlows';
@@ -17,8 +18,9 @@ import {
 } from '../support/interactions';
 import { buildTown } from '../support/listingBuilders';
 import { renderApp, type TestApp } from '../support/renderApp';
+import { createTestContext } from '../support/serverContext';
 import { createTestListing } from '../support/testListings';
-import { createTestDevice, readInbox } from '../support/testNotifications';
+import { createTestBlock, createTestDevice, readInbox } from '../support/testNotifications';
 import { createTestOpening } from '../support/testOpenings';
 import { createListedRink, createTestRink, reserveLocation } from '../support/testRinks';
 import { createTestUser, type TestUser } from '../support/testUsers';
@@ -229,6 +231,20 @@ describe('a confirmed game', () => {
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
     await waitForNotification(goalie, 'Game cancelled');
+  });
+
+  it('shows its cancellation to a player who has blocked the captain', async () => {
+    await createTestBlock(goalie.id, captain.id);
+    await renderApp({ user: goalie, path: 'my/games' });
+
+    await setOpeningStatus(createTestContext(), captain, {
+      openingId: opening.id,
+      status: 'cancelled',
+    });
+    await waitForNotification(goalie, 'Game cancelled');
+    await pressButton(/Harbour Owls/);
+
+    expect(await screen.findByText('This game was cancelled')).toBeOnTheScreen();
   });
 
   it('leaves My games when a moderator hides it', async () => {
