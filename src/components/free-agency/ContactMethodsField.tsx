@@ -5,27 +5,29 @@ import {
 } from '@fresh-sheet/domain/free-agency/contactMethods';
 import { toggleItem } from '@fresh-sheet/domain/lists/toggleItem';
 import type { ReactElement } from 'react';
+import { type FieldErrors, type FieldValues, get, useController } from 'react-hook-form';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
+import type { FormFieldProps } from '@/components/ui/formFieldProps';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextField } from '@/components/ui/TextField';
 import { CONTACT_KIND_LABELS } from './contactKindLabels';
 
-interface ContactMethodsFieldProps {
-  value: ContactMethods;
-  onChange: (value: ContactMethods) => void;
+interface ContactMethodsFieldProps<Values extends FieldValues, Output>
+  extends FormFieldProps<Values, Output, ContactMethods> {
   /** Who will be able to use the chosen methods. */
-  hint?: string;
-  errors?: Partial<Record<keyof ContactMethods, { message?: string }>>;
+  hint: string;
 }
 
 /** The choice of methods, followed by a text field for each value that the choice needs. */
-export function ContactMethodsField({
-  value,
-  onChange,
+export function ContactMethodsField<Values extends FieldValues, Output>({
+  control,
+  name,
   hint,
-  errors,
-}: ContactMethodsFieldProps): ReactElement {
+}: ContactMethodsFieldProps<Values, Output>): ReactElement {
+  const { field, formState } = useController({ control, name });
+  const errors: FieldErrors<ContactMethods> | undefined = get(formState.errors, name);
+  const value: ContactMethods = field.value;
   const { kinds, phone, email } = value;
 
   return (
@@ -39,7 +41,7 @@ export function ContactMethodsField({
               {...CONTACT_KIND_LABELS[kind]}
               description={kind === 'note' ? 'In the app. Shares no details.' : null}
               isChecked={kinds.includes(kind)}
-              onPress={() => onChange({ ...value, kinds: toggleItem(kinds, kind) })}
+              onPress={() => field.onChange({ ...value, kinds: toggleItem(kinds, kind) })}
             />
           ))}
         </RowGroup>
@@ -51,7 +53,7 @@ export function ContactMethodsField({
           keyboardType="phone-pad"
           autoComplete="tel"
           value={phone ?? ''}
-          onChangeText={(text) => onChange({ ...value, phone: text })}
+          onChangeText={(text) => field.onChange({ ...value, phone: text })}
           errorMessage={errors?.phone?.message}
         />
       )}
@@ -64,7 +66,7 @@ export function ContactMethodsField({
           autoCapitalize="none"
           autoCorrect={false}
           value={email ?? ''}
-          onChangeText={(text) => onChange({ ...value, email: text })}
+          onChangeText={(text) => field.onChange({ ...value, email: text })}
           errorMessage={errors?.email?.message}
         />
       )}

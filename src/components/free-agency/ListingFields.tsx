@@ -21,12 +21,9 @@ export function ListingFields({ control }: ListingFieldsProps): ReactElement {
   const unit = useDistanceUnit();
   const { errors } = useFormState({ control });
   const { field: positions } = useController({ control, name: 'positions' });
-  const { field: skill } = useController({ control, name: 'skill' });
   const { field: availability } = useController({ control, name: 'availability' });
   const { field: town } = useController({ control, name: 'town' });
   const { field: radiusKm } = useController({ control, name: 'radiusKm' });
-  const { field: contactMethods } = useController({ control, name: 'contactMethods' });
-  const { field: isAdult } = useController({ control, name: 'isAdult' });
 
   return (
     <>
@@ -43,11 +40,7 @@ export function ListingFields({ control }: ListingFieldsProps): ReactElement {
           onPress={(position) => positions.onChange(toggleItem(positions.value, position))}
         />
       </Field>
-      <SkillField
-        value={skill.value}
-        onChange={skill.onChange}
-        errorMessage={errors.skill?.message}
-      />
+      <SkillField control={control} name="skill" />
       <AvailabilityField
         value={availability.value}
         onChange={availability.onChange}
@@ -69,15 +62,10 @@ export function ListingFields({ control }: ListingFieldsProps): ReactElement {
       </Field>
       <ContactMethodsField
         hint="Any signed-in member can use the ways you choose."
-        value={contactMethods.value}
-        onChange={contactMethods.onChange}
-        errors={errors.contactMethods}
+        control={control}
+        name="contactMethods"
       />
-      <AdultConfirmationField
-        value={isAdult.value}
-        onChange={isAdult.onChange}
-        errorMessage={errors.isAdult?.message}
-      />
+      <AdultConfirmationField control={control} name="isAdult" />
     </>
   );
 }

@@ -5,19 +5,20 @@ import {
   type Skill,
 } from '@fresh-sheet/domain/free-agency/skill';
 import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
+import type { FormFieldProps } from '@/components/ui/formFieldProps';
 import { RowGroup } from '@/components/ui/RowGroup';
 
-interface SkillFieldProps {
-  value: Skill | null | undefined;
-  onChange: (skill: Skill) => void;
-  errorMessage?: string;
-}
+export function SkillField<Values extends FieldValues, Output>({
+  control,
+  name,
+}: FormFieldProps<Values, Output, Skill>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
 
-export function SkillField({ value, onChange, errorMessage }: SkillFieldProps): ReactElement {
   return (
-    <Field label="Skill level" errorMessage={errorMessage}>
+    <Field label="Skill level" errorMessage={fieldState.error?.message}>
       <RowGroup>
         {SKILLS.map((skill) => (
           <ChoiceRow
@@ -25,8 +26,8 @@ export function SkillField({ value, onChange, errorMessage }: SkillFieldProps): 
             role="radio"
             label={SKILL_LABELS[skill]}
             description={SKILL_DESCRIPTIONS[skill]}
-            isChecked={skill === value}
-            onPress={() => onChange(skill)}
+            isChecked={skill === field.value}
+            onPress={() => field.onChange(skill)}
           />
         ))}
       </RowGroup>

@@ -19,12 +19,8 @@ interface OpeningFieldsProps {
 }
 
 export function OpeningFields({ control }: OpeningFieldsProps): ReactElement {
-  const { errors, defaultValues } = useFormState({ control });
-  const { field: position } = useController({ control, name: 'position' });
+  const { defaultValues } = useFormState({ control });
   const { field: spots } = useController({ control, name: 'spots' });
-  const { field: skill } = useController({ control, name: 'skill' });
-  const { field: contactMethods } = useController({ control, name: 'contactMethods' });
-  const { field: isAdult } = useController({ control, name: 'isAdult' });
 
   return (
     <>
@@ -38,11 +34,7 @@ export function OpeningFields({ control }: OpeningFieldsProps): ReactElement {
         autoCorrect={false}
         returnKeyType="done"
       />
-      <PositionField
-        value={position.value}
-        onChange={position.onChange}
-        errorMessage={errors.position?.message}
-      />
+      <PositionField control={control} name="position" />
       <Field label="Spots to fill">
         <OptionTiles
           role="radio"
@@ -52,11 +44,7 @@ export function OpeningFields({ control }: OpeningFieldsProps): ReactElement {
           onPress={spots.onChange}
         />
       </Field>
-      <SkillField
-        value={skill.value}
-        onChange={skill.onChange}
-        errorMessage={errors.skill?.message}
-      />
+      <SkillField control={control} name="skill" />
       <FormTextField
         control={control}
         name="cost"
@@ -74,17 +62,10 @@ export function OpeningFields({ control }: OpeningFieldsProps): ReactElement {
       />
       <ContactMethodsField
         hint="Any signed-in member can use these while the opening is on the board."
-        value={contactMethods.value}
-        onChange={contactMethods.onChange}
-        errors={errors.contactMethods}
+        control={control}
+        name="contactMethods"
       />
-      {!defaultValues?.isAdult && (
-        <AdultConfirmationField
-          value={isAdult.value}
-          onChange={isAdult.onChange}
-          errorMessage={errors.isAdult?.message}
-        />
-      )}
+      {!defaultValues?.isAdult && <AdultConfirmationField control={control} name="isAdult" />}
     </>
   );
 }

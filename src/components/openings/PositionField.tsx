@@ -4,24 +4,29 @@ import {
   type Position,
 } from '@fresh-sheet/domain/free-agency/position';
 import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
 import { Field } from '@/components/ui/Field';
+import type { FormFieldProps } from '@/components/ui/formFieldProps';
 import { OptionTiles } from '@/components/ui/OptionTiles';
 
-interface PositionFieldProps {
-  value: Position | undefined;
-  onChange: (position: Position) => void;
-  errorMessage?: string;
-}
+export function PositionField<Values extends FieldValues, Output>({
+  control,
+  name,
+}: FormFieldProps<Values, Output, Position>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
 
-export function PositionField({ value, onChange, errorMessage }: PositionFieldProps): ReactElement {
   return (
-    <Field label="Position" hint="Skater means forward or defense." errorMessage={errorMessage}>
+    <Field
+      label="Position"
+      hint="Skater means forward or defense."
+      errorMessage={fieldState.error?.message}
+    >
       <OptionTiles
         role="radio"
         options={POSITIONS}
         getLabel={(position) => POSITION_LABELS[position]}
-        isSelected={(position) => position === value}
-        onPress={onChange}
+        isSelected={(position) => position === field.value}
+        onPress={field.onChange}
       />
     </Field>
   );

@@ -7,7 +7,7 @@ import {
 import { formatGameStart } from '@fresh-sheet/domain/openings/openingFormat';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { AdultConfirmationField } from '@/components/free-agency/AdultConfirmationField';
 import { ContactMethodsField } from '@/components/free-agency/ContactMethodsField';
 import { SkillField } from '@/components/free-agency/SkillField';
@@ -41,10 +41,6 @@ function OfferForm({ opening }: OfferFormProps): ReactElement {
     hasUnsavedChanges: isDirty,
     successMessage: 'Offer sent',
   });
-  const { field: position } = useController({ control, name: 'position' });
-  const { field: skill } = useController({ control, name: 'skill' });
-  const { field: contactMethods } = useController({ control, name: 'contactMethods' });
-  const { field: isAdult } = useController({ control, name: 'isAdult' });
 
   const submitForm = handleSubmit((values) => mutate({ ...values, openingId: opening.id }));
 
@@ -61,23 +57,14 @@ function OfferForm({ opening }: OfferFormProps): ReactElement {
       <AppText color="foregroundMuted">
         {opening.posterName} will see your name, position and skill level.
       </AppText>
-      <PositionField value={position.value} onChange={position.onChange} />
-      <SkillField
-        value={skill.value}
-        onChange={skill.onChange}
-        errorMessage={errors.skill?.message}
-      />
+      <PositionField control={control} name="position" />
+      <SkillField control={control} name="skill" />
       <ContactMethodsField
         hint="Shared only if you're confirmed, and only for this game."
-        value={contactMethods.value}
-        onChange={contactMethods.onChange}
-        errors={errors.contactMethods}
+        control={control}
+        name="contactMethods"
       />
-      <AdultConfirmationField
-        value={isAdult.value}
-        onChange={isAdult.onChange}
-        errorMessage={errors.isAdult?.message}
-      />
+      <AdultConfirmationField control={control} name="isAdult" />
     </FormScreen>
   );
 }
