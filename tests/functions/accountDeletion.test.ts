@@ -6,19 +6,16 @@ import {
   finishInterruptedDeletions,
 } from '@fresh-sheet/functions/accounts/accountDeletion';
 import { findUidByEmail } from '@fresh-sheet/functions/accounts/findAccount';
-import { signUp } from '@fresh-sheet/functions/accounts/signUp';
-import { createSignUpTicket } from '@fresh-sheet/functions/accounts/signUpTicket';
-import { requireActiveUser } from '@fresh-sheet/functions/core/authorization';
 import { saveOpening } from '@fresh-sheet/functions/openings/saveOpening';
 import { submitReport } from '@fresh-sheet/functions/reports/submitReport';
 import { submitReview } from '@fresh-sheet/functions/reviews/submitReview';
 import { WriteBatch } from 'firebase-admin/firestore';
 import { readCollection, writeData } from '../support/adminClient';
 import { buildRink } from '../support/builders';
-import { createUniqueEmail } from '../support/emailCodes';
 import { resetIsolatedDb } from '../support/isolatedDb';
 import { buildOpeningRequest } from '../support/openingBuilders';
 import { createTestContext, type TestServerContext } from '../support/serverContext';
+import { signUpTestUser } from '../support/signUpTestUser';
 import { createTestOpening } from '../support/testOpenings';
 import type { TestUser } from '../support/testUsers';
 import { findDocumentsContaining } from './scenarios/documentScan';
@@ -28,14 +25,6 @@ const RINK_ID = 'rink-1';
 
 let context: TestServerContext;
 let user: TestUser;
-
-async function signUpUser(displayName: string, referralCode?: string): Promise<TestUser> {
-  const email = createUniqueEmail();
-  const signUpTicket = createSignUpTicket(context, email);
-  await signUp(context, GUEST, { signUpTicket, displayName, referralCode, hasAcceptedTerms: true });
-  const { uid } = await context.auth.getUserByEmail(email);
-  return { ...(await requireActiveUser(context.db, uid)), email };
-}
 
 function writeDocument(collectionId: string, id: string, data: object) {
   return writeData(collectionId, id, data, context.db);
@@ -61,7 +50,7 @@ async function createUserData() {
     stars: 5,
     body: 'Fast ice all winter.',
   });
-  await signUpUser('Referee', user.referralCode);
+  await signUpTestUser(context, 'Referee', user.referralCode);
   await saveOpening(context, user, buildOpeningRequest({ rinkId: RINK_ID }));
   await createTestOpening({ userId }, [{ status: 'pending' }], context.db);
   await createTestOpening({}, [{ playerId: userId }], context.db);
@@ -76,8 +65,8 @@ function deleteOwnAccount(shouldDeleteContributions = false) {
 
 beforeEach(async () => {
   context = createTestContext({ db: await resetIsolatedDb() });
-  const referrer = await signUpUser('Referrer');
-  user = await signUpUser('Robin Park', referrer.referralCode);
+  const referrer = await signUpTestUser(context, 'Referrer');
+  user = await signUpTestUser(context, 'Robin Park', referrer.referralCode);
   await createUserData();
 });
 

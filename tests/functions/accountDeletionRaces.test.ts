@@ -3,7 +3,7 @@ import { getRefusal } from '@fresh-sheet/domain/refusals/refusal';
 import { deleteAccountByUid } from '@fresh-sheet/functions/accounts/accountDeletion';
 import { readEmailHistory } from '@fresh-sheet/functions/accounts/emailHistory';
 import { setModeratorRole } from '@fresh-sheet/functions/moderation/moderatorRole';
-import { auth } from '../support/adminClient';
+import { auth, readCollection, readData } from '../support/adminClient';
 import { buildUser, TORONTO } from '../support/builders';
 import { resetIsolatedDb } from '../support/isolatedDb';
 import { createTestContext } from '../support/serverContext';
@@ -72,8 +72,9 @@ it("writes no new name to a former member's report", async () => {
   await deleteAccount(caller);
   await resumeRename().catch(ignoreRefusal);
 
-  const { docs } = await server.context.db.collection(COLLECTIONS.reports).get();
-  expect(docs.map((report) => report.get('authorName'))).toEqual([null]);
+  expect(await readCollection(COLLECTIONS.reports, server.context.db)).toMatchObject([
+    { authorName: null },
+  ]);
 });
 
 it.each([1, 2, 4, 8])(
@@ -100,8 +101,7 @@ it('keeps the role of a manager who takes over a rink during the deletion', asyn
   await server.call(caller, 'approveClaim', { ...transfer, expectedManagerId: peer.user.id });
   await resumeDeletion();
 
-  const manager = await db.collection(COLLECTIONS.managers).doc(peer.rink.id).get();
-  expect(manager.data()).toMatchObject(transfer);
+  expect(await readData(COLLECTIONS.managers, peer.rink.id, db)).toMatchObject(transfer);
 });
 
 it('remembers a suspension that commits as the deletion starts', async () => {

@@ -1,12 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
-import { signUp } from '@fresh-sheet/functions/accounts/signUp';
-import { createSignUpTicket } from '@fresh-sheet/functions/accounts/signUpTicket';
-import { requireActiveUser } from '@fresh-sheet/functions/core/authorization';
-import { auth, db, readData } from '../support/adminClient';
+import { db, readData } from '../support/adminClient';
 import { TORONTO } from '../support/builders';
-import { createUniqueEmail } from '../support/emailCodes';
 import { createTestContext } from '../support/serverContext';
+import { signUpTestUser } from '../support/signUpTestUser';
 import { createTestFavorite } from '../support/testFavorites';
 import { createTestBlock, readInbox } from '../support/testNotifications';
 import { waitUntil } from '../support/waitUntil';
@@ -18,19 +15,9 @@ const context = createTestContext({ geocoder: { geocode: async () => TORONTO } }
 const server = new InProcessServer(context);
 
 async function signUpCaller(referralCode?: string): Promise<Caller> {
-  const email = createUniqueEmail();
-  await signUp(
-    context,
-    { uid: null, ipAddress: '192.0.2.8' },
-    {
-      signUpTicket: createSignUpTicket(context, email),
-      displayName: `Robin ${randomInt(1e9, 1e10)}`,
-      referralCode,
-      hasAcceptedTerms: true,
-    },
-  );
-  const { uid } = await auth.getUserByEmail(email);
-  return server.createCaller(await requireActiveUser(db, uid), email);
+  const displayName = `Robin ${randomInt(1e9, 1e10)}`;
+  const { email, ...user } = await signUpTestUser(context, displayName, referralCode);
+  return server.createCaller(user, email);
 }
 
 async function callEveryCallable(caller: Caller, peer: Caller): Promise<void> {

@@ -5,7 +5,7 @@ import {
   QueueSimulation,
   UIDS,
 } from '@/lib/offline/__tests__/queueSimulation';
-import { createIsolatedDb } from '../support/adminClient';
+import { createIsolatedDb, readCollection } from '../support/adminClient';
 import { buildRink, buildUser } from '../support/builders';
 import { createTestContext } from '../support/serverContext';
 import { TEST_JPEG_BASE64 } from '../support/testFiles';
@@ -33,11 +33,6 @@ function listEnqueued(kind: 'report' | 'review') {
   return simulation.enqueued.filter(({ submission }) => submission.kind === kind);
 }
 
-async function readCollection(collectionId: string) {
-  const { docs } = await context.db.collection(collectionId).get();
-  return docs.map((document) => document.data());
-}
-
 beforeAll(async () => {
   const batch = context.db.batch();
   for (const id of UIDS)
@@ -63,11 +58,11 @@ describe('120 submissions under faults, against the real handlers', () => {
       photoUrl: photoBase64 && expect.any(String),
     }));
 
-    expect(await readCollection(COLLECTIONS.reports)).toMatchObject(expectedReports);
+    expect(await readCollection(COLLECTIONS.reports, context.db)).toMatchObject(expectedReports);
   });
 
   it('stores each photo once', async () => {
-    expect(await readCollection(COLLECTIONS.photos)).toHaveLength(20);
+    expect(await readCollection(COLLECTIONS.photos, context.db)).toHaveLength(20);
   });
 
   it('keeps the last edit of each review', async () => {
@@ -78,15 +73,15 @@ describe('120 submissions under faults, against the real handlers', () => {
       ]),
     );
 
-    const reviews = await readCollection(COLLECTIONS.reviews);
+    const reviews = await readCollection(COLLECTIONS.reviews, context.db);
 
     expect(reviews.map(({ body }) => body).sort()).toEqual([...expectedBodies.values()].sort());
   });
 
   it('grants the points of each report and review once', async () => {
-    const reviews = await readCollection(COLLECTIONS.reviews);
+    const reviews = await readCollection(COLLECTIONS.reviews, context.db);
 
-    const users = await readCollection(COLLECTIONS.users);
+    const users = await readCollection(COLLECTIONS.users, context.db);
 
     expect(users.reduce((sum, { points }) => sum + points, 0)).toBe(60 * 5 + reviews.length * 3);
   });

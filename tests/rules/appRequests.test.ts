@@ -1,4 +1,5 @@
 // These tests run the app's own code. They also show each of its queries to the index check.
+
 import { DEFAULT_BOARD_FILTERS } from '@fresh-sheet/domain/free-agency/boardFilters';
 import { getCellId } from '@fresh-sheet/domain/free-agency/grid';
 import { MAX_RADIUS_KM } from '@fresh-sheet/domain/free-agency/radius';
@@ -43,6 +44,7 @@ import {
 } from '@/lib/api/reviews';
 import { createBadgesSource, createReferralsSource } from '@/lib/api/rewards';
 import { createRinkRequestsSource } from '@/lib/api/rinks';
+import { findDocumentsContaining } from '../functions/scenarios/documentScan';
 import { createAdminClient } from '../support/adminClient';
 import { buildRink, buildUser, TORONTO } from '../support/builders';
 import { recordIsolatedProjectId } from '../support/isolatedProjectLog';
@@ -140,15 +142,6 @@ describe("the app's queries", () => {
   });
 });
 
-async function listMatchingPaths(pattern: RegExp): Promise<string[]> {
-  const collections = await db.listCollections();
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  return snapshots
-    .flatMap((snapshot) => snapshot.docs)
-    .filter((document) => pattern.test(JSON.stringify(document.data())))
-    .map((document) => document.ref.path);
-}
-
 it('keeps a home coordinate out of everything that its owner publishes', async () => {
   const context = createTestContext({ db });
   const submission = { expectedUid: user.id, rinkId: rink.id };
@@ -159,5 +152,5 @@ it('keeps a home coordinate out of everything that its owner publishes', async (
   await submitReview(context, user, buildReviewRequest(submission));
   await rebuildSummaries(db, context.clock.now());
 
-  expect(await listMatchingPaths(/43\.68|79\.41/)).toEqual([`users/${user.id}`]);
+  expect(await findDocumentsContaining(db, ['43.68', '79.41'])).toEqual([`users/${user.id}`]);
 });

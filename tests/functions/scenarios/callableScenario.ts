@@ -4,6 +4,7 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { FunctionGroup } from '@fresh-sheet/functions/core/functionGroup';
 import { createFunctions } from '@fresh-sheet/functions/createFunctions';
 import type { CallableFunction, CallableRequest } from 'firebase-functions/https';
+import { writeData } from '../../support/adminClient';
 import { buildRink } from '../../support/builders';
 import type { TestServerContext } from '../../support/serverContext';
 
@@ -75,7 +76,7 @@ export class InProcessServer {
     collectionId: string,
     data: Data,
   ): Promise<Data> {
-    await this.context.db.collection(collectionId).doc(data.id).set(data);
+    await writeData(collectionId, data.id, data, this.context.db);
     return data;
   }
 }

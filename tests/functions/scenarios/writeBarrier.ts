@@ -1,5 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Firestore, WriteBatch } from 'firebase-admin/firestore';
+import { createDeferred } from '../../support/deferred';
 
 const beforeWriteStorage = new AsyncLocalStorage<() => Promise<void>>();
 
@@ -27,26 +28,20 @@ export async function pauseAfterWrites(
   operation: () => Promise<unknown>,
 ): Promise<() => Promise<unknown>> {
   let startedCount = 0;
-  let signalPause = () => {};
-  let resume = () => {};
-  const pause = new Promise<void>((resolve) => {
-    signalPause = resolve;
-  });
-  const resumption = new Promise<void>((resolve) => {
-    resume = resolve;
-  });
+  const pause = createDeferred();
+  const resumption = createDeferred();
 
   async function waitAtBarrier() {
     startedCount += 1;
     if (startedCount <= writeCount) return;
-    signalPause();
-    await resumption;
+    pause.resolve();
+    await resumption.promise;
   }
 
   const result = beforeWriteStorage.run(waitAtBarrier, operation);
-  await Promise.race([pause, result]);
+  await Promise.race([pause.promise, result]);
   return () => {
-    resume();
+    resumption.resolve();
     return result;
   };
 }

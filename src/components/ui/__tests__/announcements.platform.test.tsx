@@ -26,7 +26,7 @@ it.each([
   ['ErrorState', <ErrorState key="error" error={error} onRetry={jest.fn()} />, "That didn't load"],
   ['StepHeader', <StepHeader key="step" icon="mail" title="Check your mail" />, 'Check your mail'],
 ])('%s is announced when it appears', async (_name, element, expectedMessage) => {
-  const announce = jest.spyOn(AccessibilityInfo, ANNOUNCE_METHOD).mockClear();
+  const announce = jest.spyOn(AccessibilityInfo, ANNOUNCE_METHOD);
 
   await renderWithProviders(element);
 

@@ -17,9 +17,10 @@ function createFakeSource(id = 'source') {
 
 let pool: ListenerPool;
 
-function subscribeAndLeave(source: ReturnType<typeof createFakeSource>) {
+function subscribeAndUnsubscribe(source: ReturnType<typeof createFakeSource>) {
   const observer = { onData: jest.fn(), onInterruption: jest.fn() };
-  pool.subscribe(source, observer)();
+  const unsubscribe = pool.subscribe(source, observer);
+  unsubscribe();
   return observer;
 }
 
@@ -31,18 +32,18 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-it('keeps one listener attached after its subscribers have left', () => {
+it('keeps one listener attached after its subscribers have unsubscribed', () => {
   const source = createFakeSource();
 
-  subscribeAndLeave(source);
-  subscribeAndLeave(source);
+  subscribeAndUnsubscribe(source);
+  subscribeAndUnsubscribe(source);
 
   expect(source.observers.size).toBe(1);
 });
 
-it('sends no data to a subscriber that has left', () => {
+it('sends no data to a subscriber that has unsubscribed', () => {
   const source = createFakeSource();
-  const observer = subscribeAndLeave(source);
+  const observer = subscribeAndUnsubscribe(source);
 
   for (const { onData } of source.observers) onData('data');
 
@@ -51,7 +52,7 @@ it('sends no data to a subscriber that has left', () => {
 
 it('detaches an idle listener after 5 minutes', () => {
   const source = createFakeSource();
-  subscribeAndLeave(source);
+  subscribeAndUnsubscribe(source);
 
   jest.advanceTimersByTime(5 * MINUTE_MS);
 
@@ -60,7 +61,7 @@ it('detaches an idle listener after 5 minutes', () => {
 
 it('detaches an idle listener that is interrupted', () => {
   const source = createFakeSource();
-  subscribeAndLeave(source);
+  subscribeAndUnsubscribe(source);
 
   for (const { onInterruption } of source.observers) onInterruption();
 
@@ -70,14 +71,14 @@ it('detaches an idle listener that is interrupted', () => {
 it('detaches the oldest of 51 idle listeners', () => {
   const sources = Array.from({ length: 51 }, (_, index) => createFakeSource(`source-${index}`));
 
-  for (const source of sources) subscribeAndLeave(source);
+  for (const source of sources) subscribeAndUnsubscribe(source);
 
   expect(sources.slice(0, 2).map(({ observers }) => observers.size)).toEqual([0, 1]);
 });
 
 it('detaches idle listeners when it is disabled', () => {
   const source = createFakeSource();
-  subscribeAndLeave(source);
+  subscribeAndUnsubscribe(source);
 
   pool.disable();
 
@@ -88,7 +89,7 @@ it('keeps no listener while it is disabled', () => {
   const source = createFakeSource();
   pool.disable();
 
-  subscribeAndLeave(source);
+  subscribeAndUnsubscribe(source);
 
   expect(source.observers.size).toBe(0);
 });
