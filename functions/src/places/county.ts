@@ -25,6 +25,17 @@ const CITIES_BY_COUNTY: Record<string, string> = {
   'QC-13': 'Laval',
 };
 
+/**
+ * The gazetteer has a neighborhood this near to every block of Toronto, but one point for each city
+ * around it. Without a limit, Toronto would be the nearest county for a third of Mississauga.
+ */
+const LOCALITY_RADII_KM_BY_COUNTY: Record<string, number> = { 'ON-3520': 1.8 };
+
+/** Returns the distance from a locality of the county beyond which a point is likely outside it. */
+export function getLocalityRadiusKm({ region, code }: County): number {
+  return LOCALITY_RADII_KM_BY_COUNTY[`${region}-${code}`] ?? Infinity;
+}
+
 export function findConsolidatedCity({ region, code }: County): string | null {
   return CITIES_BY_COUNTY[`${region}-${code}`] ?? null;
 }

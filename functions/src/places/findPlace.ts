@@ -1,12 +1,13 @@
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import { getDistanceKm } from '@fresh-sheet/domain/geo/distance';
-import type { Country, TownName } from '@fresh-sheet/domain/geo/town';
+import type { Country, Town, TownName } from '@fresh-sheet/domain/geo/town';
+import { memoize } from '../core/memoize';
 import { type County, findConsolidatedCity } from './county';
 import { findEnclosingUsCounty } from './countyBoundaries';
 import { findLocalityInRegion, findNearestCounty } from './localities';
 import { getRegionCountry } from './regions';
 import { type CountryTimeZone, findTimeZone } from './timeZones';
-import { findTown } from './towns';
+import { listCandidateTowns } from './towns';
 
 const NEARBY_REGION_RADIUS_KM = 30;
 
@@ -18,10 +19,32 @@ function findCounty(coordinates: Coordinates, zone: CountryTimeZone): County | n
   return enclosingCounty ?? findNearestCounty(coordinates, zone);
 }
 
-function isRegionNearby(coordinates: Coordinates, region: string, country: Country): boolean {
-  if (getRegionCountry(region) !== country) return false;
+/** Returns the county of the nearest locality in `region`, if that is near and in `country`. */
+function findNearbyCounty(
+  coordinates: Coordinates,
+  region: string,
+  country: Country,
+): County | null {
+  if (getRegionCountry(region) !== country) return null;
   const locality = findLocalityInRegion(coordinates, region);
-  return locality !== null && getDistanceKm(coordinates, locality) <= NEARBY_REGION_RADIUS_KM;
+  const isNear = locality && getDistanceKm(coordinates, locality) <= NEARBY_REGION_RADIUS_KM;
+  return isNear ? locality.county : null;
+}
+
+const isInConsolidatedCity = memoize((town: Town): boolean => {
+  const zone = findTimeZone(town);
+  const county = zone && findCounty(town, zone);
+  return county !== null && findConsolidatedCity(county) !== null;
+});
+
+/** A consolidated city ends at its county line, however far its population would reach. */
+function findCity(coordinates: Coordinates, county: County): string | undefined {
+  return (
+    findConsolidatedCity(county) ??
+    listCandidateTowns(coordinates, county.region).find((town) => !isInConsolidatedCity(town))
+      ?.city ??
+    findLocalityInRegion(coordinates, county.region)?.name
+  );
 }
 
 /**
@@ -30,17 +53,14 @@ function isRegionNearby(coordinates: Coordinates, region: string, country: Count
  */
 export function findPlace(coordinates: Coordinates, statedRegion?: string | null): Place | null {
   const zone = findTimeZone(coordinates);
-  const county = zone && findCounty(coordinates, zone);
-  if (!zone || !county) return null;
+  const mappedCounty = zone && findCounty(coordinates, zone);
+  if (!zone || !mappedCounty) return null;
 
-  const isAcrossBorder =
-    statedRegion &&
-    statedRegion !== county.region &&
-    isRegionNearby(coordinates, statedRegion, zone.country);
-  const region = isAcrossBorder ? statedRegion : county.region;
-  const city =
-    (isAcrossBorder ? null : findConsolidatedCity(county)) ??
-    findTown(coordinates, region)?.city ??
-    findLocalityInRegion(coordinates, region)?.name;
-  return city ? { city, region, ...zone } : null;
+  const statedCounty =
+    statedRegion && statedRegion !== mappedCounty.region
+      ? findNearbyCounty(coordinates, statedRegion, zone.country)
+      : null;
+  const county = statedCounty ?? mappedCounty;
+  const city = findCity(coordinates, county);
+  return city ? { city, region: county.region, ...zone } : null;
 }

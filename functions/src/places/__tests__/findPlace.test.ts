@@ -34,6 +34,8 @@ describe('findPlace', () => {
   it.each([
     ['Edina', 44.88, -93.36],
     ['Mississauga', 43.589, -79.644],
+    ['Mississauga', 43.556, -79.582],
+    ['Jenkintown', 40.085, -75.128],
   ])('keeps the suburb %s apart from its big neighbor', (expectedCity, lat, lng) => {
     expect(findPlace({ lat, lng })?.city).toBe(expectedCity);
   });
