@@ -9,6 +9,7 @@ import type {
 import { sessionDetailsSchema } from '@fresh-sheet/domain/schedules/sessionFields';
 import { formatNumber } from '@fresh-sheet/domain/text/countFormat';
 import { InputFileError } from '../tables/inputFileError';
+import { describeSkippedRow, type RowPosition } from '../tables/rowPosition';
 
 export const MAX_FILE_SESSION_COUNT = 100_000;
 /** No field accepts text this long. Cutting it first bounds the time that patterns take. */
@@ -22,8 +23,7 @@ const FIELD_LABELS: Partial<Record<PropertyKey, string>> = {
 };
 
 /** A session as one row or event of a file describes it. */
-export interface FileSession extends Pick<Session, 'exceptions'> {
-  rowNumber: number;
+export interface FileSession extends RowPosition, Pick<Session, 'exceptions'> {
   rinkName: string | null;
   details: SessionDetails;
   /** False for a weekly row that has no first date, and so starts with `ReadOptions.range`. */
@@ -73,11 +73,16 @@ export function cancelFileSession(session: FileSession): FileSession {
   };
 }
 
+function buildSkippedRow(row: RowPosition, reason: string): SkippedRow {
+  return { rowNumber: row.rowNumber, reason: describeSkippedRow(row, reason) };
+}
+
 /** Converts each of `rows`. One whose conversion throws `InputFileError` becomes a skipped row. */
-export function convertRows<Row extends { rowNumber: number }, Item>(
+export function convertRows<Row extends RowPosition, Item>(
   rows: Row[],
   convertRow: (row: Row) => Item[],
-): { items: Item[]; skippedRows: SkippedRow[] } {
+): { items: Item[]; failedRows: Row[]; skippedRows: SkippedRow[] } {
+  const failedRows: Row[] = [];
   const skippedRows: SkippedRow[] = [];
   const items: Item[] = [];
   for (const row of rows) {
@@ -85,7 +90,8 @@ export function convertRows<Row extends { rowNumber: number }, Item>(
       items.push(...convertRow(row));
     } catch (error) {
       if (!(error instanceof InputFileError)) throw error;
-      skippedRows.push({ rowNumber: row.rowNumber, reason: error.message });
+      failedRows.push(row);
+      skippedRows.push(buildSkippedRow(row, error.message));
     }
     // A few bytes of repeat rule can stand for hundreds of sessions.
     if (items.length > MAX_FILE_SESSION_COUNT) {
@@ -94,22 +100,17 @@ export function convertRows<Row extends { rowNumber: number }, Item>(
       );
     }
   }
-  return { items, skippedRows };
+  return { items, failedRows, skippedRows };
 }
 
-/** Returns those of `rows` that `skippedRows` lists. */
-export function filterSkippedRows<Row extends { rowNumber: number }>(
-  rows: Row[],
-  skippedRows: SkippedRow[],
-): Row[] {
-  const skippedRowNumbers = new Set(skippedRows.map(({ rowNumber }) => rowNumber));
-  return rows.filter(({ rowNumber }) => skippedRowNumbers.has(rowNumber));
+/** Returns text that is equal for rows that say the same, on whichever day they are read. */
+export function serializeSession({ details, exceptions, hasOwnDate }: FileSession): string {
+  return JSON.stringify({ ...details, date: hasOwnDate && details.date, exceptions });
 }
 
-/** Returns a value that is equal for rows that say the same, on whichever day they are read. */
-export function getImportHash({ details, exceptions, hasOwnDate }: FileSession): string {
-  const content = JSON.stringify({ ...details, date: hasOwnDate && details.date, exceptions });
-  return createHash('sha256').update(content).digest('base64url').slice(0, IMPORT_HASH_LENGTH);
+export function getImportHash(session: FileSession): string {
+  const hash = createHash('sha256').update(serializeSession(session));
+  return hash.digest('base64url').slice(0, IMPORT_HASH_LENGTH);
 }
 
 /** Moves each session for which `getReason` returns a sentence into the skipped rows. */
@@ -121,7 +122,7 @@ export function skipSessions(
   const skippedRows = [...file.skippedRows];
   for (const session of file.sessions) {
     const reason = getReason(session);
-    if (reason) skippedRows.push({ rowNumber: session.rowNumber, reason });
+    if (reason) skippedRows.push(buildSkippedRow(session, reason));
     else sessions.push(session);
   }
   skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);

@@ -2,7 +2,7 @@ import type { ImportReport } from '@fresh-sheet/domain/schedules/scheduleImportC
 import type { Firestore } from 'firebase-admin/firestore';
 import { requireActiveRink } from '../core/authorization';
 import { pruneSessions } from '../schedules/pruneSessions';
-import { type EditTarget, editSchedule, readSessions } from '../schedules/scheduleStore';
+import { type EditTarget, editSchedule, readCurrentSessions } from '../schedules/scheduleStore';
 import type { ScheduleFile } from './fileSession';
 import { type ImportOptions, planImport } from './planImport';
 
@@ -14,7 +14,8 @@ export async function previewImport(
   options: ImportOptions,
 ): Promise<ImportReport> {
   const rink = await requireActiveRink(db, rinkId);
-  const sessions = pruneSessions(await readSessions(db, rinkId), rink.timeZone, now);
+  const storedSessions = rink.hasSchedule ? await readCurrentSessions(db, rinkId) : [];
+  const sessions = pruneSessions(storedSessions, rink.timeZone, now);
   return planImport({ rink, sessions, now }, file, options).report;
 }
 

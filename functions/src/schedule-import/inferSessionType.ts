@@ -3,6 +3,7 @@ import { foldText } from '@fresh-sheet/domain/text/foldText';
 
 /** Patterns over folded text. The first match wins, so specific wording precedes general. */
 const TYPE_PATTERNS: [SessionType, RegExp][] = [
+  ['other', /^(no (public|open|family|stick|drop|pick|shinny|skat|lesson)|pas de |closed\b)/],
   ['stick_and_puck', /\bsticks? ?(and |n )?(pucks?|time|shoot|helmets?|skate|practice)\b/],
   ['stick_and_puck', /\b(pucks? (and |n )?sticks?|skate (and |n )?shoot|baton (et )?rondelle)\b/],
   ['lessons', /\b(learn (to|2)|lessons?|class(es)?|clinics?|camps?|cours|canskate|lts|ltp)\b/],

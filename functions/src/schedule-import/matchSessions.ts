@@ -1,5 +1,6 @@
 import type { Session } from '@fresh-sheet/domain/schedules/session';
 import { foldText } from '@fresh-sheet/domain/text/foldText';
+import { groupBy } from '../core/groupBy';
 
 type KeyFunction = (session: Session) => string | null;
 
@@ -18,15 +19,6 @@ const MATCH_KEY_FUNCTIONS: KeyFunction[] = [
   (session) => session.importHash && getDayKey(session),
 ];
 
-function groupByKey(sessions: Set<Session>, getKey: KeyFunction): Map<string | null, Session[]> {
-  const sessionsByKey = new Map<string | null, Session[]>();
-  for (const session of sessions) {
-    const key = getKey(session);
-    if (key) sessionsByKey.set(key, [...(sessionsByKey.get(key) ?? []), session]);
-  }
-  return sessionsByKey;
-}
-
 /** Returns, for each of `fileSessions` that has one, the stored session that it stands for. */
 export function matchSessions(
   fileSessions: Session[],
@@ -36,9 +28,10 @@ export function matchSessions(
   const unmatchedSessions = new Set(storedSessions);
 
   for (const getKey of MATCH_KEY_FUNCTIONS) {
-    const candidatesByKey = groupByKey(unmatchedSessions, getKey);
+    const candidatesByKey = groupBy(unmatchedSessions, (session) => [getKey(session)]);
     for (const fileSession of fileSessions.filter((session) => !matches.has(session))) {
-      const storedSession = candidatesByKey.get(getKey(fileSession))?.shift();
+      const key = getKey(fileSession);
+      const storedSession = key && candidatesByKey.get(key)?.shift();
       if (!storedSession) continue;
       matches.set(fileSession, storedSession);
       unmatchedSessions.delete(storedSession);

@@ -3,10 +3,10 @@ import {
   IMPORT_FILE_TOO_LARGE_MESSAGE,
   MAX_IMPORT_FILE_BYTES,
 } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
-import { foldText } from '@fresh-sheet/domain/text/foldText';
 import { addLocalDays, getUtcDate } from '@fresh-sheet/domain/time/localDate';
 import { InputFileError } from '../tables/inputFileError';
-import { getImportHash, type ReadOptions, type ScheduleFile, skipSessions } from './fileSession';
+import type { ReadOptions, ScheduleFile } from './fileSession';
+import { skipDuplicates } from './skipDuplicates';
 
 const IMPORT_DAY_COUNT = 183;
 
@@ -24,16 +24,6 @@ async function readByFormat(bytes: Uint8Array, options: ReadOptions): Promise<Sc
   }
   const { readSessionTable } = await import('./table/readSessionTable');
   return readSessionTable(bytes, options);
-}
-
-function skipDuplicates(file: ScheduleFile): ScheduleFile {
-  const rowNumbersByKey = new Map<string, number>();
-  return skipSessions(file, (session) => {
-    const key = `${foldText(session.rinkName ?? '')}/${getImportHash(session)}`;
-    if (rowNumbersByKey.has(key)) return `It repeats row ${rowNumbersByKey.get(key)}.`;
-    rowNumbersByKey.set(key, session.rowNumber);
-    return null;
-  });
 }
 
 /**

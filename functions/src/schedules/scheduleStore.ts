@@ -111,7 +111,9 @@ export function editSchedule<Result extends EditResult>(
     // Read again, so that a concurrent account deletion leaves no `actorId` behind.
     if (actorId) await requireActiveUser(db, actorId, transaction);
     const rink = await requireActiveRink(db, rinkId, transaction);
-    const storedSessions = await readCurrentSessions(db, rinkId, transaction);
+    const storedSessions = rink.hasSchedule
+      ? await readCurrentSessions(db, rinkId, transaction)
+      : [];
     const currentSessions = pruneSessions(storedSessions, rink.timeZone, now);
 
     const result = edit({ rink, sessions: currentSessions, now });

@@ -1,4 +1,5 @@
 import { foldText } from '@fresh-sheet/domain/text/foldText';
+import { memoize } from '../core/memoize';
 
 interface Column {
   /** Accepted headers, best first. Case, accents, spaces and punctuation are ignored. */
@@ -19,6 +20,9 @@ function normalizeHeader(header: string): string {
   return foldText(header).replaceAll(' ', '');
 }
 
+/** Columns are constants, so this cache stays small. */
+const normalizeAliases = memoize(({ aliases }: Column) => aliases.map(normalizeHeader));
+
 function listFields<Field extends string>(columns: Columns<Field>): Field[] {
   return Object.keys(columns) as Field[];
 }
@@ -31,10 +35,8 @@ export function matchColumns<Field extends string>(
   const normalizedHeaders = headers.map(normalizeHeader);
   const columnIndexes: ColumnIndexes<Field> = new Map();
   for (const field of listFields(columns)) {
-    const columnIndex = columns[field].aliases
-      .map((alias) => normalizedHeaders.indexOf(normalizeHeader(alias)))
-      .find((index) => index >= 0);
-    if (columnIndex !== undefined) columnIndexes.set(field, columnIndex);
+    const alias = normalizeAliases(columns[field]).find((name) => normalizedHeaders.includes(name));
+    if (alias) columnIndexes.set(field, normalizedHeaders.indexOf(alias));
   }
   return columnIndexes;
 }
@@ -53,13 +55,20 @@ export function describeMissingColumns<Field extends string>(
   return `No "${aliases[0]}" column found. Accepted names: ${suggestedAliases.join(', ')}.`;
 }
 
+/** Anything but printable ASCII between single spaces. Most cells have none, and need no cleaning. */
+const IRREGULAR_TEXT = /[^ -~]|^ | $| {2}/;
+
+function cleanCell(text: string): string {
+  return IRREGULAR_TEXT.test(text) ? text.replace(/\s+/g, ' ').trim().normalize('NFC') : text;
+}
+
 export function pickCells<Field extends string>(
   values: string[],
   columnIndexes: ColumnIndexes<Field>,
 ): Cells<Field> {
   const cells: Cells<Field> = {};
   for (const [field, columnIndex] of columnIndexes) {
-    const text = values[columnIndex]?.replace(/\s+/g, ' ').trim().normalize('NFC');
+    const text = cleanCell(values[columnIndex] ?? '');
     if (text) cells[field] = text;
   }
   return cells;

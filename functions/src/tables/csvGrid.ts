@@ -5,6 +5,7 @@ export const CSV_DELIMITERS = [',', ';', '\t', '|'];
 
 /** The height of an Excel sheet. It bounds memory, as blank lines count toward no other limit. */
 const MAX_LINE_COUNT = 1_048_576;
+const MAX_PREVIEW_LENGTH = 50_000;
 
 function parseCsv(text: string, delimiter: string, rowLimit: number): Papa.ParseResult<string[]> {
   // Papa Parse accepts one line ending per file, and an edited file can mix them.
@@ -14,7 +15,7 @@ function parseCsv(text: string, delimiter: string, rowLimit: number): Papa.Parse
 
 /** Returns the first `rowCount` rows. It ignores quoting errors, as `delimiter` may be wrong. */
 export function previewCsvGrid(text: string, delimiter: string, rowCount: number): string[][] {
-  return parseCsv(text, delimiter, rowCount).data;
+  return parseCsv(text.slice(0, MAX_PREVIEW_LENGTH), delimiter, rowCount).data;
 }
 
 /** Returns every row, blank ones included, so that an index maps to a spreadsheet row number. */

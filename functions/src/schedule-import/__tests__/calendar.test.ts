@@ -101,6 +101,12 @@ describe('one date of a series', () => {
   });
 });
 
+it('leaves out an event whose title says that it is cancelled', async () => {
+  const event = ['SUMMARY:CANCELLED: Shinny', 'DTSTART:20270116T200000Z', 'DURATION:PT1H'];
+
+  expect(await listStarts([event])).toEqual([]);
+});
+
 it.each([
   [['DTSTART;VALUE=DATE:20270116'], 'It is an all-day event, with no start time.'],
   [['DTSTART;TZID=Mars/Olympus:20270116T130000'], 'Its time zone "Mars/Olympus" is not known.'],

@@ -2,7 +2,7 @@ import { buildImportTemplate } from '@fresh-sheet/domain/schedules/importTemplat
 import type { SessionDetails } from '@fresh-sheet/domain/schedules/session';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { buildWorkbook } from '../../tables/__tests__/buildWorkbook';
+import { buildTabbedWorkbook, buildWorkbook } from '../../tables/__tests__/buildWorkbook';
 import { InputFileError } from '../../tables/inputFileError';
 import { selectRinkSessions } from '../selectRinkSessions';
 import { readTestFile } from './readTestFile';
@@ -28,6 +28,8 @@ it.each([
   ['Learn to Skate', 'lessons'],
   ['Adult C League', 'league'],
   ['Drop-in Figure Skating', 'other'],
+  ['No Public Skate', 'other'],
+  ['No-Check League', 'league'],
 ])('reads the title "%s" as %s', async (Title, type) => {
   expect(await readRow({ Title })).toMatchObject({ type });
 });
@@ -147,6 +149,89 @@ it('reads the date and time cells of a workbook', async () => {
   expect((await readTestFile(workbook, { fileName: 'season.xlsx' })).sessions).toMatchObject([
     { details: { date: '2027-01-16', startMinute: 1140, durationMinutes: 90 } },
   ]);
+});
+
+it('reads a plain date as midnight beside an end that has a date and a time', async () => {
+  const details = await readRow({ Date: '', Start: '2027-01-16', End: '2027-01-16 01:00' });
+
+  expect(details).toMatchObject({ date: '2027-01-16', startMinute: 0, durationMinutes: 60 });
+});
+
+it.each(['CANCELLED - Public Skate', '**Canceled** Public Skate', 'Public Skate (annulé)'])(
+  'cancels a session with the title "%s"',
+  async (Title) => {
+    const { sessions } = await readTestFile(Papa.unparse([{ ...ROW, Title }]));
+
+    expect(sessions).toMatchObject([
+      { details: { title: 'Public Skate' }, exceptions: { '2027-01-16': { status: 'cancelled' } } },
+    ]);
+  },
+);
+
+it('refuses a session that lasts into the next afternoon', async () => {
+  await expect(
+    readRow({ Date: '', Start: '2027-01-16 08:00', End: '2027-01-17 17:00' }),
+  ).rejects.toThrow('It runs from 2027-01-16 to 2027-01-17.');
+});
+
+it('reads each row alike, whichever rows come before it', async () => {
+  const rowArbitrary = fc.record({
+    Title: fc.constantFrom('Public Skate', 'Shinny 18+'),
+    Date: fc.constantFrom('2027-01-16', '2027-01-17'),
+    Start: fc.constantFrom('13:00', '23:00'),
+    End: fc.constantFrom('14:30', '00:30'),
+    Days: fc.constantFrom('', 'Sat Sun'),
+    Until: fc.constantFrom('', '2027-01-17'),
+    Price: fc.constantFrom('', '5'),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(rowArbitrary, { minLength: 8 }), async (rows) => {
+      const rinkRows = [ROW, ...rows].map((row, index) => ({
+        ...rows[0],
+        Days: '',
+        Until: '',
+        ...row,
+        Rink: `Arena ${index}`,
+      }));
+      const separateDetails = await Promise.all(
+        rinkRows.map((row) => readRow(row).catch(() => [])),
+      );
+
+      const { sessions } = await readTestFile(Papa.unparse(rinkRows));
+
+      expect(sessions.map(({ details }) => details)).toEqual(separateDetails.flat());
+    }),
+    { seed: 1, numRuns: 30 },
+  );
+});
+
+describe('a workbook with several tabs', () => {
+  const rows = { 1: Object.keys(ROW), 2: Object.values(ROW) };
+
+  it('takes the sheet from a tab that is named after one', async () => {
+    const workbook = buildTabbedWorkbook([
+      { name: 'Rink A', rows },
+      { name: 'Rink B', rows },
+    ]);
+
+    const { sessions } = await readTestFile(workbook, { fileName: 'schedule.xlsx' });
+
+    expect(sessions.map(({ details }) => details.sheetName)).toEqual(['Rink A', 'Rink B']);
+  });
+
+  it('names the tab of a skipped row', async () => {
+    const workbook = buildTabbedWorkbook([
+      { name: 'May', rows },
+      { name: 'June', rows },
+    ]);
+
+    const { skippedRows } = await readTestFile(workbook, { fileName: 'schedule.xlsx' });
+
+    expect(skippedRows).toEqual([
+      { rowNumber: 2, reason: 'Tab "June": It repeats row 2 of "May".' },
+    ]);
+  });
 });
 
 it('suggests only the usual names for a missing column', async () => {

@@ -2,15 +2,16 @@ import type { DateRange } from '@fresh-sheet/domain/schedules/expandSessions';
 import type { Session, SessionDetails } from '@fresh-sheet/domain/schedules/session';
 import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { getZonedTime } from '@fresh-sheet/domain/time/zonedTime';
-import type { DateWithTimeZone, VEvent } from 'node-ical';
+import type { VEvent } from 'node-ical';
+import { groupBy } from '../../core/groupBy';
 import { decodeText } from '../../tables/decodeText';
 import { InputFileError } from '../../tables/inputFileError';
+import { parseCancelledTitle } from '../cancelledTitle';
 import {
   buildImportedException,
   cancelFileSession,
   convertRows,
   type FileSession,
-  filterSkippedRows,
   type ReadOptions,
   type ScheduleFile,
   validateDetails,
@@ -31,16 +32,8 @@ import { resolveInstant, resolveLocalDate } from './icsTime';
 interface CalendarContext {
   timeZone: string;
   range: DateRange;
-  /** The RECURRENCE-ID values of each UID: the dates that another event of the file replaces. */
-  replacedDatesByUid: Map<string, DateWithTimeZone[]>;
-}
-
-function groupReplacedDates(events: IcsEvent[]): CalendarContext['replacedDatesByUid'] {
-  const datesByUid = new Map<string, DateWithTimeZone[]>();
-  for (const { uid, recurrenceid } of events.map(({ event }) => event)) {
-    if (recurrenceid) datesByUid.set(uid, [...(datesByUid.get(uid) ?? []), recurrenceid]);
-  }
-  return datesByUid;
+  /** The events with a RECURRENCE-ID, each of which replaces one date of its UID's series. */
+  overridesByUid: Map<string, IcsEvent[]>;
 }
 
 function getLocalStart(
@@ -51,8 +44,7 @@ function getLocalStart(
   return { date, startMinute: minuteOfDay };
 }
 
-function readFirstOccurrence(event: VEvent, timeZone: string): SessionDetails {
-  const title = getPropertyText(event.summary);
+function readFirstOccurrence(event: VEvent, title: string, timeZone: string): SessionDetails {
   if (!title) throw new InputFileError('The title is missing.');
   const location = getPropertyText(event.location);
   const startsAt = resolveInstant(event.start);
@@ -74,13 +66,14 @@ function readFirstOccurrence(event: VEvent, timeZone: string): SessionDetails {
 /** An EXDATE shows as cancelled, because deleting a date is how a calendar cancels it. */
 function readExceptions(
   event: VEvent,
-  { timeZone, replacedDatesByUid }: CalendarContext,
+  { timeZone, overridesByUid }: CalendarContext,
 ): Session['exceptions'] {
   const exceptions: Session['exceptions'] = {};
   for (const value of Object.values(event.exdate ?? {})) {
     exceptions[resolveLocalDate(value, timeZone)] = buildImportedException('cancelled');
   }
-  for (const value of replacedDatesByUid.get(event.uid) ?? []) {
+  const overrides = overridesByUid.get(event.uid) ?? [];
+  for (const value of overrides.flatMap((override) => override.event.recurrenceid ?? [])) {
     exceptions[resolveLocalDate(value, timeZone)] = buildImportedException('replaced');
   }
   return exceptions;
@@ -88,17 +81,21 @@ function readExceptions(
 
 function convertEvent({ rowNumber, event }: IcsEvent, context: CalendarContext): FileSession[] {
   const { timeZone, range } = context;
-  const { rrule, start, status, recurrenceid } = event;
-  const details = readFirstOccurrence(event, timeZone);
+  const { rrule, start, recurrenceid } = event;
+  const summary = parseCancelledTitle(getPropertyText(event.summary));
+  const isCancelled = summary.isCancelled || event.status === 'CANCELLED';
+  const details = readFirstOccurrence(event, summary.title, timeZone);
   const session = { rowNumber, rinkName: null, hasOwnDate: true, details, exceptions: {} };
-  if (!rrule || recurrenceid)
-    return [status === 'CANCELLED' ? cancelFileSession(session) : session];
-  if (status === 'CANCELLED') return [];
+  if (!rrule || recurrenceid) {
+    return [isCancelled ? cancelFileSession(session) : session];
+  }
+  if (isCancelled) return [];
 
   const exceptions = readExceptions(event, context);
   const repeat = getWeeklyRepeat(rrule, start, timeZone);
-  if (repeat)
+  if (repeat) {
     return [{ ...session, details: validateDetails({ ...details, ...repeat }), exceptions }];
+  }
 
   return listRuleStarts(rrule, start, range).flatMap((startsAt) => {
     const datedSession = {
@@ -117,12 +114,15 @@ export function readCalendar(bytes: Uint8Array, { getTimeZone, range }: ReadOpti
   const blocks = splitEventBlocks(decodeText(bytes));
   const events = convertRows(blocks, (block) => [parseEventBlock(block, timeZone)]);
 
-  const context = { timeZone, range, replacedDatesByUid: groupReplacedDates(events.items) };
+  const overridesByUid = groupBy(events.items, ({ event }) =>
+    event.recurrenceid ? [event.uid] : [],
+  );
+  const context = { timeZone, range, overridesByUid };
   const sessions = convertRows(events.items, (event) => convertEvent(event, context));
   const skippedRows = [...events.skippedRows, ...sessions.skippedRows];
-  const unreadableRows = filterSkippedRows(blocks, skippedRows).map((block) => ({
-    title: findEventTitle(block),
-    rinkName: null,
-  }));
+  const unreadableRows = [
+    ...events.failedRows.map(findEventTitle),
+    ...sessions.failedRows.map(({ event }) => getPropertyText(event.summary)),
+  ].map((title) => ({ title, rinkName: null }));
   return { sessions: sessions.items, skippedRows, unreadableRows };
 }

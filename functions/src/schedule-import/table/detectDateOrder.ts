@@ -16,6 +16,12 @@ interface DateCell {
   weekdayText?: string;
 }
 
+function hasOrderDependentDate({ cells }: TableRow<SessionField>): boolean {
+  return [cells.date, cells.startDate, cells.endDate].some(
+    (text) => text && isOrderDependent(text),
+  );
+}
+
 function listOrderDependentCells({ rowNumber, cells }: TableRow<SessionField>): DateCell[] {
   const weekdayText = cells.endDate ? undefined : (cells.weekdays ?? cells.date?.split(/\d/)[0]);
   return [
@@ -28,12 +34,9 @@ function listOrderDependentCells({ rowNumber, cells }: TableRow<SessionField>): 
 }
 
 /** Returns null when the date does not exist in this order, or contradicts its weekday. */
-function readDateCell(
-  { text, weekdayText = '' }: DateCell,
-  parseDate: DateParser,
-): LocalDate | null {
+function readDateCell({ text, weekdayText }: DateCell, parseDate: DateParser): LocalDate | null {
   const date = parseDate(text);
-  const weekdays = parseWeekdays(weekdayText);
+  const weekdays = weekdayText ? parseWeekdays(weekdayText) : null;
   return date && (weekdays?.length !== 1 || weekdays[0] === getWeekday(date)) ? date : null;
 }
 
@@ -45,7 +48,7 @@ export function detectDateOrder(rows: TableRow<SessionField>[], today: LocalDate
   const provenOrders = new Set<DateOrder>();
   let ambiguousCell: DateCell | undefined;
 
-  for (const cell of rows.flatMap(listOrderDependentCells)) {
+  for (const cell of rows.filter(hasOrderDependentDate).flatMap(listOrderDependentCells)) {
     const [monthFirstDate, dayFirstDate] = parsers.map((parser) => readDateCell(cell, parser));
     if (monthFirstDate === dayFirstDate) continue;
     if (monthFirstDate && dayFirstDate) ambiguousCell ??= cell;

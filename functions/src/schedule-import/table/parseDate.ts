@@ -5,7 +5,7 @@ import {
   type LocalDate,
   localDateSchema,
 } from '@fresh-sheet/domain/time/localDate';
-import { en, fr } from 'chrono-node';
+import { memoize } from '../../core/memoize';
 
 const YEAR_FIRST_PATTERN = /^\D*(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})\D*$/;
 const COMPACT_PATTERN = /^(20\d{2})(\d{2})(\d{2})$/;
@@ -28,6 +28,8 @@ function buildDate(dateParts: (string | number | null)[]): LocalDate | null {
 }
 
 function parseWrittenDate(text: string, today: LocalDate): LocalDate | null {
+  // Loaded on first use: it takes longer to load than a file of ISO dates takes to read.
+  const { en, fr }: typeof import('chrono-node') = require('chrono-node');
   const referenceDate = new Date(getUtcMidnight(addLocalDays(today, YEARLESS_CENTER_DAY_COUNT)));
   for (const locale of [en, fr]) {
     const [result] = locale.strict.parse(text, referenceDate);
@@ -64,9 +66,5 @@ export type DateParser = (text: string) => LocalDate | null;
 
 /** Parses each distinct text once, since thousands of rows share a few dates. */
 export function createDateParser(context: DateContext): DateParser {
-  const datesByText = new Map<string, LocalDate | null>();
-  return (text) => {
-    if (!datesByText.has(text)) datesByText.set(text, parseDate(text, context));
-    return datesByText.get(text) ?? null;
-  };
+  return memoize((text) => parseDate(text, context));
 }

@@ -42,12 +42,12 @@ function buildSingleDate(
   date: LocalDate,
   weekday: Weekday | undefined,
   endDate: LocalDate | null,
+  isOvernight: boolean,
 ): Repeat {
   if (weekday && weekday !== getWeekday(date)) {
     throw new InputFileError(`${date} is not a ${WEEKDAY_LABELS[weekday].long}.`);
   }
-  // The next day is the end date of a session that runs past midnight.
-  if (endDate && endDate > addLocalDays(date, 1)) {
+  if (endDate && endDate > addLocalDays(date, isOvernight ? 1 : 0)) {
     throw new InputFileError(`It runs from ${date} to ${endDate}. Add the days of the week.`);
   }
   return { date, repeatWeekly: false, weekdays: [], endDate: null };
@@ -63,7 +63,12 @@ function getDefaultFirstDate(endDate: LocalDate | null, today: LocalDate): Local
  * Reads the dates of a row. One weekday beside a plain date only labels it; in any other row,
  * weekdays make a weekly session. Throws `InputFileError`.
  */
-export function parseRepeat(cells: SessionCells, parseDate: DateParser, today: LocalDate): Repeat {
+export function parseRepeat(
+  cells: SessionCells,
+  parseDate: DateParser,
+  today: LocalDate,
+  isOvernight: boolean,
+): Repeat {
   const date = readDate(cells.date ?? cells.startDate, parseDate);
   const endDate = readDate(cells.endDate, parseDate);
   const weekdays = readWeekdays(cells.weekdays);
@@ -71,13 +76,14 @@ export function parseRepeat(cells: SessionCells, parseDate: DateParser, today: L
 
   if (weekdays.length === 0) {
     if (!date) throw new InputFileError('The date or day of the week is missing.');
-    if (!isWeekly) return buildSingleDate(date, undefined, endDate);
+    if (!isWeekly) return buildSingleDate(date, undefined, endDate, isOvernight);
     return { date, repeatWeekly: true, weekdays: [getWeekday(date)], endDate };
   }
 
   const isSingleDate = endDate ? endDate === date : Boolean(cells.date) && !isWeekly;
-  if (date && isSingleDate && weekdays.length === 1)
-    return buildSingleDate(date, weekdays[0], endDate);
+  if (date && isSingleDate && weekdays.length === 1) {
+    return buildSingleDate(date, weekdays[0], endDate, isOvernight);
+  }
   return {
     date: date ?? getDefaultFirstDate(endDate, today),
     repeatWeekly: true,

@@ -33,8 +33,9 @@ function listClockReadings(text: string): number[] {
   }
 
   if (isAfterNoonHour) return [minuteOfDay];
-  if (meridiem)
+  if (meridiem) {
     return [(minuteOfDay % HALF_DAY_MINUTES) + (meridiem === 'p' ? HALF_DAY_MINUTES : 0)];
+  }
   return [minuteOfDay, (minuteOfDay + HALF_DAY_MINUTES) % MINUTES_PER_DAY];
 }
 

@@ -23,26 +23,51 @@ function splitDateTime(text: string | undefined, timeZone: string): DateTimeText
   return date && time ? { date, time } : null;
 }
 
+function parseMidnight(text: string | undefined, time: string): DateTimeText | null {
+  return text && MIDNIGHT_PATTERN.test(text) ? { date: text, time } : null;
+}
+
+/** A plain date is midnight when the other end of the period has a date and a time. */
+function splitPeriod(
+  cells: SessionCells,
+  timeZone: string,
+): Record<'start' | 'end', DateTimeText | null> {
+  const start = splitDateTime(cells.start, timeZone);
+  const end = splitDateTime(cells.end, timeZone);
+  return {
+    start: start ?? (end && parseMidnight(cells.start, '00:00')),
+    end: end ?? (start && parseMidnight(cells.end, '24:00')),
+  };
+}
+
 /** Exports pad a date to midnight, often in UTC, so the date counts as it is written. */
 function removeTime(dateText: string | undefined): string | undefined {
   return dateText?.replace(DATE_TIME_PATTERN, '$1');
+}
+
+function hasDateTime({ date, startDate, endDate, start, end }: SessionCells): boolean {
+  return [date, startDate, endDate, start, end].some(
+    (text) => text && DATE_TIME_PATTERN.test(text),
+  );
 }
 
 /** Moves each date and time of a row into its own cell, wherever the file put it. */
 export function splitDateTimes(cells: SessionCells, timeZone: string): SessionCells {
   // A "Day" column holds either weekdays or dates.
   const isDayADate = /\d/.test(cells.weekdays ?? '');
+  if (!isDayADate && !hasDateTime(cells)) return cells;
+
   const dateText = cells.date ?? (isDayADate ? cells.weekdays : undefined);
-  const start = splitDateTime(cells.start, timeZone);
-  const endsAtMidnight = start !== null && MIDNIGHT_PATTERN.test(cells.end ?? '');
+  const { start, end } = splitPeriod(cells, timeZone);
+  const isRepeating = Boolean(cells.repeat) || (Boolean(cells.weekdays) && !isDayADate);
 
   return {
     ...cells,
     weekdays: isDayADate ? undefined : cells.weekdays,
     date: start?.date ?? removeTime(dateText),
     startDate: removeTime(cells.startDate),
-    endDate: removeTime(cells.endDate),
+    endDate: removeTime(cells.endDate) ?? (isRepeating ? undefined : end?.date),
     start: start?.time ?? cells.start,
-    end: endsAtMidnight ? '24:00' : (splitDateTime(cells.end, timeZone)?.time ?? cells.end),
+    end: end?.time ?? cells.end,
   };
 }

@@ -12,31 +12,61 @@ function buildCell(cell: Cell, address: string): string {
   return `<c r="${address}" s="1"><v>${cell.serial}</v></c>`;
 }
 
-/** Builds a one-sheet .xlsx file from rows keyed by row number. */
-export function buildWorkbook(rows: Record<number, Cell[]>): Uint8Array {
+type Rows = Record<number, Cell[]>;
+
+interface Tab {
+  name: string;
+  rows: Rows;
+  state?: 'visible' | 'hidden';
+  mergedRanges?: string[];
+}
+
+function buildWorksheet({ rows, mergedRanges = [] }: Tab): string {
   const rowElements = Object.entries(rows).map(([rowNumber, cells]) => {
     const cellElements = cells.map((cell, index) =>
       buildCell(cell, `${'ABCDEFGH'[index]}${rowNumber}`),
     );
     return `<row r="${rowNumber}">${cellElements.join('')}</row>`;
   });
+  return `<worksheet>
+    <sheetData>${rowElements.join('')}</sheetData>
+    <mergeCells>${mergedRanges.map((range) => `<mergeCell ref="${range}"/>`).join('')}</mergeCells>
+  </worksheet>`;
+}
+
+/** Builds an .xlsx file. `date1904` is the attribute that selects the 1904 date system. */
+export function buildTabbedWorkbook(tabs: Tab[], date1904 = 'false'): Uint8Array {
+  const sheetElements = tabs.map(
+    ({ name, state = 'visible' }, index) =>
+      `<sheet name="${name}" sheetId="${index + 1}" state="${state}" r:id="tab${index}"/>`,
+  );
+  const relationshipElements = tabs.map(
+    (_, index) =>
+      `<Relationship Id="tab${index}" Type="${RELATIONSHIPS}/worksheet" Target="worksheets/${index}.xml"/>`,
+  );
   return zipSync({
     'xl/workbook.xml': strToU8(
       `<workbook xmlns:r="${RELATIONSHIPS}">
-        <sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets>
+        <workbookPr date1904="${date1904}"/>
+        <sheets>${sheetElements.join('')}</sheets>
       </workbook>`,
     ),
     'xl/_rels/workbook.xml.rels': strToU8(
       `<Relationships>
-        <Relationship Id="rId1" Type="${RELATIONSHIPS}/worksheet" Target="worksheets/sheet1.xml"/>
-        <Relationship Id="rId2" Type="${RELATIONSHIPS}/styles" Target="styles.xml"/>
+        ${relationshipElements.join('')}
+        <Relationship Id="styles" Type="${RELATIONSHIPS}/styles" Target="styles.xml"/>
       </Relationships>`,
     ),
     'xl/styles.xml': strToU8(
       '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>',
     ),
-    'xl/worksheets/sheet1.xml': strToU8(
-      `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`,
+    ...Object.fromEntries(
+      tabs.map((tab, index) => [`xl/worksheets/${index}.xml`, strToU8(buildWorksheet(tab))]),
     ),
   });
+}
+
+/** Builds a one-tab .xlsx file from rows keyed by row number. */
+export function buildWorkbook(rows: Rows): Uint8Array {
+  return buildTabbedWorkbook([{ name: 'Sheet1', rows }]);
 }

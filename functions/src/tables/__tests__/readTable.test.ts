@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { InputFileError } from '../inputFileError';
 import { readTable } from '../readTable';
-import { buildWorkbook } from './buildWorkbook';
+import { buildTabbedWorkbook, buildWorkbook } from './buildWorkbook';
 
 const columns = {
   name: { aliases: ['Name', 'Aréna Name'], isRequired: true },
@@ -42,6 +42,12 @@ describe('readTable with delimited text', () => {
       { rowNumber: 2, cells: { name: 'Cedar Park' } },
       { rowNumber: 3, cells: { name: 'Birch' } },
     ]);
+  });
+
+  it('leaves out a repeated header', async () => {
+    const rows = await readRows('Name,Start\nCedar,9:00\nName,Start\nBirch,9:00');
+
+    expect(rows.map((row) => row.rowNumber)).toEqual([2, 4]);
   });
 
   it('prefers the earlier alias when two columns match', async () => {
@@ -88,6 +94,47 @@ describe('readTable with a workbook', () => {
     const [row] = await readRows(workbook, 'table.xlsx');
 
     expect(row?.cells.start).toBe(expected);
+  });
+
+  it.each(['1', 'true'])('counts days from 1904 when date1904 is "%s"', async (date1904) => {
+    const rows = { 1: ['Name', 'Start'], 2: ['Cedar', { serial: 44934 }] };
+
+    const [row] = await readRows(buildTabbedWorkbook([{ name: 'A', rows }], date1904), 'a.xlsx');
+
+    expect(row?.cells.start).toBe('2027-01-09');
+  });
+
+  it('reads every tab that has the required columns', async () => {
+    const workbook = buildTabbedWorkbook([
+      { name: 'Notes', rows: { 1: ['Read me'], 2: ['Bring skates'] } },
+      { name: 'January', rows: { 1: ['Name'], 2: ['Cedar'] } },
+      { name: 'February', rows: { 1: ['Start', 'Name'], 2: ['9:00', 'Birch'] } },
+    ]);
+
+    expect(await readRows(workbook, 'table.xlsx')).toEqual([
+      { tabName: 'January', rowNumber: 2, cells: { name: 'Cedar' } },
+      { tabName: 'February', rowNumber: 2, cells: { name: 'Birch', start: '9:00' } },
+    ]);
+  });
+
+  it('leaves out a hidden tab', async () => {
+    const workbook = buildTabbedWorkbook([
+      { name: 'Old', rows: { 1: ['Name'], 2: ['Cedar'] }, state: 'hidden' },
+      { name: 'New', rows: { 1: ['Name'], 2: ['Birch'] } },
+    ]);
+
+    expect(await readRows(workbook, 'table.xlsx')).toEqual([
+      { rowNumber: 2, cells: { name: 'Birch' } },
+    ]);
+  });
+
+  it('gives a merged cell to each row that it spans', async () => {
+    const cells = { 1: ['Name', 'Start'], 2: ['Cedar', '9:00'], 3: ['Birch'], 4: ['Elm'] };
+    const workbook = buildTabbedWorkbook([{ name: 'A', rows: cells, mergedRanges: ['B2:B3'] }]);
+
+    const rows = await readRows(workbook, 'table.xlsx');
+
+    expect(rows.map((row) => row.cells.start)).toEqual(['9:00', '9:00', undefined]);
   });
 
   it('rejects a sheet with a stray cell a million rows down', async () => {

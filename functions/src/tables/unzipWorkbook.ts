@@ -1,5 +1,6 @@
-import { strFromU8, type Unzipped, unzipSync, zipSync } from 'fflate';
+import { strFromU8, type Unzipped, unzipSync } from 'fflate';
 import { InputFileError } from './inputFileError';
+import { parseColumnNumber } from './workbookXml';
 
 const MAX_XML_BYTES = 30_000_000;
 const MAX_CELL_COUNT = 3_000_000;
@@ -8,7 +9,6 @@ const TOO_LARGE_MESSAGE = 'This workbook is too large. Save the one sheet as CSV
 const XML_PART_NAME = /\.(xml|rels)$/;
 /** The address of a row (r="12") or a cell (r="AB12"). */
 const ADDRESS_ATTRIBUTE = /\br\s*=\s*["']([A-Z]*)(\d[^"']*)/gi;
-const LETTER_COUNT = 26;
 
 function unzipXmlParts(bytes: Uint8Array): Unzipped {
   let totalBytes = 0;
@@ -22,14 +22,6 @@ function unzipXmlParts(bytes: Uint8Array): Unzipped {
   });
 }
 
-function parseColumnNumber(letters: string): number {
-  let columnNumber = 0;
-  for (const letter of letters) {
-    columnNumber = columnNumber * LETTER_COUNT + letter.charCodeAt(0) - 'A'.charCodeAt(0) + 1;
-  }
-  return columnNumber;
-}
-
 function countSpannedCells(xml: string): number {
   let rowCount = 0;
   let columnCount = 1;
@@ -41,15 +33,15 @@ function countSpannedCells(xml: string): number {
 }
 
 /**
- * Returns a workbook of only the XML parts of `bytes`, after checking their size. The reader
+ * Returns only the XML parts of `bytes`, after checking their size. The reader
  * inflates every part and fills a grid up to its last cell, so a small file could exhaust memory.
  */
-export function repackWorkbook(bytes: Uint8Array): Buffer {
+export function unzipWorkbook(bytes: Uint8Array): Unzipped {
   const parts = unzipXmlParts(bytes);
   const cellCount = Object.values(parts).reduce(
     (total, part) => total + countSpannedCells(strFromU8(part)),
     0,
   );
   if (cellCount > MAX_CELL_COUNT) throw new InputFileError(TOO_LARGE_MESSAGE);
-  return Buffer.from(zipSync(parts, { level: 0 }));
+  return parts;
 }

@@ -1,0 +1,12 @@
+const MARK = '(?:cancell?ed|annulée?)';
+const LEADING_MARK = new RegExp(`^[*([ ]*${MARK}[-–—*)\\]:! ]+(?=\\S)`, 'i');
+const TRAILING_MARK = new RegExp(`(?<=\\S)[-–—*([: ]+${MARK}[*)\\]! ]*$`, 'i');
+
+/**
+ * Rinks often cancel a session by retitling it: "CANCELLED - Public Skate". Without the mark, the
+ * title matches the session of an earlier import.
+ */
+export function parseCancelledTitle(text: string): { title: string; isCancelled: boolean } {
+  const title = text.replace(LEADING_MARK, '').replace(TRAILING_MARK, '');
+  return { title, isCancelled: title !== text };
+}
