@@ -1,8 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { formatCount } from '@fresh-sheet/domain/text/countFormat';
 import { Command } from 'commander';
-import { createProjectOption, type ProjectOptions, runWithDatabase } from './core/database';
+import { runWithDatabase } from './core/database';
 import { resolveArgumentPath } from './core/inputFiles';
+import { createProjectOption, type ProjectOptions } from './core/projectOption';
 import { runCommand } from './core/runCommand';
 import { exportDirectory } from './rinks/storage/exportDirectory';
 

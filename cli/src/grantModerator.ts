@@ -3,7 +3,8 @@ import { findUserByEmail } from '@fresh-sheet/functions/accounts/findAccount';
 import { setModeratorRole } from '@fresh-sheet/functions/moderation/moderatorRole';
 import { Command } from 'commander';
 import { getAuth } from 'firebase-admin/auth';
-import { createProjectOption, type ProjectOptions, runWithDatabase } from './core/database';
+import { runWithDatabase } from './core/database';
+import { createProjectOption, type ProjectOptions } from './core/projectOption';
 import { runCommand } from './core/runCommand';
 
 interface GrantOptions extends ProjectOptions {

@@ -1,8 +1,6 @@
 import { Command } from 'commander';
-import { runWithDatabase } from './core/database';
 import { runCommand } from './core/runCommand';
 import { formatListing, formatTotals } from './sessions/formatResults';
-import { importSessionFile } from './sessions/importSessionFile';
 import { listOccurrences } from './sessions/listOccurrences';
 import { addSessionOptions, type SessionOptions } from './sessions/sessionOptions';
 
@@ -19,6 +17,9 @@ async function importSessions(fileName: string, options: SessionOptions): Promis
     throw new Error('--time-zone, --from and --to apply only to "--dry-run --time-zone ZONE".');
   }
 
+  // Loaded here, so that a run without a database does not wait for the Firebase libraries.
+  const { runWithDatabase } = await import('./core/database');
+  const { importSessionFile } = await import('./sessions/importSessionFile');
   const totals = await runWithDatabase(options, (db) =>
     importSessionFile(db, fileName, options, now),
   );

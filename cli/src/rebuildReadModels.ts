@@ -1,7 +1,8 @@
 import { formatCount } from '@fresh-sheet/domain/text/countFormat';
 import { rebuildReadModels } from '@fresh-sheet/functions/rebuildReadModels';
 import { Command } from 'commander';
-import { createProjectOption, type ProjectOptions, runWithDatabase } from './core/database';
+import { runWithDatabase } from './core/database';
+import { createProjectOption, type ProjectOptions } from './core/projectOption';
 import { runCommand } from './core/runCommand';
 
 async function rebuildProject(options: ProjectOptions): Promise<void> {

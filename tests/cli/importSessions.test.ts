@@ -110,11 +110,11 @@ it('imports only the rows of --rink', async () => {
 });
 
 describe('a name that two rinks have', () => {
-  it('is refused', async () => {
+  it('is refused with the option that chooses each rink', async () => {
     const db = await createDbWithRinks([CEDAR_PARK, TEXAS_CEDAR_PARK]);
 
     await expect(importFixture(db)).rejects.toThrow(
-      'rink name "Cedar Park Rink" matches 2 rinks (Toronto, ON; Austin, TX)',
+      /"Cedar Park Rink" matches 2 rinks.*\n.*Toronto, ON\n {2}--near 30.5000,-97.8000 .*Austin, TX$/,
     );
   });
 
@@ -126,15 +126,17 @@ describe('a name that two rinks have', () => {
     expect(await readSchedule('texas', db)).toMatchObject({ sessions: { length: 2 } });
   });
 
-  it('goes to the one with an address when both are in the nearest town', async () => {
-    const misplacedRink = { ...CEDAR_PARK, id: 'misplaced', address: null };
+  it.each([
+    ['the one with an address', 43.69, 'cedar'],
+    ['the one that --near points at', 43.7, 'misplaced'],
+  ])('goes to %s when both are in the nearest town', async (_, lat, expectedRinkId) => {
     const db = await createDbWithRinks([
-      misplacedRink,
+      { ...CEDAR_PARK, id: 'misplaced', lat: 43.7, address: null },
       { ...CEDAR_PARK, lat: 43.6, address: '1 Elm St' },
     ]);
 
-    await importFixture(db, { near: misplacedRink });
+    await importFixture(db, { near: { lat, lng: CEDAR_PARK.lng } });
 
-    expect(await readSchedule('cedar', db)).toMatchObject({ sessions: { length: 2 } });
+    expect(await readSchedule(expectedRinkId, db)).toMatchObject({ sessions: { length: 2 } });
   });
 });

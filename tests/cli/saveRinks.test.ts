@@ -124,6 +124,18 @@ describe('importing rinks', () => {
     expect(result.duplicateGroups.map((group) => group.length)).toEqual(expectedGroupSizes);
   });
 
+  it('moves a stored rink to the position that two later files agree on', async () => {
+    const name = 'Ada Lund Arena';
+    await importFiles({ 'state.csv': buildCsv({ name, offsetM: 3000 }) });
+
+    await importFiles({
+      'city.csv': buildCsv({ name, address: '12 Elm St' }),
+      'parks.csv': buildCsv({ name }),
+    });
+
+    expect(await readRinks()).toMatchObject([{ name, lat: 44.97 }]);
+  });
+
   it('renames a rink that its file renamed', async () => {
     await importFiles(CITY_FILE);
 

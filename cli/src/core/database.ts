@@ -1,24 +1,12 @@
 import { SECOND_MS } from '@fresh-sheet/domain/time/durations';
-import { Option } from 'commander';
 import { type App, deleteApp, initializeApp } from 'firebase-admin/app';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
+import type { ProjectOptions } from './projectOption';
 
-/** The project and emulator addresses of `npm run dev`. */
-const DEFAULT_PROJECT_ID = 'demo-fresh-sheet';
+/** The emulator addresses of `npm run dev`. */
 const DEFAULT_EMULATOR_HOST = '127.0.0.1:9411';
 const DEFAULT_AUTH_EMULATOR_HOST = '127.0.0.1:9410';
 const EMULATOR_TIMEOUT_MS = 10 * SECOND_MS;
-
-export interface ProjectOptions {
-  project: string;
-}
-
-export function createProjectOption(): Option {
-  return new Option(
-    '--project <id>',
-    'Firebase project; a "demo-" id or FIRESTORE_EMULATOR_HOST selects the emulator',
-  ).default(DEFAULT_PROJECT_ID);
-}
 
 function getEmulatorHost(projectId: string): string | null {
   if (process.env.FIRESTORE_EMULATOR_HOST) return process.env.FIRESTORE_EMULATOR_HOST;

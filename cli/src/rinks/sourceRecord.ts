@@ -1,5 +1,6 @@
 import { coordinatesSchema } from '@fresh-sheet/domain/geo/coordinates';
-import { rinkSchema } from '@fresh-sheet/domain/rinks/rink';
+import { rinkSchema, type Setting } from '@fresh-sheet/domain/rinks/rink';
+import type { RowPosition } from '@fresh-sheet/functions/tables/rowPosition';
 import { z } from 'zod';
 import { creditSchema } from './credits';
 import { outlineSchema } from './outline';
@@ -34,11 +35,16 @@ export const sourceRecordSchema = z.object({
 });
 export type SourceRecord = z.infer<typeof sourceRecordSchema>;
 
+/** A record that states no setting is indoor when `--places` puts it inside a building. */
+export function getRecordSetting({ setting, enclosingPlace }: SourceRecord): Setting | null {
+  return setting ?? (enclosingPlace?.isBuilding ? 'indoor' : null);
+}
+
 /** The outcome of reading one row, feature or element. */
 export type RowResult = { record: SourceRecord } | { skipReason: string };
 
 /** In a JSON file, `rowNumber` is the position of the feature or element, from 1. */
-export type SourceRow = RowResult & { rowNumber: number };
+export type SourceRow = RowResult & RowPosition;
 
 export interface Source {
   /** The path as the operator gave it. */

@@ -4,8 +4,11 @@ import type {
 } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
 import { commitImport, previewImport } from '@fresh-sheet/functions/schedule-import/importSchedule';
 import type { Firestore } from 'firebase-admin/firestore';
+import { mapConcurrently } from '../core/batches';
 import { readSessionsByRink } from './readSessionsByRink';
 import type { SessionOptions } from './sessionOptions';
+
+const CONCURRENT_RINK_COUNT = 10;
 
 export interface ImportTotals {
   rinkCount: number;
@@ -24,18 +27,15 @@ export async function importSessionFile(
   options: SessionOptions,
   now: number,
 ): Promise<ImportTotals> {
-  const { filesByRink, skippedRows } = await readSessionsByRink(db, fileName, options, now);
-  if (filesByRink.size === 0) {
+  const { rinkFiles, skippedRows } = await readSessionsByRink(db, fileName, options, now);
+  if (rinkFiles.length === 0) {
     throw new Error(`${fileName} names no listed rink. Import the rinks first, or pass --rink ID.`);
   }
 
-  async function runForEachRink(runImport: typeof commitImport): Promise<ImportReport[]> {
-    const reports: ImportReport[] = [];
-    for (const [rink, file] of filesByRink) {
-      const target = { rinkId: rink.id, actorId: null, now };
-      reports.push(await runImport(db, target, file, { shouldKeepAbsent: options.keepAbsent }));
-    }
-    return reports;
+  function runForEachRink(runImport: typeof commitImport): Promise<ImportReport[]> {
+    return mapConcurrently(rinkFiles, CONCURRENT_RINK_COUNT, ({ rinkId, file }) =>
+      runImport(db, { rinkId, actorId: null, now }, file, { shouldKeepAbsent: options.keepAbsent }),
+    );
   }
 
   // A rink that is over a limit is refused here, before any rink is written.

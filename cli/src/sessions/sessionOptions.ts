@@ -7,9 +7,10 @@ import {
 import { sessionDateSchema } from '@fresh-sheet/domain/schedules/sessionFields';
 import type { LocalDate } from '@fresh-sheet/domain/time/localDate';
 import { timeZoneSchema } from '@fresh-sheet/domain/time/zonedTime';
-import { type Command, InvalidArgumentError, Option } from 'commander';
+import { type Command, Option } from 'commander';
 import { z } from 'zod';
-import { createProjectOption, type ProjectOptions } from '../core/database';
+import { createArgumentParser } from '../core/argumentParser';
+import { createProjectOption, type ProjectOptions } from '../core/projectOption';
 
 export interface SessionOptions extends ProjectOptions {
   rink?: string;
@@ -30,18 +31,10 @@ const pointSchema = z
   .transform(([lat, lng]): unknown => ({ lat, lng }))
   .pipe(coordinatesSchema);
 
-function createParser<Value>(schema: z.ZodType<Value>, expected: string): (text: string) => Value {
-  return (text) => {
-    const result = schema.safeParse(text);
-    if (result.success) return result.data;
-    throw new InvalidArgumentError(`Expected ${expected}.`);
-  };
-}
-
-const parseRinkId = createParser(documentIdSchema, 'a rink id');
-const parsePoint = createParser(pointSchema, 'LAT,LNG such as 43.65,-79.38');
-const parseTimeZone = createParser(timeZoneSchema, 'an IANA zone such as America/Toronto');
-const parseDate = createParser(sessionDateSchema, 'YYYY-MM-DD');
+const parseRinkId = createArgumentParser(documentIdSchema, 'a rink id');
+const parsePoint = createArgumentParser(pointSchema, 'LAT,LNG such as 43.65,-79.38');
+const parseTimeZone = createArgumentParser(timeZoneSchema, 'an IANA zone such as America/Toronto');
+const parseDate = createArgumentParser(sessionDateSchema, 'YYYY-MM-DD');
 
 export function addSessionOptions(command: Command): Command {
   return command

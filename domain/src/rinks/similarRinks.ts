@@ -1,5 +1,6 @@
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceKm } from '../geo/distance';
+import { filterWithinRadius } from '../geo/nearest';
 import { foldText } from '../text/foldText';
 
 /** Sources place one rink at its ice, its street entrance or the middle of its park. */
@@ -17,6 +18,9 @@ const GENERIC_WORDS = new Set(
 );
 
 const FULL_WORDS = new Map([
+  ['2', 'two'],
+  ['3', 'three'],
+  ['4', 'four'],
   ['ave', 'avenue'],
   ['ctr', 'center'],
   ['ft', 'fort'],
@@ -30,7 +34,7 @@ interface NamedPoint extends Coordinates {
 }
 
 /** Returns the words that identify a rink: ["saint", "michaels"] for "St. Michael's Ice Arena". */
-function listDistinctiveWords(name: string): string[] {
+export function listDistinctiveWords(name: string): string[] {
   return foldText(name)
     .split(' ')
     .map((word) => FULL_WORDS.get(word) ?? word)
@@ -54,8 +58,7 @@ export function findSimilarRinks<NamedRink extends NamedPoint & { alternateNames
   candidate: NamedPoint,
   rinks: readonly NamedRink[],
 ): NamedRink[] {
-  return rinks
-    .filter((rink) => getDistanceKm(candidate, rink) <= SIMILAR_RINK_RADIUS_KM)
+  return filterWithinRadius(rinks, candidate, SIMILAR_RINK_RADIUS_KM)
     .filter((rink) =>
       [rink.name, ...rink.alternateNames].some((name) => areSimilarNames(candidate.name, name)),
     )

@@ -52,6 +52,15 @@ describe('within one file', () => {
     expect(await listNames({ 'a.csv': csv })).toEqual(['Birch Rink', 'Cedar Rink']);
   });
 
+  it('keeps an outdoor sheet apart from an unnamed one inside a building', async () => {
+    const { rinks } = await previewElements(
+      [buildNode({}), buildNode({ seasonal: 'yes' }, 60)],
+      [buildWay({ name: 'Cedar Fieldhouse', building: 'yes' }, 30)],
+    );
+
+    expect(rinks.map((rink) => rink.setting)).toEqual(['indoor', 'outdoor']);
+  });
+
   it.each(['Cedar Outdoor Rink', 'Cedar Roller Rink'])(
     'keeps "%s" apart from the ice arena beside it',
     async (name) => {
@@ -127,4 +136,49 @@ describe('across files', () => {
       { seed: 1 },
     );
   });
+});
+
+describe('a copy with wrong coordinates', () => {
+  const name = 'Ada Lund Arena';
+  const original = { name, address: '12 Elm St' };
+  const copy = { name, offsetM: 3000 };
+  const files = {
+    'city.csv': buildCsv(original),
+    'parks.csv': buildCsv({ name }),
+    'state.csv': buildCsv(copy),
+  };
+
+  it('joins the rink whose position two files agree on', async () => {
+    const { rinks } = await previewFiles(files);
+
+    expect(rinks).toMatchObject([{ name, lat: 44.97 }]);
+  });
+
+  it.each<[string, Files]>([
+    ['only one file gives the other position', { 'parks.csv': buildCsv() }],
+    ['it is in another town', { 'state.csv': buildCsv({ name, offsetM: 100_000 }) }],
+    ['it has its own address', { 'state.csv': buildCsv({ ...copy, address: '9 Oak St' }) }],
+    ['it has another setting', { 'state.csv': buildCsv({ ...copy, setting: 'outdoor' }) }],
+  ])('stays apart when %s', async (_, changedFiles) => {
+    expect(await listNames({ ...files, ...changedFiles })).toHaveLength(2);
+  });
+
+  it('stays apart when a third rink has the name', async () => {
+    const stateCsv = buildCsv(copy, { name, offsetM: 100_000 });
+
+    expect(await listNames({ ...files, 'state.csv': stateCsv })).toHaveLength(3);
+  });
+
+  it.each(['Cedar Park', 'Veterans Memorial Rink'])(
+    'stays apart under the common name "%s"',
+    async (commonName) => {
+      const names = await listNames({
+        'city.csv': buildCsv({ ...original, name: commonName }),
+        'parks.csv': buildCsv({ name: commonName }),
+        'state.csv': buildCsv({ ...copy, name: commonName }),
+      });
+
+      expect(names).toHaveLength(2);
+    },
+  );
 });

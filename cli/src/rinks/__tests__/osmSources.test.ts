@@ -7,13 +7,17 @@ describe('tags', () => {
     [{ seasonal: 'winter' }, { setting: 'outdoor' }],
     [
       { seasonal: 'winter', opening_hours: '10:00-22:00' },
-      { hours: null, hoursNote: 'In season: 10:00-22:00' },
+      { hours: null, hoursNote: 'In season: 10:00 AM–10:00 PM' },
     ],
     [{ name: 'Cedar Arena' }, { setting: 'indoor' }],
     [{ name: 'Cedar Outdoor Arena' }, { setting: 'outdoor' }],
     [{ name: 'Cedar Park Rink' }, { setting: null }],
     [{ leisure: 'pitch', sport: 'roller_hockey' }, { surface: 'roller' }],
     [{ name: 'Cedar Roller Rink' }, { surface: 'roller' }],
+    [{ name: 'Cedar Skateland' }, { surface: 'roller' }],
+    [{ name: 'Cedar Skateland', sport: 'ice_skating' }, { surface: 'ice' }],
+    [{ name: 'Cedar Ice Arena', sport: 'curling' }, { surface: 'ice' }],
+    [{ 'addr:street': '100' }, { address: null }],
     [{ sport: 'curling;ice_hockey' }, { surface: 'ice' }],
     [{ leisure: 'sports_centre', sport: 'hockey', name: 'Cedar Arena' }, { surface: 'ice' }],
     [{ name: 'Cedar Club', access: 'private' }, { access: 'private' }],
@@ -33,11 +37,21 @@ describe('tags', () => {
     [{ name: 'Cedar Curling Club' }, 'curling-only venue'],
     [{ leisure: 'pitch', sport: 'field_hockey' }, 'field hockey venue'],
     [{ leisure: 'sports_centre', sport: 'skating', name: 'Elm Skate Park' }, 'not a skating rink'],
+    [{ operational_status: 'closed' }, 'closed or not yet built'],
     [{ access: 'private' }, 'unnamed private rink'],
   ])('skips %j as "%s"', async (tags, reason) => {
     const { skippedRows } = await previewElements([buildNode(tags)]);
 
     expect(skippedRows).toEqual([{ sourceFile: 'osm.json', rowNumber: 1, reason }]);
+  });
+
+  it.each([
+    ['roller', 'Florida', { minlat: 28.5, minlon: -81.4, maxlat: 28.5005, maxlon: -81.3995 }],
+    ['ice', 'Minnesota', { minlat: 45, minlon: -93, maxlat: 45.0005, maxlon: -92.9995 }],
+  ])('reads an unnamed court without a building as %s in %s', async (surface, _, bounds) => {
+    const way = { type: 'way', id: 1, bounds, tags: { leisure: 'ice_rink' } };
+
+    expect((await previewElements([way])).rinks).toMatchObject([{ surface }]);
   });
 
   it('credits OpenStreetMap', async () => {

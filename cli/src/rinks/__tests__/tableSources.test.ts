@@ -63,6 +63,8 @@ describe('CSV', () => {
     ],
     ['Cedar Curling Club,43.66,-79.4', 'curling-only venue'],
     ['Cedar Field Hockey Pitch,43.66,-79.4', 'field hockey venue'],
+    ['Cedar Rangers Hockey Club,43.66,-79.4', 'not a skating rink'],
+    ['Total,43.66,-79.4', 'not a skating rink'],
     ['Cedar Arena Parking Lot,43.66,-79.4', 'not a skating rink'],
   ])('skips "%s" with a reason', async (line, reason) => {
     expect(await previewCsv('Name,Lat,Lng', line)).toEqual({

@@ -9,8 +9,9 @@ export const NOT_A_RINK_REASON = 'not a skating rink';
 const SKATING_VENUE = /\b(arenas?|hockey|skating)\b/;
 const ANCILLARY_FACILITY =
   /\b(parking lot|stationnement|tennis court|ball diamond)\b|^(soccer|open space)\b/;
+const TOTAL_ROW = /^(sub ?|grand )?totals?$/;
 const ORGANIZATION =
-  /\bhockey (league|association|tournament|hall of fame|ltd)$|^(tournoi|classique) /;
+  /\bhockey (league|association|club|tournament|hall of fame|ltd)$|^(tournoi|classique) |\bhockey ?sticks?\b/;
 
 const ROLLER_SURFACE =
   /\b(roller\w*|inline|in line|(ball|dek|deck) ?hockey|hockey courts?)\b|^street hockey/;
@@ -30,7 +31,7 @@ export function findOtherSportReason(description = ''): string | null {
 /** Lists that were compiled by keyword include an arena's parking lot and its tenants' offices. */
 export function isNonRinkName(name: string): boolean {
   const text = foldText(name);
-  return ANCILLARY_FACILITY.test(text) || ORGANIZATION.test(text);
+  return [ANCILLARY_FACILITY, ORGANIZATION, TOTAL_ROW].some((pattern) => pattern.test(text));
 }
 
 /** A venue that offers both surfaces counts as ice. */

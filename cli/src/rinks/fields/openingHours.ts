@@ -3,8 +3,7 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY } from '@fresh-sheet/domain/time/durations';
 import { WEEKDAYS } from '@fresh-sheet/domain/time/localDate';
 import OpeningHours from 'opening_hours';
-
-const MAX_TEXT_LENGTH = 500;
+import { formatHoursNote } from './hoursNote';
 
 /** Weeks without a holiday or a clock change. The library works in the host's time zone. */
 const WINTER_MONDAY = new Date(2027, 0, 25);
@@ -55,11 +54,6 @@ function getWeeklyHours(rules: OpeningHours): Rink['hours'] {
   if (isSeasonal || week.flat().length === 0) return null;
   const hours = Object.fromEntries(WEEKDAYS.map((weekday, dayIndex) => [weekday, week[dayIndex]]));
   return weeklyHoursSchema.safeParse(hours).data ?? null;
-}
-
-function formatHoursNote(text: string): string | null {
-  if (text.length > MAX_TEXT_LENGTH) return null;
-  return text.replaceAll('"', '').replaceAll(' ||', ';').trim() || null;
 }
 
 /** Keeps a seasonal rink's hours as a note only, since the dates of its season are unknown. */

@@ -4,15 +4,17 @@ import { findPlace } from '@fresh-sheet/functions/places/findPlace';
 import { listUniqueCredits } from '../credits';
 import { MAX_ALTERNATE_NAME_COUNT, removeSheetNumber } from '../fields/names';
 import { getOutlineSizeKm } from '../outline';
-import type { SourceRecord } from '../sourceRecord';
+import { getRecordSetting, type SourceRecord } from '../sourceRecord';
 
+/** Further south, ice needs a building or a winter season. */
+const MIN_OPEN_AIR_ICE_LATITUDE = 35;
 const FACILITY_WORD = /\b(arenas?|rinks?|cent(er|re)|complex)\b/;
 
 /** The fields of a rink that an import sets. */
 export type ImportedRink = RinkDetails;
 
-function countDetails({ address, city, phone, website, hours }: SourceRecord): number {
-  return [address, city, phone, website, hours].filter(Boolean).length;
+function countDetails({ city, phone, website, hours }: SourceRecord): number {
+  return [city, phone, website, hours].filter(Boolean).length;
 }
 
 function hasFacilityName({ name }: SourceRecord): boolean {
@@ -24,6 +26,7 @@ function compareRecords(first: SourceRecord, second: SourceRecord): number {
   return (
     Number(second.name !== null) - Number(first.name !== null) ||
     getOutlineSizeKm(second.outline) - getOutlineSizeKm(first.outline) ||
+    Number(second.address !== null) - Number(first.address !== null) ||
     countDetails(second) - countDetails(first) ||
     Number(hasFacilityName(second)) - Number(hasFacilityName(first)) ||
     (first.name?.length ?? 0) - (second.name?.length ?? 0) ||
@@ -48,6 +51,11 @@ function listNames(records: SourceRecord[]): string[] {
   ];
   const foldedNames = names.map(foldText);
   return names.filter((name, index) => foldedNames.indexOf(foldText(name)) === index);
+}
+
+/** Mappers tag a park's paved hockey court as an ice rink, as editors have no other preset for it. */
+function isPavedCourt({ name, outline, lat }: SourceRecord, setting: Rink['setting']): boolean {
+  return name === null && outline !== null && setting === null && lat < MIN_OPEN_AIR_ICE_LATITUDE;
 }
 
 function buildPlainName({
@@ -78,10 +86,11 @@ export function buildImportedRink(siteRecords: SourceRecord[]): ImportedRink {
   const place = mainRecord && findPlace(mainRecord, findKnownValue(records, 'region'));
   if (!mainRecord || !place) throw new Error(`no place found for record "${mainRecord?.key}"`);
 
-  const { lat, lng, surface } = mainRecord;
+  const { lat, lng } = mainRecord;
   const city = selectCity(findKnownValue(records, 'city'), place.city);
-  const isInBuilding = records.some((record) => record.enclosingPlace?.isBuilding);
-  const setting = findKnownValue(records, 'setting') ?? (isInBuilding ? 'indoor' : null);
+  const setting =
+    findKnownValue(records, 'setting') ?? records.map(getRecordSetting).find(Boolean) ?? null;
+  const surface = isPavedCourt(mainRecord, setting) ? 'roller' : mainRecord.surface;
   const [name = buildPlainName({ city, surface, setting }), ...otherNames] = listNames(records);
   const { hours, hoursNote } =
     records.find((record) => record.hours || record.hoursNote) ?? mainRecord;

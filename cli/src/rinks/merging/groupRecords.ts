@@ -1,5 +1,6 @@
 import type { SourceRecord } from '../sourceRecord';
 import { mergeSites, type Site } from './mergeSites';
+import { mergeMisplacedCopies } from './misplacedCopies';
 
 /**
  * A stored record that its file no longer has is filed under this name. As a separate source, it
@@ -23,6 +24,10 @@ function inheritOptions(records: SourceRecord[], storedSites: Site[]): SourceRec
   }));
 }
 
+function createSite(record: SourceRecord): Site {
+  return { rinkId: null, records: [record] };
+}
+
 /** Puts each of `records` in place of the stored record with its key, or else in a new site. */
 function assignRecords(records: SourceRecord[], storedSites: Site[]): Site[] {
   const recordsByKey = new Map(records.map((record) => [record.key, record]));
@@ -39,7 +44,7 @@ function assignRecords(records: SourceRecord[], storedSites: Site[]): Site[] {
   const newRecords = [...recordsByKey.values()].filter((record) => !storedKeys.has(record.key));
   return [
     ...storedSites.map((site) => ({ ...site, records: site.records.map(refreshRecord) })),
-    ...newRecords.map((record) => ({ rinkId: null, records: [record] })),
+    ...newRecords.map(createSite),
   ];
 }
 
@@ -54,7 +59,8 @@ function removeReplacedRecords({ rinkId, records }: Site): Site {
  */
 export function groupRecords(records: SourceRecord[], storedSites: Site[] = []): Site[] {
   const keys = new Set(records.map((record) => record.key));
-  return mergeSites(assignRecords(inheritOptions(records, storedSites), storedSites))
+  const sites = assignRecords(inheritOptions(records, storedSites), storedSites);
+  return mergeMisplacedCopies(mergeSites(sites))
     .filter((site) => site.records.some((record) => keys.has(record.key)))
     .map(removeReplacedRecords);
 }
@@ -65,7 +71,8 @@ export function groupRecords(records: SourceRecord[], storedSites: Site[] = []):
  */
 export function listDuplicateSites(sites: Site[]): Site[][] {
   const sitesByKey = new Map(sites.flatMap((site) => site.records.map(({ key }) => [key, site])));
-  return groupRecords(sites.flatMap((site) => site.records))
+  const separateSites = sites.flatMap(({ records }) => records.map(createSite));
+  return mergeSites(separateSites)
     .map(({ records }) => [...new Set(records.flatMap(({ key }) => sitesByKey.get(key) ?? []))])
     .filter((group) => group.length > 1);
 }

@@ -4,7 +4,7 @@ import { createSpatialIndex } from '@fresh-sheet/functions/places/spatialIndex';
 import { InputFileError } from '@fresh-sheet/functions/tables/inputFileError';
 import { removeSheetNumber } from '../fields/names';
 import { isInsideOutline } from '../outline';
-import type { SourceRecord } from '../sourceRecord';
+import { getRecordSetting, type SourceRecord } from '../sourceRecord';
 
 export const SAME_POSITION_RADIUS_KM = 0.015;
 /** Two full-size sheets laid end to end have their centers about 70 m apart. */
@@ -43,11 +43,15 @@ export function haveSameType(first: RinkType, second: RinkType): boolean {
   return first.surface === second.surface && !hasSettingConflict;
 }
 
+export function getRecordType(record: SourceRecord): RinkType {
+  return { surface: record.surface, setting: getRecordSetting(record) };
+}
+
 export function getMatchKind(first: SourceRecord, second: SourceRecord): MatchKind | null {
   const distanceKm = getDistanceKm(first, second);
   if (distanceKm > SIMILAR_RINK_RADIUS_KM) return null;
 
-  const isSameType = haveSameType(first, second);
+  const isSameType = haveSameType(getRecordType(first), getRecordType(second));
   if (isSameType && haveSimilarNames(first, second)) return 'similar_name';
 
   const isEnclosed =

@@ -27,6 +27,10 @@ function canMergeSites(first: Site, second: Site, matchKind: MatchKind): boolean
   return true;
 }
 
+export function joinSites(first: Site, second: Site): Site {
+  return { rinkId: first.rinkId ?? second.rinkId, records: [...first.records, ...second.records] };
+}
+
 /** Merges the `sites` whose records match. It never splits a site. */
 export function mergeSites(sites: Site[]): Site[] {
   const sitesByRecord = new Map(
@@ -38,10 +42,7 @@ export function mergeSites(sites: Site[]): Site[] {
     const second = sitesByRecord.get(neighbor);
     if (!first || !second || first === second || !canMergeSites(first, second, kind)) continue;
 
-    const mergedSite = {
-      rinkId: first.rinkId ?? second.rinkId,
-      records: [...first.records, ...second.records],
-    };
+    const mergedSite = joinSites(first, second);
     for (const member of mergedSite.records) sitesByRecord.set(member, mergedSite);
   }
   return [...new Set(sitesByRecord.values())];

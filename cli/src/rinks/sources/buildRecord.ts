@@ -2,8 +2,10 @@ import { parsePhoneNumber } from '@fresh-sheet/domain/fields/phoneNumber';
 import { type Coordinates, coordinatesSchema } from '@fresh-sheet/domain/geo/coordinates';
 import { townNameSchema } from '@fresh-sheet/domain/geo/town';
 import { timeZoneSchema } from '@fresh-sheet/domain/time/zonedTime';
-import { findPlace } from '@fresh-sheet/functions/places/findPlace';
 import { parseRegion } from '@fresh-sheet/functions/places/regions';
+import { findTimeZone } from '@fresh-sheet/functions/places/timeZones';
+import type { z } from 'zod';
+import { repairCapitals } from '../fields/capitals';
 import { MAX_ALTERNATE_NAME_COUNT, MAX_NAME_LENGTH, parseName } from '../fields/names';
 import { parseOpeningHours, parseSeasonalHours } from '../fields/openingHours';
 import { parseWebsite } from '../fields/website';
@@ -45,6 +47,15 @@ function roundDegrees(degrees: number): number {
   return Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
 }
 
+function parseOptional(schema: z.ZodType<string>, text?: string): string | null {
+  return text ? (schema.safeParse(text).data ?? null) : null;
+}
+
+/** Text without a letter is a house number that lacks its street. */
+function parseAddress(text = ''): string | null {
+  return /\p{L}/u.test(text) && text.length <= MAX_ADDRESS_LENGTH ? repairCapitals(text) : null;
+}
+
 /** Validates what every format has in common. An invalid optional value becomes unknown. */
 export function buildRecord({
   coordinates,
@@ -57,12 +68,14 @@ export function buildRecord({
   if (!coordinatesSchema.safeParse(point).success) {
     return { skipReason: `${position} is out of range; expected WGS 84 degrees` };
   }
-  if (!findPlace(point)) return { skipReason: `${position} is outside the US and Canada` };
+  if (!findTimeZone(point)) return { skipReason: `${position} is outside the US and Canada` };
   if (text.name && text.name.length > MAX_NAME_LENGTH) {
     return { skipReason: `name is longer than ${MAX_NAME_LENGTH} characters` };
   }
 
   const [name, ...otherNames] = splitList(text.name);
+  const [phone] = splitList(text.phone);
+  const [website] = splitList(text.website);
   return {
     record: {
       ...parsedFields,
@@ -73,13 +86,13 @@ export function buildRecord({
         .flatMap((otherName) => parseName(otherName) ?? [])
         .slice(0, MAX_ALTERNATE_NAME_COUNT),
       enclosingPlace: null,
-      address: text.address && text.address.length <= MAX_ADDRESS_LENGTH ? text.address : null,
-      city: townNameSchema.shape.city.safeParse(text.city).data ?? null,
-      region: parseRegion(text.region ?? ''),
-      timeZone: timeZoneSchema.safeParse(text.timeZone).data ?? null,
+      address: parseAddress(text.address),
+      city: parseOptional(townNameSchema.shape.city, text.city && repairCapitals(text.city)),
+      region: text.region ? parseRegion(text.region) : null,
+      timeZone: parseOptional(timeZoneSchema, text.timeZone),
       ...(isSeasonal ? parseSeasonalHours(text.hours) : parseOpeningHours(text.hours)),
-      phone: parsePhoneNumber(splitList(text.phone)[0] ?? ''),
-      website: parseWebsite(splitList(text.website)[0]),
+      phone: phone ? parsePhoneNumber(phone) : null,
+      website: website ? parseWebsite(website) : null,
     },
   };
 }

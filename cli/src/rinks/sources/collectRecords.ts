@@ -1,3 +1,4 @@
+import { describeSkippedRow } from '@fresh-sheet/functions/tables/rowPosition';
 import { CURLING_REASON, findOtherSportReason } from '../fields/classification';
 import type { RowResult, Source, SourceRecord } from '../sourceRecord';
 import { createPlaceIndex, findEnclosingPlace, type PlaceIndex } from './enclosingPlaces';
@@ -33,8 +34,12 @@ export function collectRecords(sources: Source[], places: (MapFeature | null)[])
     for (const row of rows) {
       const isUnnamed = 'record' in row && row.record.name === null;
       const result = isUnnamed ? resolveUnnamedRecord(row.record, placeIndex) : row;
-      if ('record' in result) records.push(result.record);
-      else skippedRows.push({ sourceFile, rowNumber: row.rowNumber, reason: result.skipReason });
+      if ('record' in result) {
+        records.push(result.record);
+        continue;
+      }
+      const reason = describeSkippedRow(row, result.skipReason);
+      skippedRows.push({ sourceFile, rowNumber: row.rowNumber, reason });
     }
   }
   return { records, skippedRows };

@@ -21,6 +21,8 @@ export function createPlaceIndex(features: (MapFeature | null)[]): PlaceIndex {
   const areas = features.flatMap((feature) => {
     if (!feature?.outline || !feature.center) return [];
     const { center, outline, properties } = feature;
+    // A rink within a factory's outline is on its roof.
+    if (properties.building === 'industrial') return [];
     const name = parseName(properties.name);
     if (!name || name.length > MAX_NAME_LENGTH) return [];
     return { ...center, name, outline, isBuilding: isEnclosedBuilding(properties) };

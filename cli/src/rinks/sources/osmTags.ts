@@ -29,6 +29,7 @@ const ICE_RINK_NAME = /\bice (arena|rink)\b/i;
 const ICE_VENUE_NAME = /\b(ice|icetown|iceplex)\b/i;
 const RINK_NAME = /\b(arena|rink)\b/i;
 const ROLLER_VENUE_NAME = /\bskate(land)?\b(?! ?park| &)/i;
+const ROLLER_BUSINESS_NAME = /\b(skate ?land|wheels)\b/i;
 const OPEN_AIR_BUILDING = /^(no|roof|canopy|tent)\b/;
 
 /** The tags whose value "yes" means that a rink has the amenity. */
@@ -71,16 +72,25 @@ function getSurface(tags: OsmTags): Surface | null {
   if (inferSurface(tags.name) === 'roller') return 'roller';
   if (hasSport(tags, ICE_SPORTS)) return 'ice';
   if (hasSport(tags, ROLLER_SPORTS)) return 'roller';
-  return splitList(tags.leisure).includes('ice_rink') ? 'ice' : inferVenueSurface(tags);
+  if (!splitList(tags.leisure).includes('ice_rink')) return inferVenueSurface(tags);
+  return ROLLER_BUSINESS_NAME.test(tags.name ?? '') ? (inferSurface(tags.name) ?? 'roller') : 'ice';
+}
+
+function isClosedVenue({ name = '', operational_status, disused, abandoned }: OsmTags): boolean {
+  const isTaggedClosed =
+    operational_status === 'closed' || disused === 'yes' || abandoned === 'yes';
+  return isTaggedClosed || CLOSED_VENUE_NAME.test(name);
 }
 
 /** Returns the surface of a place to skate, or the reason why the element is not one. */
 export function classifyOsmTags(tags: OsmTags): { surface: Surface } | { skipReason: string } {
-  const hasSkating = hasSport(tags, [...ICE_SPORTS, ...ROLLER_SPORTS, ...AMBIGUOUS_SPORTS]);
+  const hasSkating =
+    hasSport(tags, [...ICE_SPORTS, ...ROLLER_SPORTS, ...AMBIGUOUS_SPORTS]) ||
+    ICE_RINK_NAME.test(tags.name ?? '');
   if (!hasSkating && hasSport(tags, ['curling'])) return { skipReason: CURLING_REASON };
   if (!hasSkating && hasSport(tags, ['field hockey'])) return { skipReason: FIELD_HOCKEY_REASON };
   if (!tags.leisure && (tags.shop || tags.route)) return { skipReason: NOT_A_RINK_REASON };
-  if (CLOSED_VENUE_NAME.test(tags.name ?? '')) return { skipReason: 'closed or not yet built' };
+  if (isClosedVenue(tags)) return { skipReason: 'closed or not yet built' };
 
   const skipReason = findOtherSportReason(tags.name);
   if (skipReason && !hasSport(tags, [...ICE_SPORTS, ...ROLLER_SPORTS])) return { skipReason };

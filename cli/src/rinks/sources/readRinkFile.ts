@@ -59,5 +59,8 @@ export async function readRinkFile(bytes: Uint8Array, source: SourceDetails): Pr
     columns: TABLE_COLUMNS,
     maxRowCount: MAX_ROW_COUNT,
   });
-  return rows.map(({ rowNumber, cells }) => ({ rowNumber, ...buildTableRecord(cells, source) }));
+  return rows.map(({ cells, ...position }) => ({
+    ...position,
+    ...buildTableRecord(cells, source),
+  }));
 }

@@ -10,7 +10,7 @@ import { buildImportedRink, type ImportedRink } from '../merging/buildImportedRi
 import { groupRecords, listDuplicateSites } from '../merging/groupRecords';
 import { haveSameType, SAME_POSITION_RADIUS_KM } from '../merging/matches';
 import type { Site } from '../merging/mergeSites';
-import { listSameNameRinks } from '../merging/sameNameRinks';
+import { listSameNameSites } from '../merging/sameNameSites';
 import type { SourceRecord } from '../sourceRecord';
 import { readStoredRecords, serializeRecords } from './storedRecords';
 import type { RinkUpsert } from './upsertRinks';
@@ -34,10 +34,9 @@ function isAlreadyListed(rink: ImportedRink, userRinkIndex: SpatialIndex<Rink>):
 }
 
 function listDuplicateGroups(sites: Site[]): ImportedRink[][] {
-  const linkedGroups = listDuplicateSites(sites).map((group) =>
+  return [...listDuplicateSites(sites), ...listSameNameSites(sites)].map((group) =>
     group.map((site) => buildImportedRink(site.records)),
   );
-  return [...linkedGroups, ...listSameNameRinks(sites)];
 }
 
 export async function planImport(db: Firestore, records: SourceRecord[]): Promise<ImportPlan> {
@@ -59,7 +58,12 @@ export async function planImport(db: Firestore, records: SourceRecord[]): Promis
     const rinkId = site.rinkId ?? randomUUID();
     const recordsJson = serializeRecords(site.records);
     const isUpToDate = recordsJson === serializeRecords(storedRecords.get(rinkId) ?? []);
-    upserts.push({ rinkId, rink, recordsJson: isUpToDate ? null : recordsJson });
+    upserts.push({
+      rinkId,
+      isNew: !site.rinkId,
+      rink,
+      recordsJson: isUpToDate ? null : recordsJson,
+    });
   }
 
   const importedRinkIds = new Set(sites.map((site) => site.rinkId));

@@ -1,10 +1,12 @@
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import type { Firestore } from 'firebase-admin/firestore';
+import { mapConcurrently, splitIntoBatches } from '../../core/batches';
 import type { SourceRecord } from '../sourceRecord';
 import { type ImportPlan, planImport } from './planImport';
 import { type UpsertOutcome, upsertRinks } from './upsertRinks';
 
 const RINKS_PER_TRANSACTION = 200;
+const CONCURRENT_TRANSACTION_COUNT = 5;
 
 export interface SaveResult extends Omit<ImportPlan, 'upserts'> {
   counts: Record<UpsertOutcome, number>;
@@ -24,11 +26,13 @@ export async function saveRecords(
   const { upserts, omittedRinks, duplicateGroups } = await planImport(db, records);
 
   const counts = { created: 0, updated: 0, unchanged: 0 };
-  for (let offset = 0; offset < upserts.length; offset += RINKS_PER_TRANSACTION) {
-    const chunk = upserts.slice(offset, offset + RINKS_PER_TRANSACTION);
-    for (const outcome of await upsertRinks(db, chunk, now)) counts[outcome] += 1;
-    onProgress?.(offset + chunk.length, upserts.length);
-  }
+  let savedCount = 0;
+  const batches = splitIntoBatches(upserts, RINKS_PER_TRANSACTION);
+  await mapConcurrently(batches, CONCURRENT_TRANSACTION_COUNT, async (batch) => {
+    for (const outcome of await upsertRinks(db, batch, now)) counts[outcome] += 1;
+    savedCount += batch.length;
+    onProgress?.(savedCount, upserts.length);
+  });
 
   // Also when nothing changed: an earlier run may have stopped before this step.
   await rebuildDirectoryShards(db, now);

@@ -2,11 +2,18 @@ import { isDeepStrictEqual } from 'node:util';
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { buildNewRink, rinkSchema } from '@fresh-sheet/domain/rinks/rink';
 import { markBulkWrite } from '@fresh-sheet/functions/directory/bulkWrite';
-import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
 import type { ImportedRink } from '../merging/buildImportedRink';
 
 export interface RinkUpsert {
   rinkId: string;
+  /** True when `rinkId` was just generated, so that there is no document to read. */
+  isNew: boolean;
   rink: ImportedRink;
   /** Null when the stored source records are up to date. */
   recordsJson: string | null;
@@ -14,21 +21,26 @@ export interface RinkUpsert {
 
 export type UpsertOutcome = 'created' | 'updated' | 'unchanged';
 
-function writeRink(
+function createRink(
+  transaction: Transaction,
+  reference: DocumentReference,
+  rink: ImportedRink,
+  now: number,
+): UpsertOutcome {
+  const newRink = buildNewRink(
+    { ...rink, id: reference.id, status: 'active', createdBy: null },
+    now,
+  );
+  transaction.create(reference, markBulkWrite(newRink, now));
+  return 'created';
+}
+
+function updateRink(
   transaction: Transaction,
   snapshot: DocumentSnapshot,
   rink: ImportedRink,
   now: number,
 ): UpsertOutcome {
-  if (!snapshot.exists) {
-    const newRink = buildNewRink(
-      { ...rink, id: snapshot.id, status: 'active', createdBy: null },
-      now,
-    );
-    transaction.create(snapshot.ref, markBulkWrite(newRink, now));
-    return 'created';
-  }
-
   const editedFields = rinkSchema.shape.editedFields.parse(snapshot.get('editedFields'));
   const changes = Object.entries(rink).filter(
     ([field, value]) =>
@@ -47,18 +59,22 @@ export function upsertRinks(
   upserts: RinkUpsert[],
   now: number,
 ): Promise<UpsertOutcome[]> {
-  return db.runTransaction(async (transaction) => {
-    const references = upserts.map(({ rinkId }) => db.collection(COLLECTIONS.rinks).doc(rinkId));
-    const snapshots = await transaction.getAll(...references);
+  const rinks = db.collection(COLLECTIONS.rinks);
+  const references = upserts.filter(({ isNew }) => !isNew).map(({ rinkId }) => rinks.doc(rinkId));
 
-    return upserts.map(({ rinkId, rink, recordsJson }, index) => {
-      const snapshot = snapshots[index];
-      if (!snapshot) throw new Error(`getAll returned no snapshot for rinkId "${rinkId}"`);
+  return db.runTransaction(async (transaction) => {
+    const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
+    const snapshotsById = new Map(snapshots.map((snapshot) => [snapshot.id, snapshot]));
+
+    return upserts.map(({ rinkId, rink, recordsJson }) => {
       if (recordsJson) {
         const importReference = db.collection(COLLECTIONS.rinkImports).doc(rinkId);
         transaction.set(importReference, { id: rinkId, recordsJson });
       }
-      return writeRink(transaction, snapshot, rink, now);
+      const snapshot = snapshotsById.get(rinkId);
+      return snapshot?.exists
+        ? updateRink(transaction, snapshot, rink, now)
+        : createRink(transaction, rinks.doc(rinkId), rink, now);
     });
   });
 }

@@ -4,6 +4,11 @@ describe('parseName', () => {
   it.each([
     ['Cedar Arena - Indoor Ice Pad ( 1)', 'Cedar Arena'],
     ['Ice Rink Natural Cedar Park', 'Cedar Park Natural Ice Rink'],
+    ['CEDAR PARK ICE RINK', 'Cedar Park Ice Rink'],
+    ['cedar hill', 'Cedar Hill'],
+    ['Rj Lund Cc And Rink Of The North', 'RJ Lund CC and Rink of the North'],
+    ['Cedar Square (Seasonal)', 'Cedar Square'],
+    ['Cedar Skating Center, Inc.', 'Cedar Skating Center'],
     ['Mcleod Arena', 'McLeod Arena'],
     ["Parc De L'Étang", "Parc de l'Étang"],
     ['King\u0092S Square', "King's Square"],
@@ -11,16 +16,32 @@ describe('parseName', () => {
     expect(parseName(text)).toBe(expected);
   });
 
-  it.each(['The Rink', 'Olympic Arena', 'Skate 3 Ice Arena', 'Pier 8'])('keeps "%s"', (name) => {
+  it.each([
+    'The Rink',
+    'Olympic Arena',
+    'Skate 3 Ice Arena',
+    'Pier 8',
+    'YMCA',
+    'iceWorks',
+    'Sk8 Town',
+    'St Clair Arena',
+  ])('keeps "%s"', (name) => {
     expect(parseName(name)).toBe(name);
   });
 
-  it.each(['', 'Rink 1', 'Rink B', 'East Rink', 'Outdoor Skating Rink', 'Eas2'])(
-    'finds no name in "%s"',
-    (text) => {
-      expect(parseName(text)).toBeNull();
-    },
-  );
+  it.each([
+    '',
+    'Rink 1',
+    'Rink B',
+    'East Rink',
+    'Outdoor Skating Rink',
+    'Eas2',
+    'Winter Ice Rink',
+    'Ice Rink (seasonal)',
+    'Building 7',
+  ])('finds no name in "%s"', (text) => {
+    expect(parseName(text)).toBeNull();
+  });
 });
 
 describe('removeSheetNumber', () => {

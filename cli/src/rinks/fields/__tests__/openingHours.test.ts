@@ -26,9 +26,14 @@ it('adds no note to hours that repeat every week', () => {
   expect(parseOpeningHours('Mo-Fr 09:00-17:00').hoursNote).toBeNull();
 });
 
-it.each(['Nov-Mar 08:00-22:00', 'sunrise-22:00', 'Mon-Fri 9-5', 'Sat 1-3pm', 'Call us after 5pm'])(
-  'keeps "%s" only as a note',
-  (text) => {
-    expect(parseOpeningHours(text)).toEqual({ hours: null, hoursNote: text });
-  },
-);
+it.each(['Mon-Fri 9-5', 'Sat 1-3pm', 'Call us after 5pm'])('keeps "%s" only as a note', (text) => {
+  expect(parseOpeningHours(text)).toEqual({ hours: null, hoursNote: text });
+});
+
+it.each([
+  ['Nov-Mar Mo-Fr 08:00-22:00; Su off', 'Nov-Mar Mon-Fri 8:00 AM–10:00 PM; Sun closed'],
+  ['sunrise-22:00', 'sunrise–10:00 PM'],
+  ['We open when the lake freezes', 'We open when the lake freezes'],
+])('words "%s" as the note "%s"', (text, hoursNote) => {
+  expect(parseOpeningHours(text)).toEqual({ hours: null, hoursNote });
+});
