@@ -1,6 +1,7 @@
 import { getAuthorLabel } from '@fresh-sheet/domain/accounts/author';
 import { getConditionLabel, getReportCondition } from '@fresh-sheet/domain/reports/condition';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ContributionHeader } from '@/components/submissions/ContributionHeader';
 import { ContributionNotice } from '@/components/submissions/ContributionNotice';
 import { PostedTime } from '@/components/submissions/PostedTime';
@@ -8,6 +9,8 @@ import { RinkLink } from '@/components/submissions/RinkLink';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ConditionMarker } from '@/components/ui/ConditionMarker';
+import { SPACING } from '@/constants/spacing';
+import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import { useReportMenuActions } from '@/hooks/reports/useReportMenuActions';
 import { useIsOwnContent } from '@/hooks/submissions/useIsOwnContent';
 import type { ListedReport } from '@/lib/offline/mergeSubmissions';
@@ -23,11 +26,13 @@ export const ReportCard = memo(function ReportCard({
   report,
   hasRinkLink = false,
 }: ReportCardProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const isOwnReport = useIsOwnContent(report);
   const menuActions = useReportMenuActions(report);
   const { rinkId, rinkName, note, photoUrl, submission } = report;
   const condition = getReportCondition(report);
   const conditionLabel = getConditionLabel(condition);
+  const postedTime = <PostedTime postedAt={report.observedAt} submission={submission} />;
 
   return (
     // A recycled list cell must not keep the previous report's menu or photo viewer open.
@@ -35,17 +40,20 @@ export const ReportCard = memo(function ReportCard({
       {hasRinkLink && <RinkLink rinkId={rinkId} rinkName={rinkName} />}
       <ContributionHeader
         leading={<ConditionMarker condition={condition} size="medium" />}
-        trailing={<PostedTime postedAt={report.observedAt} submission={submission} />}
+        trailing={!isNarrow && postedTime}
         menuTitle={isOwnReport ? 'Your report' : `Report by ${getAuthorLabel(report)}`}
         menuActions={menuActions}
       >
-        <AppText
-          role="heading"
-          aria-label={`${conditionLabel}, ${report.rating} of 5`}
-          variant="rowTitle"
-        >
-          {conditionLabel}
-        </AppText>
+        <View style={styles.title}>
+          <AppText
+            role="heading"
+            aria-label={`${conditionLabel}, ${report.rating} of 5`}
+            variant="rowTitle"
+          >
+            {conditionLabel}
+          </AppText>
+          {isNarrow && postedTime}
+        </View>
         <AppText variant="secondary" color="foregroundMuted" numberOfLines={1}>
           {isOwnReport ? 'You' : getAuthorLabel(report)}
         </AppText>
@@ -59,4 +67,8 @@ export const ReportCard = memo(function ReportCard({
       {submission?.hasPhoto && <QueuedReportPhoto submission={submission} />}
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 });

@@ -2,11 +2,10 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type MenuAction, MenuButton } from '@/components/ui/MenuButton';
 import { SPACING } from '@/constants/spacing';
-import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 
 interface ContributionHeaderProps extends PropsWithChildren {
   leading: ReactNode;
-  /** Shown before the menu, or below `children` when the user has large text. */
+  /** Shown before the menu. */
   trailing?: ReactNode;
   menuTitle: string;
   menuActions: MenuAction[];
@@ -20,15 +19,11 @@ export function ContributionHeader({
   menuActions,
   children,
 }: ContributionHeaderProps): ReactElement {
-  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
       {leading}
-      <View style={styles.lines}>
-        {children}
-        {isLargeText && <View style={styles.inlineTrailing}>{trailing}</View>}
-      </View>
-      {!isLargeText && trailing}
+      <View style={styles.lines}>{children}</View>
+      {trailing}
       <MenuButton title={menuTitle} actions={menuActions} style={styles.menuButton} />
     </View>
   );
@@ -37,6 +32,6 @@ export function ContributionHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   lines: { flex: 1 },
-  inlineTrailing: { flexDirection: 'row' },
+
   menuButton: { marginHorizontal: -SPACING.md, marginVertical: -SPACING.xxs },
 });
