@@ -28,6 +28,8 @@ textarea {
   inset: auto calc(50% - 67px) 8px;
   height: 5px;
   border-radius: 3px;
+  /* On a bar this thin, a blur samples transparent pixels on a high-density screen. */
+  backdrop-filter: grayscale(1) invert(1) brightness(1.2) contrast(100);
 }
 
 /* Draws react-native-web's switch like the iOS one. It sets its sizes inline. */
