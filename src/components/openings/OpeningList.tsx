@@ -6,6 +6,7 @@ import { BoardEmptyState } from '@/components/free-agency/BoardEmptyState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { QueryList } from '@/components/ui/QueryList';
+import { useListing } from '@/hooks/free-agency/useListing';
 import { useDistanceText } from '@/hooks/location/useDistanceText';
 import { useListingFit } from '@/hooks/openings/useListingFit';
 import { useNearbyOpenings } from '@/hooks/openings/useNearbyOpenings';
@@ -21,6 +22,7 @@ export function OpeningList({ origin, filters }: OpeningListProps): ReactElement
   const { query, openings, isComplete, loadNextPage } = useNearbyOpenings(origin, filters);
   const getDistanceText = useDistanceText(origin);
   const isListingFit = useListingFit();
+  const { data: listing } = useListing();
 
   if (openings.length === 0 && !isComplete) {
     return <QueryFallback query={query} skeleton={<ListSkeleton leadingShape="control" />} />;
@@ -43,8 +45,12 @@ export function OpeningList({ origin, filters }: OpeningListProps): ReactElement
       emptyState={
         <BoardEmptyState
           subject="openings"
-          message="Short a player? Post an opening and free agents who fit hear about it in seconds."
-          action={{ label: 'Post an opening', onPress: () => navigation.navigate('OpeningForm') }}
+          message="Free agents hear the moment a team near them needs a player."
+          action={
+            listing
+              ? { label: 'My listing', onPress: () => navigation.navigate('MyListing') }
+              : { label: 'List me', onPress: () => navigation.navigate('ListingForm') }
+          }
         />
       }
     />

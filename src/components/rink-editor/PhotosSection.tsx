@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionRows } from '@/components/ui/ActionRows';
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
@@ -38,11 +39,10 @@ export function PhotosSection({ rink }: { rink: Rink }): ReactElement {
             onPress={() => sheet.open(photoUrl)}
             style={styles.cell}
           >
-            <Photo
-              photoUrl={photoUrl}
-              size="thumbnail"
-              style={[styles.thumbnail, placeholderStyle]}
-            />
+            <View style={[styles.thumbnail, placeholderStyle]}>
+              <Icon name="image-outline" size="lg" color="foregroundMuted" />
+              <Photo photoUrl={photoUrl} size="thumbnail" style={StyleSheet.absoluteFill} />
+            </View>
             {index === 0 && (
               <View style={styles.coverTag}>
                 <Tag label="Cover" variant="accent" />
@@ -81,7 +81,13 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', aspectRatio: 1, padding: SPACING.xs },
   wideCell: { width: '100%', aspectRatio: 3 },
-  thumbnail: { flex: 1, borderRadius: RADII.control },
+  thumbnail: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    overflow: 'hidden',
+  },
   coverTag: { position: 'absolute', left: SPACING.md, bottom: SPACING.md },
   preview: { aspectRatio: PREVIEW_ASPECT_RATIO, borderRadius: RADII.card },
 });

@@ -80,12 +80,7 @@ export function useListingForm(formData: ListingFormData): ListingFormState {
     });
   });
 
-  const errorMessage = getFormErrorMessage(formState.errors, error);
-  return {
-    control,
-    submitForm,
-    submitCount: formState.submitCount,
-    isSaving: isPending,
-    errorMessage,
-  };
+  const { errors, submitCount } = formState;
+  const errorMessage = getFormErrorMessage(errors, error);
+  return { control, submitForm, submitCount, isSaving: isPending, errorMessage };
 }

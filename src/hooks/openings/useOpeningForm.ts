@@ -61,12 +61,7 @@ export function useOpeningForm({
     else mutate({ ...details, openingId, rinkId: rink.id }, { onSuccess: showOpening });
   });
 
-  const errorMessage = getFormErrorMessage(formState.errors, error);
-  return {
-    control,
-    submitForm,
-    submitCount: formState.submitCount,
-    isSaving: isPending,
-    errorMessage,
-  };
+  const { errors, submitCount } = formState;
+  const errorMessage = getFormErrorMessage(errors, error);
+  return { control, submitForm, submitCount, isSaving: isPending, errorMessage };
 }
