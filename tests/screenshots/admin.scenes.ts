@@ -18,8 +18,10 @@ const PAGES = [
   { name: 'sparse rink', path: `rinks/${SAMPLE_RINK_IDS.sparse}`, loadedText: 'No actions yet' },
   { name: 'reports', path: 'content', loadedText: 'Hide report' },
   { name: 'reviews', path: 'content?feed=reviews', loadedText: 'Hide review' },
+  { name: 'listings', path: 'content?feed=listings', loadedText: 'Hide listing' },
   { name: 'openings', path: 'content?feed=openings', loadedText: 'Hide opening' },
   { name: 'users', path: 'users?q=d', loadedText: 'Joined' },
+  { name: 'no users', path: 'users?q=zzz', loadedText: 'Nobody found' },
   { name: 'user', path: `users/${OFFENDER_IDS.spammer}?feed=hidden`, loadedText: 'PRO SKATES' },
   { name: 'audit log', path: 'audit-log', loadedText: 'Demolished' },
 ];
@@ -50,8 +52,7 @@ test('page', async ({ admin, page, capture }) => {
 
 test('flags', async ({ admin, page, capture }) => {
   await admin.openAsModerator('flags');
-  await page.getByRole('button', { name: 'Hide photo' }).scrollIntoViewIfNeeded();
-  await capture('rink and photo');
+  await capture('rink and photo', page.getByRole('button', { name: 'Hide photo' }));
 });
 
 test('dialog', async ({ admin, page, capture }) => {
@@ -59,8 +60,7 @@ test('dialog', async ({ admin, page, capture }) => {
   await page.getByRole('button', { name: 'Edit' }).click();
   await capture('edit');
 
-  await page.getByLabel('Note on hours').scrollIntoViewIfNeeded();
-  await capture('hours');
+  await capture('hours', page.getByLabel('Note on hours'));
 
   await admin.open('claims');
   await page.getByRole('button', { name: 'Transfer' }).click();

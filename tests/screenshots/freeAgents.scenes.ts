@@ -2,6 +2,9 @@ import { COLLECTIONS } from '@fresh-sheet/domain/collections';
 import { OFFENDER_IDS } from '../../dev/sample-data/sampleAbuse';
 import { TEST_LOGINS } from '../../dev/sample-data/testLogins';
 import { db } from '../support/adminClient';
+import { createTestListing } from '../support/testListings';
+import { createTestUser } from '../support/testUsers';
+import { buildLongText, LONG_NAME } from './longTexts';
 import { test } from './sceneTest';
 
 test('players', async ({ app, page, capture }) => {
@@ -41,6 +44,19 @@ test('players near a town', async ({ app, page, capture }) => {
     .first()
     .waitFor();
   await capture('content');
+
+  await page.getByRole('button', { name: /^Search near/ }).click();
+  await page.getByLabel('Search towns').fill('Yellowknife');
+  await page
+    .getByRole('button', { name: /^Yellowknife/ })
+    .first()
+    .click();
+  await page.getByText('No players within').waitFor();
+  await capture('empty');
+
+  await page.getByText('Bench openings').click();
+  await page.getByText('No openings within').waitFor();
+  await capture('no openings');
 });
 
 test('players offline', async ({ app, page, capture }) => {
@@ -96,14 +112,24 @@ test('list me', async ({ app, page, capture }) => {
   await page.getByRole('radio', { name: /Intermediate/ }).click();
   await capture('top');
 
-  await page.getByRole('checkbox', { name: 'Tuesday evening' }).click();
+  await page.getByRole('checkbox', { name: 'Weeknights' }).click();
   await page.getByRole('checkbox', { name: 'Sunday morning' }).click();
-  await capture('availability');
+  await capture('availability', page.getByText('Tue', { exact: true }));
 
   await page.getByRole('checkbox', { name: 'Text' }).click();
   await page.getByRole('button', { name: 'Publish listing' }).click();
-  await page.getByText('ages 18 and over').scrollIntoViewIfNeeded();
+  await page.getByText('ages 18 and over').waitFor();
   await capture('invalid');
+
+  await page.getByLabel('Phone number').fill('416 555 0142');
+  await page.getByRole('checkbox', { name: /18 or older/ }).click();
+  await app.setNetwork('offline');
+  await page.getByRole('button', { name: 'Publish listing' }).click();
+  await page
+    .getByText(/connection|offline/)
+    .first()
+    .waitFor();
+  await capture('offline');
 });
 
 test('my listing', async ({ app, page, capture }) => {
@@ -130,8 +156,7 @@ test('my listing', async ({ app, page, capture }) => {
   await capture('renewed');
 
   await listing.update({ updatedAt });
-  await page.getByText('Remove listing').scrollIntoViewIfNeeded();
-  await capture('actions');
+  await capture('actions', page.getByText('Remove listing'));
 });
 
 test('notes', async ({ app, page, capture }) => {
@@ -167,4 +192,39 @@ test('edit listing', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: /^Save/ }).click();
   await page.getByText("Don't miss a game").waitFor();
   await capture('push explanation');
+});
+
+test('long name', async ({ app, page, capture }) => {
+  const player = await createTestUser({ displayName: LONG_NAME });
+  await createTestListing(player, {
+    positions: ['forward', 'defense', 'goalie', 'skater'],
+    town: {
+      city: 'Sainte-Marguerite-du-Lac-Masson',
+      region: 'QC',
+      country: 'CA',
+      lat: 46.03,
+      lng: -74.05,
+    },
+    contactMethods: { kinds: ['note'], phone: null, email: null },
+  });
+  await app.open(`players/${player.id}`, { login: 'manager', pushPermission: 'granted' });
+  await page.getByText(/Listing updated/).waitFor();
+  await capture('profile');
+
+  await page.getByRole('button', { name: /^Note to/ }).click();
+  await page.getByLabel('Your note').fill(buildLongText(500));
+  await capture('draft');
+
+  await page.getByRole('button', { name: 'Send' }).click();
+  await page.getByLabel(/^Sent: /).waitFor();
+  await capture('thread');
+
+  await app.open(`players/${player.id}`, { login: 'manager' });
+  await page.getByRole('button', { name: /^More options/ }).click();
+  await capture('menu');
+
+  await page.getByRole('button', { name: /^Block/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Block', exact: true }).click();
+  await page.getByText('You blocked this player').waitFor();
+  await capture('blocked');
 });

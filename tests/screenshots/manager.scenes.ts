@@ -108,12 +108,20 @@ test('schedule editor', async ({ app, page, capture }) => {
 
   await clickButton(page, 'Add session');
   await capture('form');
+
+  await page.getByRole('switch', { name: 'Repeat weekly' }).first().click();
+  await capture('repeat', page.getByText('Repeats on'));
+
+  await page.getByLabel('Title').fill('');
+  await clickButton(page, 'Publish session');
+  await page.getByText('Fill this in').waitFor();
+  await capture('invalid');
   await clickLastClose(page);
+  await clickButton(page, 'Discard');
 
   await clickButton(page, /^Drop-in hockey, /);
   await clickButton(page, 'Duplicate series');
-  await page.getByText(/^Overlaps/).scrollIntoViewIfNeeded();
-  await capture('overlap');
+  await capture('overlap', page.getByText(/^Overlaps/));
 });
 
 test('schedule import', async ({ app, page, capture }) => {
@@ -121,7 +129,16 @@ test('schedule import', async ({ app, page, capture }) => {
   await clickButton(page, 'Import file');
   await capture('introduction');
 
-  await chooseFile(page, /Choose a file/, ['Ice times are on the lobby board']);
+  await app.setNetwork('stalled');
+  await chooseFile(page, /Choose a file/, FIRST_SEASON_ROWS);
+  await capture('reading');
+
+  await app.setNetwork('offline');
+  await page.getByText("The file didn't upload").waitFor();
+  await capture('offline');
+
+  await app.setNetwork('online');
+  await chooseFile(page, /winter-season/, ['Ice times are on the lobby board']);
   await page.getByText("We can't use this file").waitFor();
   await capture('unreadable');
 
@@ -171,4 +188,37 @@ test('listing editor', async ({ app, page, capture }) => {
 
   await clickButton(page, 'Copy to other days');
   await capture('copy-hours');
+
+  await clickButton(page, 'Every day');
+  await app.setNetwork('offline');
+  await clickButton(page, 'Save');
+  await page.getByText('Check your connection').waitFor();
+  await capture('offline');
+});
+
+test('tab connection', async ({ app, page, capture }) => {
+  const retryButton = page.getByRole('button', { name: 'Retry' });
+  await app.open(`${DASHBOARD_PATH}?tab=listing`, { login: 'manager' });
+  await page.getByText('Cover', { exact: true }).waitFor();
+
+  for (const tab of ['reviews', 'schedule']) {
+    await app.setNetwork('stalled');
+    await app.openLink(`${DASHBOARD_PATH}?tab=${tab}`);
+    await capture(`${tab} loading`);
+
+    await app.setNetwork('offline');
+    await retryButton.waitFor();
+    await capture(`${tab} error`);
+
+    await app.setNetwork('online');
+    await retryButton.or(page.getByRole('progressbar')).first().waitFor({ state: 'hidden' });
+  }
+
+  await app.openLink(`${DASHBOARD_PATH}?tab=overview`);
+  await page.getByText('Views per day').waitFor();
+  await app.setNetwork('offline');
+  for (const tab of ['overview', 'schedule', 'reviews', 'listing']) {
+    await app.openLink(`${DASHBOARD_PATH}?tab=${tab}`);
+    await capture(`${tab} offline`);
+  }
 });

@@ -24,7 +24,7 @@ test('report a problem', async ({ app, page, capture }) => {
 
   await page.getByRole('radio', { name: /^Wrong details/ }).click();
   await page.getByRole('button', { name: 'Send to moderators' }).click();
-  await capture('details missing');
+  await capture('details missing', page.getByText('Tell us what to correct'));
 });
 
 test('blocked users', async ({ app, page, capture }) => {

@@ -1,6 +1,8 @@
 import { buildAppPath } from '@fresh-sheet/domain/links/appPaths';
 import { buildWebUrl } from '@fresh-sheet/domain/links/webUrl';
 import { getParticipantId } from '@fresh-sheet/domain/openings/offer';
+import { OPENING_NOTE_MAX_LENGTH } from '@fresh-sheet/domain/openings/openingContracts';
+import { HOUR_MS } from '@fresh-sheet/domain/time/durations';
 import {
   getOfferReference,
   getOpeningReference,
@@ -10,6 +12,8 @@ import { SAMPLE_OPENING_IDS } from '../../dev/sample-data/sampleOpenings';
 import { TEST_LOGINS } from '../../dev/sample-data/testLogins';
 import { db } from '../support/adminClient';
 import { FUNCTIONS_BASE_URL } from '../support/emulatorAddresses';
+import { createTestOpening } from '../support/testOpenings';
+import { buildLongText, LONG_NAME } from './longTexts';
 import { test } from './sceneTest';
 
 function buildOpeningPath(openingName: keyof typeof SAMPLE_OPENING_IDS): string {
@@ -48,8 +52,7 @@ test('player', async ({ app, page, capture }) => {
   await page.getByText('Fits your listing').waitFor();
   await capture('open');
 
-  await page.getByRole('button', { name: 'Note to Luc Bergeron' }).scrollIntoViewIfNeeded();
-  await capture('team contact');
+  await capture('team contact', page.getByRole('button', { name: 'Note to Luc Bergeron' }));
 
   await page.getByRole('button', { name: /^More options/ }).click();
   await capture('menu');
@@ -63,8 +66,7 @@ test('player', async ({ app, page, capture }) => {
   await capture('deleted');
 
   await app.openLink(buildAppPath('rink', SAMPLE_RINK_IDS.managed));
-  await page.getByText('Fits your listing').first().scrollIntoViewIfNeeded();
-  await capture('rink section');
+  await capture('rink section', page.getByText('Fits your listing').first());
 });
 
 test('seen only as a card', async ({ app, page, capture }) => {
@@ -111,8 +113,7 @@ test('poster', async ({ app, page, capture }) => {
   await page.getByText(/players? notified/).waitFor();
   await capture('offers');
 
-  await page.getByRole('button', { name: 'Cancel opening' }).scrollIntoViewIfNeeded();
-  await capture('manage');
+  await capture('manage', page.getByRole('button', { name: 'Cancel opening' }));
 
   await app.openLink(buildOpeningPath('partlyFilled'));
   await page.getByRole('button', { name: 'Call Maya Chen' }).waitFor();
@@ -138,13 +139,16 @@ test('new user', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: 'I can play' }).click();
   await capture('offer form');
 
+  await page.getByRole('button', { name: 'Send offer' }).click();
+  await page.getByText('Choose a skill level').waitFor();
+  await capture('offer form errors');
+
   await app.openLink(buildOpeningPath('filled'));
   await page.getByText('This game is full').waitFor();
   await capture('full');
 
   await app.openLink(buildAppPath('rink', SAMPLE_RINK_IDS.sparse));
-  await page.getByText('No openings right now').scrollIntoViewIfNeeded();
-  await capture('empty rink section');
+  await capture('empty rink section', page.getByText('No openings right now'));
 
   await app.openLink('my/openings');
   await page.getByRole('button', { name: 'Post opening' }).click();
@@ -153,8 +157,7 @@ test('new user', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: 'Post and notify players' }).click();
   await capture('form errors');
 
-  await page.getByRole('checkbox', { name: /18 or older/ }).scrollIntoViewIfNeeded();
-  await capture('form end');
+  await capture('form end', page.getByRole('checkbox', { name: /18 or older/ }));
 
   await page.getByRole('button', { name: /^Start time:/ }).click();
   await capture('time picker');
@@ -189,4 +192,27 @@ test('post again', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: 'Post and notify players' }).click();
   await page.getByText('Fill your bench fast').waitFor();
   await capture('push explanation');
+});
+
+test('long texts', async ({ app, page, capture }) => {
+  const details = {
+    teamName: buildLongText(60),
+    posterName: LONG_NAME,
+    cost: buildLongText(40),
+    note: buildLongText(OPENING_NOTE_MAX_LENGTH),
+    // Far from the sample cities, so that it is on no other scene's board.
+    lat: 46.03,
+    lng: -74.05,
+  };
+  const ownOpening = await createTestOpening({ ...details, userId: TEST_LOGINS.manager.uid }, [
+    { playerName: LONG_NAME },
+  ]);
+  await app.open(buildAppPath('opening', ownOpening.id), { login: 'manager' });
+  await capture('no players fit', page.getByText('No listed players fit'));
+
+  const startedOpening = await createTestOpening({ ...details, startsAt: Date.now() - HOUR_MS });
+  await app.openLink(buildAppPath('opening', startedOpening.id));
+  await page.getByText('This opening has closed').waitFor();
+  await capture('closed');
+  await capture('team contact', page.getByRole('heading', { name: 'Team contact' }));
 });

@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import type { Page, ViewportSize } from '@playwright/test';
+import type { Locator, Page, ViewportSize } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/stack/directories';
 import { test as previewTest } from '../browser/previewTest';
 import { type Screenshot, writeContactSheet } from './contactSheet';
@@ -15,8 +15,11 @@ const IDLE_TIMEOUT_MS = 3000;
 /** The viewport in which a scene runs, and a smaller one. */
 type Viewports = Record<'large' | 'small', ViewportSize>;
 
-/** Captures the current screen as `stateName`: light and dark, in both viewports. */
-type Capture = (stateName: string) => Promise<void>;
+/**
+ * Captures the current screen as `stateName`: light and dark, in both viewports.
+ * `target` is scrolled to the center of each.
+ */
+type Capture = (stateName: string, target?: Locator) => Promise<void>;
 
 /** Resolves once the DOM has not changed for `IDLE_DURATION_MS` and two rendered frames. */
 async function waitForIdleDom(page: Page): Promise<void> {
@@ -49,22 +52,34 @@ async function waitForImages(page: Page): Promise<void> {
   });
 }
 
-async function takeScreenshot(page: Page, viewport: ViewportSize): Promise<Screenshot> {
+async function takeScreenshot(
+  page: Page,
+  viewport: ViewportSize,
+  target?: Locator,
+): Promise<Screenshot> {
   await page.setViewportSize(viewport);
   await waitForIdleDom(page);
+  if (target) {
+    await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await waitForIdleDom(page);
+  }
   await page.locator('[data-map-state="drawing"]:visible').waitFor({ state: 'hidden' });
   return { png: await page.screenshot({ animations: 'disabled' }), ...viewport };
 }
 
 /** The order needs the fewest changes of theme and size, since each one renders the app again. */
-async function captureVariants(page: Page, { large, small }: Viewports): Promise<Screenshot[]> {
+async function captureVariants(
+  page: Page,
+  { large, small }: Viewports,
+  target?: Locator,
+): Promise<Screenshot[]> {
   await waitForImages(page);
   await page.emulateMedia({ colorScheme: 'light' });
-  const largeLight = await takeScreenshot(page, large);
-  const smallLight = await takeScreenshot(page, small);
+  const largeLight = await takeScreenshot(page, large, target);
+  const smallLight = await takeScreenshot(page, small, target);
   await page.emulateMedia({ colorScheme: 'dark' });
-  const smallDark = await takeScreenshot(page, small);
-  const largeDark = await takeScreenshot(page, large);
+  const smallDark = await takeScreenshot(page, small, target);
+  const largeDark = await takeScreenshot(page, large, target);
   return [largeLight, largeDark, smallLight, smallDark];
 }
 
@@ -78,9 +93,9 @@ export const test = previewTest.extend<{ viewports: Viewports; capture: Capture 
     const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', areaName);
     await mkdir(outputDirectory, { recursive: true });
 
-    await use(async (stateName) => {
+    await use(async (stateName, target) => {
       const fileName = `${title}--${stateName}`.toLowerCase().replace(/[^\w-]+/g, '-');
-      const screenshots = await captureVariants(page, viewports);
+      const screenshots = await captureVariants(page, viewports, target);
       await writeContactSheet(screenshots, path.join(outputDirectory, `${fileName}.png`));
     });
   },

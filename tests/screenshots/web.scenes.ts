@@ -7,6 +7,8 @@ import { waitForMail } from '../support/inbox';
 import { test } from './sceneTest';
 
 const PAGE_PATHS = {
+  home: '',
+  'long name': buildAppPath('rink', SAMPLE_RINK_IDS.longName),
   'sparse rink': buildAppPath('rink', SAMPLE_RINK_IDS.sparse),
   invitation: buildAppPath('invitation', 'MAYA42'),
   'not found': buildAppPath('rink', 'unknown'),
@@ -26,8 +28,7 @@ test('rink', async ({ page, capture }) => {
   await page.goto(buildWebUrl(FUNCTIONS_BASE_URL, buildAppPath('rink', SAMPLE_RINK_IDS.managed)));
   await capture('content');
 
-  await page.getByRole('contentinfo').scrollIntoViewIfNeeded();
-  await capture('details');
+  await capture('details', page.getByRole('contentinfo'));
 });
 
 test('account deletion', async ({ page, capture }) => {
