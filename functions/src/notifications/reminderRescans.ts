@@ -5,10 +5,9 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import { iteratePages } from '../core/documents';
 import { processDocuments } from '../core/processDocuments';
 import type { DocumentChange } from '../core/triggers';
+import { parseActiveRink } from '../rinks/activeRinks';
 import { iterateFollowers } from './followers';
 import { resetDueTimes } from './reminderStates';
-
-const RINK_FIELDS = ['status', 'timeZone'];
 
 export function requestRescan(db: Firestore, transaction: Transaction, rinkId: string): void {
   // The timestamp gives a repeated request a new update time.
@@ -22,13 +21,15 @@ export function requestRescans(db: Firestore, rinkIds: string[]): Promise<void> 
   });
 }
 
-/** Handles an update of a rink. Being restored or changing its zone can make a reminder due. */
+/** Handles an update of a rink. Becoming listed again or changing zone can make a reminder due. */
 export async function requestRescanOnRinkChange(
   db: Firestore,
   { before, after }: DocumentChange,
 ): Promise<void> {
-  const hasChanged = RINK_FIELDS.some((field) => before.get(field) !== after.get(field));
-  if (hasChanged && after.get('hasSchedule')) await requestRescans(db, [after.id]);
+  const rink = parseActiveRink(after);
+  if (!rink?.hasSchedule) return;
+  const previousRink = parseActiveRink(before);
+  if (!previousRink || previousRink.timeZone !== rink.timeZone) await requestRescans(db, [rink.id]);
 }
 
 /** Version 1.0.0 stored no `dueAt`, so the first run rescans every rink that has a schedule. */
