@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADII, SIZES, SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
@@ -30,6 +32,9 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  // Large text fills the screen, and the last button must scroll clear of the navigation bar.
+  const insetStyle = useIsLargeText() && { paddingBottom: insets.bottom + SPACING.sm };
   const isNarrow = useIsNarrowScreen();
   const artDiameter = ART_DIAMETERS[isNarrow ? 'narrow' : 'regular'];
 
@@ -38,7 +43,7 @@ export function EmptyState({
     <ScrollView
       bounces={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.container, isNarrow && styles.narrowContainer]}
+      contentContainerStyle={[styles.container, isNarrow && styles.narrowContainer, insetStyle]}
     >
       <View
         style={[
