@@ -40,11 +40,18 @@ export function RinkMap({
     mapCamera.camera.zoom,
     bestIce.items[bestIce.activeIndex]?.rink,
   );
-  const notice = useMapNotice(mapRinks, mapCamera);
+  const contentNotice = useMapNotice(mapRinks, mapCamera);
   const { handleClusterPress, sheetProps } = useClusterPress(mapCamera);
   const openRink = useOpenRink();
   const [isMapAvailable, setIsMapAvailable] = useState(true);
   const [footerHeight, setFooterHeight] = useState(0);
+  const notice = isMapAvailable
+    ? contentNotice
+    : {
+        title: "The map didn't load",
+        message: 'The list and search still work.',
+        action: { label: 'Show list', onPress: onShowList },
+      };
 
   return (
     // A collapsable view would reattach the native map whenever `aria-hidden` changes.
@@ -77,15 +84,8 @@ export function RinkMap({
           onCameraChange={mapCamera.moveCamera}
         />
         {bestIce.items.length > 0 && <BestIceCarousel key={bestIce.itemsKey} {...bestIce} />}
-        {isMapAvailable ? (
-          notice && <MapNoticeCard {...notice} />
-        ) : (
-          <MapNoticeCard
-            title="The map didn't load"
-            message="The list and search still work."
-            action={{ label: 'Show list', onPress: onShowList }}
-          />
-        )}
+        {/* A notice is announced when it mounts, so a covered map has none. */}
+        {notice && !isCovered && <MapNoticeCard {...notice} />}
       </View>
       <ClusterSheet conditions={mapRinks.conditions} {...sheetProps} />
     </View>
