@@ -7,6 +7,7 @@ import * as toggleModule from '@/hooks/favorites/useFavoriteToggle';
 import * as favoritesApi from '@/lib/api/favorites';
 import * as haptics from '@/lib/device/haptics';
 import { db, readData } from '../support/adminClient';
+import { createDeferred } from '../support/deferred';
 import { pressButton, pressByRole, setSwitch } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createTestReport } from '../support/testContributions';
@@ -66,27 +67,23 @@ describe('the favorite heart', () => {
   });
 
   it('stores nothing on the phone when the write ends after a sign-out', async () => {
-    let finishWrite = () => {};
-    const write = new Promise<void>((resolve) => {
-      finishWrite = resolve;
-    });
+    const write = createDeferred();
     const createFavorite = jest
       .spyOn(favoritesApi, 'createFavorite')
 
-      .mockReturnValueOnce(write);
+      .mockReturnValueOnce(write.promise);
     const app = await renderApp({ path: `rinks/${rink.id}`, user });
     await pressButton(ADD_LABEL);
     await waitFor(() => expect(createFavorite).toHaveBeenCalled());
     await act(() => app.firebase.auth.signOut());
 
-    finishWrite();
+    write.resolve();
 
     await screen.findByLabelText(ADD_LABEL, { includeHiddenElements: true });
     expect(String(await AsyncStorage.getAllKeys())).not.toContain(user.id);
   });
 
-  it('fills, with a haptic, while the write is still pending', async () => {
-    const playTapHaptic = jest.spyOn(haptics, 'playTapHaptic');
+  it('fills while the write is still pending', async () => {
     jest.spyOn(favoritesApi, 'createFavorite').mockReturnValueOnce(new Promise(jest.fn()));
     await renderApp({ path: `rinks/${rink.id}`, user });
 
@@ -94,6 +91,16 @@ describe('the favorite heart', () => {
 
     await waitFor(() => expect(favoritesApi.createFavorite).toHaveBeenCalled());
     expect(await screen.findByRole('button', { name: REMOVE_LABEL })).toBeOnTheScreen();
+  });
+
+  it('plays one haptic before the write ends', async () => {
+    const playTapHaptic = jest.spyOn(haptics, 'playTapHaptic');
+    jest.spyOn(favoritesApi, 'createFavorite').mockReturnValueOnce(new Promise(jest.fn()));
+    await renderApp({ path: `rinks/${rink.id}`, user });
+
+    await pressButton(ADD_LABEL);
+
+    await waitFor(() => expect(favoritesApi.createFavorite).toHaveBeenCalled());
     expect(playTapHaptic).toHaveBeenCalledTimes(1);
   });
 });

@@ -151,7 +151,7 @@ describe('List me', () => {
 
     await fillField('Phone number', '416 555 0123');
 
-    await waitFor(() => expect(screen.queryAllByRole('alert')).toHaveLength(0));
+    await waitFor(() => expect(screen.queryAllByRole('alert').length).toBe(0));
   });
 
   it('keeps the form open with an error when saving offline', async () => {

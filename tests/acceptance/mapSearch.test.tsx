@@ -71,7 +71,9 @@ it('does not render a result again while it keeps matching', async () => {
 
   fireEvent.changeText(screen.getByRole('searchbox'), 'juniper annex');
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: /^Juniper Roller/ })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /^Juniper Roller/ })).not.toBeOnTheScreen(),
+  );
   expect(getRinkArtTint).not.toHaveBeenCalled();
 });
 

@@ -59,7 +59,9 @@ it('offers a manager no flag for their own reply', async () => {
   await openReviewMenu(await createTestManager(rinkId));
 
   await screen.findByRole('button', { name: 'Flag review' });
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Flag reply' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Flag reply' })).not.toBeOnTheScreen(),
+  );
 });
 
 it('keeps the chosen reason when a flag cannot be sent', async () => {

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { readDeviceTokens } from '@fresh-sheet/functions/notifications/deviceTokens';
 import type { NotificationRequest } from '@fresh-sheet/functions/notifications/notificationRequest';
 import { sendNotifications } from '@fresh-sheet/functions/notifications/sendNotifications';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as commitWriteApi from '@/lib/api/commitWrite';
 import type { PermissionState } from '@/lib/services/deviceServices';
 import { FakePushGateway } from '../../dev/push/FakePushGateway';
@@ -13,7 +13,7 @@ import { db, readData } from '../support/adminClient';
 import { createUniqueId } from '../support/builders';
 import { createDeferred } from '../support/deferred';
 import { readPushes } from '../support/inbox';
-import { getHeaderTitle, pressButton } from '../support/interactions';
+import { getHeaderTitle, pressButton, setSwitch } from '../support/interactions';
 import { buildNotification } from '../support/notificationScenario';
 import { renderApp, type TestApp } from '../support/renderApp';
 import { createTestContext } from '../support/serverContext';
@@ -184,10 +184,6 @@ describe('the inbox', () => {
 });
 
 describe('notification settings', () => {
-  async function switchOff(label: string): Promise<void> {
-    await fireEventAsync(await screen.findByLabelText(label), 'valueChange', false);
-  }
-
   function waitForDisabledKinds(disabledNotificationKinds: string[]): Promise<void> {
     return waitFor(async () => {
       expect(await readData(COLLECTIONS.users, user.id)).toMatchObject({
@@ -218,7 +214,7 @@ describe('notification settings', () => {
   it('saves a kind that is switched off', async () => {
     await openApp('settings/notifications', 'denied');
 
-    await switchOff('Upcoming sessions');
+    await setSwitch('Upcoming sessions', false);
 
     await waitForDisabledKinds(['event_reminder']);
   });
@@ -227,9 +223,9 @@ describe('notification settings', () => {
     const failedWrite = createDeferred();
     jest.spyOn(commitWriteApi, 'commitWrite').mockReturnValueOnce(failedWrite.promise);
     await openApp('settings/notifications', 'denied');
-    await switchOff('Upcoming sessions');
+    await setSwitch('Upcoming sessions', false);
 
-    await switchOff('Schedule changes');
+    await setSwitch('Schedule changes', false);
     failedWrite.reject(new Error('refused'));
 
     await waitForDisabledKinds(['schedule_change']);
@@ -239,11 +235,10 @@ describe('notification settings', () => {
     const lostResponse = createDeferred();
     const { commitWrite } = commitWriteApi;
     jest.spyOn(commitWriteApi, 'commitWrite').mockImplementationOnce(async (...parameters) => {
-      await commitWrite(...parameters);
-      await lostResponse.promise;
+      await Promise.all([commitWrite(...parameters), lostResponse.promise]);
     });
     await openApp('settings/notifications', 'denied');
-    await switchOff('Upcoming sessions');
+    await setSwitch('Upcoming sessions', false);
     await waitForDisabledKinds(['event_reminder']);
 
     lostResponse.reject(new UnconfirmedWriteError());
@@ -257,7 +252,7 @@ describe('notification settings', () => {
 
     await openApp('settings/notifications', 'denied');
 
-    await waitFor(() => expect(screen.getAllByRole('switch')).toHaveLength(12));
+    await waitFor(() => expect(screen.getAllByRole('switch').length).toBe(12));
   });
 });
 

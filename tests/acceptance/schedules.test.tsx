@@ -268,7 +268,7 @@ describe('an open session sheet', () => {
     await createTestSchedule(rink.id, [{ ...STICK_TIME, startMinute: 9 * 60 }], { now: NOW });
 
     // One is the row, and the other the sheet.
-    await waitFor(() => expect(screen.getAllByText(/^9:00.*10:00/)).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText(/^9:00.*10:00/).length).toBe(2));
   });
 
   it('shows a cancellation in Events, whose list has no listener', async () => {

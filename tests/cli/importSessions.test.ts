@@ -2,8 +2,8 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { Firestore } from 'firebase-admin/firestore';
 import { importSessionFile } from '../../cli/src/sessions/importSessionFile';
 import type { SessionOptions } from '../../cli/src/sessions/sessionOptions';
-import { createIsolatedDb } from '../support/adminClient';
 import { buildRink } from '../support/builders';
+import { resetIsolatedDb } from '../support/isolatedDb';
 import { runScript } from '../support/runScript';
 import { readSchedule } from '../support/testSchedules';
 
@@ -25,7 +25,7 @@ const TEXAS_CEDAR_PARK = buildRink({
 });
 
 async function createDbWithRinks(rinks: Rink[]): Promise<Firestore> {
-  const db = createIsolatedDb();
+  const db = await resetIsolatedDb();
   await Promise.all(rinks.map((rink) => db.doc(`rinks/${rink.id}`).set(rink)));
   return db;
 }
@@ -70,17 +70,19 @@ it('--dry-run --json lists the occurrences of both dates, without cancelled ones
   });
 });
 
-it('matches rinks on names and alternate names, and skips an unknown one', async () => {
+it('matches rinks on names and alternate names', async () => {
   const db = await createDbWithRinks([CEDAR_PARK, LEVIS_ARENA]);
 
-  expect(await importFixture(db)).toMatchObject({
-    rinkCount: 2,
-    addedCount: 3,
-    skippedRows: [
-      { rowNumber: 5, reason: 'No listed rink is named "Willow Pond".' },
-      { rowNumber: 6 },
-    ],
-  });
+  expect(await importFixture(db)).toMatchObject({ rinkCount: 2, addedCount: 3 });
+});
+
+it('skips the row of an unknown rink', async () => {
+  const db = await createDbWithRinks([CEDAR_PARK, LEVIS_ARENA]);
+
+  expect((await importFixture(db)).skippedRows).toMatchObject([
+    { rowNumber: 5, reason: 'No listed rink is named "Willow Pond".' },
+    { rowNumber: 6 },
+  ]);
 });
 
 it('changes nothing on a second import', async () => {

@@ -11,8 +11,8 @@ import {
 } from '../../cli/src/rinks/__tests__/fixtures';
 import { exportDirectory } from '../../cli/src/rinks/storage/exportDirectory';
 import { saveRecords } from '../../cli/src/rinks/storage/saveRecords';
-import { createIsolatedDb } from '../support/adminClient';
 import { buildRink } from '../support/builders';
+import { resetIsolatedDb } from '../support/isolatedDb';
 
 const CITY_FILE = { 'city.csv': buildCsv({ name: 'Cedar Park', address: '12 Elm St' }) };
 const STATE_FILE = {
@@ -22,8 +22,8 @@ const OSM_FILE = { 'osm.json': { elements: [buildNode({})] } };
 
 let db: Firestore;
 
-beforeEach(() => {
-  db = createIsolatedDb();
+beforeEach(async () => {
+  db = await resetIsolatedDb();
 });
 
 async function importFiles(files: Files, placeElements: object[] = []) {

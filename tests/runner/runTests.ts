@@ -9,7 +9,7 @@ import { runBrowserSuite, runJestSuites } from './testSuites';
 
 // A third worker uses the time that two spend waiting for the emulators. More would only queue
 // behind the Functions emulator, which runs one call at a time.
-const FULL_RUN_JEST_ARGS = ['--maxWorkers=3', '--workerIdleMemoryLimit=1GB'];
+const FULL_RUN_JEST_ARGS = ['--maxWorkers=3', '--workerIdleMemoryLimit=1500MB'];
 
 /** `args` go to Playwright when the first is a path in tests/browser, otherwise to Jest. */
 async function runSuites(args: string[], signal: AbortSignal): Promise<TestCounts> {
