@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { listenOnLoopback } from '../../../../tests/support/loopbackServer';
 import { fetchOverpassArea, OVERPASS_AREAS } from '../sources/overpassClient';
 import { buildNode } from './fixtures';
 
@@ -17,10 +16,8 @@ async function fetchWithReplies(...replies: { status: number; body?: unknown }[]
     const reply = replies[queries.length] ?? replies.at(-1);
     queries.push(new URLSearchParams(await text(request)).get('data') ?? '');
     response.writeHead(reply?.status ?? 500).end(JSON.stringify(reply?.body));
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-
-  const { port } = server.address() as AddressInfo;
+  });
+  const port = await listenOnLoopback(server);
   const source = await fetchOverpassArea(`http://127.0.0.1:${port}`, 'US-MN', RETRY_DELAY_MS);
   return { source, queries };
 }
