@@ -7,7 +7,13 @@ import { projectID } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
 import { createNominatimGeocoder } from './geocoding/nominatimGeocoder';
 import { createSmtpMailer } from './mail/smtpMailer';
-import { OPTIONAL_PARAMETERS, REQUIRED_PARAMETERS, readParameter, SECRETS } from './parameters';
+import {
+  OPTIONAL_PARAMETERS,
+  REQUIRED_PARAMETERS,
+  readParameter,
+  readStoreUrls,
+  SECRETS,
+} from './parameters';
 import { createApnsSender } from './push/apnsSender';
 import { createFcmSender } from './push/fcmSender';
 
@@ -56,8 +62,7 @@ module.exports = createFunctions({
     hashSecret: readParameter(SECRETS.hashSecret),
     functionsBaseUrl: readParameter(REQUIRED_PARAMETERS.functionsBaseUrl).replace(/\/$/, ''),
     supportEmail: readParameter(REQUIRED_PARAMETERS.supportEmail),
-    appStoreUrl: OPTIONAL_PARAMETERS.appStoreUrl.value(),
-    googlePlayUrl: OPTIONAL_PARAMETERS.googlePlayUrl.value(),
+    ...readStoreUrls(),
     webApiKey: readParameter(REQUIRED_PARAMETERS.webApiKey),
     projectId: projectID.value(),
   }),

@@ -1,4 +1,5 @@
 import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+import type { ServerConfig } from './core/serverContext';
 
 /** Set in functions/.env. The build stops when one is empty. */
 export const REQUIRED_PARAMETERS = {
@@ -15,8 +16,6 @@ export const REQUIRED_PARAMETERS = {
 export const OPTIONAL_PARAMETERS = {
   smtpPort: defineInt('SMTP_PORT', { default: 587 }),
   geocoderUrl: defineString('GEOCODER_URL', { default: '' }),
-  appStoreUrl: defineString('APP_STORE_URL', { default: '' }),
-  googlePlayUrl: defineString('GOOGLE_PLAY_URL', { default: '' }),
   apnsBundleId: defineString('APNS_BUNDLE_ID', { default: 'app.freshsheet.mobile' }),
 };
 
@@ -26,6 +25,17 @@ export const SECRETS = {
   smtpPassword: defineSecret('SMTP_PASSWORD'),
   apnsKey: defineSecret('APNS_KEY'),
 };
+
+/**
+ * These are plain variables of functions/.env. For a declared parameter that the file lacks,
+ * `firebase deploy` prompts even when it has a default, and fails without a terminal.
+ */
+export function readStoreUrls(): Pick<ServerConfig, 'appStoreUrl' | 'googlePlayUrl'> {
+  return {
+    appStoreUrl: process.env.APP_STORE_URL ?? '',
+    googlePlayUrl: process.env.GOOGLE_PLAY_URL ?? '',
+  };
+}
 
 /** `value()` returns an empty string for an unset parameter, which must never serve as a key. */
 export function readParameter(parameter: { name: string; value(): string }): string {
