@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Allows non-ASCII letters, because the phone's `URL` does not convert a host to Punycode. */
-const DOMAIN_PATTERN = /^([a-z\d\u00a1-\uffff-]+\.)+[a-z\u00a1-\uffff][a-z\d\u00a1-\uffff-]+$/i;
+const DOMAIN_PATTERN = /^((?!-)[a-z\d\u00a1-\uffff-]{0,62}[a-z\d\u00a1-\uffff]\.)+[a-z]{2,}$/i;
 
 /** Like `z.httpUrl`, but with the same result on the phone as in a browser and on the server. */
 export function createHttpUrlSchema(error?: string): z.ZodURL {
