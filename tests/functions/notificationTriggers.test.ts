@@ -57,6 +57,19 @@ describe('a new report', () => {
     expect(await scenario.readInboxBodies(follower)).toEqual([]);
   });
 
+  it('leaves no entry when it is deleted before the entries are committed', async () => {
+    const follower = await scenario.createFollower();
+    const reportId = await createReport();
+    jest.spyOn(context.db, 'runTransaction').mockImplementationOnce(async (update) => {
+      await context.db.collection(COLLECTIONS.reports).doc(reportId).delete();
+      return context.db.runTransaction(update);
+    });
+
+    await notifyReport(context, reportId);
+
+    expect(await scenario.readInboxBodies(follower)).toEqual([]);
+  });
+
   it("shares its collapse key with the rink's previous report", async () => {
     await scenario.createFollower();
 
