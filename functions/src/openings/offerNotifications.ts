@@ -32,12 +32,12 @@ function getTitle(event: OfferEvent, before: Offer | null, { playerName, game }:
   return titles[event];
 }
 
-function getBody(event: OfferEvent, { position, skill, game }: Offer): string {
+function getBody(event: OfferEvent, { position, skill, game }: Offer, isBlocked: boolean): string {
   if (event === 'offered') {
     return joinDetails(POSITION_LABELS[position], SKILL_LABELS[skill], formatGameStart(game));
   }
-  // The team name may be the reason why the opening is hidden.
-  return game.isHidden
+  // The poster types the team name, so it may be the reason for the hiding or the block.
+  return game.isHidden || isBlocked
     ? joinDetails(formatGameStart(game), game.rinkName)
     : formatGameSummary(game);
 }
@@ -57,7 +57,7 @@ export function buildOfferNotification(
   const { openingId, posterId, playerId, game } = after;
   const content = {
     title: getTitle(event, before, after),
-    body: getBody(event, after),
+    body: getBody(event, after, isBlocked),
     path: buildAppPath('opening', openingId),
     // Hiding deletes the entries that name this source, and the notice of it must remain.
     source: game.isHidden ? undefined : ({ kind: 'opening', id: openingId } as const),

@@ -68,6 +68,14 @@ describe('buildOfferNotification', () => {
     expect(notification?.body).toBe('Fri, Jan 8, 9:15 PM · Cedar Park Rink');
   });
 
+  it('leaves out the team name that a blocked poster typed', () => {
+    const movedOffer = buildOffer('confirmed', { rinkId: 'other', teamName: 'Call me back' });
+
+    const notification = buildOfferNotification(buildOffer('confirmed'), movedOffer, true);
+
+    expect(notification?.body).toBe('Fri, Jan 8, 9:15 PM · Cedar Park Rink');
+  });
+
   it.each<[OfferStatus, Partial<Game>]>([
     ['confirmed', { status: 'filled' }],
     ['pending', { status: 'expired' }],
