@@ -7,7 +7,7 @@ import { buildRegularHours } from '@fresh-sheet/domain/rinks/hours';
 import { buildRink } from './builders';
 
 export function buildListedRink(overrides: Partial<DirectoryRink> = {}): DirectoryRink {
-  return { ...buildDirectoryRink(buildRink(), null), ...overrides };
+  return { ...buildDirectoryRink(buildRink()), ...overrides };
 }
 
 /** The rink is closed on each day that `days` leaves out. */

@@ -21,7 +21,7 @@ export function useAllRinks(): LiveData<Map<string, RinkOverview>> {
     const rinksById = new Map<string, RinkOverview>();
     for (const rink of directory.data) rinksById.set(rink.id, { ...rink, status: 'active' });
     for (const rink of [...pending.data, ...hidden.data]) {
-      rinksById.set(rink.id, { ...buildDirectoryRink(rink, null), status: rink.status });
+      rinksById.set(rink.id, { ...buildDirectoryRink(rink), status: rink.status });
     }
     return rinksById;
   }, [directory.data, pending.data, hidden.data]);

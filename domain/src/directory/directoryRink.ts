@@ -25,7 +25,8 @@ export interface DirectoryRink
   averageRating: number | null;
 }
 
-export function buildDirectoryRink(rink: Rink, averageRating: number | null): DirectoryRink {
+/** Leaves `averageRating` null. `buildDirectory` takes it from the ratings shard. */
+export function buildDirectoryRink(rink: Rink): DirectoryRink {
   return {
     id: rink.id,
     name: rink.name,
@@ -43,6 +44,6 @@ export function buildDirectoryRink(rink: Rink, averageRating: number | null): Di
     hours: rink.hours,
     hasSchedule: rink.hasSchedule,
     photoUrl: rink.photoUrls[0] ?? null,
-    averageRating,
+    averageRating: null,
   };
 }

@@ -38,6 +38,7 @@ interface ShardPayload {
 /** The star average of each rink that has one, by rink id. */
 export type AverageRatings = Record<string, number>;
 
+/** It is a valid `ShardPayload` too, so every reader of format version 1 accepts the directory. */
 interface RatingsPayload extends ShardPayload {
   averageRatings: AverageRatings;
 }

@@ -35,7 +35,7 @@ export async function rebuildDirectoryShards(db: Firestore, now: number): Promis
       db.collection(COLLECTIONS.rinkSummaries).select('starCounts').get(),
     ]);
     const newShards = [
-      ...buildShards(rinks.map((rink) => buildDirectoryRink(rink, null))),
+      ...buildShards(rinks.map(buildDirectoryRink)),
       buildRatingsShard(listAverageRatings(rinks, summaries)),
     ];
     totals = { rinkCount: rinks.length, shardCount: newShards.length };

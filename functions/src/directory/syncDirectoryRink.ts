@@ -22,7 +22,7 @@ export function isDirectoryChange(before: DocumentSnapshot, after: DocumentSnaps
   if (isBulkWrite(before.data(), after.data())) return false;
   const [rowBefore, rowAfter] = [before, after]
     .map(parseActiveRink)
-    .map((rink) => rink && buildDirectoryRink(rink, null));
+    .map((rink) => rink && buildDirectoryRink(rink));
   return !isDeepStrictEqual(rowBefore, rowAfter);
 }
 
@@ -57,7 +57,7 @@ async function planRinkUpdate(
   const listedRinks = shard ? decodeShardPayload(shard.payload) : [];
   const updatedRinks = listedRinks.filter(({ id }) => id !== rinkId);
   const rink = parseActiveRink(rinkSnapshot);
-  if (rink) updatedRinks.push(buildDirectoryRink(rink, null));
+  if (rink) updatedRinks.push(buildDirectoryRink(rink));
   return {
     oldShards: [shardSnapshot, ratingsSnapshot],
     newShards: [

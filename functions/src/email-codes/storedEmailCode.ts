@@ -22,6 +22,7 @@ export const storedEmailCodeSchema = z.object({
   /** Set once the code is used: the keyed hash of the only client that may present it again. */
   redeemerHash: z.string().optional(),
 });
+export type StoredEmailCode = z.infer<typeof storedEmailCodeSchema>;
 
 export function getEmailCodeReference(
   context: ServerContext,

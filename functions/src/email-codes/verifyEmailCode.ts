@@ -8,6 +8,7 @@ import {
   type EmailCodeTarget,
   getEmailCodeReference,
   hashEmailCode,
+  type StoredEmailCode,
   storedEmailCodeSchema,
 } from './storedEmailCode';
 
@@ -20,6 +21,11 @@ function createAttemptRefusal(attemptCount: number): RefusalError {
     `${attemptCount} of ${MAX_ATTEMPT_COUNT} attempts failed`,
     { remainingAttemptCount },
   );
+}
+
+function isRedeemable(storedCode: StoredEmailCode, redeemerHash: string, now: number): boolean {
+  if (now >= storedCode.expiresAt) return false;
+  return !storedCode.redeemerHash || isSameHash(storedCode.redeemerHash, redeemerHash);
 }
 
 /**
@@ -39,8 +45,7 @@ export async function verifyEmailCode(
   // The refusal is returned, because throwing it would roll back the attempt count.
   const refusal = await context.db.runTransaction(async (transaction) => {
     const storedCode = await readDocument(reference, storedEmailCodeSchema, transaction);
-    const isUsedByAnother = !isSameHash(storedCode?.redeemerHash ?? redeemerHash, redeemerHash);
-    if (!storedCode || isUsedByAnother || context.clock.now() >= storedCode.expiresAt) {
+    if (!storedCode || !isRedeemable(storedCode, redeemerHash, context.clock.now())) {
       return new RefusalError('code_expired', `no current code for purpose "${target.purpose}"`);
     }
     const { codeHash, attemptCount } = storedCode;

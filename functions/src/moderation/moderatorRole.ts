@@ -13,9 +13,12 @@ export async function setModeratorRole(
 
   await runAuditedAction(context, null, async (transaction) => {
     if ((await transaction.get(reference)).exists === isModerator) return [];
-    if (isModerator) await requireActiveUser(context.db, userId, transaction);
-    if (isModerator) transaction.create(reference, { userId, createdAt: context.clock.now() });
-    else transaction.delete(reference);
-    return [{ action: isModerator ? 'moderator_granted' : 'moderator_revoked', userId }];
+    if (!isModerator) {
+      transaction.delete(reference);
+      return [{ action: 'moderator_revoked', userId }];
+    }
+    await requireActiveUser(context.db, userId, transaction);
+    transaction.create(reference, { userId, createdAt: context.clock.now() });
+    return [{ action: 'moderator_granted', userId }];
   });
 }

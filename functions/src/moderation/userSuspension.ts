@@ -99,12 +99,10 @@ export function reinstateUser(
     transaction.update(db.collection(COLLECTIONS.users).doc(userId), { status: 'active' });
     // The suspension may come from a deleted account, and would return at the next sign-up.
     const email = authUsers[0]?.email;
-    if (email)
-      transaction.set(
-        getEmailHistoryReference(context, email),
-        { isSuspended: false },
-        { merge: true },
-      );
+    if (email) {
+      const historyReference = getEmailHistoryReference(context, email);
+      transaction.set(historyReference, { isSuspended: false }, { merge: true });
+    }
     return [{ action: 'user_reinstated', userId }];
   });
 }

@@ -14,6 +14,7 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { iteratePages } from '../core/documents';
+import { groupBy } from '../core/groupBy';
 import type { ServerContext } from '../core/serverContext';
 import { readActiveRink } from '../rinks/activeRinks';
 import { readSchedule } from '../schedules/scheduleStore';
@@ -107,15 +108,14 @@ export async function sendEventReminders(context: ServerContext, now: number): P
   await processRescans(db, now);
 
   for await (const page of iteratePages(buildDueStatesQuery(db, now), NOTIFICATION_PAGE_SIZE)) {
-    const rinkIds = [...new Set<string>(page.map((state) => state.get('rinkId')))];
-    for (const chunk of splitIntoChunks(rinkIds, CONCURRENT_RINK_COUNT)) {
+    const statesByRinkId = groupBy(page, (state): string[] => [state.get('rinkId')]);
+    for (const chunk of splitIntoChunks([...statesByRinkId], CONCURRENT_RINK_COUNT)) {
       await Promise.all(
-        chunk.map((rinkId) => {
-          const stateSnapshots = page.filter((state) => state.get('rinkId') === rinkId);
-          return remindFollowers(context, rinkId, stateSnapshots, now).catch((error) =>
+        chunk.map(([rinkId, stateSnapshots]) =>
+          remindFollowers(context, rinkId, stateSnapshots, now).catch((error) =>
             logger.error(`reminders for rinkId "${rinkId}" failed and will be retried`, error),
-          );
-        }),
+          ),
+        ),
       );
     }
   }

@@ -13,7 +13,7 @@ export function UnlistedFavoriteCard({ rinkId }: { rinkId: string }): ReactEleme
 
   if (isPending) return <CardSkeleton leadingShape="control" />;
   if (rink?.status === 'active') {
-    return <FavoriteCard rink={buildDirectoryRink(rink, null)} />;
+    return <FavoriteCard rink={buildDirectoryRink(rink)} />;
   }
 
   return (
