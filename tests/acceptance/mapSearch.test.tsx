@@ -1,4 +1,5 @@
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import * as searchIndexModule from '@fresh-sheet/domain/search/searchIndex';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as artTintModule from '@/components/directory/rinkArtTint';
 import { pressButton } from '../support/interactions';
@@ -37,6 +38,14 @@ it('moves the map to a chosen city', async () => {
   await pressButton(/^Zephyr Falls, ON/);
 
   await waitForPin(distantRink, 'none');
+});
+
+it('builds the index before the user opens the search', async () => {
+  const buildIndex = jest.spyOn(searchIndexModule, 'buildSearchIndexInSteps');
+
+  await openMap();
+
+  await waitFor(() => expect(buildIndex).toHaveBeenCalled());
 });
 
 it('offers a recent search after a restart', async () => {
