@@ -96,6 +96,16 @@ describe('photos', () => {
     await expect(addPhoto()).rejects.toMatchObject({ details: { errorCode: 'photo_hidden' } });
   });
 
+  it('keeps serving a photo when another rink removes its copy of the same file', async () => {
+    const photoUrl = await addPhoto();
+    rinkId = (await createTestRink()).id;
+    client = await createSignedInClient(await createTestManager(rinkId));
+
+    await client.call(removeRinkPhotoContract, { rinkId, photoUrl: await addPhoto() });
+
+    expect(await readVisiblePhoto(db, photoUrl, 'full')).not.toBeNull();
+  });
+
   it('refuses an eleventh photo', async () => {
     await setPhotoUrls(Array.from({ length: 10 }, (_, index) => `photo/${index}`));
 
