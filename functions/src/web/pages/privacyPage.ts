@@ -7,7 +7,7 @@ export function buildPrivacyPage(config: ServerConfig): Page {
   const content = html`
     <hgroup>
       <h1>Privacy policy</h1>
-      <p class="muted">Last updated January 8, 2027</p>
+      <p class="muted">Last updated January 10, 2027</p>
     </hgroup>
     <p class="card">
       You can browse without an account. We show no ads, sell no data and keep no history of your
@@ -18,9 +18,9 @@ export function buildPrivacyPage(config: ServerConfig): Page {
       <ul>
         <li>
           <b>Your account.</b> Your e-mail address, name, home town, favorites, blocks, points,
-          referrals, notification choices and 90 days of your inbox. Other members see only your name
-          and badges. Your invitation link shows your name, and a friend whose code you use learns
-          that you joined and when you first post.
+          referrals, notification choices, your last reminder for each rink and 90 days of your inbox.
+          Other members see only your name and badges. Your invitation link shows your name, and a
+          friend whose code you use learns that you joined and when you first post.
         </li>
         <li>
           <b>Reports, reviews and photos.</b> These are public, with your name and the time, so
