@@ -8,6 +8,7 @@ import { buildPointFeature, buildPosition, parsePosition } from '@/lib/map/geoJs
 import { MAP_LAYERS } from '@/lib/map/layers';
 import type { MapViewProps, MapViewport } from '@/lib/services/mapView';
 import { PinSource, PointSource } from './MapboxSources';
+import { useGestureEnd } from './useGestureEnd';
 
 const STYLE_URLS: Record<ColorScheme, string> = {
   light: 'mapbox://styles/mapbox/light-v11',
@@ -57,6 +58,12 @@ export function MapboxView({
 
   useImperativeHandle(ref, () => ({ moveCamera }));
 
+  function reportViewport(state: MapState): void {
+    onViewportChange(parseViewport(state));
+  }
+
+  const handleCameraChange = useGestureEnd(reportViewport);
+
   function handleStyleLoad(): void {
     isStyleLoaded.current = true;
     onAvailabilityChange?.(true);
@@ -80,7 +87,8 @@ export function MapboxView({
       requestDisallowInterceptTouchEvent
       logoPosition={{ left: GUTTER, bottom: ornamentBottom }}
       attributionPosition={{ left: GUTTER + LOGO_WIDTH, bottom: ornamentBottom }}
-      onMapIdle={(state) => onViewportChange(parseViewport(state))}
+      onCameraChanged={handleCameraChange}
+      onMapIdle={reportViewport}
       onDidFinishLoadingStyle={handleStyleLoad}
       onMapLoadingError={handleLoadingError}
     >

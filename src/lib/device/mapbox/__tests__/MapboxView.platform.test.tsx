@@ -52,6 +52,13 @@ function getMapProps() {
   return screen.UNSAFE_getByType(MapView).props;
 }
 
+function emitCameraChange(zoom: number, isGestureActive: boolean): void {
+  getMapProps().onCameraChanged({
+    properties: { center: [-79.4, 43.7], zoom, bounds: { sw: [-80, 43], ne: [-79, 44] } },
+    gestures: { isGestureActive },
+  });
+}
+
 function getPinSource() {
   return screen.UNSAFE_getByProps({ id: 'pins', cluster: true });
 }
@@ -61,10 +68,14 @@ function pressFeatures(...features: GeoJSON.Feature[]): Promise<void> {
   return act(async () => getPinSource().props.onPress({ features, coordinates }));
 }
 
-// Both native modules define this event type, but the library's mock lacks it.
+// Both native modules define these event types, but the library's mock lacks them.
+NativeModules.RNMBXModule.EventTypes.CameraChanged = 'CameraChanged';
 NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError';
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 describe('createMapboxView', () => {
   it('returns no view without a token', () => {
@@ -120,6 +131,27 @@ describe('MapboxView', () => {
       zoom: 9,
       bounds: { south: 43, north: 44, west: -80, east: -79 },
     });
+  });
+
+  it('reports where a gesture and its inertia end, without waiting for tiles', () => {
+    jest.useFakeTimers();
+    const { onViewportChange } = renderMap();
+
+    emitCameraChange(8, true);
+    emitCameraChange(5, false);
+    jest.advanceTimersByTime(1000);
+
+    expect(onViewportChange.mock.calls).toMatchObject([[{ zoom: 5 }]]);
+  });
+
+  it('reports no camera change that the user did not make', () => {
+    jest.useFakeTimers();
+    const { onViewportChange } = renderMap();
+
+    emitCameraChange(0, false);
+    jest.advanceTimersByTime(1000);
+
+    expect(onViewportChange).not.toHaveBeenCalled();
   });
 
   it('opens the pin nearest to the touch', async () => {
