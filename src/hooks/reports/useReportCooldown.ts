@@ -14,23 +14,23 @@ export function useRecordCooldown(): (submission: QueuedSubmission) => void {
   return useCallback(
     ({ kind, status, rinkId, filedAt }) => {
       if (kind !== 'report' || status !== 'sent') return;
+      const observedAt = filedAt + store.get(clockOffsetMsAtom);
       const recentReports = store
         .get(postedReportsAtom)
-        .filter((report) => filedAt - report.filedAt < REPORT_COOLDOWN_MS);
-      store.set(postedReportsAtom, [...recentReports, { rinkId, filedAt }]);
+        .filter((report) => observedAt - report.observedAt < REPORT_COOLDOWN_MS);
+      store.set(postedReportsAtom, [...recentReports, { rinkId, observedAt }]);
     },
     [store],
   );
 }
 
 function useReportTimes(rinkId: string): number[] {
-  const clockOffsetMs = useAtomValue(clockOffsetMsAtom);
   const pendingTimes = useQueuedSubmissions(rinkId)
     .filter((submission) => submission.kind === 'report' && isPending(submission))
     .map(({ filedAt }) => filedAt);
   const postedTimes = useAtomValue(postedReportsAtom)
     .filter((report) => report.rinkId === rinkId)
-    .map(({ filedAt }) => filedAt + clockOffsetMs);
+    .map(({ observedAt }) => observedAt);
   return [...pendingTimes, ...postedTimes];
 }
 

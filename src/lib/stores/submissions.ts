@@ -1,5 +1,4 @@
 import { documentIdSchema } from '@fresh-sheet/domain/fields/documentId';
-import { epochMsSchema } from '@fresh-sheet/domain/fields/timestamps';
 import { atom } from 'jotai';
 import { z } from 'zod';
 import type { QueuedSubmission } from '@/lib/offline/queuedSubmission';
@@ -13,11 +12,11 @@ export const submissionQueueAtom = atom<SubmissionQueue | null>(null);
 export const queuedSubmissionsAtom = atom<QueuedSubmission[]>([]);
 
 /**
- * The reports lately posted from this phone, at its own clock's time. A cooldown outlasts both a
+ * The reports lately posted from this phone, at the server's time. A cooldown outlasts both a
  * restart and the deletion of its report.
  */
 export const postedReportsAtom = createStoredAtom(
   'postedReports',
-  z.array(z.object({ rinkId: documentIdSchema, filedAt: epochMsSchema })),
+  z.array(z.object({ rinkId: documentIdSchema, observedAt: z.number() })),
   [],
 );
