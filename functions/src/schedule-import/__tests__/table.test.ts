@@ -168,6 +168,19 @@ it.each(['CANCELLED - Public Skate', '**Canceled** Public Skate', 'Public Skate 
   },
 );
 
+it.each([
+  'Public Skate - NOT cancelled',
+  'Public Skate (may be cancelled)',
+  'Outdoor shinny unless canceled',
+  'Patinage libre (non annulé)',
+])('keeps a session with the title "%s"', async (Title) => {
+  const { sessions } = await readTestFile(Papa.unparse([{ ...ROW, Title }]));
+
+  expect(sessions.map(({ details, exceptions }) => [details.title, exceptions])).toEqual([
+    [Title, {}],
+  ]);
+});
+
 it('refuses a session that lasts into the next afternoon', async () => {
   await expect(
     readRow({ Date: '', Start: '2027-01-16 08:00', End: '2027-01-17 17:00' }),
