@@ -4,7 +4,7 @@ import type {
 } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
 import { commitImport, previewImport } from '@fresh-sheet/functions/schedule-import/importSchedule';
 import type { Firestore } from 'firebase-admin/firestore';
-import { mapConcurrently } from '../core/batches';
+import { mapConcurrently } from '../core/mapConcurrently';
 import { readSessionsByRink } from './readSessionsByRink';
 import type { SessionOptions } from './sessionOptions';
 

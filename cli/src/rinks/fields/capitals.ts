@@ -5,8 +5,10 @@ const WORD_START = /(?<![\p{L}\p{N}'’])\p{L}/gu;
 /** A word without a vowel is an acronym or initials ("Cbn", "Rj"), unless it is an abbreviation. */
 const VOWELLESS_WORD =
   /(?<![\p{L}\p{N}'’])[B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]{1,3}(?![\p{L}\p{N}.])/gu;
-const ABBREVIATION =
-  /^(Bldg|Blvd|Cntr|Cr|Crt|Ct|Ctr|Dr|Ft|Hts|Jr|Ln|Lt|Ltd|Mc|Mr|Mrs|Ms|Mt|Mtn|Pk|Pl|Plz|Pt|Rd|Sgt|Sq|Sr|St|Tr|Trl|Twp)$/;
+const ABBREVIATIONS = new Set(
+  `Bldg Blvd Ch Cl Cntr Cr Crt Ct Ctr Cv Dr Ft Gdns Grv Hls Hts Jr Lk Ln Lt Ltd Mc Mr Mrs Ms Mt Mtn
+  Pk Pl Plz Pt Rd Rdg Sgt Spgs Sq Sr St Tr Trl Twp Xng`.split(/\s+/),
+);
 /** "CA" at the end of a name is a community association. */
 const KNOWN_ACRONYM = /\b(Y[mw]ca|Usa|Ne|Se)\b|(?<= )Ca$/g;
 
@@ -39,7 +41,7 @@ export function repairCapitals(text: string): string {
     .replace(/(?<=\bMc)[a-z]|(?<=\bO['’])[a-z]/g, convertToUpperCase)
     .replace(/(?<=[a-z]')S\b/g, 's')
     .replace(KNOWN_ACRONYM, convertToUpperCase)
-    .replace(VOWELLESS_WORD, (word) => (ABBREVIATION.test(word) ? word : word.toUpperCase()));
+    .replace(VOWELLESS_WORD, (word) => (ABBREVIATIONS.has(word) ? word : word.toUpperCase()));
   const particle = FRENCH_NAME.test(repairedText) ? FRENCH_PARTICLE : ENGLISH_PARTICLE;
   return repairedText.replace(particle, convertToLowerCase);
 }

@@ -1,6 +1,7 @@
+import { splitIntoChunks } from '@fresh-sheet/domain/lists/splitIntoChunks';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
 import type { Firestore } from 'firebase-admin/firestore';
-import { mapConcurrently, splitIntoBatches } from '../../core/batches';
+import { mapConcurrently } from '../../core/mapConcurrently';
 import type { SourceRecord } from '../sourceRecord';
 import { type ImportPlan, planImport } from './planImport';
 import { type UpsertOutcome, upsertRinks } from './upsertRinks';
@@ -27,7 +28,7 @@ export async function saveRecords(
 
   const counts = { created: 0, updated: 0, unchanged: 0 };
   let savedCount = 0;
-  const batches = splitIntoBatches(upserts, RINKS_PER_TRANSACTION);
+  const batches = splitIntoChunks(upserts, RINKS_PER_TRANSACTION);
   await mapConcurrently(batches, CONCURRENT_TRANSACTION_COUNT, async (batch) => {
     for (const outcome of await upsertRinks(db, batch, now)) counts[outcome] += 1;
     savedCount += batch.length;

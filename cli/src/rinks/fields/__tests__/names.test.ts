@@ -7,6 +7,7 @@ describe('parseName', () => {
     ['CEDAR PARK ICE RINK', 'Cedar Park Ice Rink'],
     ['cedar hill', 'Cedar Hill'],
     ['Rj Lund Cc And Rink Of The North', 'RJ Lund CC and Rink of the North'],
+    ['Cedar Lk Gdns Arena', 'Cedar Lk Gdns Arena'],
     ['Cedar Square (Seasonal)', 'Cedar Square'],
     ['Cedar Skating Center, Inc.', 'Cedar Skating Center'],
     ['Mcleod Arena', 'McLeod Arena'],
