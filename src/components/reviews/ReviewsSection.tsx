@@ -31,7 +31,6 @@ export function ReviewsSection({ rink }: { rink: Pick<Rink, 'id' | 'name'> }): R
       action={hasReviews ? { label: 'All reviews', onPress: openReviews } : undefined}
     >
       {summary && <StarDistributionCard starCounts={summary.starCounts} />}
-
       {summary === undefined && <SectionFallback subject="reviews" query={summaryQuery} />}
       {summary !== undefined && !hasReviews && (
         <Banner

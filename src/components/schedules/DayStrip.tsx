@@ -104,7 +104,6 @@ export function DayStrip({ dates, selectedDate, onSelect }: DayStripProps): Reac
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-
   touchTarget: { paddingHorizontal: TILE_INSET },
   tile: {
     alignItems: 'center',

@@ -32,6 +32,5 @@ export function ContributionHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   lines: { flex: 1 },
-
   menuButton: { marginHorizontal: -SPACING.md, marginVertical: -SPACING.xxs },
 });

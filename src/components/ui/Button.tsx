@@ -44,13 +44,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[
-        styles.button,
-        styles[size],
-        { backgroundColor: colors[background] },
-
-        style,
-      ]}
+      style={[styles.button, styles[size], { backgroundColor: colors[background] }, style]}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
@@ -84,6 +78,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   pill: { minHeight: SIZES.touchTarget, borderRadius: RADII.round, paddingHorizontal: SPACING.lg },
-
   label: { flexShrink: 1 },
 });

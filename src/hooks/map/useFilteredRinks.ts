@@ -22,7 +22,6 @@ export function useFilteredRinks({ conditionsByRinkId }: Conditions): DirectoryR
   const goodIceRinkIds = useStableValue(
     filters.hasGoodIce ? listGoodIceRinkIds(conditionsByRinkId, now) : null,
   );
-
   const closedRinkIds = useStableValue(
     filters.isOpenNow ? listClosedRinkIds(conditionsByRinkId, now) : [],
   );
