@@ -50,21 +50,20 @@ export function findOverlaps(
   // The candidate's last occurrence can run past midnight.
   const toDate = addLocalDays(lastDate, 1);
 
-  function listActiveOccurrences(session: Session): Occurrence[] {
-    return listUpcomingOccurrences([session], timeZone, now, toDate).filter(
+  function listActiveOccurrences(expandedSessions: Session[]): Occurrence[] {
+    return listUpcomingOccurrences(expandedSessions, timeZone, now, toDate).filter(
       (occurrence) => !occurrence.isCancelled,
     );
   }
 
-  const candidateOccurrences = listActiveOccurrences(candidate);
-  return sessions
+  const candidateOccurrences = listActiveOccurrences([candidate]);
+  const neighbors = sessions
     .filter((session) => session.id !== candidate.id && isSameSheet(session, candidate))
-    .filter((session) => canShareClockTime(session, candidate))
-    .flatMap(
-      (session) =>
-        listActiveOccurrences(session).find((occurrence) =>
-          candidateOccurrences.some((other) => isOverlapping(occurrence, other)),
-        ) ?? [],
-    )
-    .sort((first, second) => first.startsAt - second.startsAt);
+    .filter((session) => canShareClockTime(session, candidate));
+  const overlaps = listActiveOccurrences(neighbors).filter((occurrence) =>
+    candidateOccurrences.some((other) => isOverlapping(occurrence, other)),
+  );
+  return overlaps.filter(
+    (overlap) => overlap === overlaps.find(({ session }) => session === overlap.session),
+  );
 }
