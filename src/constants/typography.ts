@@ -39,5 +39,12 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 /** Android's largest setting. iOS goes on to 3.6, where single words no longer fit on a line. */
 export const MAX_FONT_SCALE = 2;
 
+/** As in the system's own text styles, headings grow less than body text. */
+export const HEADING_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.5,
+  heading: 1.6,
+  subheading: 1.8,
+};
+
 /** The largest font scale for text inside a shape of fixed size, such as a day tile. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

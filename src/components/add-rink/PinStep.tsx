@@ -5,8 +5,8 @@ import { PinPlacementMap } from '@/components/map/PinPlacementMap';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { CompactText } from '@/components/ui/CompactText';
 import { GUTTER, RADII, SPACING } from '@/constants/spacing';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useSearchOrigin } from '@/hooks/location/useSearchOrigin';
 import { ZOOM_LEVELS } from '@/lib/map/camera';
 import { StepTitle } from './StepTitle';
@@ -18,19 +18,17 @@ interface PinStepProps {
   onBack: () => void;
 }
 
+/** It does not scroll, because the map takes the drag gesture. */
 export function PinStep({ initialPin, onConfirm, onBack }: PinStepProps): ReactElement {
   const { origin } = useSearchOrigin();
   const [pin, setPin] = useState(initialPin);
-  // This step cannot scroll, because the map takes the drag gesture.
-  const textProps = { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
 
   return (
-    <>
+    <CompactText>
       <View style={styles.content}>
         <StepTitle
           title={initialPin ? 'Is the pin on the rink?' : 'Where is the rink?'}
           hint="Move the map until the pin sits on it."
-          {...textProps}
         />
         <View style={styles.map}>
           <PinPlacementMap
@@ -40,7 +38,7 @@ export function PinStep({ initialPin, onConfirm, onBack }: PinStepProps): ReactE
           />
         </View>
         {initialPin && (
-          <AppText variant="caption" color="foregroundMuted" align="center" {...textProps}>
+          <AppText variant="caption" color="foregroundMuted" align="center">
             Address search © OpenStreetMap contributors
           </AppText>
         )}
@@ -49,7 +47,7 @@ export function PinStep({ initialPin, onConfirm, onBack }: PinStepProps): ReactE
         <Button label="Back" variant="secondary" onPress={onBack} />
         <Button label="Confirm pin" isDisabled={!pin} onPress={() => pin && onConfirm(pin)} />
       </ActionBar>
-    </>
+    </CompactText>
   );
 }
 

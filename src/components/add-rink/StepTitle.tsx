@@ -1,25 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextProps, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/core/useAnnouncement';
 
-interface StepTitleProps extends Pick<TextProps, 'maxFontSizeMultiplier'> {
+interface StepTitleProps {
   title: string;
   hint: string;
 }
 
-export function StepTitle({ title, hint, ...textProps }: StepTitleProps): ReactElement {
+export function StepTitle({ title, hint }: StepTitleProps): ReactElement {
   useAnnouncement(title);
 
   return (
     <View style={styles.lines}>
-      <AppText role="heading" variant="heading" {...textProps}>
+      <AppText role="heading" variant="heading">
         {title}
       </AppText>
-      <AppText color="foregroundMuted" {...textProps}>
-        {hint}
-      </AppText>
+      <AppText color="foregroundMuted">{hint}</AppText>
     </View>
   );
 }

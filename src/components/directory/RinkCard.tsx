@@ -41,6 +41,7 @@ export const RinkCard = memo(function RinkCard({
   const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const hasThumbnail = !isLargeText && !(isNarrow && accessory);
+  const nameLineCount = isFloating ? 1 : 3;
   const isConditionKnown = condition !== undefined;
   const details = joinDetails(
     formatRinkType(rink),
@@ -69,7 +70,7 @@ export const RinkCard = memo(function RinkCard({
           />
         )}
         <View style={styles.lines}>
-          <AppText variant="rowTitle" numberOfLines={isFloating ? 1 : 3}>
+          <AppText variant="rowTitle" numberOfLines={isLargeText ? undefined : nameLineCount}>
             {rink.name}
           </AppText>
           <View style={styles.details}>

@@ -35,10 +35,10 @@ export function UpNextCard({ event, distanceText, condition, onPress }: EventPro
             {joinDetails('Up next', formatCountdown(startsAt, now))}
           </AppText>
           {condition && (
-            <>
+            <View style={styles.condition}>
               <ConditionMarker condition={condition} size="tiny" />
               <AppText variant="controlStrong">{getConditionLabel(condition)}</AppText>
-            </>
+            </View>
           )}
         </View>
         <AppText variant="heading">{session.title}</AppText>
@@ -58,6 +58,7 @@ export function UpNextCard({ event, distanceText, condition, onPress }: EventPro
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  countdown: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  countdown: { flexGrow: 1 },
+  condition: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

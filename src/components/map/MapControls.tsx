@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { FLOATING_SHADOW } from '@/constants/colors';
 import { GUTTER, RADII, SPACING } from '@/constants/spacing';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import { useRequestPosition } from '@/hooks/location/useRequestPosition';
 import { useUserLocation } from '@/hooks/location/useUserLocation';
@@ -52,7 +51,6 @@ export function MapControls({
         <AppText
           role="heading"
           variant="label"
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={[styles.title, { backgroundColor: colors.floating }]}
         >
           {title}

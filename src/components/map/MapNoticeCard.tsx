@@ -6,18 +6,16 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { FLOATING_SHADOW } from '@/constants/colors';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/core/useAnnouncement';
-import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import type { Notice } from '@/hooks/map/useNoRinksNotice';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
 export function MapNoticeCard({ title, message, action }: Notice): ReactElement {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
   useAnnouncement(`${title}\n${message}`);
 
   return (
-    <Card style={[styles.card, !isLargeText && styles.row, { backgroundColor: colors.floating }]}>
-      <View accessible role="status" style={[styles.text, !isLargeText && styles.rowText]}>
+    <Card style={[styles.card, { backgroundColor: colors.floating }]}>
+      <View accessible role="status" style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
         <AppText variant="secondary" color="foregroundMuted">
           {message}
@@ -30,13 +28,12 @@ export function MapNoticeCard({ title, message, action }: Notice): ReactElement 
 
 const styles = StyleSheet.create({
   card: {
-    alignItems: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
     marginHorizontal: GUTTER,
     marginBottom: SPACING.md,
     paddingVertical: SPACING.md,
     boxShadow: FLOATING_SHADOW,
   },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  text: { gap: SPACING.xxs },
-  rowText: { flex: 1 },
+  text: { flex: 1, gap: SPACING.xxs },
 });

@@ -18,13 +18,14 @@ export function BlockedUserCard({ block }: { block: UserBlock }): ReactElement {
         leading={<Avatar name={block.blockedUserName} size="small" />}
         label={block.blockedUserName}
         description={`Blocked ${formatRelativeTime(block.createdAt, now)}`}
-      >
-        <LinkButton
-          label="Unblock"
-          aria-label={`Unblock ${block.blockedUserName}`}
-          onPress={() => unblockUser(block)}
-        />
-      </RowContent>
+        trailing={
+          <LinkButton
+            label="Unblock"
+            aria-label={`Unblock ${block.blockedUserName}`}
+            onPress={() => unblockUser(block)}
+          />
+        }
+      />
     </RowGroup>
   );
 }

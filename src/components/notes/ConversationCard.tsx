@@ -8,6 +8,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useNow } from '@/hooks/core/useNow';
 
 interface ConversationCardProps {
@@ -19,6 +20,7 @@ export const ConversationCard = memo(function ConversationCard({
 }: ConversationCardProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { otherUserId, otherUserName, lastSenderId, lastText, isRead, updatedAt } = conversation;
 
   function openConversation(): void {
@@ -30,7 +32,7 @@ export const ConversationCard = memo(function ConversationCard({
       <Avatar name={otherUserName} size="small" />
       <View style={styles.lines}>
         <View style={styles.heading}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
+          <AppText variant="rowTitle" numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
             {otherUserName}
           </AppText>
           {!isRead && <Tag label="New" variant="accent" />}

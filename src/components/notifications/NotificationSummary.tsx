@@ -4,8 +4,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { MediaRow } from '@/components/ui/MediaRow';
 import { NOTIFICATION_COLORS } from '@/constants/colors';
-import { RADII, SIZES, SPACING } from '@/constants/spacing';
+import { RADII, SIZES } from '@/constants/spacing';
 
 const KIND_ICONS: Record<NotificationKind, IconName> = {
   ice_report: 'snow',
@@ -29,21 +30,23 @@ interface NotificationSummaryProps extends PropsWithChildren {
 /** The icon, title and body of a notification. `children` goes below the body. */
 export function NotificationSummary({ content, children }: NotificationSummaryProps): ReactElement {
   return (
-    <View style={styles.summary}>
-      <View style={[styles.tile, { backgroundColor: NOTIFICATION_COLORS[content.kind] }]}>
-        <Icon name={KIND_ICONS[content.kind]} color="onAccent" />
-      </View>
-      <View style={styles.text}>
-        <AppText variant="rowTitle">{content.title}</AppText>
-        <AppText>{content.body}</AppText>
-        {children}
-      </View>
-    </View>
+    <MediaRow
+      media={
+        <View style={[styles.tile, { backgroundColor: NOTIFICATION_COLORS[content.kind] }]}>
+          <Icon name={KIND_ICONS[content.kind]} color="onAccent" />
+        </View>
+      }
+      style={styles.summary}
+    >
+      <AppText variant="rowTitle">{content.title}</AppText>
+      <AppText>{content.body}</AppText>
+      {children}
+    </MediaRow>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: SPACING.md },
+  summary: { alignItems: 'flex-start' },
   tile: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
@@ -51,5 +54,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.control,
   },
-  text: { flex: 1, gap: SPACING.xxs },
 });

@@ -3,11 +3,10 @@ import { getRinkTimeLabel } from '@fresh-sheet/domain/schedules/rinkTime';
 import { joinDetails } from '@fresh-sheet/domain/text/joinDetails';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { MediaRow } from '@/components/ui/MediaRow';
 import { Tag, TagRow } from '@/components/ui/Tag';
-import { SPACING } from '@/constants/spacing';
 import { GameTimeTile } from './GameTimeTile';
 
 interface GameCardProps extends PropsWithChildren {
@@ -30,18 +29,15 @@ export function GameCard({
 
   return (
     <Card onPress={() => navigation.navigate('Opening', { openingId })}>
-      <View style={styles.summary}>
-        <GameTimeTile game={game} />
-        <View style={styles.text}>
-          <AppText variant="rowTitle">{title}</AppText>
-          <AppText variant="control" numberOfLines={2}>
-            {game.teamName}
-          </AppText>
-          <AppText variant="secondary" color="foregroundMuted">
-            {joinDetails(game.rinkName, distanceText)}
-          </AppText>
-        </View>
-      </View>
+      <MediaRow media={<GameTimeTile game={game} />}>
+        <AppText variant="rowTitle">{title}</AppText>
+        <AppText variant="control" numberOfLines={2}>
+          {game.teamName}
+        </AppText>
+        <AppText variant="secondary" color="foregroundMuted">
+          {joinDetails(game.rinkName, distanceText)}
+        </AppText>
+      </MediaRow>
       <TagRow>
         {isOtherTimeZone && <Tag icon="globe-outline" iconColor="link" label="Rink time" />}
         {children}
@@ -49,8 +45,3 @@ export function GameCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1, gap: SPACING.xxs },
-});

@@ -5,9 +5,10 @@ import {
 } from '@fresh-sheet/domain/openings/opening';
 import { formatOpeningTitle, formatSpotTitle } from '@fresh-sheet/domain/openings/openingFormat';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { HighlightCard } from '@/components/ui/HighlightCard';
+import { MediaRow } from '@/components/ui/MediaRow';
 import { OVERLAY_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 import { useNow } from '@/hooks/core/useNow';
@@ -29,20 +30,18 @@ export function OpeningHero({ opening, viewer }: OpeningHeroProps): ReactElement
 
   return (
     <HighlightCard style={styles.card}>
-      <View style={styles.summary}>
-        <GameTimeTile game={opening} backgroundColor={OVERLAY_COLORS.control} />
-        <View style={styles.text}>
-          <AppText variant="label" color={isPlaying ? 'positive' : statusColor}>
-            {isPlaying ? "You're confirmed" : getOpeningStatusTag(opening, now).label}
-          </AppText>
-          <AppText role="heading" variant="heading">
-            {status === 'open' && !isPlaying
-              ? formatOpeningTitle(opening)
-              : formatSpotTitle(opening)}
-          </AppText>
-          <AppText>{opening.teamName}</AppText>
-        </View>
-      </View>
+      <MediaRow
+        media={<GameTimeTile game={opening} backgroundColor={OVERLAY_COLORS.control} />}
+        style={styles.summary}
+      >
+        <AppText variant="label" color={isPlaying ? 'positive' : statusColor}>
+          {isPlaying ? "You're confirmed" : getOpeningStatusTag(opening, now).label}
+        </AppText>
+        <AppText role="heading" variant="heading">
+          {status === 'open' && !isPlaying ? formatOpeningTitle(opening) : formatSpotTitle(opening)}
+        </AppText>
+        <AppText>{opening.teamName}</AppText>
+      </MediaRow>
       {viewer !== 'other' && !isOver && <GameButtons opening={opening} isProminent={isPlaying} />}
     </HighlightCard>
   );
@@ -50,6 +49,5 @@ export function OpeningHero({ opening, viewer }: OpeningHeroProps): ReactElement
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  text: { flex: 1, gap: SPACING.xxs },
+  summary: { gap: SPACING.lg },
 });

@@ -4,6 +4,7 @@ import { FlatList, Modal, StyleSheet, useWindowDimensions, View } from 'react-na
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
+import { CompactText } from '@/components/ui/CompactText';
 import { IconButton } from '@/components/ui/IconButton';
 import { type MenuAction, MenuButton } from '@/components/ui/MenuButton';
 import { SheetProvider } from '@/components/ui/SheetProvider';
@@ -90,14 +91,16 @@ export function PhotoViewer({
             <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
               <IconButton icon="close" label="Close photo" onPress={onClose} />
               <View style={styles.title}>
-                <AppText role="heading" variant="rowTitle" align="center" numberOfLines={1}>
-                  {title}
-                </AppText>
-                {photoUrls.length > 1 && (
-                  <AppText variant="secondary" color="foregroundMuted" align="center">
-                    {photoIndex + 1} of {photoUrls.length}
+                <CompactText>
+                  <AppText role="heading" variant="rowTitle" align="center" numberOfLines={1}>
+                    {title}
                   </AppText>
-                )}
+                  {photoUrls.length > 1 && (
+                    <AppText variant="secondary" color="foregroundMuted" align="center">
+                      {photoIndex + 1} of {photoUrls.length}
+                    </AppText>
+                  )}
+                </CompactText>
               </View>
               <View style={styles.menu}>
                 <MenuButton title="Photo" actions={menuActions.map(closeBeforeAction)} />

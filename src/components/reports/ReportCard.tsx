@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ConditionMarker } from '@/components/ui/ConditionMarker';
 import { SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import { useReportMenuActions } from '@/hooks/reports/useReportMenuActions';
 import { useIsOwnContent } from '@/hooks/submissions/useIsOwnContent';
@@ -27,6 +28,7 @@ export const ReportCard = memo(function ReportCard({
   hasRinkLink = false,
 }: ReportCardProps): ReactElement {
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const isOwnReport = useIsOwnContent(report);
   const menuActions = useReportMenuActions(report);
   const { rinkId, rinkName, note, photoUrl, submission } = report;
@@ -54,7 +56,7 @@ export const ReportCard = memo(function ReportCard({
           </AppText>
           {isNarrow && postedTime}
         </View>
-        <AppText variant="secondary" color="foregroundMuted" numberOfLines={1}>
+        <AppText variant="secondary" color="foregroundMuted" numberOfLines={isLargeText ? 2 : 1}>
           {isOwnReport ? 'You' : getAuthorLabel(report)}
         </AppText>
       </ContributionHeader>

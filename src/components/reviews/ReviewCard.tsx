@@ -12,6 +12,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useReviewMenuActions } from '@/hooks/reviews/useReviewMenuActions';
 import { useIsOwnContent } from '@/hooks/submissions/useIsOwnContent';
 import type { ListedReview } from '@/lib/offline/mergeSubmissions';
@@ -44,6 +45,7 @@ export const ReviewCard = memo(function ReviewCard({
   hasRinkLink = false,
   children,
 }: ReviewCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const isOwnReview = useIsOwnContent(review);
   const menuActions = useReviewMenuActions(review);
   const authorLabel = getAuthorLabel(review);
@@ -64,7 +66,7 @@ export const ReviewCard = memo(function ReviewCard({
         menuTitle={isOwnReview ? 'Your review' : `Review by ${authorLabel}`}
         menuActions={menuActions}
       >
-        <AppText role="heading" variant="rowTitle" numberOfLines={1}>
+        <AppText role="heading" variant="rowTitle" numberOfLines={isLargeText ? 2 : 1}>
           {isOwnReview ? 'You' : authorLabel}
         </AppText>
         <View style={styles.rating}>

@@ -21,13 +21,14 @@ export function ReferralRow({ referral }: ReferralRowProps): ReactElement {
         leading={<Avatar name={referral.refereeName} size="small" />}
         label={referral.refereeName}
         description={`Joined ${formatRelativeTime(referral.createdAt, now)}`}
-      >
-        {referral.status === 'rewarded' ? (
-          <Tag label={`+${REWARDS.referral.points} points`} variant="accent" />
-        ) : (
-          <Tag label="No post yet" />
-        )}
-      </RowContent>
+        trailing={
+          referral.status === 'rewarded' ? (
+            <Tag label={`+${REWARDS.referral.points} points`} variant="accent" />
+          ) : (
+            <Tag label="No post yet" />
+          )
+        }
+      />
     </RowGroup>
   );
 }

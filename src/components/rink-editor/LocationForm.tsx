@@ -5,9 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PinPlacementMap } from '@/components/map/PinPlacementMap';
 import { AppText } from '@/components/ui/AppText';
+import { CompactText } from '@/components/ui/CompactText';
 import { SubmitBar } from '@/components/ui/SubmitBar';
 import { GUTTER, RADII, SPACING } from '@/constants/spacing';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useFormCallable } from '@/hooks/core/useFormCallable';
 import { ZOOM_LEVELS } from '@/lib/map/camera';
 
@@ -20,9 +20,9 @@ export function LocationForm({ rink }: { rink: Rink }): ReactElement {
   });
 
   return (
-    <>
+    <CompactText>
       <View style={styles.content}>
-        <AppText color="foregroundMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <AppText color="foregroundMuted">
           Move the map until the pin sits on your rink. Directions lead skaters to it.
         </AppText>
         <View style={styles.map}>
@@ -39,7 +39,7 @@ export function LocationForm({ rink }: { rink: Rink }): ReactElement {
         isDisabled={!location}
         onPress={() => location && mutation.mutate({ rinkId: rink.id, edit: { location } })}
       />
-    </>
+    </CompactText>
   );
 }
 

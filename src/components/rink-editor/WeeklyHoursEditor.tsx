@@ -10,6 +10,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { CopyHoursButton } from './CopyHoursButton';
 import { DayHoursEditor } from './DayHoursEditor';
 
@@ -21,6 +22,7 @@ interface WeeklyHoursEditorProps {
 /** Lists the week, with one day at a time expanded for editing. */
 export function WeeklyHoursEditor({ hours, onChange }: WeeklyHoursEditorProps): ReactElement {
   const [expandedDay, setExpandedDay] = useState<Weekday | null>('mon');
+  const isLargeText = useIsLargeText();
 
   function renderDay(weekday: Weekday): ReactElement {
     const isExpanded = weekday === expandedDay;
@@ -35,15 +37,16 @@ export function WeeklyHoursEditor({ hours, onChange }: WeeklyHoursEditorProps): 
           onPress={() => setExpandedDay(isExpanded ? null : weekday)}
           style={styles.header}
         >
-          <AppText variant="rowTitle">{dayLabel}</AppText>
-          <AppText
-            variant="control"
-            color={hasOverlappingIntervals(hours[weekday]) ? 'danger' : 'foregroundMuted'}
-            align="right"
-            style={styles.summary}
-          >
-            {lines.join('\n')}
-          </AppText>
+          <View style={[styles.labels, !isLargeText && styles.labelRow]}>
+            <AppText variant="rowTitle">{dayLabel}</AppText>
+            <AppText
+              variant="control"
+              color={hasOverlappingIntervals(hours[weekday]) ? 'danger' : 'foregroundMuted'}
+              style={!isLargeText && styles.summary}
+            >
+              {lines.join('\n')}
+            </AppText>
+          </View>
           <Icon
             name={isExpanded ? 'chevron-up' : 'chevron-down'}
             size="sm"
@@ -78,6 +81,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     paddingVertical: SPACING.sm,
   },
-  summary: { flex: 1 },
+  labels: { flex: 1 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  summary: { flex: 1, textAlign: 'right' },
   editor: { gap: SPACING.md, paddingBottom: SPACING.lg },
 });

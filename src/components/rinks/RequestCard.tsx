@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tag, type TagProps, TagRow } from '@/components/ui/Tag';
 import { RADII, SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useNow } from '@/hooks/core/useNow';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
@@ -30,6 +31,7 @@ export function isClaim(request: ModeratedRequest): request is Claim {
 export function RequestCard({ request }: { request: ModeratedRequest }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const now = useNow();
   const { rinkId, rinkName, status, rejectionReason, createdAt } = request;
   const routeName = isClaim(request) ? 'Claim' : 'RinkDetail';
@@ -42,12 +44,14 @@ export function RequestCard({ request }: { request: ModeratedRequest }): ReactEl
 
   return (
     <Card onPress={canOpen ? openRequest : undefined} style={styles.card}>
-      <View style={[styles.iconTile, { backgroundColor: colors.control }]}>
-        <Icon
-          name={isClaim(request) ? 'shield-checkmark-outline' : 'location-outline'}
-          color="link"
-        />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.iconTile, { backgroundColor: colors.control }]}>
+          <Icon
+            name={isClaim(request) ? 'shield-checkmark-outline' : 'location-outline'}
+            color="link"
+          />
+        </View>
+      )}
       <View style={styles.details}>
         <View>
           <AppText variant="rowTitle">{rinkName}</AppText>

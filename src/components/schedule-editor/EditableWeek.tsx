@@ -129,6 +129,11 @@ export function EditableWeek({
 const styles = StyleSheet.create({
   weekPicker: { paddingBottom: SPACING.sm },
   header: { gap: SPACING.xs, paddingBottom: SPACING.xs },
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  status: { flex: 1 },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  status: { flexGrow: 1 },
 });

@@ -15,6 +15,34 @@ import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 /** Fits "10:00 AM" at the default font size. */
 export const TIME_COLUMN_WIDTH = 68;
 
+const CHEVRON = <Icon name="chevron-forward" size="sm" color="foregroundMuted" />;
+
+function TimeColumn({ startTime, caption }: { startTime: string; caption: string }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
+      <AppText variant="controlStrong" numberOfLines={1}>
+        {startTime}
+      </AppText>
+      <AppText variant="caption" color="foregroundMuted" style={styles.caption} numberOfLines={1}>
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+function DetailLines({ details }: Pick<SessionRowProps, 'details'>): ReactElement | null {
+  const text = details.filter(Boolean).join('\n');
+  if (!text) return null;
+
+  return (
+    <AppText variant="secondary" color="foregroundMuted">
+      {text}
+    </AppText>
+  );
+}
+
 interface SessionRowProps {
   occurrence: Occurrence;
   /** The lines under the title. Empty ones are left out. */
@@ -35,14 +63,15 @@ export function SessionRow({
   accessory,
   onPress,
 }: SessionRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const hasTimeColumn = !useIsNarrowScreen() && !isLargeText;
   const { session, startMinute, durationMinutes, isCancelled } = occurrence;
   const startTime = formatClockTime(startMinute);
   const endTime = formatClockTime(startMinute + durationMinutes);
-  const detailText = details.filter(Boolean).join('\n');
-  const isTagTrailing = !accessory && !isLargeText;
+  const tagElement = tag && <Tag {...tag} />;
+  // The row's end holds one element, and none when large text needs the width.
+  const inlineTag = (isLargeText || accessory) && tagElement;
+  const inlineAccessory = isLargeText && accessory?.content;
 
   const timeText = timeCaption ? `${timeCaption} ${startTime}` : `${startTime} to ${endTime}`;
   const spokenLabel = [session.title, tag?.label, timeText, ...details, accessory?.spokenLabel]
@@ -51,21 +80,7 @@ export function SessionRow({
 
   return (
     <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={styles.row}>
-      {hasTimeColumn && (
-        <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
-          <AppText variant="controlStrong" numberOfLines={1}>
-            {startTime}
-          </AppText>
-          <AppText
-            variant="caption"
-            color="foregroundMuted"
-            style={styles.caption}
-            numberOfLines={1}
-          >
-            {timeCaption ?? endTime}
-          </AppText>
-        </View>
-      )}
+      {hasTimeColumn && <TimeColumn startTime={startTime} caption={timeCaption ?? endTime} />}
       <View style={[styles.typeBar, { backgroundColor: SESSION_TYPE_COLORS[session.type] }]} />
       <View style={styles.text}>
         {!hasTimeColumn && (
@@ -76,22 +91,15 @@ export function SessionRow({
         <AppText variant="bodyStrong" style={isCancelled && styles.cancelled}>
           {session.title}
         </AppText>
-        {detailText ? (
-          <AppText variant="secondary" color="foregroundMuted">
-            {detailText}
-          </AppText>
-        ) : null}
-        {tag && !isTagTrailing && (
-          <View style={styles.inlineTag}>
-            <Tag {...tag} />
+        <DetailLines details={details} />
+        {(inlineTag || inlineAccessory) && (
+          <View style={styles.inlineRow}>
+            {inlineAccessory}
+            {inlineTag}
           </View>
         )}
       </View>
-      {tag && isTagTrailing ? (
-        <Tag {...tag} />
-      ) : (
-        (accessory?.content ?? <Icon name="chevron-forward" size="sm" color="foregroundMuted" />)
-      )}
+      {!isLargeText && (accessory?.content ?? tagElement ?? CHEVRON)}
     </Touchable>
   );
 }
@@ -107,5 +115,5 @@ const styles = StyleSheet.create({
   typeBar: { alignSelf: 'stretch', width: SPACING.xs, borderRadius: RADII.round },
   text: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
-  inlineTag: { flexDirection: 'row', marginTop: SPACING.xs },
+  inlineRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
 });

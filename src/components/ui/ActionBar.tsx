@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SIZES, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { ButtonRow } from './ButtonRow';
+import { CompactText } from './CompactText';
 import { FieldError } from './FieldError';
 
 interface ActionBarProps extends PropsWithChildren {
@@ -27,7 +28,9 @@ export function ActionBar({ errorMessage, children }: ActionBarProps): ReactElem
         },
       ]}
     >
-      <FieldError message={errorMessage} />
+      <CompactText>
+        <FieldError message={errorMessage} />
+      </CompactText>
       <ButtonRow>{children}</ButtonRow>
     </View>
   );

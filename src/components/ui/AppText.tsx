@@ -1,8 +1,9 @@
 import { preventOrphans } from '@fresh-sheet/domain/text/preventOrphans';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
-import { MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY } from '@/constants/typography';
+import { HEADING_MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '@/constants/typography';
+import { MaxFontScaleContext } from '@/hooks/core/useFontScale';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 
 interface AppTextProps extends TextProps {
@@ -21,10 +22,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontScale, HEADING_MAX_FONT_SCALES[variant] ?? Infinity)}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AVATAR_COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -31,8 +32,13 @@ function getAvatarColor(name: string): string | undefined {
   return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
 }
 
-export function Avatar({ name, size = 'medium' }: AvatarProps): ReactElement {
+/** The sizes that stand beside a name render nothing when large text needs their width. */
+export function Avatar({ name, size = 'medium' }: AvatarProps): ReactElement | null {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+
+  if (isLargeText && size !== 'large') return null;
+
   const { diameter, textVariant, iconSize } = AVATAR_SIZES[size];
   const backgroundColor = name === null ? colors.control : getAvatarColor(name);
 

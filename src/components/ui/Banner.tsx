@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,11 +30,12 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isNeutral = variant === 'neutral';
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[VARIANT_BACKGROUNDS[variant]] }]}>
-      <Icon name={icon} color={isNeutral ? 'link' : 'foreground'} />
+      {!isLargeText && <Icon name={icon} color={isNeutral ? 'link' : 'foreground'} />}
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
         {message ? (
@@ -41,7 +43,7 @@ export function Banner({
             {message}
           </AppText>
         ) : null}
-        {action && <LinkButton {...action} style={styles.action} />}
+        {action && <LinkButton {...action} style={!isLargeText && styles.action} />}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
 import { RADII, SIZES, SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -37,6 +38,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { background, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
 
   return (
@@ -48,7 +50,7 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
-      {icon && !isLoading && (
+      {icon && !isLoading && !isLargeText && (
         <Icon name={icon} size={size === 'large' ? 'md' : 'sm'} color={content} />
       )}
       <AppText

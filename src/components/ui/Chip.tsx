@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ColorToken, FLOATING_SHADOW } from '@/constants/colors';
 import { RADII, SIZES, SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +32,7 @@ export function Chip({
   ...touchableProps
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const idleBackground = isFloating ? colors.floating : colors.card;
   const contentColor = isSelected ? 'onAccent' : 'foreground';
 
@@ -51,7 +53,12 @@ export function Chip({
         ]}
       >
         {icon && <Icon name={icon} size="sm" color={iconColor ?? contentColor} />}
-        <AppText variant="control" color={contentColor} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="control"
+          color={contentColor}
+          numberOfLines={isLargeText ? 2 : 1}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {hasChevron && <Icon name="chevron-down" size="sm" color={contentColor} />}
@@ -61,7 +68,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: (SIZES.touchTarget - SIZES.chip) / 2,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -70,6 +81,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.chip,
     minWidth: SIZES.touchTarget,
     paddingHorizontal: SPACING.md + SPACING.xxs,
+    paddingVertical: SPACING.xxs,
     borderRadius: RADII.round,
   },
   menuChip: { gap: SPACING.xs, paddingRight: SPACING.sm + SPACING.xxs },

@@ -33,8 +33,8 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  // Large text fills the screen, and the last button must scroll clear of the navigation bar.
-  const insetStyle = useIsLargeText() && { paddingBottom: insets.bottom + SPACING.sm };
+  // Large text fills the screen, and the last button must scroll clear of whatever floats there.
+  const insetStyle = useIsLargeText() && { paddingBottom: insets.bottom + SIZES.tabBar };
   const isNarrow = useIsNarrowScreen();
   const artDiameter = ART_DIAMETERS[isNarrow ? 'narrow' : 'regular'];
 

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/core/useAnnouncement';
-import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useIsOffline } from '@/hooks/core/useIsOffline';
 import { useNow } from '@/hooks/core/useNow';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { AppText } from './AppText';
+import { CompactText } from './CompactText';
 import { Icon } from './Icon';
 
 interface OfflineBannerProps {
@@ -23,7 +23,6 @@ interface OfflineBannerProps {
 export function OfflineBanner({ subject, query, style }: OfflineBannerProps): ReactElement | null {
   const { colors } = useTheme();
   const now = useNow();
-  const isLargeText = useIsLargeText();
   const { error, dataUpdatedAt } = query;
   const isOffline = useIsOffline(error);
   const isShown = dataUpdatedAt > 0 && (isOffline || Boolean(error));
@@ -40,10 +39,12 @@ export function OfflineBanner({ subject, query, style }: OfflineBannerProps): Re
       style={[styles.banner, { backgroundColor: colors.noticeBackground }, style]}
     >
       <Icon name="cloud-offline-outline" size="sm" />
-      <AppText variant="secondaryStrong">{title}</AppText>
-      <AppText variant="secondary" style={isLargeText ? styles.fullWidthMessage : styles.message}>
-        Showing {subject} saved {preventLineBreaks(format(dataUpdatedAt, pattern))}
-      </AppText>
+      <CompactText>
+        <AppText variant="secondaryStrong">{title}</AppText>
+        <AppText variant="secondary" style={styles.message}>
+          Showing {subject} saved {preventLineBreaks(format(dataUpdatedAt, pattern))}
+        </AppText>
+      </CompactText>
     </View>
   );
 }
@@ -51,7 +52,6 @@ export function OfflineBanner({ subject, query, style }: OfflineBannerProps): Re
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
@@ -59,5 +59,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   message: { flex: 1 },
-  fullWidthMessage: { width: '100%' },
 });

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -10,6 +11,8 @@ export interface RowContentProps {
   icon?: IconName;
   /** Shown in place of `icon`, such as an avatar. */
   leading?: ReactNode;
+  /** A tag or a link. It ends the row, or goes below large text. */
+  trailing?: ReactNode;
   isDestructive?: boolean;
 }
 
@@ -19,13 +22,16 @@ export function RowContent({
   description,
   icon,
   leading,
+  trailing,
   isDestructive = false,
   children,
 }: PropsWithChildren<RowContentProps>): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.row}>
-      {leading}
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'link'} />}
+      {!isLargeText && leading}
+      {!isLargeText && icon && <Icon name={icon} color={isDestructive ? 'danger' : 'link'} />}
       <View style={styles.text}>
         <AppText variant="rowLabel" color={isDestructive ? 'danger' : 'foreground'}>
           {label}
@@ -35,7 +41,9 @@ export function RowContent({
             {description}
           </AppText>
         ) : null}
+        {isLargeText && trailing && <View style={styles.stacked}>{trailing}</View>}
       </View>
+      {!isLargeText && trailing}
       {children}
     </View>
   );
@@ -50,4 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1, gap: SPACING.xxs, paddingVertical: SPACING.xs },
+  stacked: { alignItems: 'flex-start', marginTop: SPACING.xs },
 });

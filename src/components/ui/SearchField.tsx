@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FLOATING_SHADOW } from '@/constants/colors';
 import { RADII, SIZES, SPACING } from '@/constants/spacing';
-import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/constants/typography';
+import { COMPACT_MAX_FONT_SCALE, TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/lib/providers/ThemeProvider';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -41,7 +41,7 @@ export function SearchField({
         placeholder={label}
         placeholderTextColor={colors.foregroundMuted}
         cursorColor={colors.link}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SIZES, SPACING } from '@/constants/spacing';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { AppText } from './AppText';
+import { CompactText } from './CompactText';
 
 interface TabScreenProps extends PropsWithChildren {
   title: string;
@@ -17,10 +17,12 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactEl
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {title}
-        </AppText>
-        <View style={styles.actions}>{actions}</View>
+        <CompactText>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <View style={styles.actions}>{actions}</View>
+        </CompactText>
       </View>
       {children}
     </View>

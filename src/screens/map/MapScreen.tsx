@@ -9,6 +9,7 @@ import { RinkFilterSheet } from '@/components/map/RinkFilterSheet';
 import { RinkList } from '@/components/map/RinkList';
 import { RinkMap } from '@/components/map/RinkMap';
 import { Button } from '@/components/ui/Button';
+import { CompactText } from '@/components/ui/CompactText';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { FLOATING_SHADOW } from '@/constants/colors';
 import { GUTTER, SPACING } from '@/constants/spacing';
@@ -57,13 +58,13 @@ export function MapScreen(): ReactElement {
           onCameraChange={mapCamera.moveCamera}
         />
         {!isSearching && (
-          <>
+          <CompactText>
             <RinkFilterChips
               isFloating={!isMapCovered}
               onOpenSheet={() => setIsFilterSheetOpen(true)}
             />
             <OpenNowNotice isFloating={!isMapCovered} />
-          </>
+          </CompactText>
         )}
         <OfflineBanner subject="rinks" query={{ error, dataUpdatedAt }} style={styles.banner} />
         {isListShown && !isSearching && (
@@ -83,13 +84,15 @@ export function MapScreen(): ReactElement {
         )}
       </View>
       {MapView && (
-        <RinkMap
-          MapView={MapView}
-          mapCamera={mapCamera}
-          mapRinks={mapRinks}
-          isCovered={isMapCovered}
-          onShowList={() => setIsListShown(true)}
-        />
+        <CompactText>
+          <RinkMap
+            MapView={MapView}
+            mapCamera={mapCamera}
+            mapRinks={mapRinks}
+            isCovered={isMapCovered}
+            onShowList={() => setIsListShown(true)}
+          />
+        </CompactText>
       )}
       <RinkFilterSheet
         mapRinks={mapRinks}
