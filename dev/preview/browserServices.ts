@@ -1,18 +1,20 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { createFirebaseClient } from '@/lib/api/firebaseClient';
-import { photoPicker } from '@/lib/device/photoPicker';
 import { systemClock } from '@/lib/device/systemClock';
 import type { AppServices } from '@/lib/services/appServices';
 import { MapLibreMapView } from '../map/MapLibreMapView';
+import { UnloadedMapView } from '../map/UnloadedMapView';
 import { connectToEmulators } from '../stack/connectToEmulators';
 import { FIREBASE_OPTIONS } from '../stack/stackAddress';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { filePicker, fileStore } from './fileStandIns';
 import { networkMonitor } from './networkSimulation';
-import { createPushGateway, locationService } from './permissionStandIns';
-import { stackAddress } from './previewSettings';
+import { createPushGateway, locationService, photoPicker } from './permissionStandIns';
+import { mapAtom, previewStore, stackAddress } from './previewSettings';
 import { dialogs } from './SystemDialog';
 import { calendarService, linkService, sharingService } from './systemAppStandIns';
+
+const MAP_VIEWS = { available: MapLibreMapView, noTiles: UnloadedMapView, noToken: null };
 
 const firebase = createFirebaseClient(FIREBASE_OPTIONS, browserLocalPersistence);
 connectToEmulators(firebase, stackAddress);
@@ -20,7 +22,7 @@ connectToEmulators(firebase, stackAddress);
 export const browserServices = {
   firebase,
   functionsBaseUrl: stackAddress.functionsBaseUrl,
-  MapView: MapLibreMapView,
+  MapView: MAP_VIEWS[previewStore.get(mapAtom)],
   DateTimePicker: BrowserDateTimePicker,
   calendar: calendarService,
   clock: systemClock,

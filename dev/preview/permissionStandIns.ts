@@ -1,9 +1,21 @@
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
-import type { LocationService, PermissionState } from '@/lib/services/deviceServices';
+import { photoPicker as devicePhotoPicker } from '@/lib/device/photoPicker';
+import type {
+  LocationService,
+  PermissionState,
+  PhotoPicker,
+  PhotoPickResult,
+} from '@/lib/services/deviceServices';
 import { FakePushGateway } from '../push/FakePushGateway';
 import { showPermissionPrompt } from '../push/permissionPrompt';
 import { CITY_CENTERS } from '../sample-data/cityCenters';
-import { locationAtom, previewStore, pushPermissionAtom, pushTokenAtom } from './previewSettings';
+import {
+  isCameraAllowedAtom,
+  locationAtom,
+  previewStore,
+  pushPermissionAtom,
+  pushTokenAtom,
+} from './previewSettings';
 import { dialogs } from './SystemDialog';
 
 export const locationService: LocationService = {
@@ -25,6 +37,15 @@ export const locationService: LocationService = {
     if (location === 'denied' || location === 'undetermined') return null;
     const { lat, lng } = CITY_CENTERS[location];
     return { lat, lng };
+  },
+};
+
+/** The browser's picker never asks for the camera permission. */
+export const photoPicker: PhotoPicker = {
+  ...devicePhotoPicker,
+  async pickPhoto(source): Promise<PhotoPickResult> {
+    if (source === 'camera' && !previewStore.get(isCameraAllowedAtom)) return { status: 'denied' };
+    return devicePhotoPicker.pickPhoto(source);
   },
 };
 

@@ -11,6 +11,9 @@ export interface PreviewSettings {
   pushPermission: PermissionState;
   /** Browser tests set the remaining ones, which have no switch. */
   pushToken: string | null;
+  isCameraAllowed: boolean;
+  /** Read once, at launch. */
+  map: 'available' | 'noTiles' | 'noToken';
   portOffset: number;
   initialUid: string | null;
   hasSystemBars: boolean;
@@ -33,6 +36,8 @@ export const locationAtom = createSettingAtom('location', 'toronto');
 export const networkAtom = createSettingAtom('network', 'online');
 export const pushPermissionAtom = createSettingAtom('pushPermission', 'undetermined');
 export const pushTokenAtom = createSettingAtom('pushToken', null);
+export const isCameraAllowedAtom = createSettingAtom('isCameraAllowed', true);
+export const mapAtom = createSettingAtom('map', 'available');
 export const initialUidAtom = createSettingAtom('initialUid', null);
 export const hasSystemBarsAtom = createSettingAtom('hasSystemBars', window.parent !== window);
 

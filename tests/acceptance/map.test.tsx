@@ -2,7 +2,7 @@ import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { HOUR_MS, MINUTE_MS } from '@fresh-sheet/domain/time/durations';
 import { rebuildDirectoryShards } from '@fresh-sheet/functions/directory/rebuildDirectoryShards';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { db } from '../support/adminClient';
 import { pressButton, pressByRole } from '../support/interactions';
 import { listMarkerLabels, queryPin, typeSearch, waitForPin } from '../support/mapQueries';
@@ -180,7 +180,26 @@ describe('list and location', () => {
   });
 });
 
+it('leads to the list when the map has no tiles', async () => {
+  const MapView = jest.fn(TestMapView);
+  await openMap({ services: { MapView } });
+
+  act(() => MapView.mock.lastCall?.[0].onAvailabilityChange?.(false));
+  await pressButton('Show list');
+
+  expect(await screen.findByRole('heading', { name: /Nearest first/ })).toBeVisible();
+});
+
 describe('offline', () => {
+  it.each([
+    ['offline', "You're offline"],
+    ['dead', "Can't reach Fresh Sheet"],
+  ] as const)('explains a first launch on a network that is %s', async (network, title) => {
+    await renderApp({ network });
+
+    expect(await screen.findByText(title)).toBeVisible();
+  });
+
   it.each(['offline', 'dead'] as const)(
     'shows cached pins after a cold start on a network that is %s',
     async (network) => {

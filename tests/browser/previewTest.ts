@@ -4,7 +4,7 @@ import { TEST_LOGINS, type TestLoginName } from '../../dev/sample-data/testLogin
 import { TEST_STACK_ADDRESS } from '../support/emulatorAddresses';
 
 interface OpenOptions
-  extends Partial<Pick<PreviewSettings, 'location' | 'network' | 'pushPermission' | 'pushToken'>> {
+  extends Partial<Omit<PreviewSettings, 'portOffset' | 'initialUid' | 'hasSystemBars'>> {
   /** Without it, the app opens for a guest. */
   login?: TestLoginName;
 }

@@ -12,6 +12,15 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
+/** Firestore gives up on a stalled request after 10 s, and a busy machine captures more slowly. */
+function disableLongTimeouts(page: Page) {
+  return page.addInitScript(() => {
+    const startTimer = window.setTimeout;
+    window.setTimeout = (handler, delayMs = 0, ...args) =>
+      delayMs < 10_000 ? startTimer(handler, delayMs, ...args) : 0;
+  });
+}
+
 test('map', async ({ app, page, capture }) => {
   await app.open();
   await page.getByRole('heading', { name: /Best \w+ nearby/ }).waitFor();
@@ -106,18 +115,40 @@ test('town picker', async ({ app, page, capture }) => {
 });
 
 test('first load', async ({ app, page, capture }) => {
+  await disableLongTimeouts(page);
   await app.open('', { network: 'stalled' });
   await page.getByText('Loading rinks…').waitFor();
   await capture('loading');
 
+  await pressButton(page, 'List');
+  await capture('list loading');
+
   await app.open('', { network: 'dead' });
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await page.getByText("Can't reach Fresh Sheet").waitFor();
   await capture('error');
 
   await pressButton(page, 'List');
   await capture('list error');
 
-  await app.open('', { network: 'stalled' });
-  await pressButton(page, 'List');
-  await capture('list loading');
+  await app.open('', { network: 'offline' });
+  await page.getByText("You're offline").waitFor();
+  await capture('offline');
+});
+
+test('unavailable map', async ({ app, page, capture }) => {
+  await app.open('', { map: 'noTiles' });
+  await page.getByText("The map didn't load").waitFor();
+  await capture('no tiles');
+
+  await app.open('', { map: 'noToken' });
+  await page.getByRole('heading', { name: /Nearest first/ }).waitFor();
+  await capture('no token');
+
+  await app.open('add-rink', { map: 'noTiles', login: 'goalie' });
+  await page.getByLabel('Rink name').fill('Hillside Rink');
+  await page.getByLabel('Street address').fill('12 Lake Avenue');
+  await page.getByLabel('City and state or province').fill('Toronto, ON');
+  await pressButton(page, 'Find on map');
+  await page.getByText("If you're at the rink").waitFor();
+  await capture('pin placement');
 });

@@ -62,6 +62,14 @@ test('report form', async ({ app, page, capture }) => {
   await capture('refused');
 });
 
+test('camera denied', async ({ app, page, capture }) => {
+  await app.open(OUTDOOR_REPORTS_PATH, { login: 'goalie', isCameraAllowed: false });
+  await page.getByRole('button', { name: 'File report' }).click();
+  await page.getByRole('button', { name: 'Take photo' }).click();
+  await page.getByText('Camera access is off').waitFor();
+  await capture('report form');
+});
+
 test('roller report form', async ({ app, page, capture }) => {
   await refuseCallable(page, 'submitReport', { errorCode: 'rate_limited', retryAfterSeconds: 600 });
   await app.open(`rinks/${SAMPLE_RINK_IDS.roller}`, { login: 'goalie' });

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -33,6 +33,8 @@ export function PinPlacementMap({
   const camera = initialCenter ? { center: initialCenter, zoom: initialZoom } : CONTINENT_CAMERA;
   const mapRef = useRef<MapViewHandle>(null);
   const lastCamera = useRef(camera);
+  const [isMapAvailable, setIsMapAvailable] = useState(MapView !== null);
+  const [isAtUserPosition, setIsAtUserPosition] = useState(false);
 
   function handleViewportChange(viewport: MapViewport): void {
     if (!hasCameraMoved(lastCamera.current, viewport)) return;
@@ -44,30 +46,36 @@ export function PinPlacementMap({
     const center = await requestPosition();
     if (!center) return;
     mapRef.current?.moveCamera({ center, zoom: ZOOM_LEVELS.street }, 0);
+    setIsAtUserPosition(true);
     onChange(center);
-  }
-
-  if (!MapView) {
-    return (
-      <View style={[styles.notice, { backgroundColor: colors.card }]}>
-        <Icon name="map-outline" size="xl" color="foregroundMuted" />
-        <AppText color="foregroundMuted">The map isn't available.</AppText>
-      </View>
-    );
   }
 
   return (
     <View style={styles.frame}>
-      <MapView
-        ref={mapRef}
-        colorScheme={colorScheme}
-        initialCamera={camera}
-        userPosition={position}
-        onViewportChange={handleViewportChange}
-      />
-      <View style={[StyleSheet.absoluteFill, styles.pin]}>
-        <Icon name="location" size="xxl" color="link" />
-      </View>
+      {MapView && (
+        <MapView
+          ref={mapRef}
+          colorScheme={colorScheme}
+          initialCamera={camera}
+          userPosition={position}
+          onViewportChange={handleViewportChange}
+          onAvailabilityChange={setIsMapAvailable}
+        />
+      )}
+      {isMapAvailable ? (
+        <View style={[StyleSheet.absoluteFill, styles.pin]}>
+          <Icon name="location" size="xxl" color="link" />
+        </View>
+      ) : (
+        <View style={[StyleSheet.absoluteFill, styles.notice, { backgroundColor: colors.card }]}>
+          <Icon name="map-outline" size="xl" color="foregroundMuted" />
+          <AppText color="foregroundMuted" align="center">
+            {isAtUserPosition
+              ? 'The pin is at your location.'
+              : "The map didn't load. If you're at the rink, put the pin at your location."}
+          </AppText>
+        </View>
+      )}
       <IconButton
         icon="navigate"
         label="Move the pin to my location"
@@ -82,7 +90,7 @@ export function PinPlacementMap({
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  notice: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  notice: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.xxl },
   // The padding puts the tip of the pin, not its middle, on the center of the map.
   pin: {
     alignItems: 'center',

@@ -14,6 +14,7 @@ import type { MapViewProps } from '@/lib/services/mapView';
 import { BestIceCarousel } from './BestIceCarousel';
 import { ClusterSheet } from './ClusterSheet';
 import { MapControls } from './MapControls';
+import { MapFailure } from './MapFailure';
 import { MapNoticeCard } from './MapNoticeCard';
 
 interface RinkMapProps {
@@ -40,18 +41,11 @@ export function RinkMap({
     mapCamera.camera.zoom,
     bestIce.items[bestIce.activeIndex]?.rink,
   );
-  const contentNotice = useMapNotice(mapRinks, mapCamera);
+  const notice = useMapNotice(mapRinks, mapCamera);
   const { handleClusterPress, sheetProps } = useClusterPress(mapCamera);
   const openRink = useOpenRink();
   const [isMapAvailable, setIsMapAvailable] = useState(true);
   const [footerHeight, setFooterHeight] = useState(0);
-  const notice = isMapAvailable
-    ? contentNotice
-    : {
-        title: "The map didn't load",
-        message: 'The list and search still work.',
-        action: { label: 'Show list', onPress: onShowList },
-      };
 
   return (
     // A collapsable view would reattach the native map whenever `aria-hidden` changes.
@@ -74,19 +68,22 @@ export function RinkMap({
         onAvailabilityChange={setIsMapAvailable}
       />
       <StatusBarScrim color={colors.background} opacity={1} />
-      <View
-        style={styles.footer}
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-      >
-        <MapControls
-          bestIce={bestIce}
-          onShowList={onShowList}
-          onCameraChange={mapCamera.moveCamera}
-        />
-        {bestIce.items.length > 0 && <BestIceCarousel key={bestIce.itemsKey} {...bestIce} />}
-        {/* A notice is announced when it mounts, so a covered map has none. */}
-        {notice && !isCovered && <MapNoticeCard {...notice} />}
-      </View>
+      {!isMapAvailable && !isCovered && <MapFailure onShowList={onShowList} />}
+      {isMapAvailable && (
+        <View
+          style={styles.footer}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          <MapControls
+            bestIce={bestIce}
+            onShowList={onShowList}
+            onCameraChange={mapCamera.moveCamera}
+          />
+          {bestIce.items.length > 0 && <BestIceCarousel key={bestIce.itemsKey} {...bestIce} />}
+          {/* A notice is announced when it mounts, so a covered map has none. */}
+          {notice && !isCovered && <MapNoticeCard {...notice} />}
+        </View>
+      )}
       <ClusterSheet conditions={mapRinks.conditions} {...sheetProps} />
     </View>
   );

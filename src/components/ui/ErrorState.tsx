@@ -1,19 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '@/hooks/core/useAnnouncement';
-import { useIsOffline } from '@/hooks/core/useIsOffline';
+import { useLoadFailure } from '@/hooks/core/useLoadFailure';
 import { EmptyState } from './EmptyState';
-
-const OFFLINE_CONTENT = {
-  icon: 'cloud-offline-outline',
-  title: "You're offline",
-  message: 'This will load when you reconnect.',
-} as const;
-
-const FAILURE_CONTENT = {
-  icon: 'alert-circle-outline',
-  title: "That didn't load",
-  message: 'Something went wrong on our side. Give it another try.',
-} as const;
 
 interface ErrorStateProps {
   error: unknown;
@@ -22,7 +10,7 @@ interface ErrorStateProps {
 
 /** For a request that failed with nothing cached to show instead. */
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
-  const content = useIsOffline(error) ? OFFLINE_CONTENT : FAILURE_CONTENT;
+  const content = useLoadFailure(error);
   useAnnouncement(content.title);
 
   return <EmptyState {...content} action={{ label: 'Retry', onPress: onRetry }} />;

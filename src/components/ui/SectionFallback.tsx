@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useIsOffline } from '@/hooks/core/useIsOffline';
+import { useLoadFailure } from '@/hooks/core/useLoadFailure';
 import { Banner } from './Banner';
 import { CardSkeleton } from './ListSkeleton';
 import type { QueryFallbackProps } from './QueryFallback';
@@ -16,7 +16,7 @@ export function SectionFallback({
   query: { error, refetch },
   skeleton,
 }: SectionFallbackProps): ReactElement {
-  const isOffline = useIsOffline(error);
+  const { icon, message } = useLoadFailure(error);
   if (!error) {
     return (
       skeleton ?? (
@@ -30,9 +30,9 @@ export function SectionFallback({
   return (
     <Banner
       variant="neutral"
-      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      icon={icon}
       title={`We couldn't load ${subject}`}
-      message={isOffline ? "They'll load when you reconnect." : 'Something went wrong on our side.'}
+      message={message}
       action={{ label: 'Retry', onPress: refetch }}
     />
   );

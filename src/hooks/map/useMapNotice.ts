@@ -3,6 +3,7 @@ import { findNearest } from '@fresh-sheet/domain/geo/nearest';
 import { formatTownName } from '@fresh-sheet/domain/geo/town';
 import { useAtomValue } from 'jotai';
 import { useIsOffline } from '@/hooks/core/useIsOffline';
+import { useLoadFailure } from '@/hooks/core/useLoadFailure';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { type LocationStatus, useUserLocation } from '@/hooks/location/useUserLocation';
 import { getCityCamera } from '@/lib/map/camera';
@@ -35,20 +36,14 @@ function getEmptyViewNotice(
 /** Returns why the map shows no pins, or is not around the user. Null when it needs no comment. */
 export function useMapNotice(mapRinks: MapRinks, mapCamera: MapCameraState): Notice | null {
   const { data: directory, error, refetch } = useDirectory();
-  const isOffline = useIsOffline(error);
+  const isOffline = useIsOffline();
+  const failure = useLoadFailure(error);
   const locationTitle = LOCATION_TITLES[useUserLocation().status];
   const { isOpenNow } = useAtomValue(rinkFiltersAtom);
   const noRinksNotice = useNoRinksNotice(mapRinks);
 
   if (!directory) {
-    const action = { label: 'Retry', onPress: refetch };
-    if (isOffline)
-      return {
-        title: "You're offline",
-        message: "Rinks will load when you're back online.",
-        action,
-      };
-    if (error) return { title: "Rinks didn't load", message: 'Give it another try.', action };
+    if (error || isOffline) return { ...failure, action: { label: 'Retry', onPress: refetch } };
     return { title: 'Loading rinks…', message: "They'll be saved for next time." };
   }
   if (mapRinks.rinks.length === 0) return noRinksNotice;
