@@ -67,6 +67,17 @@ describe('Rink detail', () => {
     expect(app.services.links.openUrl).toHaveBeenCalledWith(expectedUrl);
   });
 
+  it('offers a web search for a rink with neither a phone nor a website', async () => {
+    const rink = await createTestRink({ name: 'Oak & Elm', phone: null, website: null });
+    const app = await renderApp({ path: `rinks/${rink.id}` });
+
+    await pressButton('Search the web for Oak & Elm');
+
+    expect(app.services.links.openUrl).toHaveBeenCalledWith(
+      'https://www.google.com/search?q=Oak%20%26%20Elm%20Toronto%2C%20ON%20skating%20hours',
+    );
+  });
+
   it('shares a link to the landing page of the rink', async () => {
     const rink = await createTestRink();
     const app = await renderApp({ path: `rinks/${rink.id}` });

@@ -62,7 +62,7 @@ export function UnscheduledRinks({ title, rinks, action }: UnscheduledRinksProps
         variant="neutral"
         icon="calendar-outline"
         title="No schedules published yet"
-        message="These rinks haven't added their sessions. Call ahead or check their websites."
+        message="These rinks haven't added their sessions. Check their times before you go."
         action={action}
       />
       <Section title={title}>

@@ -1,16 +1,30 @@
 import { formatPhoneNumber } from '@fresh-sheet/domain/fields/phoneNumber';
+import { buildRinkSearchUrl } from '@fresh-sheet/domain/links/rinkSearchUrl';
 import type { SessionRink } from '@fresh-sheet/domain/schedules/sessionRink';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useOpenUrl } from '@/hooks/core/useOpenUrl';
 
-/** Call and Website buttons for the inside of a card. It renders nothing when neither is known. */
+/** Call and Website buttons for the inside of a card, or a web search when the rink has neither. */
 export function RinkContactButtons({ rink }: { rink: SessionRink }): ReactElement | null {
   const openUrl = useOpenUrl();
   const { name, phone, website } = rink;
 
-  if (!phone && !website) return null;
+  // The rink's document has not loaded.
+  if (website === undefined) return null;
+  if (!phone && !website) {
+    return (
+      <Button
+        variant="secondary"
+        size="medium"
+        icon="search-outline"
+        label="Search the web"
+        aria-label={`Search the web for ${name}`}
+        onPress={() => openUrl(buildRinkSearchUrl(rink))}
+      />
+    );
+  }
 
   return (
     <ButtonRow>

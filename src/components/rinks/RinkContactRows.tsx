@@ -1,21 +1,22 @@
 import { formatPhoneNumber } from '@fresh-sheet/domain/fields/phoneNumber';
-import type { Rink } from '@fresh-sheet/domain/rinks/rink';
+import { buildRinkSearchUrl } from '@fresh-sheet/domain/links/rinkSearchUrl';
 import { getWebsiteHost } from '@fresh-sheet/domain/rinks/website';
+import type { SessionRink } from '@fresh-sheet/domain/schedules/sessionRink';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useOpenUrl } from '@/hooks/core/useOpenUrl';
 
 interface RinkContactRowsProps extends PropsWithChildren {
-  rink: Partial<Pick<Rink, 'phone' | 'website'>>;
+  rink: SessionRink;
 }
 
-/** A card of the `children` rows, then the rink's phone and website. Empty, it renders nothing. */
+/** A card of the `children` rows, then the rink's phone and website, or else a web search. */
 export function RinkContactRows({ rink, children }: RinkContactRowsProps): ReactElement | null {
   const openUrl = useOpenUrl();
   const { phone, website } = rink;
 
-  if (!children && !phone && !website) return null;
+  if (!children && website === undefined) return null;
 
   return (
     <RowGroup>
@@ -37,6 +38,15 @@ export function RinkContactRows({ rink, children }: RinkContactRowsProps): React
           onPress={() => openUrl(website)}
         />
       ) : null}
+      {phone === null && website === null && (
+        <ListRow
+          icon="search-outline"
+          label="Search the web"
+          description="No phone or website listed"
+          trailingIcon="open-outline"
+          onPress={() => openUrl(buildRinkSearchUrl(rink))}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -9,6 +9,9 @@ import { RinkContactRows } from './RinkContactRows';
 export function VisitSection({ rink }: { rink: RinkDetail }): ReactElement {
   const openDirections = useDirections();
   const townName = formatTownName(rink);
+  const hoursAdvice = rink.hasSchedule
+    ? 'The schedule has its session times.'
+    : 'Check the times before you travel.';
 
   return (
     <Section title="Plan your visit">
@@ -23,7 +26,7 @@ export function VisitSection({ rink }: { rink: RinkDetail }): ReactElement {
           <ListRow
             icon="time-outline"
             label="Hours not listed"
-            description={rink.hoursNote ?? 'Check the times before you travel.'}
+            description={rink.hoursNote ?? hoursAdvice}
           />
         )}
       </RinkContactRows>

@@ -1,4 +1,8 @@
-import { countActiveFilters, EMPTY_RINK_FILTERS } from '@fresh-sheet/domain/directory/rinkFilters';
+import {
+  countActiveFilters,
+  EMPTY_RINK_FILTERS,
+  type RinkFilters,
+} from '@fresh-sheet/domain/directory/rinkFilters';
 import { useAtom } from 'jotai';
 import type { LabelledAction } from '@/components/ui/labelledAction';
 import { rinkFiltersAtom } from '@/lib/stores/map';
@@ -8,6 +12,14 @@ export interface Notice {
   title: string;
   message: string;
   action?: LabelledAction;
+}
+
+/** Names the filter that most often empties the map, since few rinks have the data for it. */
+function getNoMatchMessage({ isOpenNow, hasGoodIce, amenities }: RinkFilters): string {
+  if (isOpenNow) return "Many haven't listed their hours.";
+  if (hasGoodIce) return 'Many have no recent report.';
+  if (amenities.length > 0) return "Many haven't listed their amenities.";
+  return 'Try fewer filters.';
 }
 
 /** Returns what the map and the list say when no rink passes the filters. */
@@ -28,8 +40,5 @@ export function useNoRinksNotice({ conditionBounds }: MapRinks): Notice {
       action,
     };
   }
-  if (filters.isOpenNow) {
-    return { title: 'No rinks match', message: "Many haven't listed their hours.", action };
-  }
-  return { title: 'No rinks match', message: 'Try fewer filters.', action };
+  return { title: 'No rinks match', message: getNoMatchMessage(filters), action };
 }
