@@ -40,6 +40,16 @@ it('moves the map to a chosen city', async () => {
   await waitForPin(distantRink, 'none');
 });
 
+it('looks for events around the chosen city when the phone has no location', async () => {
+  await renderApp({ locationPermission: 'denied' });
+  typeSearch('zephyr');
+  await pressButton(/^Zephyr Falls, ON/);
+
+  await pressButton(/^Events/);
+
+  expect(await screen.findByRole('button', { name: 'Rinks: Zephyr Falls' })).toBeVisible();
+});
+
 it('builds the index before the user opens the search', async () => {
   const buildIndex = jest.spyOn(searchIndexModule, 'buildSearchIndexInSteps');
 

@@ -1,4 +1,5 @@
 import type { DirectoryTown } from '@fresh-sheet/domain/directory/directoryTowns';
+import { useSetAtom } from 'jotai';
 import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -8,6 +9,7 @@ import { useBackButton } from '@/hooks/core/useBackButton';
 import { useIsScreenVisible } from '@/hooks/core/useIsScreenVisible';
 import { useSearchIndex } from '@/hooks/directory/useSearchIndex';
 import { getFittingCamera, type MapCamera } from '@/lib/map/camera';
+import { searchedTownAtom } from '@/lib/stores/location';
 import { MapSearchResults } from './MapSearchResults';
 
 interface MapSearchProps {
@@ -25,6 +27,7 @@ export function MapSearch({
   onCameraChange,
 }: MapSearchProps): ReactElement {
   const isScreenVisible = useIsScreenVisible();
+  const setSearchedTown = useSetAtom(searchedTownAtom);
   const [text, setText] = useState('');
   const deferredText = useDeferredValue(text.trim());
 
@@ -35,11 +38,12 @@ export function MapSearch({
   }, [onActiveChange]);
 
   const showTown = useCallback(
-    (town: DirectoryTown) => {
+    ({ city, region, lat, lng, rinks }: DirectoryTown) => {
       closeSearch();
-      onCameraChange(getFittingCamera(town.rinks));
+      setSearchedTown({ city, region, lat, lng });
+      onCameraChange(getFittingCamera(rinks));
     },
-    [closeSearch, onCameraChange],
+    [closeSearch, setSearchedTown, onCameraChange],
   );
 
   // Starts the build once the map has drawn, so that the first keystroke does not wait for it.

@@ -1,10 +1,10 @@
 import type { User } from '@fresh-sheet/domain/accounts/user';
 import type { Coordinates } from '@fresh-sheet/domain/geo/coordinates';
 import type { Town } from '@fresh-sheet/domain/geo/town';
-import { useAtom } from 'jotai';
+import { useAtom, useAtomValue } from 'jotai';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useStableValue } from '@/hooks/core/useStableValue';
-import { pickedTownAtom } from '@/lib/stores/location';
+import { pickedTownAtom, searchedTownAtom } from '@/lib/stores/location';
 import { useUserLocation } from './useUserLocation';
 
 interface SearchOrigin {
@@ -21,13 +21,18 @@ function getHomeTown(user: User | null | undefined): Town | null {
   return { ...user.homeTown, lat: user.homeLat, lng: user.homeLng };
 }
 
-/** Returns what "nearby" means: a town that the user picked, else the device, else the home town. */
+/**
+ * Returns what "nearby" means: a town that the user picked, else the device, else the home town,
+ * else the town last found on the map.
+ */
 export function useSearchOrigin(): SearchOrigin {
   const { status, position } = useUserLocation();
   const [pickedTown, setPickedTown] = useAtom(pickedTownAtom);
   const homeTown = useStableValue(getHomeTown(useCurrentUser().data));
+  const searchedTown = useAtomValue(searchedTownAtom);
 
-  const town = pickedTown ?? (position ? null : homeTown);
+  const fallbackTown = homeTown ?? (status === 'loading' ? null : searchedTown);
+  const town = pickedTown ?? (position ? null : fallbackTown);
   const origin = useStableValue(town ? { lat: town.lat, lng: town.lng } : position);
   return { origin, town, isLoading: !origin && status === 'loading', setPickedTown };
 }

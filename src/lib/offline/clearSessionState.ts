@@ -3,7 +3,7 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import type { QueryClient } from '@tanstack/react-query';
 import { RINKS_QUERY_KEY } from '@/lib/api/rinks';
 import { boardFiltersAtom } from '@/lib/stores/freeAgency';
-import { pickedTownAtom } from '@/lib/stores/location';
+import { pickedTownAtom, searchedTownAtom } from '@/lib/stores/location';
 import { recentSearchKeysAtom } from '@/lib/stores/map';
 import { reportDraftAtom } from '@/lib/stores/reportDraft';
 import type { AtomStore } from '@/lib/stores/storedAtom';
@@ -13,6 +13,7 @@ import { postedReportsAtom } from '@/lib/stores/submissions';
 export function clearSessionState(store: AtomStore, queryClient: QueryClient): void {
   store.set(recentSearchKeysAtom, []);
   store.set(pickedTownAtom, null);
+  store.set(searchedTownAtom, null);
   store.set(boardFiltersAtom, DEFAULT_BOARD_FILTERS);
   store.set(reportDraftAtom, null);
   store.set(postedReportsAtom, []);

@@ -5,6 +5,9 @@ import { createStoredAtom } from './storedAtom';
 /** The town that the user chose to look around, in place of the device's position. */
 export const pickedTownAtom = createStoredAtom('pickedTown', townSchema.nullable(), null);
 
+/** The town that the user last chose in the map's search. */
+export const searchedTownAtom = createStoredAtom('searchedTown', townSchema.nullable(), null);
+
 export const hasPromptedForLocationAtom = createStoredAtom(
   'hasPromptedForLocation',
   z.boolean(),
