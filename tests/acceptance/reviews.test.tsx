@@ -79,6 +79,16 @@ it("opens the user's existing review for editing", async () => {
   });
 });
 
+it('leads the author of a hidden review to the explanation instead of the form', async () => {
+  const user = await createTestUser();
+  await createReview({ userId: user.id, status: 'hidden' });
+  await renderApp({ user, path });
+
+  await pressButton('See your hidden review');
+
+  expect(await screen.findByText(/^Hidden by a moderator/)).toBeOnTheScreen();
+});
+
 it('keeps a refused review so that its author can correct and post it', async () => {
   await renderApp({ user: await createTestUser(), path, now: Date.now() + 2 * DAY_MS });
   await fillReviewForm(REVIEW_BODY);

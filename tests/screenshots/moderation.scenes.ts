@@ -1,4 +1,7 @@
 import { SAMPLE_RINK_IDS } from '../../dev/sample-data/sample';
+import { TEST_LOGINS } from '../../dev/sample-data/testLogins';
+import { createTestReport, createTestReview } from '../support/testContributions';
+import { createTestRink } from '../support/testRinks';
 import { test } from './sceneTest';
 
 test('flag', async ({ app, page, capture }) => {
@@ -25,6 +28,31 @@ test('report a problem', async ({ app, page, capture }) => {
   await page.getByRole('radio', { name: /^Wrong details/ }).click();
   await page.getByRole('button', { name: 'Send to moderators' }).click();
   await capture('details missing', page.getByText('Tell us what to correct'));
+});
+
+test('own hidden content', async ({ app, page, capture }) => {
+  const rink = await createTestRink();
+  const { uid, displayName } = TEST_LOGINS.manager;
+  const fields = {
+    rinkId: rink.id,
+    userId: uid,
+    authorName: displayName,
+    status: 'hidden',
+  } as const;
+  await createTestReview(fields);
+  await createTestReport(fields);
+
+  await app.open(`rinks/${rink.id}`, { login: 'manager' });
+  const reviewButton = page.getByRole('button', { name: 'See your hidden review' });
+  await capture('rink detail', reviewButton);
+
+  await reviewButton.click();
+  await page.getByText('Hidden by a moderator').waitFor();
+  await capture('review');
+
+  await app.open('my/reports', { login: 'manager' });
+  await page.getByText('Hidden by a moderator').waitFor();
+  await capture('report');
 });
 
 test('blocked users', async ({ app, page, capture }) => {

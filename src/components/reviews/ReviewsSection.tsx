@@ -41,9 +41,7 @@ export function ReviewsSection({ rink }: { rink: Pick<Rink, 'id' | 'name'> }): R
         />
       )}
       {/* Above the reviews, so that a review just posted appears in view. */}
-      {formAction && (
-        <Button {...formAction} icon="create-outline" variant="secondary" size="medium" />
-      )}
+      {formAction && <Button {...formAction} variant="secondary" size="medium" />}
       {reviews.map((review) => (
         <ReviewCard key={review.id} review={review} />
       ))}

@@ -33,11 +33,14 @@ export function useReviewMenuActions(review: ListedReview): MenuAction[] {
 
   if (!isOwnReview) return [...moderationActions, ...replyActions];
 
+  const removalAction = isUnposted(review) ? discardAction : deleteAction;
+  if (review.status === 'hidden') return [removalAction];
+
   const editAction: MenuAction = {
     label: 'Edit review',
     icon: 'create-outline',
     onPress: () =>
       navigation.navigate('ReviewForm', { rinkId, initialValues: { stars, body, visitedOn } }),
   };
-  return [editAction, isUnposted(review) ? discardAction : deleteAction, ...replyActions];
+  return [editAction, removalAction, ...replyActions];
 }

@@ -38,7 +38,7 @@ function RinkReviews({ rink }: { rink: RinkDetail }): ReactElement {
       />
       {formAction && (
         <ActionBar>
-          <Button {...formAction} icon="create-outline" />
+          <Button {...formAction} />
         </ActionBar>
       )}
     </>
