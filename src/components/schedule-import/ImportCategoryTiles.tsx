@@ -2,8 +2,8 @@ import { splitIntoChunks } from '@fresh-sheet/domain/lists/splitIntoChunks';
 import {
   IMPORT_CATEGORIES,
   type ImportCategory,
-  type PreviewItem,
 } from '@fresh-sheet/domain/schedules/importPreview';
+import type { ImportReport } from '@fresh-sheet/domain/schedules/scheduleImportContracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatTile, StatTileRow } from '@/components/ui/StatTile';
@@ -18,13 +18,13 @@ const CATEGORY_LABELS: Record<ImportCategory, string> = {
 };
 
 interface ImportCategoryTilesProps {
-  itemsByCategory: Record<ImportCategory, PreviewItem[]>;
+  report: ImportReport;
   value: ImportCategory;
   onChange: (category: ImportCategory) => void;
 }
 
 export function ImportCategoryTiles({
-  itemsByCategory,
+  report,
   value,
   onChange,
 }: ImportCategoryTilesProps): ReactElement {
@@ -38,7 +38,7 @@ export function ImportCategoryTiles({
             <StatTile
               key={category}
               label={CATEGORY_LABELS[category]}
-              count={itemsByCategory[category].length}
+              count={report[category === 'skipped' ? 'skippedRows' : category].length}
               isSelected={category === value}
               onPress={() => onChange(category)}
             />

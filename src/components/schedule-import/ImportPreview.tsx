@@ -1,4 +1,5 @@
 import {
+  formatRowNumbers,
   groupPreviewItems,
   IMPORT_CATEGORIES,
   type ImportCategory,
@@ -34,7 +35,7 @@ const CATEGORY_TEXTS: Record<ImportCategory, { hint: string; empty: string }> = 
     empty: 'No sessions will be removed.',
   },
   skipped: {
-    hint: 'Fix these rows and import again to add them.',
+    hint: 'Fix any that belong here and import again.',
     empty: 'Every row could be read.',
   },
 };
@@ -69,9 +70,13 @@ export function ImportPreview({
   }
 
   function renderItem({ item }: { item: PreviewItem }): ReactElement {
-    if ('rowNumber' in item) {
+    if ('rowNumbers' in item) {
       return (
-        <Banner icon="alert-circle-outline" title={`Row ${item.rowNumber}`} message={item.reason} />
+        <Banner
+          icon="alert-circle-outline"
+          title={item.reason}
+          message={formatRowNumbers(item.rowNumbers)}
+        />
       );
     }
     if (category === 'removed') return <PreviewSessionCard {...item} today={today} />;
@@ -95,11 +100,7 @@ export function ImportPreview({
           action={{ label: 'Choose a type', onPress: () => typeSheet.open(untypedTitle) }}
         />
       )}
-      <ImportCategoryTiles
-        itemsByCategory={itemsByCategory}
-        value={category}
-        onChange={setCategory}
-      />
+      <ImportCategoryTiles report={report} value={category} onChange={setCategory} />
       <AppText variant="secondary" color="foregroundMuted">
         {CATEGORY_TEXTS[category][items.length > 0 ? 'hint' : 'empty']}
         {report.unchangedCount > 0 &&
