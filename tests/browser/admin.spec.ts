@@ -1,13 +1,15 @@
 import { COLLECTIONS } from '@fresh-sheet/domain/collections';
+import { flagRink } from '@fresh-sheet/functions/moderation/flagSubmission';
 import { expect } from '@playwright/test';
 import { SAMPLE_RINK_IDS } from '../../dev/sample-data/sample';
 import { OFFENDER_IDS } from '../../dev/sample-data/sampleAbuse';
 import { db, readData, writeData } from '../support/adminClient';
 import { buildReview } from '../support/builders';
 import { createUniqueEmail } from '../support/emailCodes';
+import { createTestContext } from '../support/serverContext';
 import { createTestReview } from '../support/testContributions';
 import { createPendingRink, createVerifiedClaim } from '../support/testModeration';
-import { createTestRink } from '../support/testRinks';
+import { createListedRink, createTestRink, reserveLocation } from '../support/testRinks';
 import { createTestManager, createTestUser } from '../support/testUsers';
 import { test } from './adminTest';
 import { listViolations } from './axeViolations';
@@ -103,6 +105,19 @@ test('an edit saves only the fields that the moderator changed', async ({ admin,
     phone: '+14165550142',
     hours: { fri: [{ openMinute: 540, closeMinute: 1530 }] },
   });
+});
+
+test('a duplicate flag lists the rinks nearby', async ({ admin }) => {
+  const position = await reserveLocation();
+  const rink = await createTestRink({ ...position, name: 'Birch Point Arena' });
+  await createListedRink({ ...position, name: 'Birch Point Ice Arena' });
+  const request = { rinkId: rink.id, reason: 'duplicate', details: null } as const;
+  await flagRink(createTestContext(), await createTestUser(), request);
+
+  await admin.openAsModerator('flags');
+
+  const nearbyRinks = admin.getCard('Birch Point Arena').getByLabel('Nearby rinks');
+  await expect(nearbyRinks).toContainText('Birch Point Ice Arena');
 });
 
 test('hiding a review changes the average', async ({ admin, page }) => {

@@ -7,8 +7,10 @@ import type { ReactElement } from 'react';
 import { IoCheckmark, IoFlag } from 'react-icons/io5';
 import { useRink } from '../../api/rinks';
 import { useCallFunction } from '../../api/useCallFunction';
+import { useAllRinks } from '../../hooks/useAllRinks';
 import { ContentSummary } from '../content/ContentSummary';
 import { VisibilityButton } from '../content/VisibilityButton';
+import { NearbyRinks } from '../rinks/NearbyRinks';
 import { RinkActions } from '../rinks/RinkActions';
 import { ActionButton } from '../ui/ActionButton';
 import { RelativeTime } from '../ui/RelativeTime';
@@ -41,6 +43,12 @@ function FlaggedRinkActions({ rinkId }: { rinkId: string }): ReactElement | null
   return rink ? <RinkActions rink={rink} /> : null;
 }
 
+function DuplicateCandidates({ rinkId }: { rinkId: string }): ReactElement | null {
+  const { data: rink } = useRink(rinkId);
+  const { data: rinksById } = useAllRinks();
+  return rink && rinksById ? <NearbyRinks rink={rink} rinksById={rinksById} /> : null;
+}
+
 export function FlagCard({ group }: { group: FlagGroup }): ReactElement {
   const { content, flags } = group;
   const { kind, id } = content;
@@ -58,6 +66,7 @@ export function FlagCard({ group }: { group: FlagGroup }): ReactElement {
         ))}
       </ul>
       <div className="actions">
+        {flags.some(({ reason }) => reason === 'duplicate') && <DuplicateCandidates rinkId={id} />}
         <ActionButton
           label={kind === 'rink' ? 'Mark as done' : 'Dismiss'}
           icon={IoCheckmark}

@@ -16,7 +16,7 @@ interface NearbyRinksProps {
   rinksById: Map<string, RinkOverview>;
 }
 
-/** The rinks that a new one may duplicate, pending and hidden ones included. */
+/** The rinks that `rink` may duplicate, pending and hidden ones included. */
 export function NearbyRinks({ rink, rinksById }: NearbyRinksProps): ReactElement {
   const radiusKm = NEARBY_RADIUS_METERS / METERS_PER_KM;
   const nearbyRinks = filterWithinRadius([...rinksById.values()], rink, radiusKm).filter(
