@@ -1,10 +1,12 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { formatCount } from '../text/countFormat';
-import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './durations';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './durations';
 import type { LocalDate, Weekday } from './localDate';
 
-const RELATIVE_TIME_MAX_AGE_MS = 30 * DAY_MS;
+const RELATIVE_TIME_MAX_AGE_DAYS = 30;
 
 export const WEEKDAY_LABELS: Record<Weekday, { short: string; long: string }> = {
   mon: { short: 'Mon', long: 'Monday' },
@@ -39,10 +41,11 @@ export function formatDuration(durationMinutes: number): string {
 
 /** Formats a past `instant` as "just now", "25 min ago", "2 h ago", "3 days ago" or a date. */
 export function formatRelativeTime(instant: number, now: number): string {
-  const ageMs = now - instant;
-  if (ageMs < MINUTE_MS) return 'just now';
-  if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
-  if (ageMs < DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h ago`;
-  if (ageMs >= RELATIVE_TIME_MAX_AGE_MS) return format(instant, 'MMM d, yyyy');
-  return `${formatCount(Math.floor(ageMs / DAY_MS), 'day')} ago`;
+  const minuteCount = differenceInMinutes(now, instant);
+  if (minuteCount < 1) return 'just now';
+  if (minuteCount < MINUTES_PER_HOUR) return `${minuteCount} min ago`;
+  if (minuteCount < MINUTES_PER_DAY) return `${differenceInHours(now, instant)} h ago`;
+  const dayCount = Math.floor(minuteCount / MINUTES_PER_DAY);
+  if (dayCount >= RELATIVE_TIME_MAX_AGE_DAYS) return format(instant, 'MMM d, yyyy');
+  return `${formatCount(dayCount, 'day')} ago`;
 }
