@@ -13,11 +13,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/spacing';
 
 interface StatisticProps {
-  label: string;
+  singularLabel: string;
   value: number;
 }
 
-function Statistic({ label, value }: StatisticProps): ReactElement {
+function Statistic({ singularLabel, value }: StatisticProps): ReactElement {
+  const label = value === 1 ? singularLabel : `${singularLabel}s`;
+
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.statistic}>
       <AppText variant="heading">{formatNumber(value)}</AppText>
@@ -55,9 +57,9 @@ export function ProfileCard({ user }: ProfileCardProps): ReactElement {
       </Touchable>
       <Divider />
       <View style={styles.statistics}>
-        <Statistic label="Points" value={user.points} />
-        <Statistic label="Reports" value={user.reportCount} />
-        <Statistic label="Reviews" value={user.reviewCount} />
+        <Statistic singularLabel="Point" value={user.points} />
+        <Statistic singularLabel="Report" value={user.reportCount} />
+        <Statistic singularLabel="Review" value={user.reviewCount} />
       </View>
     </Card>
   );
