@@ -7,7 +7,7 @@ import { buildAdminBundle } from '../../functions/build/buildPackage';
 import { EMULATOR_HOST, TEST_PORTS, TEST_STACK_ADDRESS } from '../support/emulatorAddresses';
 import { AdminView, serveApp } from './adminTest';
 
-async function fulfillFrom(route: Route, url: string): Promise<void> {
+async function forwardRequest(route: Route, url: string): Promise<void> {
   await route.fulfill({ response: await route.fetch({ url, timeout: 0 }) });
 }
 
@@ -15,7 +15,7 @@ async function fulfillFrom(route: Route, url: string): Promise<void> {
 async function routeFirebaseToEmulators(page: Page): Promise<void> {
   await page.route('https://identitytoolkit.googleapis.com/**', (route) => {
     const { host, pathname, search } = new URL(route.request().url());
-    return fulfillFrom(
+    return forwardRequest(
       route,
       `http://${EMULATOR_HOST}:${TEST_PORTS.auth}/${host}${pathname}${search}`,
     );
@@ -24,7 +24,10 @@ async function routeFirebaseToEmulators(page: Page): Promise<void> {
     const { pathname, search } = new URL(route.request().url());
     // A route cannot stream a response, and `CI=1` selects long polling.
     const query = search.replace('CI=0', 'CI=1');
-    return fulfillFrom(route, `http://${EMULATOR_HOST}:${TEST_PORTS.firestore}${pathname}${query}`);
+    return forwardRequest(
+      route,
+      `http://${EMULATOR_HOST}:${TEST_PORTS.firestore}${pathname}${query}`,
+    );
   });
 }
 

@@ -15,7 +15,7 @@ function renderSignedInApp() {
   const pool = store.get(listenerPoolAtom);
   const listeners = new Set();
 
-  function subscribe(id: string) {
+  function attachListener(id: string) {
     const source = {
       queryKey: [id],
       fetch: async () => null,
@@ -32,11 +32,11 @@ function renderSignedInApp() {
     () => {
       useListenerPoolSync();
       const uid = useAtomValue(uidAtom);
-      useEffect(() => (uid ? subscribe('active') : undefined), [uid]);
+      useEffect(() => (uid ? attachListener('active') : undefined), [uid]);
     },
     { wrapper: ({ children }) => <Provider store={store}>{children}</Provider> },
   );
-  subscribe('idle')();
+  attachListener('idle')();
   return { store, listeners };
 }
 
