@@ -9,6 +9,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useFontScale } from '@/hooks/core/useFontScale';
 import { useIsLargeText } from '@/hooks/core/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/core/useIsNarrowScreen';
 import { useTheme } from '@/lib/providers/ThemeProvider';
@@ -40,7 +42,8 @@ export const RinkCard = memo(function RinkCard({
   const { colors } = useTheme();
   const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
-  const hasThumbnail = !isLargeText && !(isNarrow && accessory);
+  // The limit itself counts, so that a card over the map also gives its text the width.
+  const hasThumbnail = useFontScale() < COMPACT_MAX_FONT_SCALE && !(isNarrow && accessory);
   const nameLineCount = isFloating ? 1 : 3;
   const isConditionKnown = condition !== undefined;
   const details = joinDetails(

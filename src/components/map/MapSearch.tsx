@@ -2,6 +2,7 @@ import type { DirectoryTown } from '@fresh-sheet/domain/directory/directoryTowns
 import { useSetAtom } from 'jotai';
 import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { CompactText } from '@/components/ui/CompactText';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { GUTTER, SPACING } from '@/constants/spacing';
@@ -62,7 +63,7 @@ export function MapSearch({
             onFocus={() => onActiveChange(true)}
           />
         </View>
-        {isActive && <LinkButton label="Cancel" onPress={closeSearch} />}
+        <CompactText>{isActive && <LinkButton label="Cancel" onPress={closeSearch} />}</CompactText>
       </View>
       {isActive && <MapSearchResults text={deferredText} onTownSelect={showTown} />}
     </>

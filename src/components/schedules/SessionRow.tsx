@@ -50,7 +50,7 @@ interface SessionRowProps {
   /** Shown under the start time in place of the end time. */
   timeCaption?: string;
   tag?: TagProps | null;
-  /** Shown in place of the chevron. */
+  /** Shown in place of the chevron. With large text, `spokenLabel` is the last detail instead. */
   accessory?: { content: ReactNode; spokenLabel: string } | null;
   onPress: () => void;
 }
@@ -70,8 +70,7 @@ export function SessionRow({
   const endTime = formatClockTime(startMinute + durationMinutes);
   const tagElement = tag && <Tag {...tag} />;
   // The row's end holds one element, and none when large text needs the width.
-  const inlineTag = (isLargeText || accessory) && tagElement;
-  const inlineAccessory = isLargeText && accessory?.content;
+  const isTagInline = isLargeText || Boolean(accessory);
 
   const timeText = timeCaption ? `${timeCaption} ${startTime}` : `${startTime} to ${endTime}`;
   const spokenLabel = [session.title, tag?.label, timeText, ...details, accessory?.spokenLabel]
@@ -91,13 +90,10 @@ export function SessionRow({
         <AppText variant="bodyStrong" style={isCancelled && styles.cancelled}>
           {session.title}
         </AppText>
-        <DetailLines details={details} />
-        {(inlineTag || inlineAccessory) && (
-          <View style={styles.inlineRow}>
-            {inlineAccessory}
-            {inlineTag}
-          </View>
-        )}
+        <DetailLines
+          details={isLargeText && accessory ? [...details, accessory.spokenLabel] : details}
+        />
+        {tag && isTagInline && <View style={styles.inlineTag}>{tagElement}</View>}
       </View>
       {!isLargeText && (accessory?.content ?? tagElement ?? CHEVRON)}
     </Touchable>
@@ -115,5 +111,5 @@ const styles = StyleSheet.create({
   typeBar: { alignSelf: 'stretch', width: SPACING.xs, borderRadius: RADII.round },
   text: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
-  inlineRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
+  inlineTag: { flexDirection: 'row', marginTop: SPACING.xs },
 });

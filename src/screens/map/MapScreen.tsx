@@ -71,14 +71,16 @@ export function MapScreen(): ReactElement {
           <>
             <RinkList mapRinks={mapRinks} />
             {MapView && (
-              <Button
-                label="Map"
-                aria-label="Show map"
-                icon="map"
-                size="pill"
-                onPress={() => setIsListShown(false)}
-                style={styles.mapButton}
-              />
+              <CompactText>
+                <Button
+                  label="Map"
+                  aria-label="Show map"
+                  icon="map"
+                  size="pill"
+                  onPress={() => setIsListShown(false)}
+                  style={styles.mapButton}
+                />
+              </CompactText>
             )}
           </>
         )}
