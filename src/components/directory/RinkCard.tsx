@@ -42,8 +42,9 @@ export const RinkCard = memo(function RinkCard({
   const { colors } = useTheme();
   const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
-  // The limit itself counts, so that a card over the map also gives its text the width.
-  const hasThumbnail = useFontScale() < COMPACT_MAX_FONT_SCALE && !(isNarrow && accessory);
+  // A card over the map is inside `CompactText`, where `isLargeText` is always false.
+  const hasCompactMaxScale = useFontScale() === COMPACT_MAX_FONT_SCALE;
+  const hasThumbnail = !isLargeText && !hasCompactMaxScale && !(isNarrow && accessory);
   const nameLineCount = isFloating ? 1 : 3;
   const isConditionKnown = condition !== undefined;
   const details = joinDetails(

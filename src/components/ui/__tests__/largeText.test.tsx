@@ -7,8 +7,8 @@ import { CompactText } from '../CompactText';
 import { RowContent } from '../RowContent';
 import { Tag } from '../Tag';
 
-function setFontScale(fontScale: number) {
-  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
+function setFontScale(fontScale: number, width = 320) {
+  Dimensions.set({ window: { width, height: 568, scale: 2, fontScale } });
 }
 
 function queryInitials() {
@@ -38,16 +38,22 @@ it('limits the font scale to 1.3 inside CompactText', async () => {
   expect(screen.getByText('Maya Chen')).toHaveProp('maxFontSizeMultiplier', 1.3);
 });
 
-it('renders the avatar of a row at font scale 1', async () => {
-  setFontScale(1);
+it.each([
+  [1, 280],
+  [1.3, 390],
+])('renders the avatar of a row at font scale %d and width %d', async (fontScale, width) => {
+  setFontScale(fontScale, width);
 
   await renderWithProviders(ROW);
 
   expect(queryInitials()).toBeOnTheScreen();
 });
 
-it('omits the avatar of a row at font scale 2', async () => {
-  setFontScale(2);
+it.each([
+  [1.15, 320],
+  [1.5, 480],
+])('omits the avatar of a row at font scale %d and width %d', async (fontScale, width) => {
+  setFontScale(fontScale, width);
 
   await renderWithProviders(ROW);
 
