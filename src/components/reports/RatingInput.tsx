@@ -3,6 +3,7 @@ import { RATINGS, type Rating } from '@fresh-sheet/domain/reports/report';
 import { RATING_LABELS } from '@fresh-sheet/domain/reports/reportLabels';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PublicPostHeading } from '@/components/submissions/PublicPostHeading';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { Touchable } from '@/components/ui/Touchable';
@@ -73,9 +74,7 @@ export function RatingInput({
 
   return (
     <View style={styles.field}>
-      <AppText role="heading" variant="title">
-        {question}
-      </AppText>
+      <PublicPostHeading question={question} />
       <View
         role="radiogroup"
         aria-label="Rating"

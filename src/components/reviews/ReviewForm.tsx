@@ -7,7 +7,6 @@ import type { Rink } from '@fresh-sheet/domain/rinks/rink';
 import { SURFACE_NOUNS } from '@fresh-sheet/domain/rinks/rinkLabels';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { PublicPostNotice } from '@/components/submissions/PublicPostNotice';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -67,7 +66,6 @@ export function ReviewForm({ rink, initialValues }: ReviewFormProps): ReactEleme
         characterLimit={REVIEW_BODY_LIMITS.maxLength}
       />
       <VisitDateField control={form.control} timeZone={rink.timeZone} />
-      <PublicPostNotice />
     </FormScreen>
   );
 }

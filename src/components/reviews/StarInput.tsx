@@ -2,6 +2,7 @@ import { STAR_VALUES, type Stars } from '@fresh-sheet/domain/reviews/review';
 import { formatCount } from '@fresh-sheet/domain/text/countFormat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PublicPostHeading } from '@/components/submissions/PublicPostHeading';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
@@ -32,9 +33,7 @@ export function StarInput({ value, errorMessage, onChange }: StarInputProps): Re
 
   return (
     <View style={styles.field}>
-      <AppText role="heading" variant="title">
-        How was your visit?
-      </AppText>
+      <PublicPostHeading question="How was your visit?" />
       <Card>
         <View role="radiogroup" aria-label="Stars" style={styles.stars}>
           {STAR_VALUES.map((stars) => {

@@ -8,7 +8,6 @@ import { Controller } from 'react-hook-form';
 import { RatingInput } from '@/components/reports/RatingInput';
 import { ReportPhotoField } from '@/components/reports/ReportPhotoField';
 import { ActiveRinkLoader } from '@/components/rinks/ActiveRinkLoader';
-import { PublicPostNotice } from '@/components/submissions/PublicPostNotice';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -81,7 +80,6 @@ function ReportForm({ rink, recoveredValues }: ReportFormProps): ReactElement {
         characterLimit={REPORT_NOTE_MAX_LENGTH}
       />
       <ReportPhotoField rinkId={rink.id} form={form} isRecovered={Boolean(recoveredValues)} />
-      <PublicPostNotice />
     </FormScreen>
   );
 }
