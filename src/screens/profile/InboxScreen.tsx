@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { SignInGate } from '@/components/auth/SignInGate';
 import { InboxList } from '@/components/notifications/InboxList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -6,6 +7,7 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { SPACING } from '@/constants/spacing';
 import { useOpenTab } from '@/hooks/core/useOpenTab';
 import { useInbox } from '@/hooks/notifications/useInbox';
 import { useUnblockedEntries } from '@/hooks/notifications/useUnblockedEntries';
@@ -14,7 +16,6 @@ function Inbox(): ReactElement {
   const openTab = useOpenTab();
   const { query, loadNextPage } = useInbox();
   const entries = useUnblockedEntries(query.data);
-  const offlineBanner = <OfflineBanner subject="updates" query={query} />;
 
   if (!entries) {
     return <QueryFallback query={query} skeleton={<ListSkeleton leadingShape="control" />} />;
@@ -23,7 +24,7 @@ function Inbox(): ReactElement {
   if (entries.length === 0) {
     return (
       <ScrollScreen onRefresh={query.refetch}>
-        {offlineBanner}
+        <OfflineBanner subject="updates" query={query} />
         <EmptyState
           icon="notifications-outline"
           title="No updates yet"
@@ -37,7 +38,7 @@ function Inbox(): ReactElement {
   return (
     <InboxList
       entries={entries}
-      header={offlineBanner}
+      header={<OfflineBanner subject="updates" query={query} style={styles.banner} />}
       onEndReached={loadNextPage}
       onRefresh={query.refetch}
     />
@@ -54,3 +55,7 @@ export function InboxScreen(): ReactElement {
     </SignInGate>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: SPACING.md },
+});
