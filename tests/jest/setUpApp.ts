@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -39,5 +40,9 @@ performance.now = () => Date.now();
 
 // On a cold cache, a wait includes compiling the screen that it waits for.
 configure({ asyncUtilTimeout: 40_000 });
+
+// The preset's window has a font scale of 2, which would select the large-text layouts.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 
 beforeEach(() => AsyncStorage.clear());
