@@ -42,7 +42,7 @@ performance.now = () => Date.now();
 configure({ asyncUtilTimeout: 40_000 });
 
 // The preset's window has a font scale of 2, which would select the large-text layouts.
-const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
 Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 
 beforeEach(() => AsyncStorage.clear());
