@@ -8,7 +8,8 @@ import { EMULATOR_HOST, TEST_PORTS, TEST_STACK_ADDRESS } from '../support/emulat
 import { AdminView, serveApp } from './adminTest';
 
 async function forwardRequest(route: Route, url: string): Promise<void> {
-  await route.fulfill({ response: await route.fetch({ url, timeout: 0 }) });
+  // The Firestore emulator sometimes resets a connection, the only failure that this retries.
+  await route.fulfill({ response: await route.fetch({ url, timeout: 0, maxRetries: 3 }) });
 }
 
 /** The production build knows only Google's hosts, so the emulators answer in their place. */
